@@ -1,0 +1,99 @@
+"""The text normaliser. Typed, mistyped and transcribed forms of a turn give the same words."""
+
+import re
+import unicodedata
+from collections.abc import Iterable
+from functools import cache, lru_cache
+
+from spellchecker import SpellChecker
+from Stemmer import Stemmer
+
+from sitwith.turn_analysis.lexicon import load_lexicon
+
+# Apostrophes are dropped, so that "you’re", "you're" and "youre" are one word.
+APOSTROPHE_PATTERN = re.compile("['‘’`\u00b4\u02bc\u2032]")
+WORD_PATTERN = re.compile(r"[^\W_]+")
+ELONGATION_PATTERN = re.compile(r"([a-z])\1{2,}")
+# Shorter words have too many neighbours, and longer ones are not typos.
+CORRECTABLE_WORD_LENGTHS = range(3, 19)
+WORD_CACHE_SIZE = 50_000
+TEXT_CACHE_SIZE = 4096
+
+
+@lru_cache(maxsize=TEXT_CACHE_SIZE)
+def tokenize(text: str) -> tuple[str, ...]:
+    """Return lower-case words, with contractions and text-speak expanded and typos corrected."""
+    return tuple(word for raw_word in split_words(text) for word in _normalize_word(raw_word))
+
+
+def normalize_text(text: str) -> str:
+    """Return the words of `tokenize(text)`, joined by single spaces."""
+    return " ".join(tokenize(text))
+
+
+def split_words(text: str) -> list[str]:
+    """Return lower-case words as they were spelt, without apostrophes or punctuation."""
+    folded_text = unicodedata.normalize("NFKC", APOSTROPHE_PATTERN.sub("", text)).casefold()
+    return WORD_PATTERN.findall(folded_text)
+
+
+@lru_cache(maxsize=WORD_CACHE_SIZE)
+def stem_word(word: str) -> str:
+    # A Stemmer instance is not thread-safe, so none is shared.
+    return str(Stemmer("english", 0).stemWord(word))
+
+
+def stem_words(words: Iterable[str]) -> tuple[str, ...]:
+    return tuple(map(stem_word, words))
+
+
+def extract_content_stems(text: str) -> tuple[str, ...]:
+    """Return the stems of the words that are not grammatical words, in order."""
+    function_words = _load_word_set("function")
+    return stem_words(word for word in tokenize(text) if word not in function_words)
+
+
+def extract_specific_stems(text: str) -> tuple[str, ...]:
+    """Return the content stems, less those of counselling talk that fits any client turn."""
+    excluded_words = _load_word_set("function", "generic")
+    return stem_words(word for word in tokenize(text) if word not in excluded_words)
+
+
+def is_known_word(word: str) -> bool:
+    return word.isdigit() or word in _load_standard_forms() or word in _load_spell_checker()
+
+
+@lru_cache(maxsize=WORD_CACHE_SIZE)
+def _normalize_word(raw_word: str) -> tuple[str, ...]:
+    word = _correct_spelling(ELONGATION_PATTERN.sub(r"\1\1", raw_word))
+    return _load_standard_forms().get(word, (word,))
+
+
+def _correct_spelling(word: str) -> str:
+    if is_known_word(word) or len(word) not in CORRECTABLE_WORD_LENGTHS or not word.isalpha():
+        return word
+    spell_checker = _load_spell_checker()
+    # Sorting makes ties between equally frequent candidates deterministic.
+    candidates = sorted(spell_checker.candidates(word) or [word])
+    return max(candidates, key=spell_checker.word_usage_frequency)
+
+
+@cache
+def _load_spell_checker() -> SpellChecker:
+    spell_checker = SpellChecker(distance=1)
+    spell_checker.word_frequency.load_words(load_lexicon("words")["known"])
+    return spell_checker
+
+
+@cache
+def _load_standard_forms() -> dict[str, tuple[str, ...]]:
+    return {
+        variant: tuple(standard_form.split())
+        for standard_form, variants in load_lexicon("spellings").items()
+        for variant in variants
+    }
+
+
+@cache
+def _load_word_set(*keys: str) -> frozenset[str]:
+    return frozenset(word for key in keys for word in load_lexicon("words")[key])
