@@ -55,6 +55,13 @@ class Speaker(StrEnum):
     CLIENT = auto()
 
 
+class ReportReason(StrEnum):
+    OFFENSIVE = auto()
+    UNSAFE = auto()
+    IRRELEVANT = auto()
+    OTHER = auto()
+
+
 class Difficulty(StrEnum):
     STARTER = auto()
     ADVANCED = auto()

@@ -1,0 +1,27 @@
+"""User records and profiles."""
+
+from datetime import datetime
+
+from sqlmodel import Session, select
+
+from sitwith.accounts.models import User
+from sitwith.accounts.schemas import UserUpdate
+
+
+def get_or_create_user(db_session: Session, email: str, now: datetime) -> User:
+    user = db_session.exec(select(User).where(User.email == email)).first()
+    if user is None:
+        user = User(email=email, created_at=now)
+        db_session.add(user)
+        db_session.flush()
+    return user
+
+
+def update_user(db_session: Session, user: User, changes: UserUpdate, now: datetime) -> None:
+    db_session.add(user)
+    user.sqlmodel_update(
+        changes.model_dump(by_alias=False, exclude_none=True, exclude={"disclaimer_accepted"})
+    )
+    if changes.disclaimer_accepted and not user.disclaimer_accepted:
+        user.disclaimer_accepted_at = now
+    db_session.commit()
