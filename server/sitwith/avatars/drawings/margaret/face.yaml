@@ -1,0 +1,37 @@
+portrait_background_color: "#e2ebdd"
+outline_path: M0 -122 C51 -122 83 -92 83 -40 83 -22 85 -8 85 14 85 38 81 72 72 90 64 105 40 115 26 124 18 129 10 130 0 130 -10 130 -18 129 -26 124 -40 115 -64 105 -72 90 -81 72 -85 38 -85 14 -85 -8 -83 -22 -83 -40 -83 -92 -51 -122 0 -122 Z
+chin_y: 130
+ear_x: 85
+neck_half_width: 39
+skin:
+  color: "#efc5ab"
+  highlight_color: "#fde2cf"
+  shadow_color: "#d19c84"
+  line_color: "#8f5a48"
+  blush_color: "#e2857c"
+  wrinkle_opacity: 1
+eyes:
+  iris_color: "#648ba0"
+  center_x: 38
+  half_width: 17
+  height: 12
+  outer_corner_lift: 0
+  lash_thickness: 1.8
+  crease_height: 4
+brows:
+  color: "#8f8584"
+  y: -28
+  thickness: 4.4
+  arch_height: 5
+nose:
+  base_y: 54
+  half_width: 16
+  bridge_half_width: 6
+  tip_drop: 2
+mouth:
+  upper_lip_color: "#b76a6c"
+  lower_lip_color: "#cf8583"
+  y: 83
+  half_width: 26
+  upper_lip_height: 5
+  lower_lip_height: 8
