@@ -56,7 +56,8 @@ def create_token(
     now = clock.get_time()
     sign_in_codes.consume_code(db_session, settings.jwt_secret, body.email, body.code, now)
     user = service.get_or_create_user(db_session, body.email, now)
-    return TokenResponse(token=tokens.issue_token(db_session, settings.jwt_secret, user, now))
+    token = tokens.issue_token(db_session, settings.jwt_secret, user, now)
+    return TokenResponse(token=token, user_id=user.id)
 
 
 @router.delete("/auth/tokens/current", status_code=HTTPStatus.NO_CONTENT)

@@ -38,6 +38,7 @@ class TokenRequest(ApiModel):
 
 class TokenResponse(ApiModel):
     token: str
+    user_id: UUID
 
 
 class UserResponse(ApiModel):

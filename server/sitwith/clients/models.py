@@ -12,6 +12,7 @@ class Client(SQLModel, table=True):
     id: str = Field(primary_key=True)
     name: str
     age: int
+    pronouns: str
     topic: str
     difficulty: Difficulty = Field(sa_type=build_enum_type(Difficulty))
     sort_order: int

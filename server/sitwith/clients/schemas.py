@@ -1,4 +1,4 @@
-from typing import Annotated
+from typing import Annotated, Literal
 
 from pydantic import StringConstraints
 
@@ -14,6 +14,7 @@ class ClientSummary(ApiModel):
     id: str
     name: str
     age: int
+    pronouns: Literal["she", "he", "they"]
     topic: str
     difficulty: Difficulty
     portrait_url: str

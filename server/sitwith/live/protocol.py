@@ -172,6 +172,8 @@ class SupportNoticeEvent(ApiModel):
 
 class ErrorEvent(ErrorResponse):
     type: Literal["error"] = "error"
+    turn_id: UUID | None = None
+    """Set when a valid `user_turn` or `user_silence` is refused."""
 
 
 ServerEvent = (

@@ -1,0 +1,58 @@
+"""Assembles the FastAPI application from each package's routers."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+import anyio
+from fastapi import FastAPI
+
+from sitwith.accounts.notices import router as notices_router
+from sitwith.accounts.router import router as accounts_router
+from sitwith.billing.router import router as billing_router
+from sitwith.clients.case_loader import load_cases
+from sitwith.clients.router import router as clients_router
+from sitwith.clients.service import synchronize_catalogue
+from sitwith.core.dependencies import MAX_REQUEST_DB_SESSIONS
+from sitwith.core.error_handlers import add_error_handlers
+from sitwith.core.router import router as health_router
+from sitwith.core.schemas import MAX_JSON_BYTES, ErrorResponse
+from sitwith.core.settings import Settings
+from sitwith.live.router import router as live_router
+from sitwith.services import Services
+from sitwith.sessions.router import router as sessions_router
+
+ROUTERS = (
+    health_router,
+    notices_router,
+    accounts_router,
+    billing_router,
+    clients_router,
+    sessions_router,
+    live_router,
+)
+
+
+def create_app(settings: Settings, services: Services) -> FastAPI:
+    @asynccontextmanager
+    async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
+        await services.database.run_in_session(synchronize_catalogue, load_cases().values())
+        yield
+
+    app = FastAPI(
+        title="Sitwith",
+        version="0.1.0",
+        lifespan=run_lifespan,
+        max_body_size=MAX_JSON_BYTES,
+        responses={"default": {"model": ErrorResponse, "description": "An error"}},
+        generate_unique_id_function=lambda route: route.name,
+        # FastAPI's documentation pages load scripts from a third party.
+        docs_url=None,
+        redoc_url=None,
+    )
+    app.state.settings = settings
+    app.state.services = services
+    app.state.db_session_semaphore = anyio.Semaphore(MAX_REQUEST_DB_SESSIONS)
+    add_error_handlers(app)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app

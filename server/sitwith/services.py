@@ -1,0 +1,41 @@
+"""The services that the API and the worker depend on, and their production implementations."""
+
+from dataclasses import dataclass
+
+from sitwith.accounts.mail import Mailer, SmtpMailer
+from sitwith.core.clock import Clock, SystemClock
+from sitwith.core.database import Database
+from sitwith.core.settings import Settings
+from sitwith.core.task_queue import CeleryTaskQueue, TaskQueue, create_celery_app
+from sitwith.language_model.adapter import LanguageModel
+from sitwith.simulation.reply_generator import AuthoredReplyGenerator, ReplyGenerator
+
+
+@dataclass(frozen=True)
+class Services:
+    clock: Clock
+    database: Database
+    task_queue: TaskQueue
+    mailer: Mailer
+    reply_generator: ReplyGenerator
+
+
+def build_language_model(settings: Settings) -> LanguageModel | None:
+    if settings.language_model_url is None or settings.language_model_name is None:
+        return None
+    api_key = settings.language_model_api_key
+    return LanguageModel(
+        str(settings.language_model_url),
+        settings.language_model_name,
+        api_key.get_secret_value() if api_key else None,
+    )
+
+
+def build_services(settings: Settings) -> Services:
+    return Services(
+        clock=SystemClock(),
+        database=Database(str(settings.database_url)),
+        task_queue=CeleryTaskQueue(create_celery_app(settings)),
+        mailer=SmtpMailer(settings.smtp_url, settings.mail_from),
+        reply_generator=AuthoredReplyGenerator(),
+    )

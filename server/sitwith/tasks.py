@@ -1,0 +1,19 @@
+"""Assembles the Celery application from each package's tasks."""
+
+from celery import Celery
+
+from sitwith.accounts import tasks as accounts_tasks
+from sitwith.core.settings import Settings
+from sitwith.core.task_queue import create_celery_app, register_broker_tasks
+from sitwith.live import tasks as live_tasks
+from sitwith.services import Services
+
+
+def create_worker(settings: Settings, services: Services) -> Celery:
+    celery_app = create_celery_app(settings)
+    database, clock, task_queue = services.database, services.clock, services.task_queue
+    if settings.celery_broker_url is None:
+        register_broker_tasks(celery_app, database)
+    accounts_tasks.register_tasks(celery_app, database, clock)
+    live_tasks.register_tasks(celery_app, database, clock, task_queue)
+    return celery_app
