@@ -1,16 +1,25 @@
 """Still images of a client, encoded as WebP."""
 
 from functools import cache
-from io import BytesIO
 
-from PIL import Image
+import cv2
+import numpy as np
+import pyvips
+from cv2.typing import MatLike
 
 from sitwith.avatars.drawing import load_drawing
 from sitwith.avatars.poses import REST_POSES
-from sitwith.avatars.rasterizer import FRAME_VIEW_BOX, Layer, ViewBox, rasterize_layers
+from sitwith.avatars.rasterizer import (
+    FRAME_VIEW_BOX,
+    Layer,
+    ViewBox,
+    composite_images,
+    rasterize_layers,
+    rasterize_room,
+)
 from sitwith.core.enums import Expression
 
-PORTRAIT_VIEW_BOX = ViewBox(x=-210, y=-180, width=420, height=420)
+PORTRAIT_VIEW_BOX = ViewBox(x=-205, y=-180, width=410, height=410)
 STILL_SCALE = 2
 WEBP_QUALITY = 88
 
@@ -18,24 +27,26 @@ WEBP_QUALITY = 88
 @cache
 def render_portrait(avatar_id: str) -> bytes:
     """Return the head and shoulders on a square, tinted background."""
-    layers = [layer for layer in Layer if layer is not Layer.ROOM]
-    return _render_still(avatar_id, layers, PORTRAIT_VIEW_BOX)
+    figure = _rasterize_figure(avatar_id, PORTRAIT_VIEW_BOX)
+    color = bytes.fromhex(load_drawing(avatar_id).face.portrait_background_color.lstrip("#"))
+    return _encode_webp(composite_images(np.full_like(figure, [*color, 255]), figure))
 
 
 @cache
 def render_scene(avatar_id: str) -> bytes:
     """Return the client in their room, framed like the video at twice its resolution."""
-    return _render_still(avatar_id, list(Layer), FRAME_VIEW_BOX)
+    room = cv2.resize(rasterize_room(avatar_id), None, fx=STILL_SCALE, fy=STILL_SCALE)
+    return _encode_webp(composite_images(room, _rasterize_figure(avatar_id, FRAME_VIEW_BOX)))
 
 
-def _render_still(avatar_id: str, layers: list[Layer], view_box: ViewBox) -> bytes:
+def _rasterize_figure(avatar_id: str, view_box: ViewBox) -> MatLike:
     pose = REST_POSES[Expression.NEUTRAL]
-    foreground = rasterize_layers(
+    layers = [layer for layer in Layer if layer is not Layer.ROOM]
+    return rasterize_layers(
         avatar_id, layers, view_box, eye_pose=pose.eyes, mouth_pose=pose.mouth, scale=STILL_SCALE
     )
-    background_color = load_drawing(avatar_id).face.portrait_background_color
-    image = Image.new("RGB", foreground.size, background_color)
-    image.paste(foreground, mask=foreground)
-    output = BytesIO()
-    image.save(output, "WEBP", quality=WEBP_QUALITY, method=2)
-    return output.getvalue()
+
+
+def _encode_webp(pixels: MatLike) -> bytes:
+    image = pyvips.Image.new_from_array(cv2.cvtColor(pixels, cv2.COLOR_RGBA2RGB))
+    return bytes(image.webpsave_buffer(Q=WEBP_QUALITY, effort=2))

@@ -1,13 +1,15 @@
-"""Rasterises selected layers of a drawing in a given pose."""
+"""Rasterises selected layers of a drawing in a given pose. libvips runs outside the GIL."""
 
+import logging
 from collections.abc import Sequence
 from enum import StrEnum, auto
-from io import BytesIO
 from typing import NamedTuple
 
-import resvg_py
+import cv2
+import numpy as np
+import pyvips
+from cv2.typing import MatLike
 from jinja2 import Environment, PackageLoader, StrictUndefined
-from PIL import Image
 
 from sitwith.avatars.drawing import load_drawing
 from sitwith.avatars.poses import EyePose, MouthPose
@@ -34,8 +36,21 @@ class ViewBox(NamedTuple):
     width: int
     height: int
 
+    def crop_frame(self, frame: MatLike) -> MatLike:
+        """Return a writable view of this rectangle in `frame`, which covers `FRAME_VIEW_BOX`."""
+        left, top = self.x - FRAME_VIEW_BOX.x, self.y - FRAME_VIEW_BOX.y
+        return frame[top : top + self.height, left : left + self.width]
+
 
 FRAME_VIEW_BOX = ViewBox(x=-270, y=-220, width=540, height=720)
+ROOM_BLUR_SIGMA = 2.6
+
+# Sessions render on separate threads, so the libraries' own thread pools only add contention.
+cv2.setNumThreads(0)
+pyvips.concurrency_set(1)
+pyvips.cache_set_max(0)
+# pyvips logs every operation at INFO.
+logging.getLogger("pyvips").setLevel(logging.WARNING)
 
 _templates = Environment(
     loader=PackageLoader("sitwith.avatars"),
@@ -53,8 +68,8 @@ def rasterize_layers(
     eye_pose: EyePose | None = None,
     mouth_pose: MouthPose | None = None,
     scale: int = 1,
-) -> Image.Image:
-    """Return an RGBA image. Eyes and brows require `eye_pose`; the mouth requires `mouth_pose`."""
+) -> MatLike:
+    """Return premultiplied RGBA. Eyes and brows need `eye_pose`; the mouth needs `mouth_pose`."""
     drawing = load_drawing(avatar_id)
     svg = _templates.get_template("document.svg.jinja").render(
         face=drawing.face,
@@ -66,5 +81,18 @@ def rasterize_layers(
         mouth_pose=mouth_pose,
         scale=scale,
     )
-    png = resvg_py.svg_to_bytes(svg_string=svg, skip_system_fonts=True)
-    return Image.open(BytesIO(png), formats=["PNG"])
+    image = pyvips.Image.svgload_buffer(svg.encode(), access="sequential")
+    pixels = np.frombuffer(image.write_to_memory(), np.uint8).reshape(image.height, image.width, 4)
+    return cv2.cvtColor(pixels, cv2.COLOR_RGBA2mRGBA)
+
+
+def rasterize_room(avatar_id: str) -> MatLike:
+    """Return the room at the video's resolution, out of focus."""
+    room = rasterize_layers(avatar_id, [Layer.ROOM], FRAME_VIEW_BOX)
+    return cv2.GaussianBlur(room, (0, 0), ROOM_BLUR_SIGMA)
+
+
+def composite_images(background: MatLike, foreground: MatLike) -> MatLike:
+    """Draw `foreground` over `background`. Both are premultiplied RGBA of the same size."""
+    transparency = cv2.merge([cv2.bitwise_not(cv2.extractChannel(foreground, 3))] * 4)
+    return cv2.add(foreground, cv2.multiply(background, transparency, scale=1 / 255))
