@@ -19,6 +19,7 @@ with create_engine(build_driver_url(database_url), poolclass=NullPool).connect()
     context.configure(
         connection=connection,
         target_metadata=SQLModel.metadata,
+        user_module_prefix="sqlmodel.",
         include_name=lambda name, object_type, parent_names: name not in BROKER_TABLES,
     )
     with context.begin_transaction():

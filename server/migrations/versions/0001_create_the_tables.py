@@ -12,38 +12,38 @@ down_revision = None
 def upgrade() -> None:
     op.create_table(
         "client",
-        sa.Column("id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
-        sa.Column("name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("id", sqlmodel.AutoString(), nullable=False),
+        sa.Column("name", sqlmodel.AutoString(), nullable=False),
         sa.Column("age", sa.Integer(), nullable=False),
-        sa.Column("pronouns", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
-        sa.Column("topic", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("pronouns", sqlmodel.AutoString(), nullable=False),
+        sa.Column("topic", sqlmodel.AutoString(), nullable=False),
         sa.Column(
             "difficulty",
             sa.Enum("starter", "advanced", name="difficulty", native_enum=False, length=40),
             nullable=False,
         ),
         sa.Column("sort_order", sa.Integer(), nullable=False),
-        sa.Column("tagline", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
-        sa.Column("presenting_issue", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
-        sa.Column("background", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("tagline", sqlmodel.AutoString(), nullable=False),
+        sa.Column("presenting_issue", sqlmodel.AutoString(), nullable=False),
+        sa.Column("background", sqlmodel.AutoString(), nullable=False),
         sa.Column("session_number", sa.Integer(), nullable=False),
-        sa.Column("earlier_session_notes", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
-        sa.Column("content_note", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
-        sa.Column("suited_skills", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
-        sa.Column("persona_prompt", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
-        sa.Column("video_avatar_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("earlier_session_notes", sqlmodel.AutoString(), nullable=True),
+        sa.Column("content_note", sqlmodel.AutoString(), nullable=True),
+        sa.Column("suited_skills", sqlmodel.AutoString(), nullable=False),
+        sa.Column("persona_prompt", sqlmodel.AutoString(), nullable=False),
+        sa.Column("video_avatar_id", sqlmodel.AutoString(), nullable=False),
         sa.Column("active", sa.Boolean(), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_client")),
     )
     op.create_table(
         "sign_in_code",
         sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("email_hash", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
-        sa.Column("ip_address_hash", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
-        sa.Column("code_hash", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("email_hash", sqlmodel.AutoString(), nullable=False),
+        sa.Column("ip_address_hash", sqlmodel.AutoString(), nullable=False),
+        sa.Column("code_hash", sqlmodel.AutoString(), nullable=False),
         sa.Column("attempt_count", sa.Integer(), nullable=False),
         sa.Column("is_active", sa.Boolean(), nullable=False),
-        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("created_at", sqlmodel.UTCDateTime(), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_sign_in_code")),
     )
     op.create_index(
@@ -55,8 +55,8 @@ def upgrade() -> None:
     op.create_table(
         "user_account",
         sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("email", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
-        sa.Column("display_name", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("email", sqlmodel.AutoString(), nullable=True),
+        sa.Column("display_name", sqlmodel.AutoString(), nullable=True),
         sa.Column(
             "default_approach",
             sa.Enum(
@@ -75,8 +75,8 @@ def upgrade() -> None:
             nullable=True,
         ),
         sa.Column("spoken_replies_enabled", sa.Boolean(), nullable=False),
-        sa.Column("disclaimer_accepted_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
-        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("disclaimer_accepted_at", sqlmodel.UTCDateTime(), nullable=True),
+        sa.Column("created_at", sqlmodel.UTCDateTime(), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_user_account")),
         sa.UniqueConstraint("email", name=op.f("uq_user_account_email")),
     )
@@ -84,7 +84,7 @@ def upgrade() -> None:
         "auth_token",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
-        sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("expires_at", sqlmodel.UTCDateTime(), nullable=False),
         sa.ForeignKeyConstraint(
             ["user_id"], ["user_account.id"], name=op.f("fk_auth_token_user_id"), ondelete="CASCADE"
         ),
@@ -100,8 +100,8 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("period_id", sa.Uuid(), nullable=False),
-        sa.Column("period_start", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
-        sa.Column("period_end", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("period_start", sqlmodel.UTCDateTime(), nullable=False),
+        sa.Column("period_end", sqlmodel.UTCDateTime(), nullable=False),
         sa.Column("monthly_credits", sa.Integer(), nullable=False),
         sa.Column("credits_used", sa.Integer(), nullable=False),
         sa.Column(
@@ -116,7 +116,7 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
-        sa.Column("free_period_anchor", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("free_period_anchor", sqlmodel.UTCDateTime(), nullable=False),
         sa.CheckConstraint(
             "credits_used BETWEEN 0 AND monthly_credits",
             name=op.f("ck_entitlement_balance_in_range"),
@@ -133,7 +133,7 @@ def upgrade() -> None:
         "practice_session",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
-        sa.Column("client_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("client_id", sqlmodel.AutoString(), nullable=False),
         sa.Column(
             "approach",
             sa.Enum(
@@ -186,8 +186,8 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
-        sa.Column("started_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
-        sa.Column("ended_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("started_at", sqlmodel.UTCDateTime(), nullable=False),
+        sa.Column("ended_at", sqlmodel.UTCDateTime(), nullable=True),
         sa.Column(
             "end_reason",
             sa.Enum(
@@ -211,10 +211,10 @@ def upgrade() -> None:
         sa.Column("minutes_billed", sa.Integer(), nullable=False),
         sa.Column("credits_charged", sa.Integer(), nullable=False),
         sa.Column("elapsed_ms", sa.Integer(), nullable=False),
-        sa.Column("last_activity_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
-        sa.Column("last_input_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
-        sa.Column("paused_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
-        sa.Column("transcription_started_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("last_activity_at", sqlmodel.UTCDateTime(), nullable=False),
+        sa.Column("last_input_at", sqlmodel.UTCDateTime(), nullable=False),
+        sa.Column("paused_at", sqlmodel.UTCDateTime(), nullable=True),
+        sa.Column("transcription_started_at", sqlmodel.UTCDateTime(), nullable=True),
         sa.Column("connection_generation", sa.Integer(), nullable=False),
         sa.ForeignKeyConstraint(
             ["client_id"], ["client.id"], name=op.f("fk_practice_session_client_id")
@@ -261,7 +261,7 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
-        sa.Column("at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("at", sqlmodel.UTCDateTime(), nullable=False),
         sa.ForeignKeyConstraint(
             ["session_id"],
             ["practice_session.id"],
@@ -294,7 +294,7 @@ def upgrade() -> None:
         sa.Column("retry_count", sa.Integer(), nullable=False),
         sa.Column("run_count", sa.Integer(), nullable=False),
         sa.Column("is_running", sa.Boolean(), nullable=False),
-        sa.Column("stale_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("stale_at", sqlmodel.UTCDateTime(), nullable=True),
         sa.ForeignKeyConstraint(
             ["session_id"],
             ["practice_session.id"],
@@ -309,10 +309,10 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("session_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
-        sa.Column("body", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("body", sqlmodel.AutoString(), nullable=False),
         sa.Column("version", sa.BigInteger(), sa.Identity(always=False), nullable=False),
-        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
-        sa.Column("updated_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("created_at", sqlmodel.UTCDateTime(), nullable=False),
+        sa.Column("updated_at", sqlmodel.UTCDateTime(), nullable=False),
         sa.ForeignKeyConstraint(
             ["session_id"],
             ["practice_session.id"],
@@ -329,7 +329,7 @@ def upgrade() -> None:
     op.create_table(
         "session_summary",
         sa.Column("session_id", sa.Uuid(), nullable=False),
-        sa.Column("overall_text", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("overall_text", sqlmodel.AutoString(), nullable=False),
         sa.Column("mean_rating", sa.Numeric(precision=3, scale=2), nullable=False),
         sa.Column("details", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.ForeignKeyConstraint(
@@ -350,11 +350,11 @@ def upgrade() -> None:
             sa.Enum("user", "client", name="speaker", native_enum=False, length=40),
             nullable=False,
         ),
-        sa.Column("text", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("text", sqlmodel.AutoString(), nullable=False),
         sa.Column("started_at_ms", sa.Integer(), nullable=False),
         sa.Column("silence_ms", sa.Integer(), nullable=True),
         sa.Column("analysis", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
-        sa.Column("nonverbal_cue", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("nonverbal_cue", sqlmodel.AutoString(), nullable=True),
         sa.Column(
             "emotion",
             sa.Enum(
@@ -421,9 +421,9 @@ def upgrade() -> None:
         ),
         sa.Column("skill_error_codes", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("rating", sa.Integer(), nullable=False),
-        sa.Column("strength", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
-        sa.Column("rationale", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
-        sa.Column("suggestion", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("strength", sqlmodel.AutoString(), nullable=False),
+        sa.Column("rationale", sqlmodel.AutoString(), nullable=False),
+        sa.Column("suggestion", sqlmodel.AutoString(), nullable=False),
         sa.Column("has_alternative", sa.Boolean(), nullable=False),
         sa.Column("quotations", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("is_bookmarked", sa.Boolean(), nullable=False),
@@ -462,7 +462,7 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
-        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("created_at", sqlmodel.UTCDateTime(), nullable=False),
         sa.ForeignKeyConstraint(
             ["turn_id"], ["turn.id"], name=op.f("fk_reply_report_turn_id"), ondelete="CASCADE"
         ),
@@ -473,10 +473,10 @@ def upgrade() -> None:
         sa.Column("turn_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("attempt_number", sa.Integer(), nullable=False),
-        sa.Column("text", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("text", sqlmodel.AutoString(), nullable=False),
         sa.Column("card", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
-        sa.Column("reply_text", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
-        sa.Column("reply_nonverbal_cue", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("reply_text", sqlmodel.AutoString(), nullable=False),
+        sa.Column("reply_nonverbal_cue", sqlmodel.AutoString(), nullable=True),
         sa.Column("is_user_at_risk", sa.Boolean(), nullable=False),
         sa.ForeignKeyConstraint(
             ["turn_id"], ["turn.id"], name=op.f("fk_turn_attempt_turn_id"), ondelete="CASCADE"
