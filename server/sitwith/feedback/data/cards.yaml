@@ -1,0 +1,49 @@
+# Card wording that belongs to no one rule.
+no_strength:
+  - "There is little to keep from this turn."
+  - "This one is better replaced than adjusted."
+  - "Nothing here helped {name}. It is a good turn to try again."
+  - "Not this time. The reason is below."
+
+default_strengths:
+  - "{user_quote} keeps the conversation open."
+  - "Nothing in {user_quote} gets in {name}’s way."
+  - "You left {name} free to go on."
+
+default_rationales:
+  - "It does no harm, and it does not yet show what you made of {client_quote}."
+  - "A response that starts from {client_quote} would take {name} further."
+  - "Ask yourself what you wanted this turn to do for {name}."
+
+uncertainty_notes:
+  - "This turn was hard to classify, so trust your own reading if it differs."
+  - "The automatic reading of this turn is uncertain."
+  - "If you meant something else by it, set this card aside."
+
+keep_suggestions:
+  - "Keep this as it is."
+  - "Keep this as it is. More words would not add to it."
+  - "Keep this as it is, and notice what told you to respond that way."
+  - "Keep this as it is. It is worth remembering for a real session."
+  - "Keep this as it is. It did what the moment needed."
+
+outcomes:
+  went_deeper:
+    - "{They} went further: {reply_quote}."
+    - "It was after this that {they} said {reply_quote}."
+    - "Look at what came next: {reply_quote}."
+    - "{They} answered with something more personal, {reply_quote}."
+  pulled_back:
+    - "{They} pulled back: {reply_quote}."
+    - "{Their} reply, {reply_quote}, gave you nothing new."
+    - "You can hear {them} close a little in {reply_quote}."
+  rupture_started:
+    - "This is where you lost {them}: {reply_quote}."
+  rupture_repaired:
+    - "This is where {they} came back to you: {reply_quote}."
+  corrected_feeling:
+    - "{They} put you right: {reply_quote}."
+    - "{Their} correction is worth using: {reply_quote}."
+  not_ready:
+    - "{They} {were} not ready to go there yet, which you could not have known."
+    - "{They} held back this time. That tells you it matters, and needs more trust."

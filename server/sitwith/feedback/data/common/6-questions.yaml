@@ -1,0 +1,156 @@
+# Questions, and techniques that the session's approach has no rule for.
+merits:
+  - id: following_question
+    label: Open question
+    rating: 4
+    when: { tag: [open_question], question: [open], flags: [relevant, concise, follows_reflection] }
+    unless: { flags: [uncertain, stock_phrase] }
+    alternative: approach
+    summary: "Your open questions grew out of what {name} had just said"
+    strengths:
+      - "{user_quote} is short, open and built from {their} own material."
+      - "You followed {their} lead with {user_quote}."
+      - "{user_quote} asks one thing, and does not hint at the answer."
+    rationales:
+      - "It opens up {client_quote} instead of changing the subject, and you had reflected first, so it does not feel like an interview."
+      - "{name} has to stop and look in order to answer it. That takes {them} further into {client_quote}."
+      - "A question lands best on ground that a reflection has prepared, as this one did."
+
+  - id: borrowed_technique
+    label: Technique
+    rating: 3
+    when: { tag: [technique] }
+    alternative: approach
+    strengths:
+      - "{user_quote} gives {name} something definite to work on."
+      - "You offered a clear, structured step: {user_quote}."
+    rationales:
+      - "It is a reasonable move, though not a typical one for the approach you chose. Be clear with yourself why it fits {client_quote}."
+      - "A technique does most when {name} knows why you are suggesting it, and you ask afterwards what it was like."
+
+  - id: checked_understanding
+    label: Check
+    rating: 3
+    when: { tag: [closed_question], question: [check, proposal] }
+    strengths:
+      - "You checked instead of assuming: {user_quote}."
+      - "{user_quote} gives {name} the chance to say no."
+    rationales:
+      - "Checking keeps the work shared. Listen for a yes that is only polite."
+      - "A closed question is right for this. Then go back to {client_quote}."
+
+  - id: why_question
+    label: Why question
+    rating: 3
+    when: { question: [why] }
+    alternative: open_question
+    strengths:
+      - "{user_quote} shows that you want to understand."
+    rationales:
+      - "‘Why’ asks for reasons, and can sound like a call to justify {client_quote}. ‘What’ or ‘how’ gets you the experience."
+      - "Clients seldom know why, so they guess or defend themselves. Ask what happens, or what it is like."
+
+  - id: open_question
+    label: Open question
+    rating: 3
+    when: { any_tag: [open_question] }
+    alternative: approach
+    summary: "You asked open questions that left {name} room"
+    strengths:
+      - "{user_quote} cannot be answered with a yes or a no."
+      - "{user_quote} leaves {name} to choose what to tell you."
+      - "You asked openly, without suggesting an answer: {user_quote}."
+      - "You were curious, and kept it open: {user_quote}."
+    rationales:
+      - "It keeps things moving. It would do more if it started from {their} own words, {client_quote}."
+      - "A question asks {name} for more before showing what you made of {client_quote}. A few words of reflection first would do both."
+      - "This is a fair thing to ask. The most alive part of {their} last turn was {client_quote}, and that is where to aim."
+      - "You choose the direction whenever you ask, so follow the answer with a reflection and let {them} lead again."
+
+  - id: closed_question
+    label: Closed question
+    rating: 3
+    when: { tag: [closed_question] }
+    alternative: open_question
+    strengths:
+      - "{user_quote} is clear and easy to answer."
+      - "You asked for one definite thing: {user_quote}."
+      - "{user_quote} settles a point of fact."
+    rationales:
+      - "One closed question does no harm, but it can be answered in a word, and then the work is back with you."
+      - "It tests your idea. An open question about {client_quote} would bring you {name}’s."
+      - "Ask yourself whether you needed the fact. There was more to be had from {client_quote}."
+
+faults:
+  - id: leading_question
+    label: Leading question
+    rating: 2
+    when: { error: [leading_question] }
+    unless: { any_tag: [risk_assessment] }
+    alternative: open_question
+    summary: asking questions that carry their own answer
+    next_step: "If you know the answer you want, it is not a question. Start with ‘what’ or ‘how’ instead."
+    strengths:
+      - "You had a hunch, and were thinking about {their} situation."
+    rationales:
+      - "{user_quote} has its answer built in. If {name} agrees, you will not know whether it is true or polite."
+      - "This puts your view in the form of a question. {name}’s own view, {client_quote}, gets left behind."
+
+  - id: multiple_questions
+    label: Stacked questions
+    rating: 2
+    when: { error: [multiple_questions] }
+    alternative: open_question
+    summary: asking several questions at once
+    next_step: "Ask one question, then stop, even if it was not perfect."
+    strengths:
+      - "You were clearly interested."
+      - "There is a usable question in here."
+    rationales:
+      - "With several questions at once, {name} will pick the easiest or the last. {user_quote} was enough alone."
+      - "{name} has to hold your questions in mind instead of staying with {client_quote}. Choose one."
+
+  - id: closed_question_run
+    label: Closed questions
+    rating: 2
+    when: { flags: [closed_question_run] }
+    unless: { any_tag: [risk_assessment] }
+    summary: running closed questions together
+    next_step: "After any closed question, reflect the answer before you ask another."
+    strengths:
+      - "The question itself is clear."
+      - "You were building up the facts."
+    rationales:
+      - "{user_quote} makes at least three closed questions in a row. {name} is learning to answer and wait."
+      - "By now this feels like a form being filled in, and {client_quote} went by without a response."
+      - "You are collecting facts and doing all the steering. {user_quote} gives {them} nowhere to go."
+
+  - id: missed_emotion
+    label: Missed the feeling
+    rating: 2
+    when: { error: [missed_emotion] }
+    summary: "moving on when {name} had shown a feeling"
+    next_step: "When a client shows a feeling, reflect it before you ask anything."
+    strengths:
+      - "You kept the conversation going."
+      - "You showed interest in {their} life."
+      - "It is clear, and might be useful at another moment."
+    rationales:
+      - "{name} had just said {client_quote}. Going to {user_quote} leaves that feeling unanswered."
+      - "There was feeling in {client_quote}, and this goes past it. Clients quickly learn which parts you respond to."
+      - "{user_quote} can wait. {client_quote} may not be offered again."
+
+  - id: unrelated_closed_question
+    label: Change of subject
+    rating: 2
+    when: { tag: [closed_question], question: [closed], flags: [client_has_spoken] }
+    unless: { flags: [relevant, accurate, follows_reflection], any_tag: [risk_assessment, opening, ending] }
+    alternative: open_question
+    summary: steering with closed questions
+    next_step: "Let the client’s last sentence choose your next question, and open it with ‘what’ or ‘how’."
+    strengths:
+      - "It is simple to understand and to answer."
+      - "You were trying to fill in the picture."
+    rationales:
+      - "{user_quote} follows your line of thought and asks for a yes or a no. {name} was at {client_quote}."
+      - "{name} had offered {client_quote}. A closed question about something else takes the lead away from {them}."

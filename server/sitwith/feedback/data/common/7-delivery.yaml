@@ -1,0 +1,75 @@
+# Faults of wording, and turns that are not counselling.
+faults:
+  - id: unreadable_turn
+    label: Unclear turn
+    rating: 2
+    when: { input_kind: [symbols, unintelligible, other_language] }
+    summary: "turns that {name} could not follow"
+    next_step: "Use a short, whole sentence in English, so that the client and the feedback can both follow you."
+    rationales:
+      - "{user_quote} could not be read as English, so {name} had nothing to respond to. If it was a slip or was misheard, ignore this card."
+
+  - id: out_of_role
+    label: Out of role
+    rating: 2
+    when: { tag: [other], other: [out_of_role] }
+    summary: stepping out of the role-play
+    next_step: "Stay in role when you are stuck. Saying ‘let me check I have understood’ buys you time."
+    rationales:
+      - "{user_quote} speaks to the software and not to {name}. The practice is worth most when you treat it as real."
+
+  - id: small_talk
+    label: Small talk
+    rating: 2
+    when: { tag: [other], other: [small_talk], flags: [client_has_spoken] }
+    summary: drifting into conversation
+    next_step: "When you find yourself chatting, ask what you might be steering away from."
+    strengths:
+      - "It is friendly."
+    rationales:
+      - "{user_quote} is ordinary conversation. {name} had said {client_quote}, and may take this as a cue to keep things light."
+      - "Chat such as {user_quote} uses time that belongs to {name}."
+
+  - id: jargon
+    label: Jargon
+    rating: 2
+    when: { flags: [jargon] }
+    summary: using textbook language
+    next_step: "Say it as you would to a neighbour, and keep the theory for supervision."
+    strengths:
+      - "You were linking what you heard to theory."
+    rationales:
+      - "{jargon_quote} is our language and not {name}’s. It can leave a client feeling like a case, or too embarrassed to ask."
+      - "{user_quote} needs translating. Use the words that {name} uses."
+
+  - id: lengthy_turn
+    label: Too long
+    rating: 2
+    when: { flags: [lengthy] }
+    unless: { any_tag: [opening, summary, ending], flags: [accurate] }
+    summary: saying too much at once
+    next_step: "Keep to one idea a turn, in fewer words than the client used."
+    rationales:
+      - "There is too much here to take in. {name} will answer one part at most, so choose it for {them}: {user_quote} would do."
+      - "By the end of a turn this long, {name} has lost touch with {client_quote}."
+
+  - id: lengthy_reflection
+    label: Too long
+    rating: 3
+    when: { flags: [lengthy] }
+    unless: { any_tag: [opening, summary] }
+    summary: saying too much at once
+    next_step: "Keep to one idea a turn, in fewer words than the client used."
+    rationales:
+      - "The understanding is there, but it is buried. {user_quote} would have done more alone."
+
+  - id: no_recognised_skill
+    label: Unclear turn
+    rating: 2
+    when: { tag: [other], flags: [client_has_spoken] }
+    unless: { flags: [uncertain, accurate, client_asked_question] }
+    summary: "turns that did not respond to {name}"
+    next_step: "When you are unsure what to say, say back the last thing that mattered."
+    rationales:
+      - "It is hard to see how {user_quote} responds to {client_quote}, or what {name} could do with it."
+      - "{user_quote} leaves {name} to guess what you meant."
