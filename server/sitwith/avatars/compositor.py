@@ -31,12 +31,12 @@ class StaticLayers(NamedTuple):
     hair_front: MatLike
 
 
-# An entry takes 4.7 MB. The condition makes concurrent callers wait for one rasterisation.
+# An entry takes 3.6 MB. The condition makes concurrent callers wait for one rasterisation.
 @cached(LRUCache(maxsize=12), condition=Condition())
 def load_static_layers(avatar_id: str) -> StaticLayers:
     figure_layers = [Layer.HAIR_BACK, Layer.BODY, Layer.HEAD]
     return StaticLayers(
-        room=rasterize_room(avatar_id),
+        room=rasterize_room(avatar_id, FRAME_VIEW_BOX),
         figure=rasterize_layers(avatar_id, figure_layers, FRAME_VIEW_BOX),
         hair_front=rasterize_layers(avatar_id, [Layer.HAIR_FRONT], FRAME_VIEW_BOX),
     )

@@ -11,6 +11,7 @@ from pydantic import BaseModel, ConfigDict, Field
 DRAWINGS_DIRECTORY = Path(__file__).parent / "drawings"
 
 Color = Annotated[str, Field(pattern=r"^#[0-9a-f]{6}$")]
+PathData = Annotated[str, Field(pattern=r"^[\w\s.,-]+$")]
 Proportion = Annotated[float, Field(ge=0, le=1)]
 
 
@@ -68,7 +69,7 @@ class Mouth(_FaceModel):
 
 class Face(_FaceModel):
     portrait_background_color: Color
-    outline_path: str
+    outline_path: PathData
     chin_y: float
     ear_x: float | None
     neck_half_width: float

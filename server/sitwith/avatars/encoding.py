@@ -17,11 +17,11 @@ from sitwith.avatars.rasterizer import FRAME_VIEW_BOX
 
 X264_OPTIONS = {
     "preset": "ultrafast",
-    "qp": "25",
+    "qp": "26",
     "threads": "1",
     # Sub-pixel motion search and deblocking keep slow head movement small and free of blocks.
     # The colour tags describe OpenCV's conversion.
-    "x264-params": "subme=1:deblock=0,0:keyint=infinite"
+    "x264-params": "subme=1:cabac=1:deblock=0,0:keyint=infinite"
     ":colormatrix=smpte170m:colorprim=bt709:transfer=iec61966-2-1",
 }
 AAC_OPTIONS = {"b": "48k", "aac_coder": "fast"}

@@ -10,7 +10,6 @@ from cv2.typing import MatLike
 from sitwith.avatars.drawing import load_drawing
 from sitwith.avatars.poses import REST_POSES
 from sitwith.avatars.rasterizer import (
-    FRAME_VIEW_BOX,
     Layer,
     ViewBox,
     composite_images,
@@ -20,6 +19,8 @@ from sitwith.avatars.rasterizer import (
 from sitwith.core.enums import Expression
 
 PORTRAIT_VIEW_BOX = ViewBox(x=-205, y=-180, width=410, height=410)
+# The video's frame with wider margins, so that the two coincide when they fill a phone's height.
+SCENE_VIEW_BOX = ViewBox(x=-270, y=-220, width=540, height=720)
 STILL_SCALE = 2
 WEBP_QUALITY = 88
 
@@ -35,8 +36,9 @@ def render_portrait(avatar_id: str) -> bytes:
 @cache
 def render_scene(avatar_id: str) -> bytes:
     """Return the client in their room, framed like the video at twice its resolution."""
-    room = cv2.resize(rasterize_room(avatar_id), None, fx=STILL_SCALE, fy=STILL_SCALE)
-    return _encode_webp(composite_images(room, _rasterize_figure(avatar_id, FRAME_VIEW_BOX)))
+    room = rasterize_room(avatar_id, SCENE_VIEW_BOX)
+    room = cv2.resize(room, None, fx=STILL_SCALE, fy=STILL_SCALE)
+    return _encode_webp(composite_images(room, _rasterize_figure(avatar_id, SCENE_VIEW_BOX)))
 
 
 def _rasterize_figure(avatar_id: str, view_box: ViewBox) -> MatLike:

@@ -53,10 +53,12 @@ class Pose(NamedTuple):
 
 
 REST_POSES: Mapping[Expression, Pose] = {
-    Expression.NEUTRAL: Pose(EyePose(), MouthPose(smile=0.14), BodyPose()),
+    Expression.NEUTRAL: Pose(
+        EyePose(lid_closure=0.03, lower_lid_raise=0.12), MouthPose(smile=0.2), BodyPose()
+    ),
     Expression.ANXIOUS: Pose(
         EyePose(
-            lid_closure=-0.24,
+            lid_closure=-0.15,
             gaze_x=0.3,
             inner_brow_raise=0.95,
             outer_brow_raise=0.55,
@@ -74,7 +76,7 @@ REST_POSES: Mapping[Expression, Pose] = {
             outer_brow_raise=-0.6,
             brow_furrow=0.3,
         ),
-        MouthPose(smile=-0.66, chin_tension=0.3),
+        MouthPose(smile=-0.55, chin_tension=0.3),
         BodyPose(pitch=4, roll=-3, head_drop=3, shoulder_raise=-4),
     ),
     Expression.TEARFUL: Pose(
@@ -88,7 +90,7 @@ REST_POSES: Mapping[Expression, Pose] = {
             brow_furrow=0.9,
             tear_opacity=1,
         ),
-        MouthPose(stretch=0.2, smile=-0.8, lip_pressure=0.4, chin_tension=1),
+        MouthPose(stretch=0.2, smile=-0.68, lip_pressure=0.4, chin_tension=1),
         BodyPose(pitch=3, roll=2, head_drop=4, shoulder_raise=3),
     ),
     Expression.IRRITATED: Pose(
@@ -106,20 +108,26 @@ REST_POSES: Mapping[Expression, Pose] = {
     ),
     Expression.WITHDRAWN: Pose(
         EyePose(
-            lid_closure=0.42, gaze_x=-0.9, gaze_y=0.8, inner_brow_raise=-0.05, outer_brow_raise=-0.4
+            lid_closure=0.5,
+            lid_slant=0.3,
+            lower_lid_raise=-0.2,
+            gaze_x=-0.6,
+            gaze_y=1,
+            inner_brow_raise=0.05,
+            outer_brow_raise=-0.6,
         ),
         MouthPose(stretch=-0.2, smile=-0.14, lip_pressure=0.4),
-        BodyPose(yaw=-13, pitch=8, roll=-2, lean=-5, head_drop=8, shoulder_raise=-5),
+        BodyPose(yaw=-14, pitch=9, roll=-2, lean=-2, head_drop=7, shoulder_raise=-5),
     ),
     Expression.WARM: Pose(
         EyePose(
             lid_closure=0.04,
-            lower_lid_raise=0.6,
+            lower_lid_raise=0.75,
             inner_brow_raise=0.2,
             outer_brow_raise=0.3,
             cheek_raise=1,
         ),
-        MouthPose(stretch=0.5, smile=1, lip_pressure=0.2),
+        MouthPose(stretch=0.7, smile=0.95, lip_pressure=0.2),
         BodyPose(roll=3, pitch=-1),
     ),
 }

@@ -42,7 +42,7 @@ class ViewBox(NamedTuple):
         return frame[top : top + self.height, left : left + self.width]
 
 
-FRAME_VIEW_BOX = ViewBox(x=-270, y=-220, width=540, height=720)
+FRAME_VIEW_BOX = ViewBox(x=-208, y=-220, width=416, height=720)
 ROOM_BLUR_SIGMA = 2.6
 
 # Sessions render on separate threads, so the libraries' own thread pools only add contention.
@@ -55,7 +55,8 @@ logging.getLogger("pyvips").setLevel(logging.WARNING)
 _templates = Environment(
     loader=PackageLoader("sitwith.avatars"),
     undefined=StrictUndefined,
-    autoescape=True,
+    # `Face` admits only numbers, colours and path data, so no value needs escaping.
+    autoescape=False,
     auto_reload=False,
 )
 
@@ -86,9 +87,9 @@ def rasterize_layers(
     return cv2.cvtColor(pixels, cv2.COLOR_RGBA2mRGBA)
 
 
-def rasterize_room(avatar_id: str) -> MatLike:
+def rasterize_room(avatar_id: str, view_box: ViewBox) -> MatLike:
     """Return the room at the video's resolution, out of focus."""
-    room = rasterize_layers(avatar_id, [Layer.ROOM], FRAME_VIEW_BOX)
+    room = rasterize_layers(avatar_id, [Layer.ROOM], view_box)
     return cv2.GaussianBlur(room, (0, 0), ROOM_BLUR_SIGMA)
 
 

@@ -12,8 +12,8 @@ from sitwith.avatars.poses import BodyPose
 from sitwith.avatars.rasterizer import FRAME_VIEW_BOX, ViewBox
 
 # Outside HEAD_VIEW_BOX only `shoulder_raise` moves the figure. Outside BODY_VIEW_BOX nothing does.
-HEAD_VIEW_BOX = ViewBox(x=-160, y=-176, width=320, height=384)
-BODY_VIEW_BOX = ViewBox(x=-240, y=-176, width=480, height=496)
+HEAD_VIEW_BOX = ViewBox(x=-152, y=-176, width=304, height=384)
+BODY_VIEW_BOX = ViewBox(x=-208, y=-176, width=416, height=496)
 GRID_STEP = 8
 NECK_PIVOT_Y = 110
 

@@ -1,5 +1,5 @@
 portrait_background_color: "#dbe8ec"
-outline_path: M0 -122 C54 -122 87 -92 87 -40 87 -22 89 -8 89 14 89 38 86 72 78 90 71 105 44 123 30 132 22 137 12 138 0 138 -12 138 -22 137 -30 132 -44 123 -71 105 -78 90 -86 72 -89 38 -89 14 -89 -8 -87 -22 -87 -40 -87 -92 -54 -122 0 -122 Z
+outline_path: M0 -122 C54 -122 87 -92 87 -40 87 -22 89 -8 89 14 89 40 87 72 78 90 70 106 46 124 32 132 24 136 14 138 0 138 -14 138 -24 136 -32 132 -46 124 -70 106 -78 90 -87 72 -89 40 -89 14 -89 -8 -87 -22 -87 -40 -87 -92 -54 -122 0 -122 Z
 chin_y: 138
 ear_x: 89
 neck_half_width: 49
@@ -29,8 +29,8 @@ nose:
   bridge_half_width: 8
   tip_drop: 1.5
 mouth:
-  upper_lip_color: "#5c322b"
-  lower_lip_color: "#8a4e44"
+  upper_lip_color: "#6b3b31"
+  lower_lip_color: "#93594b"
   y: 86
   half_width: 30
   upper_lip_height: 9
