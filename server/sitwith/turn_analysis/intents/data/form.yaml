@@ -1,0 +1,84 @@
+# Intents that are answered by their form and the material at hand, so no case lists them.
+reflection:
+  description: A statement that gives back what the client said
+  examples: |
+    (it sounds like|sounds as if|it seems|so|I hear that|what I'm hearing is that|I get the sense that|it's as though|and yet|and still|even now) {clause}
+    {clause}(, and|, but|, and yet|, so|, even though|, and then|, because|, while) {clause}
+    {clause}
+    (you feel|you're feeling|you sound|you seem|you're|it leaves you|you must feel|that left you|and you end up) {emotion} (|about {topic}|because {clause}|and {emotion})
+    (that|it|{topic}) (sounds|must be|seems|must have been|feels) (really|so|very|incredibly|) (hard|exhausting|lonely|painful|frightening|stressful|heavy|difficult|relentless|awful|confusing)
+    (that's|what|such) a (lot to carry|heavy load|lonely place to be|long time|painful thing to believe|big change|lot of pressure|hard way to live|big number|powerful image)
+    there's (a real|so much|a kind of|some|no) (sadness|fear|rest|let-up|relief|weight|tiredness|room for you|pride|longing|warmth) (in that|there|about {topic}|underneath)
+    (so|and|) {topic} (matters|has taken over|is always there|never stops|has changed|weighs on you|is the hardest part|stayed with you|meant a lot)
+    (like|as if|almost as if) you're (holding your breath|waiting for something to go wrong|on your own with it|behind glass|running on empty|on trial|not allowed to stop)
+    (not|less) {emotion}(, more|, but|, then. More) {emotion}
+    (nobody|no one) (sees|knows|asks|noticed) (what it costs you|how hard it is|how you really are|what you're carrying)
+    (you don't know|you can't see|you're not sure|you wonder) (what to do|how to stop|who you are|why it happened|what they think|where it ends|how long you can keep going)
+    (you want|you wish|you'd love|you long|you need) (to rest|it to stop|to be seen|things to be different|someone to notice|to get back to normal)
+    (let me see if I've got this|to sum up|so far you've told me that|we've talked about {topic} and how|just to recap), {clause}
+    (every day|all on your own|four in the morning|years of it|all that time|just gone|never enough|that's high|nothing at all|over and over)
+    (mm|right|okay|I see|yes|oh|wow|gosh|of course|good|great|that's helpful|that's useful to know|I understand|fair enough|that's nice|oh right)
+hypothesis:
+  description: A reflection or a guess about the client's experience, put as a yes-or-no question
+  examples: |
+    (is it|does it feel|is it a bit|is it almost) (that|like|as if|as though) {clause}
+    (do you|did you|do you ever|do you sometimes|does that make you|does it leave you) feel (like {clause}|{emotion}|{emotion} about {topic}|that {clause})
+    (are you|were you) (feeling|) {emotion} (|about {topic}|that {clause})
+    (would it be fair to say|could it be that|might it be that|do you think that|am I right that|are you saying|do you mean|would you say|is it because) {clause}
+    I (wonder|am wondering) (if|whether) ({clause}|you feel {emotion}|there's some sadness there too|that's lonely|underneath you're {emotion})
+    (is|was) (that|it|{topic}) (hard|difficult|stressful|lonely|upsetting|tiring|frightening|painful|important|a worry) (for you|)
+    does (that|it|{topic}) (bother|worry|upset|frighten|hurt|annoy|get to|matter to) you
+check:
+  description: Asks whether the counsellor has understood or been understood
+  examples: |
+    (have I got|did I get|am I getting|do I have|am I hearing|have I understood) (that|this|it|you) (right|about right|correctly|)
+    (is|does) (that|this|any of that) (right|fair|close|it|accurate|sound right|fit|ring true|make sense|resonate|land|capture it|seem fair|match your experience|feel right|sound about right) (|for you|at all)
+    (is that|would that be) (how it is|how it feels|what you mean|a fair summary|the right word|near the mark|too strong a word)
+    (or|) (am I|is that) (way off|off the mark|wrong|on the right track)
+    (have I missed|did I miss|am I missing|have I left out) (anything|something)
+    (tell me|correct me|do say) if (I'm wrong|I've got that wrong|that doesn't fit)
+    how does that (fit|land|sit) (with you|for you|with your experience|)
+    (do you|can you) (see|recognise) (that|what I mean|that pattern)
+proposal:
+  description: Asks for consent to do something
+  examples: |
+    (would it be|is it|is that|would that be|does that sound|does that feel|is all that) (okay|all right|alright|acceptable|manageable) (|with you|for you|so far)
+    (would it be okay|is it all right|would you mind|do you mind) if (we|I) (tried something|asked a few questions|took some notes|looked at that together|shared a thought|offered an observation|slowed down)
+    (shall|can|could) we (try something|give it a go|do that|look at that together|try an exercise|start there|work on that|map it out)
+    (would you be|are you) (willing|happy|open|up for it|ready) (to try|to try something|to give it a go|to look at that|to that|to start|)
+    how (does|would) that sound (|to you|as a plan)
+    (can|may|could) I (ask you something|share something|make a suggestion|check something|offer a thought|ask a personal question)
+    (would that|do you think that would|might that) (help|be useful|be helpful|work|be worth a try)
+    (could you|do you think you could) (do|try|manage) that
+elaboration:
+  description: Invites the client to say more
+  examples: |
+    (can you|could you|would you|do you want to|would you like to|) (tell me|say|talk|share) (more|a bit more|a little more|a little|some more) (|about that|about {topic})
+    (tell me|talk to me|I'd like to hear|I'd like to know more|I'm curious|I'm interested to hear) about (that|{topic})
+    (go on|carry on|keep going|please continue|and|say more|and then|what else|what more is there)
+    (can|could|shall) we (go back to|come back to|talk about|explore|turn to|look at) {topic}
+    (what about|how about|how is|how are things with|what's going on with|what's happening with) {topic}
+    (help me understand|can you describe|can you expand on|could you unpack|can you elaborate on) (that|it|{topic})
+    what (were you going to say|were you about to say|is the rest of that sentence|was the other thing)
+clarification:
+  description: Asks what the client meant by a word
+  examples: |
+    what do you mean (|by that|by {emotion}|by {topic}|when you say {clause}|exactly)
+    when you say ({emotion}|{clause}|{topic}), what (do you mean|does that mean|does that look like|are you referring to|does that involve)
+    (in what way|how so|how do you mean|in what sense|meaning what|like what|such as|{emotion} how)
+    what (kind|sort|type) of (things|thing|{emotion}|stuff|mistakes|problems|trouble)
+    what does ({emotion}|fine|managing|coping|that word|normal|good enough|properly) (mean|look like|involve) (|for you|exactly)
+    (can you|could you) (explain|clarify|be more specific about) (that|what you mean)
+detail:
+  description: Asks for a particular that only a follow-up can supply
+  examples: |
+    (who|where) (was|is) (that|there|it|with you)
+    where (were you|did you go|do you go|did it happen|do you keep it|does {person} live)
+    what (time|day|colour|year|make|size) (was|is) (it|that)
+    what (is|was) ({person}|it|the place) called
+    what (was|is) (in|on) (it|the letter|the box|the message|the list)
+    what did (it|the message|the letter|the note) say
+    how (many|big|far|old) (people|is it|was it|are there|is {person}|were there)
+    (do|did) you (have|own|keep|use|drive|watch|read|buy|bring) (a car|a garden|one|it|the news|a list|them)
+    (have you|did you) (ever|) (been|go|gone|reply|open it|answer|ring|finish it|see it) (there|abroad|back|)
+    (is|was) (it|that|there) (a big place|far|nearby|at home|in the morning|anyone else there|a large company)

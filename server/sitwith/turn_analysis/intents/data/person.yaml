@@ -1,0 +1,46 @@
+# Questions about someone in the client's life. Every person answers each of them.
+description:
+  description: Who the person is and what they are like
+  examples: |
+    (what is|what was) {person} like (|as a person|when you were young)
+    (tell me|can you tell me|could you say a bit|I'd like to hear|tell me more) about {person}
+    (who is|who's|sorry, who is) ({person}|that)
+    (how would you describe|can you describe|what kind of person is|what sort of man was) {person}
+    what (does|did) {person} do (for work|for a living)
+relationship:
+  description: How the two of them get on, and for how long
+  fallbacks: description
+  examples: |
+    (how is|what is|what was|how would you describe|tell me about) your relationship with {person} (like|)
+    (how do|do|did|how did) you (get on|get along) (with {person}|well|together)
+    (are|were) you (close|close to {person}|two close)
+    how (are|were|have) things (been|) (between you|with {person}|between you and {person}|between the two of you)
+    how (long have you known|did you meet|often do you see|often do you speak to) {person}
+    (is|was) {person} (supportive|understanding|kind|approachable|nice|strict|there for you|easy to talk to)
+has_told:
+  description: What the person knows
+  fallbacks: others_view, support
+  examples: |
+    (have you|did you|have you ever|have you been able to) (told|tell|talked to|talk to|spoken to|speak to|said this to|opened up to|mentioned it to|shared this with) ({person}|anyone|anybody) (|about it|about {topic}|how you feel)
+    (does|do|did) ({person}|anyone|anyone else|they) (know|realise|have any idea|understand) (|about this|how you feel|how bad it is|that {clause}|you're here)
+    (how much|what) (does|do) ({person}|they) know
+    (who|who else) (knows|have you told)
+    is {person} aware (of it|of {topic}|)
+person_response:
+  description: What the person does and says about the client's trouble
+  fallbacks: others_view, aftermath
+  examples: |
+    (how|what) (did|does) {person} (react|respond|say|do|take it|reply) (|then|to that|when that happens|when {clause})
+    what (was|is) (his|her|their) (reaction|response|answer)
+    how (has|is) {person} (been|being) (about it|with you|about {topic})
+    (did|does) {person} (say|do) anything
+say_to:
+  description: What the client would like to say to the person
+  requires_trust: true
+  fallbacks: empty_chair, wish
+  examples: |
+    what (would you like|do you want|would you want|do you wish you could|do you need) (to say to|to tell|say to|tell|to ask) {person}
+    if you could (say anything to|tell|be honest with) {person}, what would (you say|it be)
+    what do you (wish|want) {person} (knew|understood|to know|to understand|could see)
+    if {person} (were|was) here (now|), what would you (say|tell them|want to say)
+    what (has gone|was left|is still) unsaid
