@@ -1,0 +1,83 @@
+import Check from "lucide-react-native/icons/check"
+import { View } from "react-native"
+
+import { createThemedStyles, radius, sizes, spacing } from "@/theme"
+
+import { Icon } from "./Icon"
+import { Sheet } from "./Sheet"
+import { Text } from "./Text"
+import { Touchable } from "./Touchable"
+
+export interface Option<Value> {
+  value: Value
+  label: string
+  description?: string
+}
+
+interface OptionSheetProps<Value> {
+  isVisible: boolean
+  title: string
+  options: readonly Option<Value>[]
+  selectedValue: Value | undefined
+  onSelect: (value: Value) => void
+  onClose: () => void
+}
+
+/** A single-choice list in a sheet, which closes once an option is chosen. */
+export function OptionSheet<Value>({
+  options,
+  selectedValue,
+  onSelect,
+  ...sheetProps
+}: OptionSheetProps<Value>) {
+  const styles = useStyles()
+  return (
+    <Sheet {...sheetProps}>
+      <View role="radiogroup" style={styles.list}>
+        {options.map(({ value, label, description }) => {
+          const isSelected = value === selectedValue
+          return (
+            <Touchable
+              key={label}
+              role="radio"
+              aria-label={label}
+              aria-checked={isSelected}
+              accessibilityHint={description}
+              style={[styles.option, isSelected && styles.selected]}
+              onPress={() => {
+                onSelect(value)
+                sheetProps.onClose()
+              }}
+            >
+              <View style={styles.labels}>
+                <Text weight="semibold" color={isSelected ? "accent" : "text"}>
+                  {label}
+                </Text>
+                {!!description && (
+                  <Text variant="small" color="textSecondary">
+                    {description}
+                  </Text>
+                )}
+              </View>
+              {isSelected && <Icon icon={Check} color="accent" />}
+            </Touchable>
+          )
+        })}
+      </View>
+    </Sheet>
+  )
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  list: { marginHorizontal: -spacing.xs },
+  option: {
+    minHeight: sizes.touchTarget,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    padding: spacing.xs,
+    borderRadius: radius.md,
+  },
+  selected: { backgroundColor: colors.accentSurface },
+  labels: { flex: 1 },
+}))

@@ -1,0 +1,87 @@
+import type { ReactNode } from "react"
+import { ScrollView, type StyleProp, View, type ViewStyle } from "react-native"
+import { KeyboardAvoidingView } from "react-native-keyboard-controller"
+import { useSafeAreaInsets } from "react-native-safe-area-context"
+
+import { type ColorName, createThemedStyles, spacing, useColors } from "@/theme"
+
+interface ScreenProps {
+  children: ReactNode
+  header?: ReactNode
+  /** A bar that stays above the home indicator and the keyboard. */
+  footer?: ReactNode
+  /** "fixed" fills the space without padding, for a screen that has its own list. */
+  layout?: "scroll" | "fixed"
+  /** The tab bar already clears the bottom inset. */
+  isTab?: boolean
+  /** False lets the content run under the status bar. */
+  hasTopInset?: boolean
+  background?: ColorName
+  contentStyle?: StyleProp<ViewStyle>
+}
+
+export function Screen({
+  children,
+  header,
+  footer,
+  layout = "scroll",
+  isTab = false,
+  hasTopInset = true,
+  background = "background",
+  contentStyle,
+}: ScreenProps) {
+  const styles = useStyles()
+  const colors = useColors()
+  const insets = useSafeAreaInsets()
+  const bottomInset = isTab ? 0 : insets.bottom
+  const contentBottomInset = footer ? 0 : bottomInset
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the home indicator, so the bottom inset slides behind it.
+      keyboardVerticalOffset={-bottomInset}
+      style={[
+        styles.fill,
+        { backgroundColor: colors[background], paddingTop: hasTopInset ? insets.top : 0 },
+      ]}
+    >
+      {header}
+      {layout === "scroll" ? (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[
+            styles.scrollContent,
+            { paddingBottom: spacing.md + contentBottomInset },
+            contentStyle,
+          ]}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[styles.fill, { paddingBottom: contentBottomInset }, contentStyle]}>
+          {children}
+        </View>
+      )}
+      {!!footer && (
+        <View style={[styles.footer, { paddingBottom: spacing.sm + bottomInset }]}>{footer}</View>
+      )}
+    </KeyboardAvoidingView>
+  )
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  fill: { flex: 1 },
+  scrollContent: {
+    flexGrow: 1,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingTop: spacing.xxs,
+  },
+  footer: {
+    gap: spacing.xs,
+    paddingHorizontal: spacing.md,
+    paddingTop: spacing.sm,
+    backgroundColor: colors.surface,
+  },
+}))

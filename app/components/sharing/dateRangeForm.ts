@@ -1,0 +1,49 @@
+import { endOfDay } from "date-fns/endOfDay"
+import { format } from "date-fns/format"
+import { isValid } from "date-fns/isValid"
+import { parse } from "date-fns/parse"
+import { t } from "i18next"
+import { type InferType, object, string } from "yup"
+
+import type { DateRange } from "@/services/sharing/cpdLog"
+
+/** Day first, as in Britain, or ISO order. A two-digit year must be tried before a full one. */
+const DATE_FORMATS = ["d M yy", "d M yyyy", "d MMMM yy", "d MMMM yyyy", "yyyy M d"]
+
+export function parseDateInput(text: string): Date | undefined {
+  const normalizedText = text.replace(/[\s/.,-]+/g, " ").trim()
+  const now = new Date()
+  return DATE_FORMATS.map((dateFormat) => parse(normalizedText, dateFormat, now)).find(isValid)
+}
+
+const dateSchema = string()
+  .defined()
+  .test(
+    "date",
+    () => t("sharing.cpd.invalidDate"),
+    (text) => parseDateInput(text) !== undefined,
+  )
+
+export const dateRangeSchema = object({
+  from: dateSchema,
+  to: dateSchema.test(
+    "order",
+    () => t("sharing.cpd.reversedRange"),
+    (to, { parent }) => {
+      const [start, end] = [parent.from, to].map(parseDateInput)
+      return !start || !end || start <= end
+    },
+  ),
+})
+
+export type DateRangeValues = InferType<typeof dateRangeSchema>
+
+/** Returns the range that includes both local days, or undefined while a field is invalid. */
+export function parseDateRange({ from, to }: DateRangeValues): DateRange | undefined {
+  const [start, end] = [from, to].map(parseDateInput)
+  return start && end && start <= end ? { start, end: endOfDay(end) } : undefined
+}
+
+export function formatDateRange({ start, end }: DateRange): DateRangeValues {
+  return { from: format(start, "dd/MM/yyyy"), to: format(end, "dd/MM/yyyy") }
+}

@@ -1,0 +1,37 @@
+export const clientLibrary = {
+  allDifficulties: "All",
+  topic: "Topic",
+  allTopics: "All topics",
+  clientCount_one: "{{count}} client",
+  clientCount_other: "{{count}} clients",
+  locked: "Locked",
+  offline: "You’re offline. You can still read the briefs.",
+  noMatchesTitle: "No one matches",
+  noMatchesMessage: "There’s no client with that topic at that level.",
+  clearFilters: "Clear filters",
+  emptyMessage: "There are no clients to practise with just now.",
+} as const
+
+export const clientDetail = {
+  simulated: "Simulated",
+  sessionOrdinals: [
+    "First session",
+    "Second session",
+    "Third session",
+    "Fourth session",
+    "Fifth session",
+    "Sixth session",
+    "Seventh session",
+    "Eighth session",
+    "Ninth session",
+  ],
+  sessionNumber: "Session {{number}}",
+  contentNote: "Content note: {{note}}",
+  presentingIssue: "Presenting issue",
+  background: "Background",
+  earlierSessions: "Your notes from earlier sessions",
+  suitedSkills: "Good for practising",
+  framing: "{{name}} is a simulated client, written for training. No real person takes part.",
+  practise: "Practise",
+  unlock: "Unlock with a plan",
+} as const

@@ -1,0 +1,1 @@
+export const plans = { title: "Plans" } as const

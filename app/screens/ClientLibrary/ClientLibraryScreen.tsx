@@ -1,0 +1,94 @@
+import { useScrollToTop } from "@react-navigation/native"
+import { useRef, useState } from "react"
+import { useTranslation } from "react-i18next"
+import { ScrollView, StyleSheet, View } from "react-native"
+
+import { EmptyState } from "@/components/EmptyState"
+import { OfflineBanner } from "@/components/OfflineBanner"
+import { QueryState } from "@/components/QueryState"
+import { Screen } from "@/components/Screen"
+import { TabHeader } from "@/components/TabHeader"
+import type { TabScreenProps } from "@/navigators/routes"
+import { useClients } from "@/queries/clients"
+import type { Client } from "@/services/api/types"
+import { spacing } from "@/theme"
+
+import { ClientCard, ClientCardSkeleton } from "./ClientCard"
+import { type ClientFilter, filterClients } from "./clientFilter"
+import { FilterBar } from "./FilterBar"
+
+const SKELETON_CARD_COUNT = 5
+
+export function ClientLibraryScreen({ navigation }: TabScreenProps<"Clients">) {
+  const { t } = useTranslation()
+  const clientsQuery = useClients()
+  const clients = clientsQuery.data ?? []
+  const [filter, setFilter] = useState<ClientFilter>({})
+  const listRef = useRef<ScrollView>(null)
+  useScrollToTop(listRef)
+
+  function changeFilter(nextFilter: ClientFilter) {
+    setFilter(nextFilter)
+    listRef.current?.scrollTo({ y: 0, animated: false })
+  }
+
+  function openClient({ id: clientId, locked }: Client) {
+    navigation.navigate(locked ? "Plans" : "ClientDetail", { clientId })
+  }
+
+  function renderClients() {
+    const matchingClients = filterClients(clients, filter)
+    if (matchingClients.length > 0) {
+      return matchingClients.map((client) => (
+        <ClientCard key={client.id} client={client} onPress={() => openClient(client)} />
+      ))
+    }
+    if (clients.length === 0) {
+      return (
+        <EmptyState
+          illustration="chairs"
+          message={t("clientLibrary.emptyMessage")}
+          action={{ label: t("common.retry"), onPress: () => void clientsQuery.refetch() }}
+        />
+      )
+    }
+    return (
+      <EmptyState
+        illustration="search"
+        title={t("clientLibrary.noMatchesTitle")}
+        message={t("clientLibrary.noMatchesMessage")}
+        action={{ label: t("clientLibrary.clearFilters"), onPress: () => setFilter({}) }}
+      />
+    )
+  }
+
+  return (
+    <Screen isTab layout="fixed" header={<TabHeader title={t("tabs.Clients")} />}>
+      <FilterBar clients={clients} filter={filter} onChange={changeFilter} />
+      {clients.length > 0 && (
+        <OfflineBanner message={t("clientLibrary.offline")} style={styles.banner} />
+      )}
+      <ScrollView ref={listRef} contentContainerStyle={[styles.cards, styles.list]}>
+        <QueryState query={clientsQuery} skeleton={<LibrarySkeleton />}>
+          {renderClients}
+        </QueryState>
+      </ScrollView>
+    </Screen>
+  )
+}
+
+function LibrarySkeleton() {
+  return (
+    <View style={styles.cards}>
+      {Array.from({ length: SKELETON_CARD_COUNT }, (_, index) => (
+        <ClientCardSkeleton key={index} />
+      ))}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  banner: { marginHorizontal: spacing.md, marginBottom: spacing.sm },
+  cards: { gap: spacing.sm },
+  list: { flexGrow: 1, paddingHorizontal: spacing.md, paddingBottom: spacing.md },
+})

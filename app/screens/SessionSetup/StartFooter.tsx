@@ -1,0 +1,59 @@
+import { useNavigation } from "@react-navigation/native"
+import { format } from "date-fns/format"
+import WifiOff from "lucide-react-native/icons/wifi-off"
+import { useState } from "react"
+import { useTranslation } from "react-i18next"
+
+import { Banner } from "@/components/Banner"
+import { Button } from "@/components/Button"
+import type { Client, Entitlement, SessionMode } from "@/services/api/types"
+import { refreshConnectivity, useIsOnline } from "@/services/network"
+
+import { CostSummary } from "./CostSummary"
+import { getAffordableMinutes } from "./sessionCost"
+
+interface StartFooterProps {
+  client: Client
+  entitlement: Entitlement
+  mode: SessionMode
+  onStart: () => void
+}
+
+/** The cost of the session, the Start button, and the reason when a session cannot start. */
+export function StartFooter({ client, entitlement, mode, onStart }: StartFooterProps) {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const isOnline = useIsOnline()
+  const [wasPressedOffline, setWasPressedOffline] = useState(false)
+  const needsPlan = client.locked || getAffordableMinutes(entitlement, mode) === 0
+  const planMessage = client.locked
+    ? t("errors.client_locked")
+    : t("sessionSetup.insufficient", { date: format(entitlement.periodEnd, "d MMMM") })
+
+  function openPlans() {
+    navigation.navigate("Plans", client.locked ? { clientId: client.id } : undefined)
+  }
+
+  function handleStart() {
+    setWasPressedOffline(!isOnline)
+    if (isOnline) onStart()
+    else refreshConnectivity()
+  }
+
+  return (
+    <>
+      <CostSummary entitlement={entitlement} mode={mode} />
+      {needsPlan && (
+        <Banner
+          tone="warning"
+          message={planMessage}
+          action={{ label: t("common.seePlans"), onPress: openPlans }}
+        />
+      )}
+      {wasPressedOffline && !isOnline && (
+        <Banner tone="warning" icon={WifiOff} message={t("sessionSetup.offline")} />
+      )}
+      <Button label={t("sessionSetup.start")} disabled={needsPlan} onPress={handleStart} />
+    </>
+  )
+}

@@ -1,0 +1,13 @@
+import type { ApisauceInstance } from "apisauce"
+
+import type { TokenStore } from "./auth/tokenStore"
+import type { LiveSessionServices } from "./liveSessionServices"
+
+/** What the app needs from its environment. Each entry point builds its own implementations. */
+export interface Services {
+  apiUrl: string
+  httpClient: ApisauceInstance
+  tokenStore: TokenStore
+  openDeviceSettings: () => Promise<void>
+  liveSession: LiveSessionServices
+}

@@ -1,0 +1,34 @@
+import { deleteItemAsync, getItem, setItemAsync } from "expo-secure-store"
+
+const STORAGE_KEY = "sitwith.credentials"
+
+/** `userId` is stored with the token so that an offline launch can select that user's cache. */
+export interface Credentials {
+  token: string
+  userId: string
+}
+
+export interface TokenStore {
+  readCredentials(): Credentials | null
+  saveCredentials(credentials: Credentials): Promise<void>
+  clearCredentials(): Promise<void>
+}
+
+export class SecureTokenStore implements TokenStore {
+  readCredentials(): Credentials | null {
+    try {
+      return JSON.parse(getItem(STORAGE_KEY) ?? "null") as Credentials | null
+    } catch {
+      // The keystore throws when it can no longer decrypt the entry. Signing in overwrites it.
+      return null
+    }
+  }
+
+  saveCredentials(credentials: Credentials): Promise<void> {
+    return setItemAsync(STORAGE_KEY, JSON.stringify(credentials))
+  }
+
+  clearCredentials(): Promise<void> {
+    return deleteItemAsync(STORAGE_KEY)
+  }
+}

@@ -1,0 +1,16 @@
+import { openSettings } from "expo-linking"
+
+import { createHttpClient } from "./api/httpClient"
+import { SecureTokenStore } from "./auth/tokenStore"
+import { deviceLiveSessionServices } from "./deviceLiveSessionServices"
+import type { Services } from "./Services"
+
+export function createDeviceServices(apiUrl: string): Services {
+  return {
+    apiUrl,
+    httpClient: createHttpClient(apiUrl),
+    tokenStore: new SecureTokenStore(),
+    openDeviceSettings: openSettings,
+    liveSession: deviceLiveSessionServices,
+  }
+}

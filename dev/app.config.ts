@@ -1,0 +1,14 @@
+import "tsx/cjs"
+
+import type { ExpoConfig } from "expo/config"
+
+import { createBaseConfig } from "../app.config"
+
+export default function createDevConfig(): ExpoConfig {
+  return {
+    ...createBaseConfig("../assets"),
+    platforms: ["ios", "android", "web"],
+    web: { favicon: "../assets/splash-icon.png" },
+    extra: { apiUrl: process.env.API_URL },
+  }
+}

@@ -1,0 +1,11 @@
+import { registerRootComponent } from "expo"
+
+import { App } from "@/App"
+
+import { createDevServices } from "./createDevServices"
+
+const services = createDevServices()
+
+registerRootComponent(function DevApp() {
+  return <App services={services} />
+})

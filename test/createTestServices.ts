@@ -1,0 +1,17 @@
+import type { Services } from "@/services/Services"
+
+import { API_URL, httpClient } from "./fakeApi"
+import { FakeTokenStore } from "./FakeTokenStore"
+import { createFakeLiveSessionServices } from "../dev/liveSession/fakeLiveSessionServices"
+
+/** Services for a signed-in user, whose requests go to `fakeApi`. */
+export function createTestServices(overrides: Partial<Services> = {}): Services {
+  return {
+    apiUrl: API_URL,
+    httpClient,
+    tokenStore: new FakeTokenStore({ token: "test-token", userId: "user-1" }),
+    openDeviceSettings: jest.fn().mockResolvedValue(undefined),
+    liveSession: createFakeLiveSessionServices(),
+    ...overrides,
+  }
+}
