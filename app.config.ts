@@ -1,4 +1,5 @@
 import type { ExpoConfig } from "expo/config"
+import { AndroidConfig, withGradleProperties } from "expo/config-plugins"
 
 const ACCENT_COLOR = "#8F1A5B"
 const MICROPHONE_PERMISSION =
@@ -59,10 +60,26 @@ export function createBaseConfig(assetsDirectory: string): ExpoConfig {
   }
 }
 
+/** Android limits AsyncStorage to 6 MB by default, which the offline cache would outgrow. */
+function withLargerAsyncStorage(config: ExpoConfig): ExpoConfig {
+  return withGradleProperties(config, (gradleConfig) => ({
+    ...gradleConfig,
+    modResults: AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+      gradleConfig.modResults,
+      "AsyncStorage_db_size_in_MB",
+      "200",
+    ),
+  }))
+}
+
 export default function createProductionConfig(): ExpoConfig {
   const apiUrl = process.env.API_URL
   if (!apiUrl || !/^https?:\/\//.test(apiUrl)) {
     throw new Error(`API_URL must be the server's http(s) address, but API_URL=${apiUrl}`)
   }
-  return { ...createBaseConfig("./assets"), platforms: ["ios", "android"], extra: { apiUrl } }
+  return withLargerAsyncStorage({
+    ...createBaseConfig("./assets"),
+    platforms: ["ios", "android"],
+    extra: { apiUrl },
+  })
 }

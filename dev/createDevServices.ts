@@ -5,6 +5,7 @@ import { getApiUrl } from "@/config/apiUrl"
 import { createDeviceServices } from "@/services/createDeviceServices"
 import type { Services } from "@/services/Services"
 
+import { BrowserSharingService } from "./BrowserSharingService"
 import { BrowserTokenStore } from "./BrowserTokenStore"
 import { browserLiveSessionServices } from "./liveSession/browserLiveSessionServices"
 
@@ -22,6 +23,7 @@ function createBrowserStandIns(): Partial<Services> {
     tokenStore: new BrowserTokenStore(),
     openDeviceSettings: async () => alert("Change this site's permissions in the address bar."),
     liveSession: browserLiveSessionServices,
+    sharing: new BrowserSharingService(),
   }
 }
 

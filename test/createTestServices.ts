@@ -12,6 +12,12 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     tokenStore: new FakeTokenStore({ token: "test-token", userId: "user-1" }),
     openDeviceSettings: jest.fn().mockResolvedValue(undefined),
     liveSession: createFakeLiveSessionServices(),
+    sharing: {
+      sharePdf: jest.fn(),
+      shareCsv: jest.fn(),
+      shareText: jest.fn(),
+      deleteSharedFiles: jest.fn(),
+    },
     ...overrides,
   }
 }

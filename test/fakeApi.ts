@@ -19,6 +19,7 @@ export function resetFakeApi(): void {
   fakeApi.onGet("/me/entitlement").reply(200, buildEntitlement())
   fakeApi.onGet("/plans").reply(200, buildPage(planValues.map(buildPlan)))
   fakeApi.onGet("/clients").reply(200, buildPage(buildCatalogue()))
+  fakeApi.onGet("/reflections").reply(200, buildPage([]))
 }
 
 /** Returns the parsed JSON bodies of the requests made to `url`, oldest first. */

@@ -7,9 +7,11 @@ import { GestureHandlerRootView } from "react-native-gesture-handler"
 
 import type { RootStackParams, TabParams } from "@/navigators/routes"
 import { createQueryClient } from "@/queries/createQueryClient"
+import { ReflectionProvider } from "@/queries/ReflectionProvider"
 import { AuthProvider } from "@/services/auth/AuthProvider"
 import type { Services } from "@/services/Services"
 import { ServicesProvider } from "@/services/ServicesProvider"
+import { UserStorageProvider } from "@/services/storage/UserStorageProvider"
 
 import { createTestServices } from "./createTestServices"
 
@@ -51,7 +53,11 @@ export function createTestProviders(options: ProviderOptions = {}) {
       <GestureHandlerRootView>
         <ServicesProvider services={services}>
           <AuthProvider>
-            <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+            <QueryClientProvider client={queryClient}>
+              <UserStorageProvider>
+                <ReflectionProvider>{children}</ReflectionProvider>
+              </UserStorageProvider>
+            </QueryClientProvider>
           </AuthProvider>
         </ServicesProvider>
       </GestureHandlerRootView>

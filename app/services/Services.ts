@@ -2,6 +2,7 @@ import type { ApisauceInstance } from "apisauce"
 
 import type { TokenStore } from "./auth/tokenStore"
 import type { LiveSessionServices } from "./liveSessionServices"
+import type { SharingService } from "./sharing/SharingService"
 
 /** What the app needs from its environment. Each entry point builds its own implementations. */
 export interface Services {
@@ -10,4 +11,5 @@ export interface Services {
   tokenStore: TokenStore
   openDeviceSettings: () => Promise<void>
   liveSession: LiveSessionServices
+  sharing: SharingService
 }

@@ -4,6 +4,7 @@ import { createHttpClient } from "./api/httpClient"
 import { SecureTokenStore } from "./auth/tokenStore"
 import { deviceLiveSessionServices } from "./deviceLiveSessionServices"
 import type { Services } from "./Services"
+import { DeviceSharingService } from "./sharing/DeviceSharingService"
 
 export function createDeviceServices(apiUrl: string): Services {
   return {
@@ -12,5 +13,6 @@ export function createDeviceServices(apiUrl: string): Services {
     tokenStore: new SecureTokenStore(),
     openDeviceSettings: openSettings,
     liveSession: deviceLiveSessionServices,
+    sharing: new DeviceSharingService(),
   }
 }

@@ -13,6 +13,7 @@ export const errors = {
   client_locked: "Advanced clients come with any paid plan.",
   insufficient_credits: "You don’t have enough credits for this session.",
   session_not_found: "This session has been deleted.",
+  session_still_live: "This session is still running. End it first.",
   onboarding_incomplete: "Finish setting up your profile before you start a session.",
   session_already_live: "You have a session open on another device.",
   turn_too_long: "A turn can be up to 2,000 characters.",

@@ -10,6 +10,7 @@ import { reflection } from "./reflection"
 import { review } from "./review"
 import { sessionSetup } from "./sessionSetup"
 import { settings } from "./settings"
+import { sharing } from "./sharing"
 import * as terms from "./terms"
 
 export const en = {
@@ -27,6 +28,7 @@ export const en = {
   review,
   sessionSetup,
   settings,
+  sharing,
   support,
   tabs,
 }
