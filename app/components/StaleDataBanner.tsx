@@ -1,21 +1,25 @@
 import { useTranslation } from "react-i18next"
+import type { StyleProp, ViewStyle } from "react-native"
 
 import { useIsOnline } from "@/services/network"
 
 import { Banner } from "./Banner"
 import { OfflineBanner } from "./OfflineBanner"
-import type { QuerySnapshot } from "./QueryState"
 
 interface StaleDataBannerProps {
-  query: QuerySnapshot<unknown>
+  query: { isRefetchError: boolean; refetch: () => unknown }
   offlineMessage?: string
+  style?: StyleProp<ViewStyle>
 }
 
 /** Says that the data on screen is cached, because the device is offline or a refetch failed. */
-export function StaleDataBanner({ query, offlineMessage }: StaleDataBannerProps) {
+export function StaleDataBanner({ query, offlineMessage, style }: StaleDataBannerProps) {
   const { t } = useTranslation()
-  if (!useIsOnline()) return <OfflineBanner message={offlineMessage} />
-  if (!query.error) return null
-  const retryAction = { label: t("common.retry"), onPress: () => void query.refetch() }
-  return <Banner tone="warning" message={t("history.refreshFailed")} action={retryAction} />
+  const { isRefetchError, refetch } = query
+  if (!useIsOnline()) return <OfflineBanner message={offlineMessage} style={style} />
+  if (!isRefetchError) return null
+  const action = { label: t("common.retry"), onPress: () => void refetch() }
+  return (
+    <Banner tone="warning" message={t("history.refreshFailed")} action={action} style={style} />
+  )
 }

@@ -1,0 +1,38 @@
+import { useSyncExternalStore } from "react"
+import { useTranslation } from "react-i18next"
+import { StyleSheet, View } from "react-native"
+
+import { Header } from "@/components/Header"
+import { Screen } from "@/components/Screen"
+import { Skeleton } from "@/components/Skeleton"
+import type { RootScreenProps } from "@/navigators/routes"
+import { useReflectionStore } from "@/queries/ReflectionProvider"
+import { useServerReflections } from "@/queries/reflections"
+import { radius, sizes, spacing } from "@/theme"
+
+import { ReflectionForm } from "./ReflectionForm"
+
+export function ReflectionScreen({ route }: RootScreenProps<"Reflection">) {
+  const { t } = useTranslation()
+  const store = useReflectionStore()
+  const hasStoreSettled = useSyncExternalStore(store.subscribe, store.getHasLoadSettled)
+  // Offline or after an error the user can still write, because saving keeps any other text.
+  const { isLoading, isFetched } = useServerReflections()
+
+  if (hasStoreSettled && (isFetched || !isLoading)) {
+    return <ReflectionForm key={route.params.sessionId} sessionId={route.params.sessionId} />
+  }
+  return (
+    <Screen header={<Header title={t("reflection.title")} />}>
+      <View accessible aria-busy aria-label={t("common.loading")} style={styles.skeleton}>
+        <Skeleton width="60%" height={sizes.touchTarget} borderRadius={radius.md} />
+        <Skeleton height={sizes.touchTarget} borderRadius={radius.md} />
+        <Skeleton height={280} borderRadius={radius.md} />
+      </View>
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({
+  skeleton: { gap: spacing.sm },
+})

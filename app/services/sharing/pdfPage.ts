@@ -1,0 +1,2 @@
+/** A4, in points. */
+export const pdfPage = { width: 595, height: 842, margin: 48 } as const
