@@ -1,0 +1,131 @@
+export const review = {
+  title: "Review",
+  writeReflection: "Write reflection",
+  editReflection: "Edit reflection",
+  practiseAgain: "Practise again",
+  disclaimer:
+    "{{name}} is a simulated client, and this feedback is automatic. It can misread you. Treat it as a prompt for supervision, not an assessment.",
+  endReason: {
+    user: "You ended the session.",
+    cap: "The session reached its time limit.",
+    credits: "The session ended when your credits ran out.",
+    error: "The session ended because of an error.",
+    idle_timeout: "The session ended after five idle minutes.",
+    connection_lost: "The session ended when the connection was lost.",
+    server_error: "The session ended because of a fault on our side.",
+    open: "The session is still closing. This can take a minute.",
+  },
+  status: {
+    pending: { title: "Feedback generating…", message: "You can read the transcript meanwhile." },
+    failed: {
+      title: "Feedback didn’t generate",
+      message_one: "Your transcript is safe. You have {{count}} free retry left.",
+      message_other: "Your transcript is safe. You have {{count}} free retries left.",
+    },
+    exhausted: {
+      title: "No retries left",
+      message:
+        "Sorry, we couldn’t write feedback for this session. You can still read the transcript and reflect on it.",
+    },
+    tooShort: {
+      title: "Too short for feedback.",
+      message: "Feedback needs at least two turns from you.",
+    },
+    offline: { title: "You’re offline", message: "Feedback will load when you’re connected." },
+    loadFailedTitle: "Feedback didn’t load",
+    ready: "Your feedback is ready.",
+  },
+  summary: {
+    outOfFive: "out of 5",
+    meanRatingLabel: "Mean rating {{rating}} out of 5",
+    safetyFault: "Safety first: {{label}}",
+    goToTurn: "Go to turn {{number}}",
+    nextStep: "Next time",
+    strengths: "What went well",
+  },
+  focus: {
+    title: "Your focus: {{skill}}",
+    outcome: {
+      met: "Done well",
+      partly_met: "Partly there",
+      not_met: "Not yet",
+      not_reached: "Not reached",
+    },
+    metCriterion: "Done: {{label}}",
+    unmetCriterion: "Not done: {{label}}",
+  },
+  openness: {
+    title: "How open {{name}} was",
+    hint: "Tap a point to go to that turn.",
+    point: "Turn {{number}}, {{percent}}% open",
+    keyMoment: "Turn {{number}} · {{label}}",
+  },
+  counts: {
+    wordShare: "{{percent}}%",
+    wordShareLabel: "your share of the talking",
+    ratio: "{{reflections}} : {{questions}}",
+    ratioLabel: "reflections to questions",
+    themes: "{{reached}} of {{total}}",
+    themesLabel: "deeper themes reached",
+  },
+  transcript: {
+    title: "Transcript",
+    filter: { all: "All", keyMoments: "Key moments", bookmarked: "For supervision" },
+    empty: {
+      all: "Nothing was said in this session.",
+      keyMoments: "No turn stood out, for better or worse.",
+      bookmarked: "Tap “For supervision” on a card to keep that turn here and in your PDF.",
+    },
+    userCaption: "You · Turn {{number}} · {{time}}",
+  },
+  card: {
+    label: "Feedback on turn {{number}}",
+    strength: "What worked",
+    rationale: "Why this rating",
+    alternative: "Another way to say it",
+    quotation: "“{{text}}”",
+    tryAgain: "Try this turn again",
+    seeAttempts: "See your tries",
+    bookmark: "For supervision",
+    bookmarkFailed: "That wasn’t saved. {{reason}}",
+  },
+  rating: {
+    value: "{{rating}}/5",
+    label: "Rated {{rating}} out of 5: {{anchor}}",
+    hint: "Shows what the ratings mean",
+    title: "What the ratings mean",
+    note: "Each turn is rated for the approach you chose, on what you could know at that moment. Length earns nothing.",
+    anchors: {
+      1: {
+        label: "Unhelpful",
+        description: "Dismisses, judges, breaks a boundary or ignores a clear risk cue.",
+      },
+      2: {
+        label: "Partly there",
+        description:
+          "Well meant, but misses the feeling, leads, is mistimed or works against the approach.",
+      },
+      3: { label: "Sound", description: "Accurate and fitting. The starting point." },
+      4: {
+        label: "Skilful",
+        description: "Specific to this client and well timed. Reaches just below the surface.",
+      },
+      5: {
+        label: "Exceptional",
+        description: "Precise and economical at a moment that matters. Rare.",
+      },
+    },
+  },
+  attempt: {
+    title: "Try turn {{number}} again",
+    original: "You said · rated {{rating}}/5",
+    caption: "Try {{number}}",
+    replyCaption: "{{name}} would have said",
+    inputLabel: "What would you say instead?",
+    placeholder: "Another response. No real client details.",
+    remaining_one: "{{count}} try left. It’s free, and your ratings don’t change.",
+    remaining_other: "{{count}} tries left. They’re free, and your ratings don’t change.",
+    send: "See what happens",
+    announcement: "Rated {{rating}} out of 5. {{name}} would have said: {{reply}}",
+  },
+} as const

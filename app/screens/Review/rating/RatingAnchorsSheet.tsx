@@ -1,0 +1,61 @@
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+
+import { Badge } from "@/components/Badge"
+import { Sheet } from "@/components/Sheet"
+import { Text } from "@/components/Text"
+import { createThemedStyles, radius, spacing } from "@/theme"
+import { getRatingTone } from "@/utils/getRatingTone"
+
+import { findNearestRating, ratingValues } from "./ratingValues"
+
+interface RatingAnchorsSheetProps {
+  rating: number
+  onClose: () => void
+}
+
+export function RatingAnchorsSheet({ rating, onClose }: RatingAnchorsSheetProps) {
+  const { t } = useTranslation()
+  const styles = useStyles()
+  return (
+    <Sheet isVisible title={t("review.rating.title")} onClose={onClose}>
+      <View>
+        {ratingValues.map((value) => (
+          <View
+            key={value}
+            accessible
+            style={[styles.row, value === findNearestRating(rating) && styles.current]}
+          >
+            <Badge
+              label={t("review.rating.value", { rating: value })}
+              tone={getRatingTone(value)}
+              style={styles.value}
+            />
+            <View style={styles.labels}>
+              <Text weight="semibold">{t(`review.rating.anchors.${value}.label`)}</Text>
+              <Text variant="small" color="textSecondary">
+                {t(`review.rating.anchors.${value}.description`)}
+              </Text>
+            </View>
+          </View>
+        ))}
+      </View>
+      <Text variant="small" color="textSecondary">
+        {t("review.rating.note")}
+      </Text>
+    </Sheet>
+  )
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: {
+    flexDirection: "row",
+    alignItems: "flex-start",
+    gap: spacing.sm,
+    padding: 10,
+    borderRadius: radius.md,
+  },
+  current: { backgroundColor: colors.background },
+  value: { minWidth: 40, justifyContent: "center" },
+  labels: { flex: 1 },
+}))
