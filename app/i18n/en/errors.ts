@@ -24,4 +24,6 @@ export const errors = {
   audio_too_long: "A spoken turn can last up to two minutes.",
   audio_too_large: "That recording is over 12 MB. Please try a shorter turn.",
   audio_not_accepted: "Your recording couldn’t be sent while the session was paused.",
+  attempt_limit_reached: "You’ve used your three tries for this turn.",
+  feedback_not_ready: "Your feedback isn’t ready yet.",
 } as const
