@@ -5,6 +5,10 @@ import { API_PORT, API_URL } from "./addresses"
 
 export { expect }
 
+export function createUniqueEmail(): string {
+  return `${randomUUID()}@example.com`
+}
+
 export async function openApp(page: Page): Promise<void> {
   await page.goto(`/?apiPort=${API_PORT}`)
 }
@@ -47,9 +51,19 @@ export async function startSession(page: Page, clientName: string, mode = "Text"
   await pressButton(page, "Start session")
 }
 
+export async function sendTurn(page: Page, text: string): Promise<void> {
+  await page.getByLabel("Your reply").fill(text)
+  await pressButton(page, "Send")
+  await expect(page.getByLabel(`You: ${text}`)).toBeVisible()
+}
+
+export async function endSession(page: Page): Promise<void> {
+  await pressButton(page, "End session")
+  await pressButton(page, "End and review")
+  await expect(page.getByRole("heading", { name: "Review" })).toBeVisible()
+}
+
 interface Fixtures {
-  /** An address that no other test uses. */
-  email: string
   /** The Client Library of a new Free account. */
   libraryPage: Page
 }
@@ -62,10 +76,9 @@ export const test = base.extend<Fixtures>({
     await provideFixture(page)
     expect(pageErrors).toEqual([])
   },
-  email: ({}, provideFixture) => provideFixture(`${randomUUID()}@example.com`),
-  libraryPage: async ({ page, email }, provideFixture) => {
+  libraryPage: async ({ page }, provideFixture) => {
     await openApp(page)
-    await signIn(page, email)
+    await signIn(page, createUniqueEmail())
     await completeProfile(page)
     await provideFixture(page)
   },
