@@ -76,6 +76,7 @@ class RuleSet(DataModel):
 
 
 class ApproachRules(RuleSet):
+    description: str
     techniques: frozenset[TechniqueKind] = frozenset()
     excluded_rule_ids: frozenset[str] = frozenset()
     # Suggestions for when the case has no example response left.

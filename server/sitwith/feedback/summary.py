@@ -144,7 +144,7 @@ class SummaryWriter:
         return self._renderer.render_variant(templates, values).text, fault.next_step
 
     def _describe_approach_use(self) -> tuple[str, str]:
-        """Return a note if none of the approach's own moves was made, and a next step's template."""
+        """Return a note if the approach's own moves are absent, and a next step's template."""
         rules = self._approach_rules
         ratings = [rated.rating for rated in self._record.rated_exchanges]
         if any(merit in rules.merits for rating in ratings for merit in rating.merits):

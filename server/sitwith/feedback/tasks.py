@@ -5,13 +5,17 @@ from celery import Celery
 
 from sitwith.core.clock import Clock
 from sitwith.core.database import Database
-from sitwith.core.task_queue import CeleryTaskQueue, schedule_task
+from sitwith.core.task_queue import TaskQueue, schedule_task
 from sitwith.feedback import jobs
 from sitwith.feedback.generator import FeedbackGenerator
 
 
 def register_tasks(
-    celery_app: Celery, database: Database, clock: Clock, generator: FeedbackGenerator
+    celery_app: Celery,
+    database: Database,
+    clock: Clock,
+    task_queue: TaskQueue,
+    generator: FeedbackGenerator,
 ) -> None:
     @celery_app.task(name=jobs.GENERATE_TASK_NAME, shared=False)
     def generate_feedback(session_id: str) -> None:
@@ -20,6 +24,6 @@ def register_tasks(
     @celery_app.task(name="feedback.enqueue_stale_jobs", shared=False)
     def enqueue_stale_jobs() -> None:
         with database.open_session() as db_session:
-            jobs.enqueue_stale_jobs(db_session, CeleryTaskQueue(celery_app), clock.get_time())
+            jobs.enqueue_stale_jobs(db_session, task_queue, clock.get_time())
 
     schedule_task(celery_app, enqueue_stale_jobs.name, timedelta(seconds=15))

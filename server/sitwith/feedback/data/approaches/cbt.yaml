@@ -1,5 +1,6 @@
-# Rewards collaboration, specifics, guided discovery and tasks.
-# Marks down arguing, lecturing and drifting.
+description: >-
+  Rewards collaboration, specifics, guided discovery and tasks.
+  Marks down arguing, lecturing and drifting.
 techniques: [agenda, thought_identification, belief_rating, evidence, alternative_view, downward_arrow, formulation, task, grounding, scaling, meaning, next_step]
 excluded_rule_ids: [reflected_feeling, reflected_meaning]
 alternatives:

@@ -1,4 +1,5 @@
-# Rewards description, meaning, choice and values. Marks down fixing, diagnosing and moralising.
+description: >-
+  Rewards description, meaning, choice and values. Marks down fixing, diagnosing and moralising.
 techniques: [meaning, values, choice, autonomy, present_awareness]
 alternatives:
   - "You said ‘{client_words}’. What is it like to live with that?"

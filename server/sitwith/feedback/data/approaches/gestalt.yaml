@@ -1,5 +1,6 @@
-# Rewards present awareness, contact and agreed experiments.
-# Marks down "why" questions and explaining.
+description: >-
+  Rewards present awareness, contact and agreed experiments.
+  Marks down "why" questions and explaining.
 techniques: [present_awareness, empty_chair, enactment, grounding, dream]
 alternatives:
   - "As you say ‘{client_words}’, what do you notice in your body?"

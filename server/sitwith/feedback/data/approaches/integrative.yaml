@@ -1,4 +1,5 @@
-# Rewards fit to this client, and agreed shifts. Marks down jumping between techniques.
+description: >-
+  Rewards fit to this client, and agreed shifts. Marks down jumping between techniques.
 excluded_rule_ids: [borrowed_technique]
 alternatives:
   - "You said ‘{client_words}’. Would it help more to stay with how that feels, or to look at what keeps it going?"

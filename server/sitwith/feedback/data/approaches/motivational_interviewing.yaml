@@ -1,4 +1,5 @@
-# Rewards complex reflection, change talk and autonomy. Marks down persuading and confronting.
+description: >-
+  Rewards complex reflection, change talk and autonomy. Marks down persuading and confronting.
 techniques: [importance_confidence, decisional_balance, change_talk, autonomy, values, scaling, next_step, choice, resources, agenda]
 excluded_rule_ids: [reflected_feeling, reflected_meaning]
 alternatives:

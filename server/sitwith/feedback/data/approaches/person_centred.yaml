@@ -1,5 +1,6 @@
-# Rewards the client's frame, empathy and acceptance.
-# Marks down leading, advice, interpretation and runs of questions.
+description: >-
+  Rewards the client's frame, empathy and acceptance.
+  Marks down leading, advice, interpretation and runs of questions.
 excluded_rule_ids: [reflected_feeling]
 alternatives:
   - "‘{client_words}’. I want to be sure I understand what that is like for you."

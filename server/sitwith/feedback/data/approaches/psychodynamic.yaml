@@ -1,5 +1,6 @@
-# Rewards attention to affect, defence, pattern and transference.
-# Marks down reassurance, and early or certain interpretation.
+description: >-
+  Rewards attention to affect, defence, pattern and transference.
+  Marks down reassurance, and early or certain interpretation.
 techniques: [dream, free_association, transference, defence, pattern, past_link, meaning, present_awareness]
 excluded_rule_ids: [certain_interpretation]
 alternatives:

@@ -1,5 +1,6 @@
-# Rewards best hopes, exceptions, scaling and resources.
-# Marks down seeking causes, and forced positivity.
+description: >-
+  Rewards best hopes, exceptions, scaling and resources.
+  Marks down seeking causes, and forced positivity.
 techniques: [best_hopes, miracle_question, exception, scaling, resources, next_step, agenda, importance_confidence]
 excluded_rule_ids: [reflected_feeling, reflected_meaning]
 alternatives:
