@@ -11,6 +11,7 @@ from io import BytesIO
 from pathlib import Path
 
 import av
+import cv2
 from cv2.typing import MatLike
 from PIL import Image, ImageDraw
 from scipy.io import wavfile
@@ -35,7 +36,7 @@ def create_tile(frame: MatLike, label: str) -> Image.Image:
 def render_expression_tiles(avatar_id: str) -> Iterator[Image.Image]:
     frames = render_frames(avatar_id, REST_POSES.values())
     for expression, frame in zip(REST_POSES, frames, strict=True):
-        yield create_tile(frame, f"{avatar_id}: {expression}")
+        yield create_tile(cv2.cvtColor(frame, cv2.COLOR_YUV2RGB_I420), f"{avatar_id}: {expression}")
 
 
 def render_reply_tiles(

@@ -20,7 +20,7 @@ BLINK_LID_CLOSURES = (0.55, 1, 0.55)
 BREATH_HEIGHT_PIXELS = 1.5
 # The compositor redraws only the head while `shoulder_raise` is unchanged, so breathing is
 # quantised to a step too small to see.
-BREATH_STEP_PIXELS = 0.25
+BREATH_STEP_PIXELS = 0.3
 JAW_DROP_PIXELS = 4
 
 
@@ -63,17 +63,20 @@ def plan_reply_poses(
     visemes: Sequence[Viseme], expression: Expression, previous_expression: Expression
 ) -> list[Pose]:
     """Return one pose per viseme, from the rest pose of `previous_expression` to `expression`'s."""
+    mannerisms = MANNERISMS[expression]
     times = np.arange(len(visemes), dtype=np.float64) / FRAME_RATE
     start, end = REST_POSES[previous_expression], REST_POSES[expression]
     face_progress = ease_between(times, 0, min(FACE_TRANSITION_SECONDS, times[-1]))
     body_progress = ease_between(times, 0, min(BODY_TRANSITION_SECONDS, times[-1]))
-    # Each mouth is halfway between its own viseme and the next: lips move ahead of the sound.
+    # Each mouth is halfway between its own viseme and the next, as lips move ahead of the sound.
+    # Two silences at each end close the mouth in the first and last frames.
     padded_visemes = [Viseme.SILENCE] * 2 + list(visemes[2:-1]) + [Viseme.SILENCE] * 2
     poses = []
     for index in range(len(times)):
         rest_mouth = interpolate_pose(start.mouth, end.mouth, face_progress[index])
         mouth, next_mouth = (
-            _shape_mouth(rest_mouth, viseme) for viseme in padded_visemes[index : index + 2]
+            _shape_mouth(rest_mouth, viseme, mannerisms)
+            for viseme in padded_visemes[index : index + 2]
         )
         poses.append(
             Pose(
@@ -85,8 +88,8 @@ def plan_reply_poses(
     # Seeding from the speech varies the movement between clips and keeps each clip reproducible.
     generator = np.random.default_rng(zlib.crc32("".join(visemes).encode()))
     openings = np.array([pose.mouth.opening for pose in poses])
-    motion = _plan_speech_motion(times, openings, MANNERISMS[expression], generator)
-    return _apply_motion(poses, motion, MANNERISMS[expression])
+    motion = _plan_speech_motion(times, openings, mannerisms, generator)
+    return _apply_motion(poses, motion, mannerisms)
 
 
 def _plan_speech_motion(
@@ -127,16 +130,14 @@ def _plan_breathing(times: FloatArray, duration: float, mannerisms: Mannerisms) 
     """Fit a whole number of breaths into `duration`. A short clip gets one shallow breath."""
     breath_count = duration / mannerisms.breath_seconds
     phase = times / duration * max(1, round(breath_count))
-    height = np.sin(np.pi * phase) ** 2 * BREATH_HEIGHT_PIXELS * min(1, breath_count)
+    height: FloatArray = np.sin(np.pi * phase) ** 2 * BREATH_HEIGHT_PIXELS * min(1, breath_count)
     return np.round(height / BREATH_STEP_PIXELS) * BREATH_STEP_PIXELS
 
 
-def _shape_mouth(rest_mouth: MouthPose, viseme: Viseme) -> MouthPose:
+def _shape_mouth(rest_mouth: MouthPose, viseme: Viseme, mannerisms: Mannerisms) -> MouthPose:
     if viseme is Viseme.SILENCE:
         return rest_mouth
-    return VISEME_POSES[viseme]._replace(
-        smile=rest_mouth.smile * 0.75, chin_tension=rest_mouth.chin_tension * 0.4
-    )
+    return VISEME_POSES[viseme]._replace(smile=mannerisms.speech_smile)
 
 
 def _apply_motion(poses: Sequence[Pose], motion: Motion, mannerisms: Mannerisms) -> list[Pose]:

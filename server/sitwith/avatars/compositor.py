@@ -5,8 +5,10 @@ from functools import lru_cache
 from threading import Condition
 from typing import NamedTuple
 
+import numpy as np
 from cachetools import LRUCache, cached
 from cv2.typing import MatLike
+from numpy.typing import NDArray
 
 from sitwith.avatars.poses import EyePose, MouthPose, Pose
 from sitwith.avatars.rasterizer import (
@@ -17,14 +19,15 @@ from sitwith.avatars.rasterizer import (
     rasterize_layers,
     rasterize_room,
 )
-from sitwith.avatars.warp import BODY_VIEW_BOX, HEAD_VIEW_BOX, warp_figure
+from sitwith.avatars.warp import SHOULDERS_VIEW_BOX, find_head_view_box, warp_figure
+from sitwith.avatars.yuv import FrameBuffer, convert_to_yuva
 
 EYES_VIEW_BOX = ViewBox(x=-80, y=-68, width=160, height=118)
 MOUTH_VIEW_BOX = ViewBox(x=-50, y=50, width=100, height=78)
 
 
 class StaticLayers(NamedTuple):
-    """The frame-sized layers that no pose changes. Threads share them, so they are read-only."""
+    """The frame-sized YUVA layers that no pose changes. Threads share them: never write to one."""
 
     room: MatLike
     figure: MatLike
@@ -36,28 +39,30 @@ class StaticLayers(NamedTuple):
 def load_static_layers(avatar_id: str) -> StaticLayers:
     figure_layers = [Layer.HAIR_BACK, Layer.BODY, Layer.HEAD]
     return StaticLayers(
-        room=rasterize_room(avatar_id, FRAME_VIEW_BOX),
-        figure=rasterize_layers(avatar_id, figure_layers, FRAME_VIEW_BOX),
-        hair_front=rasterize_layers(avatar_id, [Layer.HAIR_FRONT], FRAME_VIEW_BOX),
+        room=convert_to_yuva(rasterize_room(avatar_id, FRAME_VIEW_BOX)),
+        figure=convert_to_yuva(rasterize_layers(avatar_id, figure_layers, FRAME_VIEW_BOX)),
+        hair_front=convert_to_yuva(rasterize_layers(avatar_id, [Layer.HAIR_FRONT], FRAME_VIEW_BOX)),
     )
 
 
-def render_frames(avatar_id: str, poses: Iterable[Pose]) -> Iterator[MatLike]:
-    """Yield one RGBA frame per pose. Every frame is the same buffer, redrawn where it changed."""
+def render_frames(avatar_id: str, poses: Iterable[Pose]) -> Iterator[NDArray[np.uint8]]:
+    """Yield one YUV 4:2:0 frame per pose. Each is the same buffer, redrawn where it changed."""
     layers = load_static_layers(avatar_id)
     figure = composite_images(layers.figure, layers.hair_front)
-    frame = composite_images(layers.room, figure)
+    frame = FrameBuffer(layers.room)
+    frame.draw_region(figure, FRAME_VIEW_BOX)
+    head_view_box = find_head_view_box(figure)
     previous_shoulder_raise = None
     for pose in poses:
         EYES_VIEW_BOX.crop_frame(figure)[:] = _render_eyes(avatar_id, pose.eyes)
         MOUTH_VIEW_BOX.crop_frame(figure)[:] = _render_mouth(avatar_id, pose.mouth)
-        have_shoulders_moved = pose.body.shoulder_raise != previous_shoulder_raise
+        changed_view_boxes = [head_view_box]
+        if pose.body.shoulder_raise != previous_shoulder_raise:
+            changed_view_boxes.append(SHOULDERS_VIEW_BOX)
         previous_shoulder_raise = pose.body.shoulder_raise
-        view_box = BODY_VIEW_BOX if have_shoulders_moved else HEAD_VIEW_BOX
-        view_box.crop_frame(frame)[:] = composite_images(
-            view_box.crop_frame(layers.room), warp_figure(figure, pose.body, view_box)
-        )
-        yield frame
+        for view_box in changed_view_boxes:
+            frame.draw_region(warp_figure(figure, pose.body, view_box), view_box)
+        yield frame.pixels
 
 
 @lru_cache(maxsize=512)  # An entry takes 76 kB.
@@ -75,5 +80,5 @@ def _render_mouth(avatar_id: str, pose: MouthPose) -> MatLike:
 def _composite_feature(avatar_id: str, feature: MatLike, view_box: ViewBox) -> MatLike:
     """Return `view_box` of the figure, with `feature` between the face and the front hair."""
     layers = load_static_layers(avatar_id)
-    face = composite_images(view_box.crop_frame(layers.figure), feature)
+    face = composite_images(view_box.crop_frame(layers.figure), convert_to_yuva(feature))
     return composite_images(face, view_box.crop_frame(layers.hair_front))

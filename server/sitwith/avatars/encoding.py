@@ -7,10 +7,8 @@ from tempfile import TemporaryDirectory
 from typing import NamedTuple
 
 import av
-import cv2
 import numpy as np
 from av.container import OutputContainer
-from cv2.typing import MatLike
 from numpy.typing import NDArray
 
 from sitwith.avatars.rasterizer import FRAME_VIEW_BOX
@@ -20,7 +18,7 @@ X264_OPTIONS = {
     "qp": "26",
     "threads": "1",
     # Sub-pixel motion search and deblocking keep slow head movement small and free of blocks.
-    # The colour tags describe OpenCV's conversion.
+    # The colour tags match `yuv.RGBA_TO_YUVA`.
     "x264-params": "subme=1:cabac=1:deblock=0,0:keyint=infinite"
     ":colormatrix=smpte170m:colorprim=bt709:transfer=iec61966-2-1",
 }
@@ -33,9 +31,9 @@ class AudioTrack(NamedTuple):
 
 
 def encode_video(
-    frames: Iterable[MatLike], frame_rate: int, audio: AudioTrack | None = None
+    frames: Iterable[NDArray[np.uint8]], frame_rate: int, audio: AudioTrack | None = None
 ) -> bytes:
-    """Encode RGBA `frames` and optional mono `audio`."""
+    """Encode planar YUV 4:2:0 `frames` and optional mono `audio`."""
 
     def write_streams(container: OutputContainer) -> None:
         stream = container.add_stream("h264", frame_rate, options=X264_OPTIONS)
@@ -43,8 +41,7 @@ def encode_video(
         if audio is not None:
             _write_audio(container, audio)
         for index, pixels in enumerate(frames):
-            planes = np.asarray(cv2.cvtColor(pixels, cv2.COLOR_RGBA2YUV_I420), np.uint8)
-            frame = av.VideoFrame.from_numpy_buffer(planes, format="yuv420p")
+            frame = av.VideoFrame.from_numpy_buffer(pixels, format="yuv420p")
             frame.pts = index
             container.mux(stream.encode(frame))
         container.mux(stream.encode(None))

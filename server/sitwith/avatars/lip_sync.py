@@ -23,13 +23,13 @@ class Viseme(StrEnum):
 
 
 VISEME_POSES = {
-    Viseme.OPEN_VOWEL: MouthPose(opening=0.9, stretch=-0.05, teeth_exposure=0.5),
+    Viseme.OPEN_VOWEL: MouthPose(opening=0.85, stretch=-0.05, teeth_exposure=0.5),
     Viseme.MID_VOWEL: MouthPose(opening=0.58, stretch=0.15, teeth_exposure=0.6),
-    Viseme.SPREAD_VOWEL: MouthPose(opening=0.38, stretch=0.45, teeth_exposure=0.8),
+    Viseme.SPREAD_VOWEL: MouthPose(opening=0.42, stretch=0.3, teeth_exposure=0.65),
     Viseme.ROUNDED_VOWEL: MouthPose(opening=0.72, stretch=-0.6, teeth_exposure=0.3),
     Viseme.CLOSE_ROUNDED_VOWEL: MouthPose(opening=0.36, stretch=-0.9),
     Viseme.NASAL: MouthPose(opening=0.06, lip_pressure=0.4),
-    Viseme.FRICATIVE: MouthPose(opening=0.3, stretch=0.2, teeth_exposure=1),
+    Viseme.FRICATIVE: MouthPose(opening=0.28, stretch=0.05, teeth_exposure=0.9),
     Viseme.PLOSIVE: MouthPose(opening=0.2, teeth_exposure=0.2),
 }
 
@@ -70,7 +70,7 @@ def _split_into_frames(samples: NDArray[np.int16], sample_rate: int, frame_rate:
     window_length = sample_rate // frame_rate
     start_indices = np.arange(frame_count) * sample_rate // frame_rate
     padded_samples = np.pad(samples.astype(np.float64) / 32768, (0, window_length))
-    return padded_samples[start_indices[:, None] + np.arange(window_length)]
+    return np.array([padded_samples[start : start + window_length] for start in start_indices])
 
 
 def _measure_band_spectra(windows: FloatArray, sample_rate: int) -> FloatArray:

@@ -12,6 +12,8 @@ class Mannerisms:
     breath_seconds: float = 4.5
     nod_pixels: float = 3.5
     speech_motion_scale: float = 1
+    # Expressions with the same `speech_smile` share their cached mouth layers.
+    speech_smile: float = -0.15
     # A glance moves the gaze from the rest pose to this target and back.
     glance_x: float = -0.5
     glance_y: float = 0.2
@@ -19,7 +21,7 @@ class Mannerisms:
 
 
 MANNERISMS: Mapping[Expression, Mannerisms] = {
-    Expression.NEUTRAL: Mannerisms(),
+    Expression.NEUTRAL: Mannerisms(speech_smile=0.15),
     Expression.ANXIOUS: Mannerisms(
         blink_interval_seconds=1.6,
         breath_seconds=2.6,
@@ -51,5 +53,5 @@ MANNERISMS: Mapping[Expression, Mannerisms] = {
     Expression.WITHDRAWN: Mannerisms(
         nod_pixels=0, speech_motion_scale=0.4, glance_x=0.2, glance_y=0.2, glance_seconds=0.6
     ),
-    Expression.WARM: Mannerisms(nod_pixels=4, glance_x=0.4, glance_seconds=0.6),
+    Expression.WARM: Mannerisms(nod_pixels=4, speech_smile=0.8, glance_x=0.4, glance_seconds=0.6),
 }

@@ -61,7 +61,7 @@ REST_POSES: Mapping[Expression, Pose] = {
             lid_closure=-0.15,
             gaze_x=0.3,
             inner_brow_raise=0.95,
-            outer_brow_raise=0.55,
+            outer_brow_raise=0.3,
             brow_furrow=0.7,
         ),
         MouthPose(stretch=0.4, smile=-0.24, lip_pressure=0.8, skew=-0.6),
@@ -76,7 +76,7 @@ REST_POSES: Mapping[Expression, Pose] = {
             outer_brow_raise=-0.6,
             brow_furrow=0.3,
         ),
-        MouthPose(smile=-0.55, chin_tension=0.3),
+        MouthPose(smile=-0.5, chin_tension=0.3),
         BodyPose(pitch=4, roll=-3, head_drop=3, shoulder_raise=-4),
     ),
     Expression.TEARFUL: Pose(
@@ -90,7 +90,7 @@ REST_POSES: Mapping[Expression, Pose] = {
             brow_furrow=0.9,
             tear_opacity=1,
         ),
-        MouthPose(stretch=0.2, smile=-0.68, lip_pressure=0.4, chin_tension=1),
+        MouthPose(stretch=0.2, smile=-0.6, lip_pressure=0.4, chin_tension=1),
         BodyPose(pitch=3, roll=2, head_drop=4, shoulder_raise=3),
     ),
     Expression.IRRITATED: Pose(
@@ -137,7 +137,8 @@ PosePart = TypeVar("PosePart", EyePose, MouthPose, BodyPose)
 
 def interpolate_pose(start: PosePart, end: PosePart, progress: float) -> PosePart:
     """Interpolate linearly. Values are rounded so that near-equal poses share a cached layer."""
-    return start._make(
+    values = (
         round(float(start_value + (end_value - start_value) * progress), 2)
         for start_value, end_value in zip(start, end, strict=True)
     )
+    return type(start)(*values)

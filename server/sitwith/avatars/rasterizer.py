@@ -37,9 +37,10 @@ class ViewBox(NamedTuple):
     height: int
 
     def crop_frame(self, frame: MatLike) -> MatLike:
-        """Return a writable view of this rectangle in `frame`, which covers `FRAME_VIEW_BOX`."""
-        left, top = self.x - FRAME_VIEW_BOX.x, self.y - FRAME_VIEW_BOX.y
-        return frame[top : top + self.height, left : left + self.width]
+        """Return a writable view of this rectangle in a video frame or a subsampled plane."""
+        step = FRAME_VIEW_BOX.width // frame.shape[1]
+        left, top = (self.x - FRAME_VIEW_BOX.x) // step, (self.y - FRAME_VIEW_BOX.y) // step
+        return frame[top : top + self.height // step, left : left + self.width // step]
 
 
 FRAME_VIEW_BOX = ViewBox(x=-208, y=-220, width=416, height=720)
@@ -58,6 +59,8 @@ _templates = Environment(
     # `Face` admits only numbers, colours and path data, so no value needs escaping.
     autoescape=False,
     auto_reload=False,
+    trim_blocks=True,
+    lstrip_blocks=True,
 )
 
 
@@ -83,7 +86,9 @@ def rasterize_layers(
         scale=scale,
     )
     image = pyvips.Image.svgload_buffer(svg.encode(), access="sequential")
-    pixels = np.frombuffer(image.write_to_memory(), np.uint8).reshape(image.height, image.width, 4)
+    # Fetching a region renders on this thread, without starting a libvips thread pool.
+    buffer = pyvips.Region.new(image).fetch(0, 0, image.width, image.height)
+    pixels = np.frombuffer(buffer, np.uint8).reshape(image.height, image.width, 4)
     return cv2.cvtColor(pixels, cv2.COLOR_RGBA2mRGBA)
 
 

@@ -1,5 +1,6 @@
 """Moves the flat figure as if it had depth: each `BodyPose` parameter weights one field."""
 
+import math
 from functools import cache
 
 import cv2
@@ -11,11 +12,23 @@ from sitwith.avatars.easing import FloatArray, ease_between
 from sitwith.avatars.poses import BodyPose
 from sitwith.avatars.rasterizer import FRAME_VIEW_BOX, ViewBox
 
-# Outside HEAD_VIEW_BOX only `shoulder_raise` moves the figure. Outside BODY_VIEW_BOX nothing does.
-HEAD_VIEW_BOX = ViewBox(x=-152, y=-176, width=304, height=384)
-BODY_VIEW_BOX = ViewBox(x=-208, y=-176, width=416, height=496)
+# Beside the head's view box, only `shoulder_raise` moves the figure, and only in this region.
+SHOULDERS_VIEW_BOX = ViewBox(x=-208, y=160, width=416, height=160)
 GRID_STEP = 8
 NECK_PIVOT_Y = 110
+SHOULDER_TOP_Y = 172
+NECK_BASE_Y = 200
+MAXIMUM_HEAD_DISPLACEMENT = 10
+
+
+def find_head_view_box(figure: MatLike) -> ViewBox:
+    """Return the grid-aligned region of the frame-sized `figure` that head movement changes."""
+    x, y, width, _ = cv2.boundingRect(figure[: SHOULDER_TOP_Y - FRAME_VIEW_BOX.y, :, 3])
+    x, y = x + FRAME_VIEW_BOX.x, y + FRAME_VIEW_BOX.y
+    left = math.floor((x - MAXIMUM_HEAD_DISPLACEMENT) / GRID_STEP) * GRID_STEP
+    top = math.floor((y - MAXIMUM_HEAD_DISPLACEMENT) / GRID_STEP) * GRID_STEP
+    right = math.ceil((x + width + MAXIMUM_HEAD_DISPLACEMENT) / GRID_STEP) * GRID_STEP
+    return ViewBox(left, top, right - left, NECK_BASE_Y - top)
 
 
 def warp_figure(figure: MatLike, pose: BodyPose, view_box: ViewBox) -> MatLike:
@@ -53,8 +66,8 @@ def _compute_displacement_fields(
     """Return the x and y displacement that one unit of each `BodyPose` parameter causes."""
     zero = np.zeros_like(x)
     # Head movement fades out below the jaw, so that the neck and long hair bend.
-    head_weight = 1 - ease_between(y + np.minimum(abs(x), 80) * 0.4, 132, 204)
-    face_depth = np.exp(-((x / 88) ** 2) - ((y - 30) / 135) ** 4)
+    head_weight = 1 - ease_between(y + np.minimum(abs(x), 80) * 0.4, 132, NECK_BASE_Y)
+    face_depth = np.exp(-((x / 88) ** 2) - ((y - 26) / 122) ** 4)
     turn_weight = head_weight * (0.15 + 0.85 * face_depth)
     nod_weight = head_weight * (0.35 + 0.65 * np.exp(-((x / 95) ** 2) - ((y - 20) / 110) ** 2))
     shoulder_weight = (1 - ease_between(y, 220, 316)) * (1 - 0.6 * head_weight)

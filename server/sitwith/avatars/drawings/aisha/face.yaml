@@ -29,9 +29,9 @@ nose:
   bridge_half_width: 5.5
   tip_drop: 2.5
 mouth:
-  upper_lip_color: "#6a3634"
-  lower_lip_color: "#96524c"
-  y: 84
+  upper_lip_color: "#63302f"
+  lower_lip_color: "#8f4846"
+  y: 82
   half_width: 27
-  upper_lip_height: 8
-  lower_lip_height: 11.5
+  upper_lip_height: 8.5
+  lower_lip_height: 12

@@ -31,7 +31,7 @@ nose:
 mouth:
   upper_lip_color: "#93473f"
   lower_lip_color: "#b3605a"
-  y: 82
+  y: 80
   half_width: 27
   upper_lip_height: 7.5
   lower_lip_height: 11
