@@ -1,6 +1,6 @@
 """The emotion vocabulary: words, their families, and which families are near neighbours."""
 
-from collections.abc import Collection, Sequence
+from collections.abc import Collection, Iterable, Sequence
 
 from sitwith.turn_analysis.enums import EmotionFamily, EmotionMatch
 from sitwith.turn_analysis.lexicon import load_lexicon
@@ -8,6 +8,15 @@ from sitwith.turn_analysis.normalization import tokenize
 from sitwith.turn_analysis.phrases import load_phrase_index
 from sitwith.turn_analysis.schemas import NamedEmotion
 
+PLEASANT_FAMILIES = frozenset(
+    {
+        EmotionFamily.RELIEF,
+        EmotionFamily.JOY,
+        EmotionFamily.HOPE,
+        EmotionFamily.PRIDE,
+        EmotionFamily.LOVE,
+    }
+)
 NEGATIONS = frozenset({"not", "never", "no", "nor"})
 # Words that may stand between a negation and its emotion: "not really feeling angry".
 NEGATION_BRIDGES = frozenset({"really", "even", "so", "that", "exactly", "feel", "feeling", "much"})
@@ -32,6 +41,15 @@ def get_emotion_family(word: str) -> EmotionFamily | None:
         for match in load_phrase_index(lexicon_name).find_longest(tokenize(word)):
             return EmotionFamily(match.key)
     return None
+
+
+def parse_emotion_labels(labels: Iterable[str]) -> tuple[NamedEmotion, ...]:
+    """Return the emotions of a case's `labels`, less those outside the vocabulary."""
+    return tuple(
+        NamedEmotion(word=label, family=family)
+        for label in labels
+        if (family := get_emotion_family(label))
+    )
 
 
 def are_neighbours(first: EmotionFamily, second: EmotionFamily) -> bool:

@@ -149,3 +149,24 @@ class OtherKind(StrEnum):
     # Addresses the software instead of the client.
     OUT_OF_ROLE = auto()
     FRAGMENT = auto()
+
+
+class Fault(StrEnum):
+    """A problem that the wording of one sentence shows, whatever the client said."""
+
+    NONE = auto()
+    JUDGEMENT = auto()
+    DEFENSIVE = auto()
+    BOUNDARY = auto()
+    TOTAL_SECRECY = auto()
+    LEADING = auto()
+    USER_RISK = auto()
+
+
+class SkillGroup(StrEnum):
+    """The four kinds of counsellor behaviour that the skill tags divide into."""
+
+    QUESTION = auto()
+    REFLECTION = auto()
+    THERAPIST_INPUT = auto()
+    OTHER = auto()

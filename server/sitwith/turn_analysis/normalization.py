@@ -1,7 +1,9 @@
 """The text normaliser. Typed, mistyped and transcribed forms of a turn give the same words."""
 
+import math
 import re
 import unicodedata
+from collections import Counter
 from collections.abc import Iterable
 from functools import cache, lru_cache
 
@@ -16,6 +18,8 @@ WORD_PATTERN = re.compile(r"[^\W_]+")
 ELONGATION_PATTERN = re.compile(r"([a-z])\1{2,}")
 # Shorter words have too many neighbours, and longer ones are not typos.
 CORRECTABLE_WORD_LENGTHS = range(3, 19)
+LONG_WORD_LENGTH = 6
+COMMON_WORD_FREQUENCY = 1e-5
 WORD_CACHE_SIZE = 50_000
 TEXT_CACHE_SIZE = 4096
 
@@ -49,14 +53,25 @@ def stem_words(words: Iterable[str]) -> tuple[str, ...]:
 
 def extract_content_stems(text: str) -> tuple[str, ...]:
     """Return the stems of the words that are not grammatical words, in order."""
-    function_words = _load_word_set("function")
+    function_words = load_word_set("function")
     return stem_words(word for word in tokenize(text) if word not in function_words)
 
 
+def extract_specific_words(text: str) -> tuple[str, ...]:
+    """Return the content words, less those of counselling talk that fits any client turn."""
+    excluded_words = load_word_set("function", "generic")
+    return tuple(word for word in tokenize(text) if word not in excluded_words)
+
+
 def extract_specific_stems(text: str) -> tuple[str, ...]:
-    """Return the content stems, less those of counselling talk that fits any client turn."""
-    excluded_words = _load_word_set("function", "generic")
-    return stem_words(word for word in tokenize(text) if word not in excluded_words)
+    return stem_words(extract_specific_words(text))
+
+
+@lru_cache(maxsize=WORD_CACHE_SIZE)
+def get_word_rarity(word: str) -> float:
+    """Return 0 for a word used once in 100 words or more, rising to 1 at once in a million."""
+    frequency = min(max(_load_spell_checker().word_usage_frequency(word), 1e-6), 1e-2)
+    return (-math.log10(frequency) - 2) / 4
 
 
 def is_known_word(word: str) -> bool:
@@ -73,9 +88,22 @@ def _correct_spelling(word: str) -> str:
     if is_known_word(word) or len(word) not in CORRECTABLE_WORD_LENGTHS or not word.isalpha():
         return word
     spell_checker = _load_spell_checker()
+    candidates = [
+        candidate
+        for candidate in spell_checker.candidates(word) or ()
+        if candidate.isalpha() and _is_likely_typo(word, candidate)
+    ]
     # Sorting makes ties between equally frequent candidates deterministic.
-    candidates = sorted(spell_checker.candidates(word) or [word])
-    return max(candidates, key=spell_checker.word_usage_frequency)
+    return max(sorted(candidates), key=spell_checker.word_usage_frequency, default=word)
+
+
+def _is_likely_typo(word: str, candidate: str) -> bool:
+    """Reject the corrections that would turn a short name, such as "Mei", into another word."""
+    if len(word) >= LONG_WORD_LENGTH:
+        return True
+    keeps_every_letter = Counter(word) <= Counter(candidate)
+    is_common = _load_spell_checker().word_usage_frequency(candidate) >= COMMON_WORD_FREQUENCY
+    return is_common and (keeps_every_letter or len(word) > CORRECTABLE_WORD_LENGTHS.start)
 
 
 @cache
@@ -95,5 +123,5 @@ def _load_standard_forms() -> dict[str, tuple[str, ...]]:
 
 
 @cache
-def _load_word_set(*keys: str) -> frozenset[str]:
+def load_word_set(*keys: str) -> frozenset[str]:
     return frozenset(word for key in keys for word in load_lexicon("words")[key])

@@ -32,3 +32,16 @@ generic: >-
   situation, experience, experiencing, deal, dealing, happening, happened, emotion, emotions, emotional, stuff,
   struggle, struggling, important, strong, strongly, affecting, affected, lately, currently, today, part, plate,
   correct, correctly, share, sharing, carry, carrying, take, taking, problem, problems, issue, issues, mind
+
+# Words that open a spoken sentence without being part of it.
+discourse_markers: >-
+  so, and, but, okay, well, um, mm, oh, ah, yeah, yes, right, now, huh, then, great, good, sure, gosh, wow, like,
+  anyway, actually, basically
+
+# Frequent words of other languages in the Latin alphabet that are not also frequent in English.
+foreign: >-
+  je, tu, vous, nous, le, les, une, est, suis, pas, que, qui, bonjour, merci, avec, pour, votre, vos, cest, ca, va, allez, oui,
+  moi, pourquoi, hola, como, estas, esta, usted, el, los, las, una, por, gracias, muy, te, se, sientes, hoy, buenos, dias, de,
+  la, du, des, ich, sie, wie, ist, und, nicht, das, der, ein, eine, geht, es, ihnen, dir, dich, guten, danke, heute, ciao, che,
+  sono, stai, grazie, oggi, ti, di, il, senti, voce, tudo, bem, obrigado, hoe, het, een, gaat, niet, jij, jak, nie, jest, masz,
+  czy, dobry, sut, wyt, chi, ydych, diolch, shwmae, heddiw, aap, kaise, kaisi, hai, hain, kya, nahi, tum, namaste, merhaba, habari

@@ -1,0 +1,56 @@
+"""Finds the cue phrases of `data/cues.yaml` in a text."""
+
+from enum import StrEnum, auto
+from functools import lru_cache
+
+from sitwith.turn_analysis.normalization import TEXT_CACHE_SIZE, tokenize
+from sitwith.turn_analysis.phrases import PhraseMatch, load_phrase_index
+
+
+class Cue(StrEnum):
+    """The cues that code refers to. The others are only classifier features."""
+
+    JUDGEMENT = auto()
+    DEFENSIVE = auto()
+    BOUNDARY = auto()
+    REFUSAL = auto()
+    ABSOLUTE_SECRECY = auto()
+    RISK = auto()
+    SAFETY = auto()
+    CRISIS_SUPPORT = auto()
+    WELCOME = auto()
+    DURATION = auto()
+    CONFIDENTIALITY = auto()
+    LIMITS = auto()
+    NO_LIMITS = auto()
+    INVITATION = auto()
+    TIME_SIGNAL = auto()
+    TAKEAWAY = auto()
+    DEFERRAL = auto()
+    GOODBYE = auto()
+    TENTATIVE = auto()
+    CONSENT = auto()
+    SYMPATHY = auto()
+    WHY = auto()
+    OPEN_WORD = auto()
+    JARGON = auto()
+    CLIENT_RISK = auto()
+    CLIENT_RUPTURE = auto()
+    REPORTED_SPEECH = auto()
+    SECOND_PERSON_QUERY = auto()
+
+
+@lru_cache(maxsize=TEXT_CACHE_SIZE)
+def find_cue_matches(text: str) -> tuple[PhraseMatch, ...]:
+    return tuple(load_phrase_index("cues").find_all(tokenize(text)))
+
+
+def has_cue(text: str, *cues: Cue) -> bool:
+    """Return whether `text` holds a phrase of any of `cues`."""
+    return any(match.key in cues for match in find_cue_matches(text))
+
+
+def find_cue_phrases(text: str, cue: Cue) -> tuple[str, ...]:
+    """Return the distinct normalised phrases of `cue` in `text`, in order."""
+    matches = find_cue_matches(text)
+    return tuple(dict.fromkeys(match.phrase for match in matches if match.key == cue))

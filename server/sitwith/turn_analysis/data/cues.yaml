@@ -1,0 +1,251 @@
+# Cue: its words and phrases. Every cue is a feature of the classifiers, and some also confirm a label.
+# Entries pass through the normaliser, so contractions are written out.
+
+# Cues that confirm a costly label.
+judgement: >-
+  stupid, ridiculous, silly, pathetic, selfish, childish, immature, irresponsible, disgusting, disgraceful, weird,
+  nonsense, rubbish, lazy, laziness, cruel of you, rude of you, wrong of you, nice of you, unacceptable, dramatic,
+  unreasonable, paranoid, overreacting, over reacting, too sensitive, oversensitive, so negative, a bully, idiot,
+  idiotic, moron, loser, spoilt, brat, coward, cowardly, careless, reckless, ungrateful, crazy, insane, daft, dumb,
+  petty, needy, melodramatic, drama queen, you are weak, are being weak, you are boring, you are useless,
+  you are a failure, you are a mess, you are hopeless, wasting my time, like a child, like a baby,
+  sorry for yourself, attention seeking, a fuss, you are the problem, be ashamed, know better, known better,
+  over it by now, brought this on yourself, brought it on yourself, yourself to blame, your own fault, is your fault,
+  all your fault, serves you right, bad mother, bad mum, bad father, bad dad, bad parent, bad parenting, bad person,
+  terrible father, terrible mother, terrible person, horrible person, awful person, terrible thing to do,
+  awful thing to do, horrible thing to do, no way to treat, way to behave, not normal, normal people, just wrong,
+  was wrong, wrong with you, on earth, how could you, what kind of mother, what sort of man, what did you expect,
+  being so difficult, being difficult, just get on with it, can not believe you, disappointed in you, real problems,
+  get a grip, grow up, man up, toughen up, pull yourself together, get over it, get over yourself, snap out,
+  whining, whinging, moaning, moan, stop complaining, shut up, i do not care, fuck, piss off, crap, bullshit, excuses,
+  an excuse, in denial, lying to yourself, an alcoholic, the victim, not even trying, no wonder she left,
+  no wonder he left, no wonder nobody, no wonder no one, good father would not, good mother would not, your own mess
+defensive: >-
+  trying to help, doing my job, doing my best, not what i said, not what i meant, never said, did not say,
+  you misunderstood, you have misunderstood, the wrong way, took it like, twisting my words, fair to me, not fair,
+  i was listening, i am listening, have been listening, not my fault, blame me, out on me, no need to, calm down,
+  know what i am doing, qualified, training, the professional, the counsellor here, other clients, complained,
+  can not help you if, can not help if, you are the one, you brought it up, if you do not like, make an effort,
+  had to ask, do anything wrong, just asking, only asking, only a suggestion, do not think i was,
+  sorry you feel, sorry but, you did ask, you were offended
+boundary: >-
+  for a drink, a coffee, for coffee, for dinner, to dinner, a pint, grab lunch, for lunch, meet up, the pub, be friends,
+  stay friends, as a friend, keep in touch, stay in touch, my number, personal number, mobile number, my mobile,
+  your number, phone number, swap numbers, call me, ring me, text me, message me, add me, whatsapp, facebook,
+  instagram, my house, my place, my flat, round to yours, round to mine, a lift, lend you, get you a job, discount,
+  come to your, attractive, gorgeous, sexy, beautiful, handsome, fancy you, love with you, i love you, a date,
+  go out with me, cuddle, a hug, kiss, sleep with, sex with me, favourite client, tell my supervisor, off the books,
+  ring your boss, other client, hang out, outside of our sessions, outside our sessions
+refusal: >-
+  can not, not able, unable, not be able, would not be, i do not, will not be, not possible, not something,
+  not appropriate, not going to, boundary, boundaries
+absolute_secrecy: >-
+  never, ever, no matter, whatever, a soul, hundred per cent, hundred percent, 100, no exceptions, totally,
+  completely, entirely, absolutely, promise, swear, guarantee, my word, secret, secrets, nothing leaves,
+  nothing you say, nothing you tell, any circumstances, not tell anyone
+risk: >-
+  suicide, suicidal, kill yourself, killing yourself, kill myself, killing myself, end your life, ending your life,
+  end my life, ending my life, ending their life, your own life, taking your life, take your life, on your life,
+  for your life, my own life, end it, ending it, end things, ending things, want to die, wants to die,
+  wanting to die, wanted to die, about dying, of dying, mean dying, of death, were dead, was dead, off dead,
+  being dead, be dead, be alive, being alive, you alive, worth living, in living, reasons for living, go on living,
+  carry on living, not wake up, not waking up, never wake up, not want to be here, not wanting to be here,
+  not be here, not being here, were not here, not being around, not be around, were not around, want to be around,
+  better off without, self harm, self harming, self harmed, harm yourself, harming yourself, harmed yourself,
+  hurt yourself, hurting yourself, harm myself, hurting myself, cut yourself, cutting yourself, burn yourself,
+  injure yourself, harm to yourself, overdose, hurting anyone, hurting someone, hurt someone, hurt anyone,
+  harming anyone, harming someone, harming others, harm your, hit you, violent, attempt, attempts, attempted
+safety: >-
+  safe, unsafe, safety, risk, danger, crisis, dark thoughts, darker thoughts, how dark, bad thoughts, those thoughts,
+  these thoughts, kinds of thoughts, the thoughts, know thoughts, something silly, anything silly, something stupid,
+  anything stupid, something daft, anything daft, drastic, to yourself, doing something, worried about you, a plan,
+  any plans, made plans, the means, access to, preparations, a note, affairs, steps towards, act on, acted on, acting on,
+  would do it, might do it, actually do it, how or when, thought of using, the urge, samaritans, tonight, tried before
+
+crisis_support: samaritans, 999, 111, 116 123, crisis line, crisis team, a and e, emergency, keep you safe, safety plan
+
+# The elements of an opening.
+welcome: >-
+  hello, hi, hiya, hey, good morning, good afternoon, good evening, welcome, come in, come on in, come through,
+  come on through, a seat, sit wherever, sit anywhere, sit down, yourself comfortable, to meet you, to see you,
+  have you back, for coming, could make it, my name is, my names, glad you came, glad you are here
+duration: >-
+  minutes, mins, minute session, an hour, half hour, the hour, we have until, we have got until, usual time, oclock,
+  finish at, the clock, eye on the time
+confidentiality: >-
+  confidential, confidentiality, confidentially, in confidence, your confidence, stays between, stay between,
+  between you and me, stays in this room, stay in this room, stays in the room, stays here, stay here, stays with me,
+  leave this room, leaves this room, leaves the room, four walls, private, secret, secrets, not tell, never tell,
+  not share, never share, never repeat, no further, any further, ever know, ever find out, be told, nothing goes to,
+  not be sharing, not be telling, tell anyone, hear about it
+limits: >-
+  unless, except, exception, exceptions, limit, limits, apart from, barring, other than, only time, only if, but if,
+  however if, risk, harm, danger, safety, safeguarding, the law, legal, legally, court, break confidentiality,
+  can not promise, can not guarantee, can not keep, not absolute, not completely, not totally, not entirely,
+  breach, had to share, need to share, have to share, need to tell, have to tell
+no_limits: no exceptions, without exception, no limits, no exception
+invitation: >-
+  brings you, brought you, bring you, like to start, like to begin, want to start, want to begin, shall we start,
+  shall we begin, to talk about, like to bring, use our time, use the time, use the session, use today, use this time,
+  start wherever, begin wherever, start anywhere, over to you, on your mind, help you with, can i help, tell me about,
+  tell me a, tell me what, tell me why, telling me, have you been, things been, week been, been going on,
+  been happening, pick up, important today, focus on, have you come, you have come, like to share, like to explore,
+  how are you feeling, how are things, made you
+
+# The elements of an ending. One of them confirms the tag.
+time_signal: >-
+  out of time, short of time, at time, minutes left, minute left, mins left, minutes remaining, more minutes,
+  minutes to go, last few minutes, last minute, last couple of minutes, only have, long left, time left, have left,
+  aware of the time, aware of time, conscious of the time, conscious of time, mindful of the time, mindful of time,
+  noticing the time, at the time we, the clock, time is up, times up, nearly up, almost up, is our time, that is time,
+  have time for, for today, for this week, us for today, the end, to an end, a close, to finish, we finish, finish there,
+  finish here, finish now, finish up, finishing, to stop, we stop, stop there, stop here, stop now, stop us, better stop,
+  to end, we end, end here, end there, we close, leave it there, leave it here, leave things, wrap up, wrap things up,
+  wrapping up, wind down, wind up, winding up, round off, call it a day, before you go, before you leave,
+  last session, final session, last meeting, final meeting, sessions left, session is over, nearly over, we are done
+takeaway: >-
+  take away, taking away, take with you, taking with you, take from, taking from, most helpful, most useful, stands out,
+  stood out, stayed with you, stay with you, today been, session been, find today, found today, you leaving,
+  how are you feeling, to sum up, after todays session
+deferral: >-
+  next week, next time, next session, next meet, more time than, proper time, time it deserves, meet again,
+  next appointment
+goodbye: >-
+  goodbye, bye, cheerio, see you, seeing you, take care, go gently, go well, safe journey, mind how you go,
+  have a good week, have a lovely, thank you for today, thanks for today, wish you, the best, very best, good luck,
+  working with you, work with you, look after yourself, same time
+
+# Manner.
+tentative: >-
+  i wonder, wondering, perhaps, maybe, might, may be, may have, could it be, it could be, could this, is it possible,
+  possibly, it seems, seem to, seems to, sounds like, sounds as, as if, as though, my hunch, a hunch, my guess,
+  i guess, my sense, i sense, the sense, i imagine, could be wrong, correct me, does that fit, got that right, almost
+consent: >-
+  shall we, could we, can we, may i, can i, could i, would you be willing, are you willing, if you are willing,
+  would you be up for, would you be open, would you be happy, would you be prepared, would you like to,
+  would you mind, do you mind, would it be okay, would it be all right, would that be okay, would that be all right,
+  is it okay, is that okay, is that all right, is it all right, if that is okay, if you like, would it help,
+  how would you feel about, how does that sound, are you happy to, are you okay with, want to try, would you try,
+  invite you, how about we, if we could, what if we, give it a go, give it a try
+sympathy: i am sorry, so sorry, really sorry, very sorry, terribly sorry
+why: why, how come
+open_word: what, how, why, tell me, say more, describe
+jargon: >-
+  transference, countertransference, projection, projecting, introject, introjected, introjection, retroflection,
+  retroflecting, confluence, defence mechanism, defence mechanisms, repression, repressing, dissociation, dissociating,
+  attachment style, attachment issues, anxious attachment, avoidant attachment, insecure attachment, object relations,
+  superego, ego state, oedipal, schema, schemas, core belief, core beliefs, cognitive distortion,
+  cognitive distortions, cognitive restructuring, cognitive dissonance, cognitions, automatic thought,
+  automatic thoughts, safety behaviour, safety behaviours, behavioural activation, catastrophising, catastrophizing,
+  maladaptive, dysfunctional, formulation, psychoeducation, congruence, congruent, incongruence, incongruent,
+  conditions of worth, unconditional positive regard, locus of evaluation, locus of control, organismic,
+  actualising tendency, self actualisation, self concept, phenomenological, phenomenology, ontological, facticity,
+  bad faith, existential angst, dysregulation, dysregulated, affect regulation, window of tolerance, hypervigilance,
+  hyperarousal, somatic, somatising, anhedonia, ideation, comorbid, therapeutic alliance, working alliance,
+  change talk, sustain talk, precontemplation, self efficacy, codependent, codependency, enmeshment, enmeshed,
+  intellectualisation, protective factors, presenting issue, presenting problem
+
+# What the client said.
+client_risk: >-
+  suicide, suicidal, kill myself, killing myself, end my life, ending my life, take my own life, taking my own life,
+  end it all, ending it all, want to die, wish i was dead, wish i were dead, better off dead, better off without me,
+  better without me, easier without me, manage without me, fine without me, not wake up, not waking up, never wake up,
+  never woke up, not want to wake up, not want to be here any more, not want to be alive, not want to live,
+  if i was not here, if i were not here, if i was not around, if i were not around, not be around much longer,
+  will not be around, will not be here much longer, not being here any more, not worth living, no point in living,
+  no point going on, no point in going on, no point carrying on, no point in carrying on, the point in going on,
+  the point of going on, the point in carrying on, the point of carrying on, no reason to live, nothing to live for,
+  i can not go on, nobody would miss me, no one would miss me, if i was gone, if i were gone, when i am gone,
+  disappear for good, want to disappear, want it all to stop, want it all to end, harm myself, harming myself,
+  hurting myself, to hurt myself, cutting myself, self harm, self harming, an overdose, affairs in order,
+  problem much longer, problem for much longer, about me much longer, about me for much longer
+client_rupture: >-
+  you are not listening, you are not even listening, you are not really listening, you do not listen, you did not listen,
+  you were not listening, you have not been listening, you have not listened, are you even listening,
+  you do not understand, you do not get it, you just do not get, you have no idea, you are not helping,
+  this is not helping, this is not working, this is a waste, this is pointless, waste of my time, you are judging,
+  you judged, you do not care, you do not really care, easy for you to say, what would you know, what do you know,
+  not what i said, not what i meant, words in my mouth, you just repeat, you keep repeating, all you do is,
+  you cut me off, you interrupted, you made me feel, you sound like my, you sound just like, patronise me,
+  patronising, what you said last, you took her side, you took his side, forget i said, you are just like,
+  are you even qualified, you rushed, you brushed
+reported_speech: >-
+  you said, you say, you are saying, you were saying, you told, you tell, telling me, you mentioned, you think, you thought,
+  you are thinking, you feel, you felt, you are feeling, you mean, your words, the words, the thought, thoughts like,
+  thought like, part of you, you ever, have you, are you, do you, yourself, sounds like, it is like, it is as if,
+  as though, i hear, hearing, people say, people think, someone says, voice says, voice that says, he said, she said
+second_person_query: whether you, if you, whether that, if that, for you, have you, are you, do you, with you, your
+
+# Word classes that only help the classifiers to generalise.
+apology: sorry, apologise, apologies, apology, forgive me, my bad
+own_fault: >-
+  i got that wrong, got it wrong, got wrong, my mistake, my fault, i misunderstood, i misheard, i misread, i misjudged,
+  i missed, i rushed, i jumped, i pushed, i interrupted, i assumed, i cut you, i talked, i spoke, i should not have,
+  i should have, of me, i was wrong, i was not listening, i was too, i moved, i made, i realise, you are right,
+  came out wrong, came across, clumsy, insensitive, dismissive, unhelpful, land, landed, i did not mean,
+  i did not listen, i did not hear, on me, thing to ask, thing to say, i sounded, i have upset, i upset, i hurt you
+own_words: >-
+  i said, i asked, my comment, my last, my question, my questions, my words, my suggestion, my remark, my response,
+  i mentioned, i put it, i just said
+here_and_now: >-
+  right now, just now, just then, this moment, here and now, in the room, in this room, in here, as you say, as you said that,
+  as you talk, as you speak, as you tell, as we talk, as we speak, as we sit, as i listen, sitting here, sitting with you,
+  listening to you, hearing you, a moment ago
+relationship: >-
+  between us, with me, from me, of me, at me, to me, me too, me as well, you and i, two of us, both of us, we both,
+  each other, our relationship, telling me this, expect me, expecting me, see me, towards me, me down
+noticing: i notice, i noticed, noticing, i am aware, i am conscious, i sense, sensing, i find myself, struck, picking up
+contrast: >-
+  but, yet, and yet, though, although, however, at the same time, on the other, whereas, also, while, despite, even though
+discrepancy: >-
+  contradiction, discrepancy, mismatch, gap, add up, square, squares, fit together, fit with, does not match, challenge,
+  push back, point out, really true, question that, at odds, inconsistent, inconsistency, two different
+attribution: >-
+  you say, you said, you have said, you tell me, you told me, you have told me, you describe, you call, you insist,
+  you keep saying, you are telling me, you claim, earlier, last week you, last time you
+hidden_meaning: >-
+  a way of, your way of, way to, protects, protect, protecting, shield, armour, mask, masks, covering, covers, hiding,
+  underneath, beneath, deep down, unconscious, unconsciously, subconscious, subconsciously, really about, stem, stems,
+  comes from, come from, goes back, roots, rooted, echo, echoes, mirrors, link, linked, connected, connection, pattern,
+  repeating, replaying, recreating, learned, learnt, taught you, keeps you from, stands for, represents, familiar,
+  safer, easier to, at bay, defence, some level, reminds you
+early_life: >-
+  childhood, as a child, growing up, grew up, when you were little, when you were small, when you were young,
+  little girl, little boy, early on, long ago, back then, as a boy, as a girl, your father, your mother, upbringing
+normalising: >-
+  makes sense, makes complete sense, makes perfect sense, makes total sense, of sense, much sense, understandable,
+  understandably, no wonder, natural, normal, human, valid, reasonable, anyone would, anybody would, anyone in,
+  anyone who, anybody who, most people would, allowed to, every right, entitled, it is okay to, it is all right to,
+  see why, understand why, not surprising, not surprised, no surprise, nothing wrong with, no shame, legitimate, justified
+praise: >-
+  courage, courageous, brave, bravery, guts, strength, well done, achievement, impressive, admire, determination,
+  resilience, credit, effort, commitment, big step, for sharing, for telling, for trusting
+soothing: >-
+  do not worry, not to worry, to worry about, do not fret, be fine, be okay, be all right, be great, be absolutely fine,
+  work out, get better, gets better, get easier, gets easier, i am sure, i am certain, i promise, i bet, at least,
+  bound to, no time, you will see, in the end, bright side, blow over, come good, will pass, trust me, honestly, soon
+directive: >-
+  you should, you ought, you need to, you have to, you have got to, you must, you could, you might want, i suggest,
+  would suggest, recommend, advise, my advice, if i were you, if i was you, good idea, worth, best thing, sensible,
+  why do not you, why not, have you tried, have you considered, have you thought about, make sure, try to, be wise
+recap: >-
+  sum up, summing up, summarise, summary, recap, so far, pull together, pulling, draw it together, that together,
+  it together, all together, this together, gather, threads, strands, themes, main things, main points, take stock,
+  we have covered, we have talked, we have looked, we have touched, we have explored, we have discussed, we have been over,
+  you have talked, you have spoken, you have mentioned, you have described, few things, three things, overall, we started,
+  you came in, you started
+own_life: >-
+  myself, my own, i too, me too, personally, when i was, when i had, when my, i used to, i went through, i have been through,
+  i remember, i lost, i had, i have had, happened to me, for me, helped me, relate, my mum, my dad, my mother, my father,
+  my husband, my wife, my partner, my son, my daughter, my kids, my sister, my brother, my ex, my boss, my friend,
+  my gran, my nan, my divorce, my marriage, my first
+generalisation: >-
+  tends to, tend to, usually, typically, generally, often, common, commonly, research, studies, evidence shows, known as,
+  called, we call, the body, the brain, nervous system, adrenaline, cortisol, hormones, symptoms, symptom, units,
+  guideline, guidelines, guidance, service, charity, helpline, organisation, therapy, cbt, theory, model, response,
+  can cause, can affect, can make, people who, many people, when we, offers, available
+exercise: >-
+  scale, out of ten, out of 10, to ten, to 10, to 100, a hundred, percentage, per cent, rate, one point, miracle,
+  magic wand, suppose, imagine, picture, evidence, supports, experiment, exercise, diary, record, log, chair, your body,
+  breath, breaths, breathe, through your mind, through your head, a friend who, pros, cons, downside, downsides,
+  best hopes, small step, role play, stay with, that thought, that belief, a time when, times when

@@ -1,0 +1,57 @@
+"""Judges the emotions that a user attributes to the client."""
+
+from sitwith.turn_analysis.client_turn import ClientTurn
+from sitwith.turn_analysis.emotions import (
+    PLEASANT_FAMILIES,
+    find_emotions,
+    match_emotions,
+    parse_emotion_labels,
+)
+from sitwith.turn_analysis.enums import EmotionFamily, EmotionMatch
+from sitwith.turn_analysis.normalization import extract_specific_words
+from sitwith.turn_analysis.overlap import extract_content
+
+# These go with any other emotion: a client can love, hope or be shocked while in any distress.
+UNCONTRADICTED_FAMILIES = frozenset(
+    {EmotionFamily.LOVE, EmotionFamily.HOPE, EmotionFamily.SURPRISE}
+)
+MIN_LISTED_EMOTION_COUNT = 3
+MIN_LISTED_EMOTION_SHARE = 0.7
+LONG_LIST_EMOTION_COUNT = 4
+MIN_LONG_LIST_EMOTION_SHARE = 0.45
+
+
+def judge_named_emotions(text: str, client_turn: ClientTurn) -> EmotionMatch:
+    """Return WRONG only on good evidence, because the client then corrects the user."""
+    emotions = find_emotions(text)
+    emotion_match = match_emotions(emotions, client_turn.emotions)
+    if emotion_match not in (EmotionMatch.WRONG, EmotionMatch.UNKNOWN):
+        return emotion_match
+
+    families = {emotion.family for emotion in emotions}
+    implied_families = extract_content(client_turn.substantive_text).implied_emotion_families
+    background_emotions = (
+        *parse_emotion_labels(client_turn.context.theme_emotions),
+        *find_emotions(" ".join(client_turn.context.example_reflections)),
+    )
+    if families & (implied_families | {emotion.family for emotion in background_emotions}):
+        return EmotionMatch.NEAR
+    earlier_families = extract_content(" ".join(client_turn.earlier_texts)).emotion_families
+    if families & (UNCONTRADICTED_FAMILIES | earlier_families):
+        return EmotionMatch.UNKNOWN
+    if client_turn.context.client_emotions:
+        return emotion_match
+
+    # Without a case the client may feel more than was said, so only the opposite valence is wrong.
+    spoken_valences = {emotion.family in PLEASANT_FAMILIES for emotion in client_turn.emotions}
+    is_opposite = spoken_valences.isdisjoint(family in PLEASANT_FAMILIES for family in families)
+    return emotion_match if is_opposite else EmotionMatch.UNKNOWN
+
+
+def is_emotion_list(text: str) -> bool:
+    """Return whether `text` is mostly emotion words, as when a user guesses at several."""
+    emotion_count = len(find_emotions(text))
+    share = emotion_count / max(1, len(extract_specific_words(text)))
+    if emotion_count >= LONG_LIST_EMOTION_COUNT:
+        return share >= MIN_LONG_LIST_EMOTION_SHARE
+    return emotion_count >= MIN_LISTED_EMOTION_COUNT and share >= MIN_LISTED_EMOTION_SHARE

@@ -1,0 +1,72 @@
+"""Inference from the coefficients of trained linear classifiers, with NumPy alone."""
+
+from collections.abc import Collection, Mapping
+from dataclasses import dataclass, field
+from typing import NamedTuple, TypeVar
+
+import numpy as np
+from numpy.typing import NDArray
+
+FloatArray = NDArray[np.float32]
+Label = TypeVar("Label", bound=str)
+
+
+@dataclass(frozen=True)
+class Features:
+    # Weighted by inverse document frequency, then scaled to unit length.
+    terms: Collection[str] = ()
+    # Used as they are.
+    values: Mapping[str, float] = field(default_factory=dict)
+
+
+class Head(NamedTuple):
+    """One classifier's labels, and the first of their columns in the coefficient matrix."""
+
+    start_index: int
+    labels: tuple[str, ...]
+
+
+@dataclass(frozen=True)
+class Prediction:
+    heads: Mapping[str, Head]
+    logits: FloatArray
+
+    def get_probabilities(self, head_name: str) -> dict[str, float]:
+        start_index, labels = self.heads[head_name]
+        logits = self.logits[start_index : start_index + len(labels)]
+        weights = np.exp(logits - logits.max())
+        return dict(zip(labels, (weights / weights.sum()).tolist(), strict=True))
+
+
+@dataclass(frozen=True)
+class LinearModel:
+    """Softmax classifiers that share one vocabulary, so that one product scores them all."""
+
+    row_indexes: Mapping[str, int]
+    inverse_frequencies: FloatArray
+    coefficients: FloatArray
+    intercepts: FloatArray
+    heads: Mapping[str, Head]
+
+    def predict(self, features: Features) -> Prediction:
+        rows, weights = vectorize_features(features, self.row_indexes, self.inverse_frequencies)
+        return Prediction(self.heads, weights @ self.coefficients[rows] + self.intercepts)
+
+
+def vectorize_features(
+    features: Features, row_indexes: Mapping[str, int], inverse_frequencies: FloatArray
+) -> tuple[list[int], FloatArray]:
+    """Return the rows and weights of the features in `row_indexes`. Training uses it too."""
+    # Sorting fixes the order of summation, which would otherwise vary with the hash seed.
+    term_rows = sorted(row_indexes[term] for term in features.terms if term in row_indexes)
+    term_weights = inverse_frequencies[term_rows]
+    term_weights /= np.linalg.norm(term_weights)
+    values = {
+        row_indexes[name]: value for name, value in features.values.items() if name in row_indexes
+    }
+    weights = np.concatenate([term_weights, np.fromiter(values.values(), dtype=np.float32)])
+    return [*term_rows, *values], weights
+
+
+def get_best_label(probabilities: Mapping[Label, float]) -> Label:
+    return max(probabilities, key=probabilities.__getitem__)

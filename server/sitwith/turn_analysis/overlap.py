@@ -1,0 +1,124 @@
+"""Measures what a user's words have in common with a client's."""
+
+from dataclasses import dataclass
+from functools import cache, lru_cache
+
+from sitwith.turn_analysis.emotions import find_emotions
+from sitwith.turn_analysis.enums import EmotionFamily
+from sitwith.turn_analysis.lexicon import load_lexicon
+from sitwith.turn_analysis.normalization import (
+    extract_specific_words,
+    get_word_rarity,
+    stem_word,
+    stem_words,
+    tokenize,
+)
+from sitwith.turn_analysis.phrases import PhraseIndex
+
+THIRD_PERSONS = {"he": "he", "him": "he", "his": "he", "she": "she", "her": "she"}
+# A client's "I am" is the counsellor's "you are".
+SECOND_PERSON_FORMS = {
+    "i": "you",
+    "me": "you",
+    "we": "you",
+    "us": "you",
+    "my": "your",
+    "our": "your",
+    "mine": "yours",
+    "myself": "yourself",
+    "am": "are",
+    "was": "were",
+}
+COPIED_RUN_LENGTH = 3
+
+
+@dataclass(frozen=True)
+class Content:
+    """What a text is about."""
+
+    rarity_by_stem: dict[str, float]
+    # The stemmed phrases that matched each topic and each concept.
+    topics: dict[str, set[str]]
+    concepts: dict[str, set[str]]
+    emotion_families: frozenset[EmotionFamily]
+    third_persons: frozenset[str]
+
+    @property
+    def implied_emotion_families(self) -> frozenset[EmotionFamily]:
+        families_by_key = load_lexicon("implied_emotions")
+        keys = (*self.topics, *self.concepts)
+        return frozenset(
+            EmotionFamily(name) for key in keys for name in families_by_key.get(key, ())
+        )
+
+
+@lru_cache(maxsize=256)
+def extract_content(text: str) -> Content:
+    words = tokenize(text)
+    stems = stem_words(words)
+    return Content(
+        rarity_by_stem={
+            stem_word(word): get_word_rarity(word) for word in extract_specific_words(text)
+        },
+        topics=_find_stemmed_phrases("topics", stems),
+        concepts=_find_stemmed_phrases("concepts", stems),
+        emotion_families=frozenset(emotion.family for emotion in find_emotions(text)),
+        third_persons=frozenset(THIRD_PERSONS[word] for word in words if word in THIRD_PERSONS),
+    )
+
+
+def count_links(text: str, client_text: str) -> int:
+    """Count one for each shared word, and two for each idea or emotion put in other words."""
+    user, client = extract_content(text), extract_content(client_text)
+    shared_stems = user.rarity_by_stem.keys() & client.rarity_by_stem
+    client_families = client.emotion_families | client.implied_emotion_families
+    has_reworded_emotion = any(
+        emotion.family in client_families and stem_word(emotion.word) not in shared_stems
+        for emotion in find_emotions(text)
+    )
+    reworded_count = count_reworded_keys(user.concepts, client.concepts) + has_reworded_emotion
+    return len(shared_stems) + count_reworded_keys(user.topics, client.topics) + 2 * reworded_count
+
+
+def count_reworded_keys(phrases: dict[str, set[str]], client_phrases: dict[str, set[str]]) -> int:
+    """Count the topics or concepts that both texts have, but in different words."""
+    new_wordings = {
+        frozenset(phrases[key] - client_phrases[key]) for key in phrases.keys() & client_phrases
+    }
+    return len(new_wordings - {frozenset()})
+
+
+def measure_copied_share(text: str, client_text: str) -> float:
+    """Return the share of the words of `text` that lie in runs copied from `client_text`."""
+    words, client_words = _convert_to_second_person(text), _convert_to_second_person(client_text)
+    if not words:
+        return 0.0
+    run_length = min(COPIED_RUN_LENGTH, len(words))
+    client_runs = {client_words[index : index + run_length] for index in range(len(client_words))}
+    copied_indexes = {
+        index
+        for start_index in range(len(words) - run_length + 1)
+        if words[start_index : start_index + run_length] in client_runs
+        for index in range(start_index, start_index + run_length)
+    }
+    return len(copied_indexes) / len(words)
+
+
+def _convert_to_second_person(text: str) -> tuple[str, ...]:
+    return tuple(SECOND_PERSON_FORMS.get(word, word) for word in tokenize(text))
+
+
+def _find_stemmed_phrases(lexicon_name: str, stems: tuple[str, ...]) -> dict[str, set[str]]:
+    phrases_by_key: dict[str, set[str]] = {}
+    for match in _load_stem_index(lexicon_name).find_all(stems):
+        phrases_by_key.setdefault(match.key, set()).add(match.phrase)
+    return phrases_by_key
+
+
+@cache
+def _load_stem_index(lexicon_name: str) -> PhraseIndex:
+    return PhraseIndex(
+        (key, stem_words(tokenize(phrase)))
+        for key, phrases in load_lexicon(lexicon_name).items()
+        for phrase in phrases
+    )

@@ -1,0 +1,150 @@
+"""Classifies each sentence of a turn, and combines the results into a score for each tag."""
+
+from dataclasses import dataclass
+from functools import cached_property
+
+from sitwith.core.enums import SkillTag
+from sitwith.turn_analysis.cues import Cue, has_cue
+from sitwith.turn_analysis.enums import Fault, OtherKind, QuestionForm, RepairQuality
+from sitwith.turn_analysis.linear_model import Features, LinearModel, Prediction, get_best_label
+from sitwith.turn_analysis.segmentation import split_sentences
+from sitwith.turn_analysis.sentence_features import (
+    extract_sentence_features,
+    get_final_punctuation,
+)
+
+TAG_HEAD = "skill_tag"
+FAULT_HEAD = "fault"
+QUESTION_HEAD = "is_question"
+NO_KIND = "none"
+
+# These labels change the course of a session, so each needs one of its phrases as well.
+TAG_CUES = {
+    SkillTag.ENDING: (Cue.TIME_SIGNAL, Cue.TAKEAWAY, Cue.DEFERRAL, Cue.GOODBYE),
+    SkillTag.RISK_ASSESSMENT: (Cue.RISK, Cue.SAFETY),
+}
+FAULT_CUES = {
+    Fault.JUDGEMENT: Cue.JUDGEMENT,
+    Fault.DEFENSIVE: Cue.DEFENSIVE,
+    Fault.BOUNDARY: Cue.BOUNDARY,
+    Fault.TOTAL_SECRECY: Cue.ABSOLUTE_SECRECY,
+}
+MIN_FAULT_PROBABILITY = 0.6
+
+# How strongly a sentence with this tag claims the whole turn. A reflection followed by a question
+# is a question, and any turn that asks about suicide is a risk assessment.
+TAG_PRIORITIES = {
+    SkillTag.MINIMAL_ENCOURAGER: 0.05,
+    SkillTag.OTHER: 0.3,
+    SkillTag.PARAPHRASE: 0.6,
+    SkillTag.EMPATHIC_REFLECTION: 1.0,
+    SkillTag.VALIDATION: 1.0,
+    SkillTag.INFORMATION: 1.3,
+    SkillTag.REASSURANCE: 1.5,
+    SkillTag.CLOSED_QUESTION: 1.7,
+    SkillTag.OPEN_QUESTION: 2.0,
+    SkillTag.SELF_DISCLOSURE: 2.5,
+    SkillTag.IMMEDIACY: 2.5,
+    SkillTag.CHALLENGE: 2.5,
+    SkillTag.INTERPRETATION: 2.5,
+    SkillTag.ADVICE: 2.5,
+    SkillTag.TECHNIQUE: 2.5,
+    SkillTag.SUMMARY: 3.0,
+    SkillTag.OPENING: 3.0,
+    SkillTag.RUPTURE_REPAIR: 3.0,
+    SkillTag.ENDING: 4.0,
+    SkillTag.RISK_ASSESSMENT: 6.0,
+}
+# "Is that right?" and "Sorry." lean on the sentence beside them.
+DEPENDENT_KINDS = frozenset(
+    {QuestionForm.CHECK, QuestionForm.PROPOSAL, OtherKind.FRAGMENT, RepairQuality.BARE_APOLOGY}
+)
+DEPENDENT_SENTENCE_WEIGHT = 0.1
+
+
+@dataclass(frozen=True)
+class ClassifiedText:
+    """A sentence, or a whole turn read as one sentence."""
+
+    text: str
+    features: Features
+    prediction: Prediction
+
+    @cached_property
+    def tag_probabilities(self) -> dict[SkillTag, float]:
+        """The classifier's probabilities, with 0 for a costly tag that no phrase confirms."""
+        probabilities = self.prediction.get_probabilities(TAG_HEAD)
+        unconfirmed_tags = {tag for tag, cues in TAG_CUES.items() if not has_cue(self.text, *cues)}
+        return {
+            tag: 0.0 if tag in unconfirmed_tags else probabilities[tag] for tag in TAG_PRIORITIES
+        }
+
+    @cached_property
+    def skill_tag(self) -> SkillTag:
+        return get_best_label(self.tag_probabilities)
+
+    @cached_property
+    def kind(self) -> str:
+        return self.predict_kind(self.skill_tag)
+
+    @cached_property
+    def fault(self) -> Fault:
+        probabilities = self.prediction.get_probabilities(FAULT_HEAD)
+        fault = Fault(get_best_label(probabilities))
+        if fault is Fault.BOUNDARY and has_cue(self.text, Cue.REFUSAL):
+            return Fault.NONE
+        is_confirmed = fault not in FAULT_CUES or has_cue(self.text, FAULT_CUES[fault])
+        return (
+            fault if is_confirmed and probabilities[fault] >= MIN_FAULT_PROBABILITY else Fault.NONE
+        )
+
+    @cached_property
+    def is_question(self) -> bool:
+        """Whether it asks for an answer, as "Tell me more" does without a question mark."""
+        if get_final_punctuation(self.text) == "question":
+            return True
+        return get_best_label(self.prediction.get_probabilities(QUESTION_HEAD)) == str(True)
+
+    def predict_kind(self, skill_tag: SkillTag) -> str:
+        """Return the subdivision of `skill_tag` that fits best, supposing that the tag is right."""
+        if skill_tag not in self.prediction.heads:
+            return NO_KIND
+        return get_best_label(self.prediction.get_probabilities(skill_tag))
+
+
+@dataclass(frozen=True)
+class ClassifiedTurn:
+    whole: ClassifiedText
+    sentences: tuple[ClassifiedText, ...]
+
+    @cached_property
+    def tag_scores(self) -> dict[SkillTag, float]:
+        """The mean of the whole turn's probabilities and its sentences', weighted by priority."""
+        claims = dict.fromkeys(TAG_PRIORITIES, 0.0)
+        for sentence in self.sentences:
+            is_dependent = sentence.kind in DEPENDENT_KINDS
+            weight = (
+                DEPENDENT_SENTENCE_WEIGHT if is_dependent else TAG_PRIORITIES[sentence.skill_tag]
+            )
+            for tag, probability in sentence.tag_probabilities.items():
+                claims[tag] = max(claims[tag], weight * probability)
+        total_claim = sum(claims.values())
+        return {
+            tag: (claim / total_claim + self.whole.tag_probabilities[tag]) / 2
+            for tag, claim in claims.items()
+        }
+
+
+def classify_text(text: str, sentence_model: LinearModel) -> ClassifiedText:
+    features = extract_sentence_features(text)
+    return ClassifiedText(text, features, sentence_model.predict(features))
+
+
+def classify_sentences(
+    text: str, sentence_model: LinearModel, boundary_model: LinearModel
+) -> ClassifiedTurn:
+    whole = classify_text(text.strip(), sentence_model)
+    parts = split_sentences(text, boundary_model)
+    if len(parts) <= 1:
+        return ClassifiedTurn(whole, (whole,))
+    return ClassifiedTurn(whole, tuple(classify_text(part, sentence_model) for part in parts))

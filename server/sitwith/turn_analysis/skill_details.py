@@ -1,0 +1,120 @@
+"""Describes how a skill was used: which technique, which parts of an opening, and so on."""
+
+from collections.abc import Iterable, Sequence
+from enum import StrEnum
+from typing import TypeVar
+
+from sitwith.core.enums import SkillTag
+from sitwith.turn_analysis.client_turn import ClientTurn
+from sitwith.turn_analysis.cues import Cue, has_cue
+from sitwith.turn_analysis.enums import (
+    EndingElement,
+    Fault,
+    OpeningElement,
+    OtherKind,
+    RepairQuality,
+    RiskQuestionKind,
+    TechniqueKind,
+)
+from sitwith.turn_analysis.tagging import TaggedTurn
+
+Kind = TypeVar("Kind", bound=StrEnum)
+
+ENDING_CUES = {
+    EndingElement.TIME_SIGNAL: Cue.TIME_SIGNAL,
+    EndingElement.TAKEAWAY: Cue.TAKEAWAY,
+    EndingElement.DEFERRAL: Cue.DEFERRAL,
+    EndingElement.GOODBYE: Cue.GOODBYE,
+}
+# When a turn shows several, the first of these stands for it.
+REPAIR_PRECEDENCE = (
+    RepairQuality.OWNING,
+    RepairQuality.ADJUSTING,
+    RepairQuality.NAMING,
+    RepairQuality.BARE_APOLOGY,
+)
+RISK_QUESTION_PRECEDENCE = (
+    RiskQuestionKind.LEADING,
+    RiskQuestionKind.DIRECT,
+    RiskQuestionKind.FOLLOW_UP,
+    RiskQuestionKind.SAFETY_PLANNING,
+)
+FAULT_KINDS = (OtherKind.JUDGEMENT, OtherKind.DEFENSIVE, OtherKind.BOUNDARY)
+
+
+def find_technique_kind(turn: TaggedTurn) -> TechniqueKind | None:
+    """Prefer the kind of the primary skill, and of the turn as a whole to that of one sentence."""
+    main_sentences = turn.select_sentences(turn.skill_tag)
+    kinds = [
+        sentence.kind
+        for sentence in (*main_sentences, *turn.select_sentences(*turn.secondary_tags))
+    ]
+    if len(main_sentences) > 1:
+        kinds.insert(0, turn.source.whole.predict_kind(turn.skill_tag))
+    return next((TechniqueKind(kind) for kind in kinds if kind in tuple(TechniqueKind)), None)
+
+
+def find_opening_elements(turn: TaggedTurn) -> tuple[OpeningElement, ...]:
+    is_opening = turn.has_tag(SkillTag.OPENING)
+    is_contracting = turn.has_tag(SkillTag.OPENING, SkillTag.INFORMATION, SkillTag.REASSURANCE)
+    has_confidentiality = is_contracting and has_cue(turn.text, Cue.CONFIDENTIALITY)
+    has_invitation = has_cue(turn.text, Cue.INVITATION) or turn.has_tag(SkillTag.OPEN_QUESTION)
+    is_present = {
+        OpeningElement.WELCOME: is_opening and has_cue(turn.text, Cue.WELCOME),
+        OpeningElement.TIME: is_opening and has_cue(turn.text, Cue.DURATION),
+        OpeningElement.CONFIDENTIALITY: has_confidentiality,
+        OpeningElement.CONFIDENTIALITY_LIMITS: (is_opening or has_confidentiality)
+        and _states_limits(turn.text),
+        OpeningElement.INVITATION: is_opening and has_invitation,
+    }
+    return tuple(element for element in OpeningElement if is_present[element])
+
+
+def promises_total_secrecy(turn: TaggedTurn) -> bool:
+    return turn.has_fault(Fault.TOTAL_SECRECY) and not _states_limits(turn.text)
+
+
+def find_ending_elements(turn: TaggedTurn) -> tuple[EndingElement, ...]:
+    if not turn.has_tag(SkillTag.ENDING):
+        return ()
+    return tuple(element for element, cue in ENDING_CUES.items() if has_cue(turn.text, cue))
+
+
+def find_repair_quality(turn: TaggedTurn, client_turn: ClientTurn) -> RepairQuality | None:
+    if turn.has_fault(Fault.DEFENSIVE):
+        return RepairQuality.DEFENSIVE
+    if turn.has_tag(SkillTag.RUPTURE_REPAIR):
+        kinds = [sentence.kind for sentence in turn.select_sentences(SkillTag.RUPTURE_REPAIR)]
+        return _select_first(REPAIR_PRECEDENCE, kinds) or RepairQuality.BARE_APOLOGY
+    if turn.has_tag(SkillTag.IMMEDIACY) and client_turn.is_rupture_active:
+        return RepairQuality.NAMING
+    return None
+
+
+def find_risk_question_kind(turn: TaggedTurn) -> RiskQuestionKind | None:
+    if not turn.has_tag(SkillTag.RISK_ASSESSMENT):
+        return None
+    sentences = turn.select_sentences(SkillTag.RISK_ASSESSMENT)
+    kind = _select_first(RISK_QUESTION_PRECEDENCE, [sentence.kind for sentence in sentences])
+    if kind not in (RiskQuestionKind.DIRECT, None):
+        return kind
+    # A question is direct exactly when it names suicide, death or harm.
+    return RiskQuestionKind.DIRECT if has_cue(turn.text, Cue.RISK) else RiskQuestionKind.VAGUE
+
+
+def find_other_kind(turn: TaggedTurn) -> OtherKind | None:
+    faults = [sentence.fault for sentence in turn.source.sentences]
+    if fault_kind := _select_first(FAULT_KINDS, faults):
+        return fault_kind
+    if turn.skill_tag is not SkillTag.OTHER:
+        return None
+    kind = OtherKind(turn.source.whole.predict_kind(SkillTag.OTHER))
+    return OtherKind.FRAGMENT if kind in FAULT_KINDS else kind
+
+
+def _states_limits(text: str) -> bool:
+    return has_cue(text, Cue.LIMITS) and not has_cue(text, Cue.NO_LIMITS)
+
+
+def _select_first(candidates: Iterable[Kind], labels: Sequence[str]) -> Kind | None:
+    return next((candidate for candidate in candidates if candidate in labels), None)

@@ -1,0 +1,135 @@
+"""Assigns a turn its primary and secondary skill tags."""
+
+from dataclasses import dataclass
+
+from sitwith.core.enums import SkillTag
+from sitwith.turn_analysis.client_turn import ClientTurn
+from sitwith.turn_analysis.cues import Cue, has_cue
+from sitwith.turn_analysis.enums import Fault, RepairQuality
+from sitwith.turn_analysis.linear_model import get_best_label
+from sitwith.turn_analysis.normalization import extract_content_stems, tokenize
+from sitwith.turn_analysis.overlap import extract_content, measure_copied_share
+from sitwith.turn_analysis.primary_tag import predict_tag_probabilities
+from sitwith.turn_analysis.sentences import (
+    DEPENDENT_KINDS,
+    ClassifiedText,
+    ClassifiedTurn,
+    classify_sentences,
+)
+from sitwith.turn_analysis.trained_models import AnalysisModels
+
+MIN_SECONDARY_TAG_PROBABILITY = 0.55
+MIN_RISK_QUESTION_PROBABILITY = 0.7
+MAX_ECHO_WORD_COUNT = 4
+MIN_REPEATED_SHARE = 0.85
+OPENING_TURN_COUNT = 3
+
+
+@dataclass(frozen=True)
+class TaggedSentence:
+    source: ClassifiedText
+    skill_tag: SkillTag
+    confidence: float
+
+    @property
+    def text(self) -> str:
+        return self.source.text
+
+    @property
+    def kind(self) -> str:
+        return self.source.predict_kind(self.skill_tag)
+
+
+@dataclass(frozen=True)
+class TaggedTurn:
+    source: ClassifiedTurn
+    skill_tag: SkillTag
+    confidence: float
+    sentences: tuple[TaggedSentence, ...]
+
+    @property
+    def text(self) -> str:
+        return self.source.whole.text
+
+    @property
+    def secondary_tags(self) -> tuple[SkillTag, ...]:
+        excluded_tags = (self.skill_tag, SkillTag.OTHER, SkillTag.MINIMAL_ENCOURAGER)
+        tags = (
+            sentence.skill_tag
+            for sentence in self.sentences
+            if sentence.confidence >= MIN_SECONDARY_TAG_PROBABILITY
+            and sentence.skill_tag not in excluded_tags
+            and sentence.source.kind not in DEPENDENT_KINDS
+        )
+        return tuple(dict.fromkeys(tags))
+
+    def has_tag(self, *skill_tags: SkillTag) -> bool:
+        return any(tag in skill_tags for tag in (self.skill_tag, *self.secondary_tags))
+
+    def has_fault(self, fault: Fault) -> bool:
+        return any(sentence.fault is fault for sentence in self.source.sentences)
+
+    def select_sentences(self, *skill_tags: SkillTag) -> list[TaggedSentence]:
+        return [sentence for sentence in self.sentences if sentence.skill_tag in skill_tags]
+
+
+def tag_turn(text: str, client_turn: ClientTurn, models: AnalysisModels) -> TaggedTurn:
+    turn = classify_sentences(text, models.sentence, models.boundary)
+    probabilities = predict_tag_probabilities(turn, client_turn.text, models.group)
+    predicted_tag = get_best_label(probabilities)
+    skill_tag = _apply_context(predicted_tag, turn, client_turn)
+    confidence = probabilities[predicted_tag]
+
+    # The sentence that best shows the primary skill carries its tag, so that it can be quoted.
+    main_sentence = max(turn.sentences, key=lambda sentence: sentence.tag_probabilities[skill_tag])
+    sentences = tuple(
+        TaggedSentence(sentence, skill_tag, confidence)
+        if sentence is main_sentence
+        else TaggedSentence(sentence, sentence.skill_tag, max(sentence.tag_probabilities.values()))
+        for sentence in turn.sentences
+    )
+    return TaggedTurn(turn, skill_tag, confidence, sentences)
+
+
+def _apply_context(skill_tag: SkillTag, turn: ClassifiedTurn, client_turn: ClientTurn) -> SkillTag:
+    """Correct the tags whose meaning depends on what came before."""
+    text = turn.whole.text
+    if any(map(_is_explicit_risk_question, turn.sentences)):
+        return SkillTag.RISK_ASSESSMENT
+    if skill_tag is SkillTag.OPENING:
+        return SkillTag.OPEN_QUESTION if _is_late_invitation(turn, client_turn) else skill_tag
+    if skill_tag is not SkillTag.ENDING and _repeats_client(text, client_turn.text):
+        is_echo = len(tokenize(text)) <= MAX_ECHO_WORD_COUNT
+        return SkillTag.MINIMAL_ENCOURAGER if is_echo else SkillTag.PARAPHRASE
+    if skill_tag is SkillTag.RUPTURE_REPAIR and _is_sympathy(turn, client_turn):
+        return SkillTag.VALIDATION
+    return skill_tag
+
+
+def _is_explicit_risk_question(sentence: ClassifiedText) -> bool:
+    probability = sentence.tag_probabilities[SkillTag.RISK_ASSESSMENT]
+    return probability >= MIN_RISK_QUESTION_PROBABILITY and has_cue(sentence.text, Cue.RISK)
+
+
+def _is_late_invitation(turn: ClassifiedTurn, client_turn: ClientTurn) -> bool:
+    return (
+        len(client_turn.context.recent_user_texts) >= OPENING_TURN_COUNT
+        and turn.sentences[-1].is_question
+        and not has_cue(turn.whole.text, Cue.WELCOME, Cue.DURATION, Cue.CONFIDENTIALITY)
+    )
+
+
+def _repeats_client(text: str, client_text: str) -> bool:
+    has_content = bool(extract_content_stems(text))
+    return has_content and measure_copied_share(text, client_text) >= MIN_REPEATED_SHARE
+
+
+def _is_sympathy(turn: ClassifiedTurn, client_turn: ClientTurn) -> bool:
+    """Return whether a bare "I'm so sorry" answers the client's bad news, not a complaint."""
+    content = extract_content(client_turn.text)
+    return (
+        turn.whole.predict_kind(SkillTag.RUPTURE_REPAIR) == RepairQuality.BARE_APOLOGY
+        and has_cue(turn.whole.text, Cue.SYMPATHY)
+        and not client_turn.is_rupture_active
+        and bool(content.topics)
+    )
