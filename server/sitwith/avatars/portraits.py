@@ -7,7 +7,7 @@ import numpy as np
 import pyvips
 from cv2.typing import MatLike
 
-from sitwith.avatars.drawing import load_drawing
+from sitwith.avatars.drawing import list_avatar_ids, load_drawing
 from sitwith.avatars.poses import REST_POSES
 from sitwith.avatars.rasterizer import (
     Layer,
@@ -39,6 +39,13 @@ def render_scene(avatar_id: str) -> bytes:
     room = rasterize_room(avatar_id, SCENE_VIEW_BOX)
     room = cv2.resize(room, None, fx=STILL_SCALE, fy=STILL_SCALE)
     return _encode_webp(composite_images(room, _rasterize_figure(avatar_id, SCENE_VIEW_BOX)))
+
+
+def prerender_stills() -> None:
+    """Fill both caches. Portraits come first, because the client library requests all of them."""
+    for render_still in (render_portrait, render_scene):
+        for avatar_id in list_avatar_ids():
+            render_still(avatar_id)
 
 
 def _rasterize_figure(avatar_id: str, view_box: ViewBox) -> MatLike:
