@@ -15,3 +15,8 @@ class VoiceProfile(BaseModel):
     voice: VoiceName
     pitch: float = Field(default=1.0, ge=0.5, le=2.0)
     pace: float = Field(default=1.0, ge=0.5, le=2.0)
+
+    @property
+    def synthesis_speed(self) -> float:
+        """The speed to synthesise at, so that the speech has `pace` once its pitch is shifted."""
+        return self.pace / self.pitch
