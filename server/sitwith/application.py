@@ -17,7 +17,11 @@ from sitwith.core.error_handlers import add_error_handlers
 from sitwith.core.router import router as health_router
 from sitwith.core.schemas import MAX_JSON_BYTES, ErrorResponse
 from sitwith.core.settings import Settings
+from sitwith.feedback.router import router as feedback_router
+from sitwith.history.router import router as history_router
 from sitwith.live.router import router as live_router
+from sitwith.progress.router import router as progress_router
+from sitwith.reflections.router import router as reflections_router
 from sitwith.services import Services
 from sitwith.sessions.router import router as sessions_router
 
@@ -28,6 +32,10 @@ ROUTERS = (
     billing_router,
     clients_router,
     sessions_router,
+    feedback_router,
+    reflections_router,
+    history_router,
+    progress_router,
     live_router,
 )
 
@@ -46,8 +54,7 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
         responses={"default": {"model": ErrorResponse, "description": "An error"}},
         generate_unique_id_function=lambda route: route.name,
         # FastAPI's documentation pages load scripts from a third party.
-        docs_url=None,
-        redoc_url=None,
+        docs=None,
     )
     app.state.settings = settings
     app.state.services = services

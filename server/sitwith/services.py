@@ -7,6 +7,8 @@ from sitwith.core.clock import Clock, SystemClock
 from sitwith.core.database import Database
 from sitwith.core.settings import Settings
 from sitwith.core.task_queue import CeleryTaskQueue, TaskQueue, create_celery_app
+from sitwith.feedback.generator import FeedbackGenerator, RubricFeedbackGenerator
+from sitwith.feedback.language_model_generator import LanguageModelFeedbackGenerator
 from sitwith.language_model.adapter import LanguageModel
 from sitwith.simulation.reply_generator import AuthoredReplyGenerator, ReplyGenerator
 
@@ -18,6 +20,7 @@ class Services:
     task_queue: TaskQueue
     mailer: Mailer
     reply_generator: ReplyGenerator
+    feedback_generator: FeedbackGenerator
 
 
 def build_language_model(settings: Settings) -> LanguageModel | None:
@@ -32,10 +35,16 @@ def build_language_model(settings: Settings) -> LanguageModel | None:
 
 
 def build_services(settings: Settings) -> Services:
+    language_model = build_language_model(settings)
     return Services(
         clock=SystemClock(),
         database=Database(str(settings.database_url)),
         task_queue=CeleryTaskQueue(create_celery_app(settings)),
         mailer=SmtpMailer(settings.smtp_url, settings.mail_from),
         reply_generator=AuthoredReplyGenerator(),
+        feedback_generator=(
+            LanguageModelFeedbackGenerator(language_model)
+            if language_model
+            else RubricFeedbackGenerator()
+        ),
     )

@@ -5,6 +5,7 @@ from celery import Celery
 from sitwith.accounts import tasks as accounts_tasks
 from sitwith.core.settings import Settings
 from sitwith.core.task_queue import create_celery_app, register_broker_tasks
+from sitwith.feedback import tasks as feedback_tasks
 from sitwith.live import tasks as live_tasks
 from sitwith.services import Services
 
@@ -15,5 +16,8 @@ def create_worker(settings: Settings, services: Services) -> Celery:
     if settings.celery_broker_url is None:
         register_broker_tasks(celery_app, database)
     accounts_tasks.register_tasks(celery_app, database, clock)
+    feedback_tasks.register_tasks(
+        celery_app, database, clock, task_queue, services.feedback_generator
+    )
     live_tasks.register_tasks(celery_app, database, clock, task_queue)
     return celery_app

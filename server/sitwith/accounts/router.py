@@ -38,7 +38,12 @@ async def send_code(
     code = sign_in_codes.generate_code()
     ip_address = request.client.host if request.client else ""
     record = await database.run_in_session(
-        sign_in_codes.store_code, settings.jwt_secret, body.email, ip_address, code, clock.get_time()
+        sign_in_codes.store_code,
+        settings.jwt_secret,
+        body.email,
+        ip_address,
+        code,
+        clock.get_time(),
     )
     try:
         await mailer.send_sign_in_code(body.email, code)

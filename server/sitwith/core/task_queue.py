@@ -38,6 +38,8 @@ class CeleryTaskQueue:
 def create_celery_app(settings: Settings) -> Celery:
     celery_app = Celery("sitwith", set_as_current=False)
     celery_app.conf.update(
+        # Every schedule is a short interval, so beat needs no state file.
+        beat_scheduler="celery.beat:Scheduler",
         task_ignore_result=True,
         task_publish_retry=False,
         broker_connection_retry_on_startup=True,

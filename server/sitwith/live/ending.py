@@ -7,7 +7,7 @@ from sqlmodel import Session, col, select
 from sitwith.billing.ledger import refund_first_minute
 from sitwith.core.enums import EndDetail, EndReason, SessionState
 from sitwith.core.task_queue import TaskQueue
-from sitwith.feedback.service import request_feedback
+from sitwith.feedback.jobs import request_feedback
 from sitwith.live import timing
 from sitwith.live.protocol import EndedEvent
 from sitwith.sessions.models import ACTIVE_STATES, PracticeSession
@@ -55,16 +55,19 @@ def end_session_if_stale(
 ) -> EndedEvent | None:
     if not timing.is_resume_expired(practice_session, now):
         return None
-    return end_session(db_session, practice_session, now, EndReason.ERROR, EndDetail.CONNECTION_LOST)
+    return end_session(
+        db_session, practice_session, now, EndReason.ERROR, EndDetail.CONNECTION_LOST
+    )
 
 
 def commit_session(
     db_session: Session, task_queue: TaskQueue, practice_session: PracticeSession, now: datetime
 ) -> None:
-    """Commit, and request the feedback of a session that has just ended."""
-    db_session.commit()
+    """Commit. A session that has just ended is committed together with its feedback request."""
     if practice_session.state is SessionState.ENDED:
         request_feedback(db_session, task_queue, practice_session, now)
+    else:
+        db_session.commit()
 
 
 def end_stale_sessions(db_session: Session, task_queue: TaskQueue, now: datetime) -> None:

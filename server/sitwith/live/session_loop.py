@@ -26,7 +26,7 @@ MAX_QUEUED_TURNS = 8
 
 
 class SessionLoop:
-    """Reads frames in one task and answers turns in another, so a slow reply delays no heartbeat."""
+    """Reads frames and answers turns in separate tasks, so a slow reply delays no heartbeat."""
 
     def __init__(
         self,

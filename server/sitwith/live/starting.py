@@ -97,7 +97,9 @@ def create_session(
         approach=event.approach,
         mode=event.mode,
         focus_skill=event.focus_skill,
-        initial_client_state=simulate_opening(event.session_id, event).state.model_dump(mode="json"),
+        initial_client_state=simulate_opening(event.session_id, event).state.model_dump(
+            mode="json"
+        ),
         state=SessionState.SETUP,
         cap_minutes=min(event.planned_minutes or plan_cap_minutes, plan_cap_minutes),
         started_at=now,

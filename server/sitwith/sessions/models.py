@@ -38,7 +38,7 @@ class PracticeSession(SQLModel, table=True):
     )
     # Every UPDATE is conditional on the generation that was read, and raises StaleDataError when it
     # has changed. Resuming and ending increment it, so a superseded socket can write nothing.
-    __mapper_args__ = {  # noqa: RUF012
+    __mapper_args__ = {
         "version_id_col": connection_generation_column,
         "version_id_generator": False,
     }

@@ -13,7 +13,9 @@ router = APIRouter(prefix="/sessions", tags=["sessions"])
 
 
 @router.get("/{session_id}")
-def get_session(session_id: UUID, user: CurrentUser, db_session: DbSession) -> PracticeSessionDetail:
+def get_session(
+    session_id: UUID, user: CurrentUser, db_session: DbSession
+) -> PracticeSessionDetail:
     practice_session = service.get_user_session(db_session, user.id, session_id)
     turns = service.list_turns(db_session, session_id)
     return service.build_session_detail(db_session, practice_session, turns)

@@ -1,11 +1,9 @@
 from functools import partialmethod
-from uuid import uuid4
 
-from sitwith.accounts.models import User
+from dev.users import create_user
 from sitwith.accounts.tokens import issue_token
-from sitwith.billing.entitlements import lock_entitlement, start_period
+from sitwith.billing.entitlements import lock_entitlement
 from sitwith.billing.models import CreditLedgerEntry, LedgerReason
-from sitwith.core.enums import Approach, Plan
 
 
 class SignedInAccount:
@@ -38,25 +36,12 @@ class SignedInAccount:
         return self.get(f"/sessions/{session_id}").json()
 
 
-def create_signed_in_account(
-    http_client, settings, services, plan=Plan.FREE, balance=None, **user_fields
-):
+def create_signed_in_account(http_client, settings, services, balance=None, **user_options):
     now = services.clock.get_time()
-    default_fields = {
-        "email": f"{uuid4().hex}@example.com",
-        "display_name": "Sam",
-        "default_approach": Approach.PERSON_CENTRED,
-        "disclaimer_accepted_at": now,
-        "created_at": now,
-    }
-    user = User(**default_fields | user_fields)
     with services.database.open_session() as db_session:
-        db_session.add(user)
-        db_session.flush()
-        entitlement = lock_entitlement(db_session, user.id, now)
-        if plan is not Plan.FREE:
-            start_period(db_session, entitlement, plan, now, entitlement.period_end, now)
+        user = create_user(db_session, now, **user_options)
         if balance is not None:
+            entitlement = lock_entitlement(db_session, user.id, now)
             spend_credits(db_session, entitlement, entitlement.balance - balance, now)
         token = issue_token(db_session, settings.jwt_secret, user, now)
     return SignedInAccount(http_client, user, token)
