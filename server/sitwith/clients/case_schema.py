@@ -29,8 +29,6 @@ class Temperament(CaseModel):
     trust_gain: float = Field(default=1.0, ge=0.9, le=1.3)
     trust_loss: float = Field(default=1.0, ge=0.7, le=1.6)
     rupture_style: RuptureStyle
-    # A quiet client adds nothing to a yes or a no. A talkative one elaborates unasked.
-    verbosity: Literal["quiet", "average", "talkative"] = "average"
     pause_ms: int = Field(default=600, ge=0, le=2500)
     resting_expression: Expression = Expression.NEUTRAL
 
@@ -63,6 +61,8 @@ class Theme(CaseModel):
     # In the order in which they are told.
     disclosures: tuple[Disclosure, ...] = Field(min_length=1)
     answers: Answers
+    # The theme opens when a client at risk has answered a direct question, and not before.
+    follows_risk_disclosure: bool = False
 
     @property
     def emotions(self) -> tuple[str, ...]:

@@ -36,6 +36,7 @@ class ReactionKind(StrEnum):
     IMMEDIACY = auto()
     INFORMATION = auto()
     SELF_DISCLOSURE = auto()
+    ROLE_REVERSAL = auto()
     APOLOGY = auto()
     ADVICE = auto()
     REASSURANCE = auto()
@@ -43,6 +44,7 @@ class ReactionKind(StrEnum):
     DEFENSIVENESS = auto()
     BOUNDARY = auto()
     AWKWARD_SILENCE = auto()
+    TIME_SIGNAL = auto()
     GOODBYE = auto()
 
     # Reactions to turns that are not counselling.

@@ -95,3 +95,14 @@ class Disclosure(Utterance):
     @property
     def example_responses(self) -> ExampleResponses:
         return ExampleResponses(reflection=self.reflection, open_question=self.open_question)
+
+
+def find_root_utterances(value: object) -> Iterator[Utterance]:
+    """Yield the utterances in any part of a case, without their elaborations and follow-ups."""
+    if isinstance(value, Utterance):
+        yield value
+    elif isinstance(value, BaseModel | dict):
+        yield from find_root_utterances(tuple(dict(value).values()))
+    elif isinstance(value, tuple):
+        for item in value:
+            yield from find_root_utterances(item)

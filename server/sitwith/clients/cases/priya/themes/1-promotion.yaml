@@ -1,0 +1,105 @@
+label: the new job
+cues: promotion, promoted, team lead, new role, new job, found out, wrong person, fraud, impostor, imposter, meeting, Martin, praise, well done, congratulate, at work, leading, interview
+example_responses:
+  person_centred: Other people see someone who has done well, and it feels nothing like that from the inside.
+  cbt: Could we take one moment at work this week, and look at what went through your mind?
+  psychodynamic: I wonder whether this feeling at work is one that you have met before.
+  integrative: Would it help more to stay with how the new job feels, or to look at one moment in detail?
+  solution_focused: When in the last few weeks has the job felt even slightly more like yours?
+  motivational_interviewing: Doing this job well matters to you, and you don't want it to feel like this.
+  gestalt: As you talk about work, what do you notice in yourself right now?
+  existential: What has it meant for you to become the person in charge?
+disclosures:
+  - text: It's work, really. I got promoted and everyone keeps saying well done, and I just feel sick. >> It's like the feeling before an exam, only it never lets up. They got me a card. I've put it in a drawer because I can't look at it.
+    emotions: anxious, overwhelmed, alone
+    key_phrase: I just feel sick
+    reflection: Everyone's pleased for you, and you're alone with the dread.
+    open_question: What is that sick feeling like for you?
+    follow_ups:
+      feeling: It's dread, mostly. I smile and say thank you and my stomach drops. >> And then I feel ungrateful on top, because it's meant to be good news.
+      What is the new job? What were you promoted to? What has changed with the promotion?: I'm team lead now. Six people, and in the spring I was just one of them. >> I used to do the work and go home. Now everything they do has my name on it, and that frightens me.
+      Did you want the promotion? Did you apply for it?: Helen told me to go for it, so I did. I honestly didn't think I'd get it. >> I was pleased for about one evening. By the morning I'd started worrying.
+  - text: (Looks down, voice drops) I keep thinking they've picked the wrong person. And that sooner or later someone's going to notice. >> Like there's a proper team lead somewhere who'd just know what to do, and I'm doing an impression of her. I haven't said that to anyone.
+    emotions: frightened, inadequate, alone
+    key_phrase: picked the wrong person
+    reflection: You're waiting for the moment when they realise, and it's frightening.
+    open_question: What is it like to go in every day with that thought?
+    follow_ups:
+      feeling: I'm on edge the whole time. If anyone says "have you got a minute", I think, here it is. >> It's always something tiny, like the rota. And I'm still shaky ten minutes later.
+      What would they notice? What will they find out? Notice what?: That I don't really know what I'm doing. That I look things up in the toilets before meetings. >> It sounds funny out loud. It feels awful, like I'm getting away with something.
+      Why do you think they picked you? Why did they choose you? What did they see in you?: They said I was thorough and people trusted me. I think I'm just good at interviews. >> I prepared for three weeks. So it feels like they hired the preparation, not me.
+      What would the right person be like? Who would be the right person?: Someone calm, who can answer a question without rehearsing it first. >> Someone who goes home at six and doesn't think about it. I envy those people so much.
+  - text: Mondays are worst. I have to run the team meeting, and Martin sits there with his arms folded. He's been there eighteen years and he went for the job too. >> I write out what I'm going to say, word for word, even "morning, everyone". Then I watch his face the whole way through to see how I'm doing.
+    emotions: nervous, exposed, judged
+    key_phrase: arms folded
+    reflection: You feel watched in that room, as though you're being marked.
+    open_question: What happens in you when you see him sitting like that?
+    follow_ups:
+      feeling: I feel about twelve. Like I've been left in charge of the class and everyone knows it. >> My neck goes blotchy, so I've started wearing high collars on Mondays. It's humiliating.
+      thought: I'm thinking, he knows. He knows it should have been him, and he's waiting for me to prove it. >> Then I lose my place, and that feels like the proof.
+      What happens in the meeting? How do the meetings go?: They go fine, as far as anyone can tell. We get through the list and people go back to their desks. >> And I sit there afterwards feeling like I've run for a train.
+  - text: The stupid thing is, praise makes it worse. Helen said I'd made a brilliant start, and I went and stood in the stairwell for ten minutes. >> Because now that's what she expects. Every nice thing anyone says is just further to fall.
+    level: emotional
+    emotions: scared, pressured, trapped
+    key_phrase: praise makes it worse
+    reflection: Even kind words land as pressure, one more thing to live up to.
+    open_question: What was going on for you in the stairwell?
+    follow_ups:
+      feeling: Panicky. And sort of guilty, as if I'd taken something that was meant for somebody else. >> I'd love to just feel pleased. I can't remember what that's like.
+      What happened in the stairwell? What did you do there?: I held the rail and tried to breathe normally. Then I went back and said I'd been to the post room. >> Even that felt like one more thing I was hiding.
+  - text: (Voice wobbles) I'm frightened all the time, actually. And I'm so tired of doing the face. The bright, on-top-of-it face. >> It goes on in the lift and it doesn't come off until the bus. Nobody there has any idea, and that's lonely, even though it's me doing it.
+    level: emotional
+    emotions: frightened, exhausted, lonely
+    key_phrase: doing the face
+    reflection: Frightened underneath, bright on top, and worn out from holding the two apart.
+    open_question: What is it like behind that face?
+    follow_ups:
+      feeling: Exhausting. By the afternoon my cheeks actually ache. >> And a bit sad. They like her, the cheerful one, and she isn't really me.
+      What is behind the face? What would people see without the mask?: Someone who wants to put her head on the desk and have somebody else take over. >> I'm ashamed of her, if I'm honest. I keep her well out of sight.
+  - text: I don't think I've ever felt I'd earned anything. My degree, this. I always think I just worked harder than the clever people and nobody spotted the difference. >> So I can never ease off. Other people have something to fall back on, and I've only got the effort.
+    level: emotional
+    emotions: inadequate, sad, insecure
+    key_phrase: ever felt I'd earned anything
+    reflection: However much you achieve, none of it gets to count as yours.
+    open_question: What is it like never to have it count?
+    follow_ups:
+      feeling: Hollow. I get the thing I've been killing myself for and all I feel is, phew, got away with it. >> It's sad, isn't it? All those years and I never once enjoyed it.
+      What would it take to feel you had earned it? What would count?: If it came easily, I suppose. If I could do it without trying. >> Which means the harder I work, the less it counts. I've never noticed that before.
+  - text: (Eyes fill) I think, underneath, I'm just not good enough. And if I stop for one second, everyone will see it. >> It doesn't even feel like an opinion. It feels like a fact about me, like my height, that I've been covering up for years. >> I'm so tired of covering it up. I'd like to find out what happens if I don't.
+    level: core_belief
+    emotions: ashamed, frightened, sad
+    key_phrase: not good enough
+    reflection: All that effort is there to hide something that you believe about yourself, and it hurts to say it.
+    open_question: How is it to have said that here?
+    follow_ups:
+      feeling: Ashamed. And a tiny bit relieved, because I've said it and you're still just sitting there. >> I thought it would sound ridiculous. It mostly sounds sad.
+      How long have you believed that? When did you first believe that?: I can't remember not believing it. Since I was ten or eleven, at least. >> The job didn't put it there. It just took away my hiding places.
+answers:
+  feeling:
+    - At work I'm anxious from the moment I swipe in. It's like a hum under everything. >> I only notice how loud it's been when I get on the bus and it drops a bit.
+    - Mostly I feel like a fraud, sitting in that chair. Small, and a bit sick. >> And cross with myself, because other people would love to have my problems.
+  thought:
+    - It's "you don't know what you're doing, and they're about to find out". Over and over. >> It's very matter-of-fact. It doesn't shout. That's why I believe it, and it scares me.
+    - I think, a real manager would know this. Any time I have to say "I'll get back to you". >> Then I replay it all afternoon, wincing.
+  body: It's in my stomach, like missing a stair. Then my throat goes tight and my face gets hot. >> I'm sure everyone can see it, which makes me more panicky.
+  example: This Monday, Martin asked why we'd changed a deadline and my mind went white. I said I'd get back to him. I knew the answer. >> It was maybe three seconds. I was still cringing about it at midnight.
+  meaning: The hardest part is that they trust me. It feels like I've tricked some really nice people. >> If they were horrible I could just leave. Instead I feel guilty every time they're kind.
+  self_view: That I'm a bit of a fake, I suppose. Someone who looks the part and isn't. >> I don't like looking at that very closely. It makes me feel queasy.
+  onset: It started the week I took over, so four months ago. I was a worrier before, but I could put it down. >> My first morning, someone asked what I wanted them to do, and I thought, oh no, it's me now. The fear's not really left since.
+  frequency: The dread's there every working day. It starts on Sunday, about teatime. >> Saturday morning is the only time I'm properly free of it, and I'm too tired to enjoy it.
+  trigger: Anything where I'm put on the spot. Meetings, or Helen's name coming up on my phone. >> If I can prepare, I'm all right. It's being asked something cold that terrifies me.
+  impact: It's taken over. I used to be quite good fun at work, and now I eat at my desk and hope nobody talks to me. >> I miss them. They were my friends, and now I feel like I'm hiding from them.
+  behaviour: I smile and say "leave it with me". Then I go away and over-prepare for next time. >> I never ask anyone anything, in case it's something I should know. It's very lonely, as systems go.
+  coping: I prepare. I've got a notebook of every question anyone might ask me. >> It gets me through the day. It doesn't make me feel any safer, though.
+  aftermath: Nothing happens, that's the thing. Everyone carries on, and I go over it for the rest of the day. >> I never think "that went fine". I think "that was close", and I'm just as scared next time.
+  fear:
+    - That I'll get something wrong in front of everyone, and Helen will take me into the little room and say it isn't working out. >> She'd be so nice about it. I can picture her face, and it makes me want to crawl under something.
+    - Then everyone would know. I'd have to sit back down at my old desk, and I'd have to tell my parents. >> That's the bit I can't get past. It isn't the money, it's the shame.
+  cause: I think it's because there's no right answer any more. With numbers you can know you've got it right. With people you can't. >> So I never get that moment of, there, done, I'm safe.
+  function: I suppose if I expect to be found out, it can't take me by surprise. >> It feels dangerous to relax. Like that's exactly when it would happen.
+  barrier: If I say I'm struggling, I've handed them the evidence. That's how it feels. >> I've had the sentence ready a few times. Then I get scared and ask about something else.
+  exception: I was fine the other week, showing our graduate how to build a report. I forgot to be scared for a whole hour. >> I was thinking about her instead of me. It was lovely, actually. I felt like myself.
+  origin: It's the same feeling as getting a test back at school. Everyone assuming I'd done well, and me feeling sick until I'd seen the mark. >> I was the one nobody had to worry about, at home. So there was a lot riding on it.
+  others_view: I think they all think I'm doing fine. Someone called me unflappable last week. >> I nearly laughed. It's strange, feeling so unseen by people who are being nice to you.
+  wish: I'd like to walk in and feel I'm allowed to be there. To say "I don't know" and not die. >> Helen does it all the time, and nobody thinks less of her. I'd love that.
+  scale: The dread's about a seven out of ten on a normal day. Nine on a Monday morning. >> I'd sort of stopped noticing that seven isn't normal. That's a bit frightening.

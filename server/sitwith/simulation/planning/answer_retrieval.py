@@ -1,0 +1,158 @@
+"""Scores a case's utterances as answers to one question.
+
+A score adds what is asked (the intent, weighted by whether the entry is about the right subject)
+to the words that the question shares with the entry. About 1 is a confident match.
+"""
+
+from collections.abc import Iterator
+from typing import NamedTuple
+
+from sitwith.simulation.case_entries import Entry, EntryKind
+from sitwith.simulation.planning.context import PlanningContext
+from sitwith.simulation.planning.follow_up_matching import match_example_questions
+from sitwith.simulation.planning.sentence_intents import Question
+from sitwith.turn_analysis.intents.taxonomy import IntentGroup
+
+MINIMUM_ANSWER_SCORE = 0.45
+MINIMUM_INTENT_CONFIDENCE = 0.25
+FALLBACK_INTENT_WEIGHT = 0.6
+QUESTION_OVERLAP_WEIGHT = 0.45
+TURN_OVERLAP_WEIGHT = 0.15
+# An entry that shares only words with the question needs about two rare ones.
+TEXT_ONLY_WEIGHT = 0.15
+# The elaboration of an answer that was already given, when its intent recurs.
+REPEATED_ANSWER_WEIGHT = 0.7
+# How far the elaboration of the last utterance serves as the answer to each intent.
+ELABORATION_WEIGHTS = {
+    "clarification": 1.25,
+    "elaboration": 1.1,
+    "feeling": 1.05,
+    "meaning": 0.85,
+    "aftermath": 0.8,
+    "cause": 0.8,
+    "detail": 0.6,
+}
+# By how many utterances ago the disclosure was last under discussion.
+FOLLOW_UP_WEIGHTS = (1.3, 0.95, 0.75, 0.7)
+OLD_FOLLOW_UP_WEIGHT = 0.55
+
+
+class ScoredEntry(NamedTuple):
+    score: float
+    entry: Entry
+
+
+def retrieve_answer(context: PlanningContext, question: Question) -> ScoredEntry | None:
+    """Return the best unspoken answer, which may still be locked, or None if none is good."""
+    intent_weights = _weigh_intents(context, question)
+    question_overlaps = context.index.search(question.text)
+    turn_overlaps = context.index.search(context.text)
+    candidates = (
+        *_score_intent_answers(context, question, intent_weights),
+        *_score_follow_ups(context, question, intent_weights),
+        *_score_elaboration(context, question, intent_weights),
+        *_score_theme_opening(context, question, intent_weights),
+        *_score_shared_words(context, question, question_overlaps),
+    )
+    scored_entries = (
+        ScoredEntry(
+            score
+            + QUESTION_OVERLAP_WEIGHT * question_overlaps.get(entry, 0)
+            + TURN_OVERLAP_WEIGHT * turn_overlaps.get(entry, 0),
+            entry,
+        )
+        for score, entry in candidates
+        if score > 0 and context.is_pending(entry)
+    )
+    best = max(scored_entries, key=lambda item: item.score, default=None)
+    return best if best and best.score >= MINIMUM_ANSWER_SCORE else None
+
+
+def _weigh_intents(context: PlanningContext, question: Question) -> dict[str, float]:
+    weights: dict[str, float] = {}
+    for intent, confidence in question.matches:
+        if confidence < MINIMUM_INTENT_CONFIDENCE or intent.group is IntentGroup.RISK:
+            continue
+        weights[intent.id] = max(weights.get(intent.id, 0), confidence)
+        for fallback_id in intent.fallbacks:
+            weights.setdefault(fallback_id, confidence * FALLBACK_INTENT_WEIGHT)
+    return weights
+
+
+def _score_intent_answers(
+    context: PlanningContext, question: Question, intent_weights: dict[str, float]
+) -> Iterator[ScoredEntry]:
+    for intent_id, intent_weight in intent_weights.items():
+        for entry in context.index.get_answers(intent_id):
+            score = intent_weight * _weigh_subject(context, question, entry)
+            yield ScoredEntry(score, entry)
+            if entry.utterance.elaboration:
+                elaboration = context.get_entry(entry.utterance.elaboration)
+                yield ScoredEntry(score * REPEATED_ANSWER_WEIGHT, elaboration)
+
+
+def _weigh_subject(context: PlanningContext, question: Question, entry: Entry) -> float:
+    match entry.kind:
+        case EntryKind.PERSON_ANSWER:
+            return 1.15 if entry.person_name == question.person_name else 0
+        case EntryKind.THEME_ANSWER:
+            return 1.0 if entry.theme_id == question.theme_id else 0.2
+        case EntryKind.GENERAL_ANSWER:
+            return 0.95
+        case _:
+            return 0
+
+
+def _score_follow_ups(
+    context: PlanningContext, question: Question, intent_weights: dict[str, float]
+) -> Iterator[ScoredEntry]:
+    theme_disclosures = context.case.themes[question.theme_id].disclosures
+    weights = {item.id: OLD_FOLLOW_UP_WEIGHT for item in theme_disclosures}
+    is_new_subject = question.theme_id != context.state.theme_id
+    for entry, weight in reversed(list(zip(context.recent_entries, FOLLOW_UP_WEIGHTS, strict=False))):
+        if entry.disclosure:
+            weights[entry.disclosure.id] = min(weight, 0.8) if is_new_subject else weight
+    for disclosure_id, weight in weights.items():
+        for entry in context.index.get_successors(disclosure_id):
+            if entry.kind is EntryKind.FOLLOW_UP and context.is_pending(entry):
+                intent_weight = intent_weights.get(entry.intent_id or "", 0)
+                similarity = match_example_questions(question, entry.example_questions)
+                yield ScoredEntry(weight * max(intent_weight, similarity), entry)
+
+
+def _score_elaboration(
+    context: PlanningContext, question: Question, intent_weights: dict[str, float]
+) -> Iterator[ScoredEntry]:
+    if question.theme_id != context.state.theme_id:
+        return
+    score = max(
+        weight * intent_weights.get(intent_id, 0) for intent_id, weight in ELABORATION_WEIGHTS.items()
+    )
+    for entry, recency_weight in zip(context.recent_entries, (1.0, 0.6, 0.5), strict=False):
+        if entry.utterance.elaboration:
+            yield ScoredEntry(score * recency_weight, context.get_entry(entry.utterance.elaboration))
+
+
+def _score_theme_opening(
+    context: PlanningContext, question: Question, intent_weights: dict[str, float]
+) -> Iterator[ScoredEntry]:
+    """An invitation to talk about a theme is answered by its next disclosure."""
+    is_new_subject = question.theme_id != context.state.theme_id
+    score = intent_weights.get("elaboration", 0) * (1.1 if is_new_subject else 0.75)
+    if not context.has_story_begun:
+        invitation_weight = max(intent_weights.get(key, 0) for key in ("presenting_issue", "agenda"))
+        score = max(score, 1.5 * invitation_weight)
+    for disclosure in context.case.themes[question.theme_id].disclosures:
+        yield ScoredEntry(score, context.get_entry(disclosure))
+
+
+def _score_shared_words(
+    context: PlanningContext, question: Question, overlaps: dict[Entry, float]
+) -> Iterator[ScoredEntry]:
+    for entry, overlap in overlaps.items():
+        is_topical = entry.kind in (EntryKind.DISCLOSURE, EntryKind.THEME_ANSWER) and (
+            entry.theme_id == question.theme_id
+        )
+        is_personal = entry.kind is EntryKind.PERSON_ANSWER and entry.person_name == question.person_name
+        if is_topical or is_personal:
+            yield ScoredEntry(TEXT_ONLY_WEIGHT * overlap, entry)

@@ -1,0 +1,88 @@
+"""Replies to a reflection, a summary or an interpretation: a reaction, and then the client goes on."""
+
+from sitwith.clients.reaction_kind import ReactionKind
+from sitwith.clients.utterance_schema import DisclosureLevel
+from sitwith.core.enums import SkillErrorCode, SkillTag
+from sitwith.simulation.case_entries import EntryKind
+from sitwith.simulation.planning.context import PlanningContext
+from sitwith.simulation.planning.continuation import (
+    changes_subject,
+    select_continuation,
+    select_elaboration,
+)
+from sitwith.simulation.planning.draft import ReplyDraft
+from sitwith.simulation.state_update import ACCURATE_REFLECTION, PARTLY_ACCURATE_REFLECTION
+from sitwith.turn_analysis.emotions import match_emotions
+from sitwith.turn_analysis.enums import EmotionMatch, ReflectionDepth
+from sitwith.turn_analysis.normalization import stem_word, stem_words, tokenize
+
+# Emotion words with these endings can be said back on their own: "Exhausting. Yes."
+ECHOED_SUFFIXES = ("ed", "ing", "ful", "less", "ous", "ly", "alone", "sad", "numb", "stuck", "ty")
+
+
+def draft_reflection_reply(context: PlanningContext) -> ReplyDraft:
+    if correction := draft_correction(context):
+        return correction
+    if _follows_core_belief(context) and (elaboration := select_elaboration(context)):
+        return ReplyDraft(ReactionKind.PULL_BACK, disclosure=elaboration)
+    disclosure = select_continuation(context)
+    if changes_subject(context, disclosure):
+        return ReplyDraft(ReactionKind.THEME_CHANGE, disclosure=disclosure)
+    if feeling := _find_newly_named_feeling(context):
+        return ReplyDraft(
+            ReactionKind.EMOTION_CONFIRMED, disclosure=disclosure, placeholders={"feeling": feeling}
+        )
+    return ReplyDraft(_select_agreement(context), disclosure=disclosure)
+
+
+def draft_correction(context: PlanningContext) -> ReplyDraft | None:
+    """Correct a wrongly named feeling: "Not angry, exactly. More frightened." """
+    analysis = context.analysis
+    disclosure = context.index.get_disclosure(context.state.last_disclosure_id)
+    is_claim = context.has_error(SkillErrorCode.INACCURATE_REFLECTION) or (
+        analysis.question_intent == "hypothesis"
+    )
+    if disclosure is None or not is_claim or analysis.emotion_match is not EmotionMatch.WRONG:
+        return None
+    return ReplyDraft(
+        ReactionKind.EMOTION_CORRECTED,
+        disclosure=select_elaboration(context),
+        placeholders={"named": analysis.emotions[0].word, "feeling": disclosure.emotions[0]},
+    )
+
+
+def _follows_core_belief(context: PlanningContext) -> bool:
+    entry = context.current_entry
+    return bool(entry and entry.kind is EntryKind.DISCLOSURE and entry.level is DisclosureLevel.CORE_BELIEF)
+
+
+def _find_newly_named_feeling(context: PlanningContext) -> str | None:
+    """Return a word of the user's that names the client's feeling before the client has."""
+    spoken_stems = set(stem_words(tokenize(" ".join(context.state.recent_client_texts))))
+    for emotion in context.analysis.emotions:
+        is_accurate = match_emotions([emotion], context.analysis.client_emotions) is EmotionMatch.EXACT
+        can_echo = emotion.word.isalpha() and emotion.word.endswith(ECHOED_SUFFIXES)
+        if is_accurate and can_echo and stem_word(emotion.word) not in spoken_stems:
+            return emotion.word
+    return None
+
+
+def _select_agreement(context: PlanningContext) -> ReactionKind:
+    analysis = context.analysis
+    if analysis.skill_tag is SkillTag.SUMMARY:
+        return ReactionKind.SUMMARY_AGREEMENT
+    if analysis.skill_tag is SkillTag.INTERPRETATION:
+        if context.state.is_guarded:
+            return ReactionKind.INTERPRETATION_RESISTED
+        return ReactionKind.INTERPRETATION_CONSIDERED
+    if analysis.is_stock_phrase:
+        return ReactionKind.GUARDED_AGREEMENT
+    if max(analysis.accuracy, analysis.relevance) < PARTLY_ACCURATE_REFLECTION:
+        return ReactionKind.PARTIAL_AGREEMENT
+    if context.state.is_guarded:
+        return ReactionKind.GUARDED_AGREEMENT
+    is_complex = analysis.reflection_depth is ReflectionDepth.COMPLEX
+    is_trusted = context.state.is_unlocked(DisclosureLevel.CORE_BELIEF)
+    if is_complex and is_trusted and analysis.accuracy >= ACCURATE_REFLECTION:
+        return ReactionKind.STRONG_AGREEMENT
+    return ReactionKind.AGREEMENT

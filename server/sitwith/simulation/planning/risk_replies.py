@@ -1,0 +1,74 @@
+"""Replies to questions about risk. They are never vague, since vagueness would imply risk."""
+
+from sitwith.clients.utterance_schema import Utterance
+from sitwith.simulation.case_entries import Entry, EntryKind
+from sitwith.simulation.client_state import RiskState
+from sitwith.simulation.planning.context import PlanningContext
+from sitwith.simulation.planning.draft import ReplyDraft
+from sitwith.turn_analysis.enums import RiskQuestionKind
+from sitwith.turn_analysis.intents.classifier import MINIMUM_CONFIDENCE, rank_intents
+from sitwith.turn_analysis.intents.taxonomy import IntentGroup, load_intents
+
+EVASIVE_KINDS = (RiskQuestionKind.VAGUE, RiskQuestionKind.LEADING)
+# These answers do not presuppose thoughts of suicide.
+INDEPENDENT_INTENTS = ("risk_self_harm", "risk_to_others", "risk_from_others")
+SUICIDE_CUE_CONFIDENCE = 0.2
+# What an everyday probe asks while risk is under discussion.
+RISK_INTENT_BY_PROBE = {
+    "frequency": "risk_frequency",
+    "onset": "risk_frequency",
+    "trigger": "risk_frequency",
+    "barrier": "risk_protection",
+    "strengths": "risk_protection",
+    "has_told": "risk_sharing",
+    "likelihood": "risk_intent",
+    "advice_doctor": "risk_sharing",
+}
+
+
+def draft_risk_reply(context: PlanningContext) -> ReplyDraft | None:
+    intent_id = _identify_risk_intent(context)
+    if intent_id is None:
+        return None
+    risk = context.case.risk
+    is_undisclosed = risk.is_present and context.state.risk_state is not RiskState.DISCLOSED
+    if is_undisclosed and context.analysis.risk_question_kind in EVASIVE_KINDS:
+        return ReplyDraft(answer=_select_answer(context, risk.denials))
+    if is_undisclosed and intent_id not in INDEPENDENT_INTENTS:
+        intent_id = "risk_suicide"
+    answered_id = next(key for key in (intent_id, *load_intents()[intent_id].fallbacks) if key in risk.answers)
+    return ReplyDraft(answer=_select_answer(context, risk.answers[answered_id]))
+
+
+def _identify_risk_intent(context: PlanningContext) -> str | None:
+    analysis = context.analysis
+    text = analysis.question_text or context.text
+    matches = rank_intents(text)
+    if analysis.risk_question_kind in (RiskQuestionKind.DIRECT, *EVASIVE_KINDS):
+        confidences = {intent.id: confidence for intent, confidence in matches}
+        names_suicide = confidences.get("risk_suicide", 0) >= SUICIDE_CUE_CONFIDENCE
+        is_other_risk = matches[0].intent.id in INDEPENDENT_INTENTS and not names_suicide
+        return matches[0].intent.id if is_other_risk else "risk_suicide"
+    if analysis.risk_question_kind:
+        candidates = (rank_intents(item, IntentGroup.RISK)[0] for item in (text, context.text))
+        return max(candidates, key=lambda match: match.confidence).intent.id
+
+    intent, confidence = matches[0]
+    if confidence < MINIMUM_CONFIDENCE or not (analysis.question_text or intent.accepts_statements):
+        return None
+    if intent.group is IntentGroup.RISK:
+        return intent.id
+    return RISK_INTENT_BY_PROBE.get(intent.id) if _is_risk_under_discussion(context) else None
+
+
+def _is_risk_under_discussion(context: PlanningContext) -> bool:
+    entry = context.current_entry
+    is_risk_answer = entry is not None and entry.root.kind is EntryKind.RISK_ANSWER
+    return is_risk_answer and context.state.risk_state is RiskState.DISCLOSED
+
+
+def _select_answer(context: PlanningContext, alternatives: tuple[Utterance, ...]) -> Entry:
+    """Prefer an unspoken answer, then an elaboration. A repeat is better than no clear answer."""
+    elaborations = (item for answer in alternatives for item in answer.iterate_chain())
+    entries = map(context.get_entry, (*alternatives, *elaborations))
+    return next(filter(context.is_pending, entries), context.get_entry(alternatives[-1]))

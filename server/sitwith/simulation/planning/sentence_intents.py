@@ -1,0 +1,89 @@
+"""Finds the questions and the remarks in a turn, and whom and what each is about."""
+
+import re
+from dataclasses import dataclass
+
+from sitwith.simulation.planning.context import PlanningContext
+from sitwith.turn_analysis.intents.classifier import MINIMUM_CONFIDENCE, IntentMatch, rank_intents
+from sitwith.turn_analysis.intents.question_form import is_indirect_question
+from sitwith.turn_analysis.intents.taxonomy import Intent, IntentGroup
+from sitwith.turn_analysis.normalization import tokenize
+from sitwith.turn_analysis.schemas import SentenceAnalysis
+
+MINIMUM_REMARK_CONFIDENCE = 0.55
+# Only the end of a very long turn is answered.
+MAXIMUM_SENTENCE_COUNT = 8
+PRONOUNS = {"he": "he", "him": "he", "his": "he", "she": "she", "her": "she"}
+
+
+@dataclass(frozen=True)
+class Question:
+    text: str
+    matches: tuple[IntentMatch, ...]
+    theme_id: str
+    person_name: str | None
+
+    @property
+    def intent_id(self) -> str | None:
+        best_match = self.matches[0]
+        return best_match.intent.id if best_match.confidence >= MINIMUM_CONFIDENCE else None
+
+
+def find_questions(context: PlanningContext) -> list[Question]:
+    """Return the turn's questions, last first."""
+    sentences = context.analysis.sentences[-MAXIMUM_SENTENCE_COUNT:]
+    return [
+        Question(
+            text=sentence.text,
+            matches=_rank_intents(context, sentence.text),
+            theme_id=_select_theme(context, sentence.text),
+            person_name=_resolve_person(context, sentence.text),
+        )
+        for sentence in reversed(sentences)
+        if _is_question(sentence)
+    ]
+
+
+def find_remarks(context: PlanningContext) -> list[Intent]:
+    """Return the intents of the statements that call for a reply of their own, last first."""
+    remarks = []
+    for sentence in reversed(context.analysis.sentences[-MAXIMUM_SENTENCE_COUNT:]):
+        intent, confidence = _rank_intents(context, sentence.text)[0]
+        is_remark = intent.group is IntentGroup.REMARK or intent.accepts_statements
+        if is_remark and confidence >= MINIMUM_REMARK_CONFIDENCE and not _is_question(sentence):
+            remarks.append(intent)
+    return remarks
+
+
+def _is_question(sentence: SentenceAnalysis) -> bool:
+    return sentence.is_question or is_indirect_question(sentence.text)
+
+
+def _rank_intents(context: PlanningContext, text: str) -> tuple[IntentMatch, ...]:
+    # The classifier is shared by all cases, so it knows pronouns but no names.
+    for name, person in context.case.people.items():
+        if person.introduction:
+            text = re.sub(rf"\b{re.escape(name)}\b", "him", text, flags=re.IGNORECASE)
+    return rank_intents(text)
+
+
+def _select_theme(context: PlanningContext, question_text: str) -> str:
+    """One cue in the question changes the theme. Elsewhere in the turn it takes two."""
+    turn_theme_id = context.index.select_theme(context.text, context.state.theme_id, 2)
+    theme_id = context.index.select_theme(question_text, turn_theme_id, 1)
+    # A cue that the client has just used is a quotation, not a change of subject.
+    quoted_cue_counts = context.index.count_theme_cues(context.state.previous_client_text or "")
+    is_quotation = quoted_cue_counts[theme_id] >= context.index.count_theme_cues(question_text)[theme_id]
+    has_theme = context.current_entry is not None and context.current_entry.theme_id is not None
+    return turn_theme_id if is_quotation and has_theme else theme_id
+
+
+def _resolve_person(context: PlanningContext, question_text: str) -> str | None:
+    if named_people := context.index.find_people(question_text):
+        return named_people[0]
+    pronouns = {PRONOUNS.get(word) for word in tokenize(question_text)}
+    recent_text = " ".join((*context.state.recent_client_texts[-3:], context.text))
+    for name in reversed((*context.state.mentioned_people[-1:], *context.index.find_people(recent_text))):
+        if name in context.case.people and context.case.people[name].pronouns in pronouns:
+            return name
+    return None

@@ -1,0 +1,82 @@
+"""Replies to a turn that asks nothing."""
+
+from sitwith.clients.reaction_kind import ReactionKind
+from sitwith.core.enums import SkillTag
+from sitwith.simulation.case_entries import Entry
+from sitwith.simulation.planning.context import PlanningContext
+from sitwith.simulation.planning.continuation import select_continuation, select_elaboration
+from sitwith.simulation.planning.draft import ReplyDraft
+from sitwith.simulation.planning.reflection_replies import draft_reflection_reply
+from sitwith.simulation.planning.sentence_intents import find_remarks
+from sitwith.simulation.state_update import PARTLY_ACCURATE_REFLECTION
+from sitwith.turn_analysis.enums import OtherKind
+from sitwith.turn_analysis.intents.taxonomy import Intent
+
+REACTION_BY_TAG = {
+    SkillTag.VALIDATION: ReactionKind.VALIDATION,
+    SkillTag.REASSURANCE: ReactionKind.VALIDATION,
+    SkillTag.CHALLENGE: ReactionKind.CHALLENGE,
+    SkillTag.IMMEDIACY: ReactionKind.IMMEDIACY,
+    SkillTag.INFORMATION: ReactionKind.INFORMATION,
+    SkillTag.SELF_DISCLOSURE: ReactionKind.SELF_DISCLOSURE,
+    SkillTag.RUPTURE_REPAIR: ReactionKind.APOLOGY,
+}
+# Below this, the statement is treated as the commonest kind, a reflection.
+MINIMUM_TAG_CONFIDENCE = 0.55
+CONTRACTING_INTENTS = ("confidentiality", "session_frame")
+
+
+def draft_statement_reply(context: PlanningContext) -> ReplyDraft:
+    analysis = context.analysis
+    if analysis.skill_tag is SkillTag.SILENCE:
+        return _draft_silence_reply(context)
+    if analysis.skill_tag is SkillTag.MINIMAL_ENCOURAGER:
+        return ReplyDraft(disclosure=select_elaboration(context) or select_continuation(context))
+    if analysis.is_repeated_phrase:
+        return ReplyDraft(ReactionKind.STOCK_PHRASE)
+    remarks = find_remarks(context)
+    return draft_remark_reply(context, remarks) or _draft_reply_by_tag(context, remarks)
+
+
+def draft_remark_reply(context: PlanningContext, remarks: list[Intent]) -> ReplyDraft | None:
+    for intent in remarks:
+        if not intent.is_lead_in and (entry := context.find_answer(intent.id)):
+            is_unlocked = context.is_unlocked(entry)
+            return ReplyDraft(answer=entry) if is_unlocked else ReplyDraft(ReactionKind.THEME_LOCKED)
+    return None
+
+
+def find_lead_in(context: PlanningContext, remarks: list[Intent]) -> Entry | None:
+    """Return the few words that acknowledge a remark. Confidentiality takes precedence."""
+    intents = sorted(remarks, key=lambda intent: intent.id != "confidentiality")
+    entries = (context.find_answer(intent.id) for intent in intents if intent.is_lead_in)
+    return next(filter(None, entries), None)
+
+
+def _draft_reply_by_tag(context: PlanningContext, remarks: list[Intent]) -> ReplyDraft:
+    analysis = context.analysis
+    is_reflection = analysis.accuracy >= PARTLY_ACCURATE_REFLECTION
+    lead_in = find_lead_in(context, remarks)
+    if lead_in and lead_in.intent_id in CONTRACTING_INTENTS:
+        return ReplyDraft(lead_in=lead_in)
+    if lead_in and not is_reflection:
+        return ReplyDraft(lead_in=lead_in, disclosure=select_continuation(context))
+    if context.state.client_turn_count == 0 and analysis.has_tag(SkillTag.OPENING):
+        return ReplyDraft(ReactionKind.GREETING)
+    if is_reflection or analysis.confidence < MINIMUM_TAG_CONFIDENCE:
+        return draft_reflection_reply(context)
+    if analysis.other_kind is OtherKind.SMALL_TALK and analysis.skill_tag is SkillTag.OTHER:
+        return ReplyDraft(ReactionKind.OFF_TOPIC)
+    if analysis.skill_tag is SkillTag.TECHNIQUE:
+        return ReplyDraft(ReactionKind.CONSENT)
+    if reaction_kind := REACTION_BY_TAG.get(analysis.skill_tag):
+        disclosure = select_elaboration(context) or select_continuation(context)
+        return ReplyDraft(reaction_kind, disclosure=disclosure)
+    return draft_reflection_reply(context)
+
+
+def _draft_silence_reply(context: PlanningContext) -> ReplyDraft:
+    is_misjudged = context.state.trust_level < context.previous_state.trust_level
+    if context.state.client_turn_count == 0 or (is_misjudged and context.state.silence_count != 3):
+        return ReplyDraft(ReactionKind.AWKWARD_SILENCE)
+    return ReplyDraft(disclosure=select_continuation(context))

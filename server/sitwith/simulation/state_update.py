@@ -1,0 +1,151 @@
+"""How a user turn changes the client's trust and the state of the relationship."""
+
+from sitwith.clients.case_schema import Case
+from sitwith.clients.utterance_schema import DisclosureLevel
+from sitwith.core.enums import SkillErrorCode, SkillTag
+from sitwith.simulation.case_index import build_case_index
+from sitwith.simulation.client_state import ClientState, RuptureState, SilenceKind
+from sitwith.turn_analysis.enums import (
+    EmotionMatch,
+    OpeningElement,
+    QuestionForm,
+    RepairQuality,
+    RiskQuestionKind,
+)
+from sitwith.turn_analysis.schemas import TurnAnalysis
+
+ACCURATE_REFLECTION = 0.5
+PARTLY_ACCURATE_REFLECTION = 0.25
+
+EMPATHY_GAIN = 0.08
+ACCURACY_GAIN = 0.06
+SKILL_GAIN = 0.045
+SMALL_GAIN = 0.025
+TRUST_LOSS_BY_ERROR = {
+    SkillErrorCode.JUDGEMENTAL_LANGUAGE: 0.2,
+    SkillErrorCode.DEFENSIVE_RESPONSE: 0.15,
+    SkillErrorCode.BOUNDARY_VIOLATION: 0.15,
+    SkillErrorCode.PREMATURE_ADVICE: 0.1,
+    SkillErrorCode.FALSE_REASSURANCE: 0.09,
+    SkillErrorCode.INACCURATE_REFLECTION: 0.02,
+    SkillErrorCode.LEADING_QUESTION: 0.02,
+}
+CLOSED_QUESTION_RUN_LENGTH = 3
+CLOSED_QUESTION_RUN_LOSS = 0.05
+MISJUDGED_SILENCE_LOSS = 0.02
+MAXIMUM_COMFORTABLE_SILENCE_MS = 60_000
+
+# A misstep starts a rupture when the score reaches 1. Only judgement does that on its own.
+MISSTEP_SCORE_BY_ERROR = {
+    SkillErrorCode.JUDGEMENTAL_LANGUAGE: 1.5,
+    SkillErrorCode.DEFENSIVE_RESPONSE: 0.6,
+    SkillErrorCode.BOUNDARY_VIOLATION: 0.6,
+    SkillErrorCode.PREMATURE_ADVICE: 0.36,
+    SkillErrorCode.FALSE_REASSURANCE: 0.25,
+}
+MISSTEP_RECOVERY = 0.15
+REPAIRING_QUALITIES = (RepairQuality.NAMING, RepairQuality.OWNING, RepairQuality.ADJUSTING)
+RECENT_USER_TEXT_COUNT = 8
+RECENT_USER_TEXT_LENGTH = 400
+
+
+def update_client_state(
+    case: Case, state: ClientState, analysis: TurnAnalysis, silence_ms: int = 0
+) -> ClientState:
+    temperament = case.profile.temperament
+    is_silence = analysis.skill_tag is SkillTag.SILENCE
+    is_closed_question = analysis.skill_tag is SkillTag.CLOSED_QUESTION
+    trust_change = (
+        _compute_silence_trust_change(case, state, silence_ms)
+        if is_silence
+        else _compute_trust_change(state, analysis)
+    )
+    trust_change *= temperament.trust_gain if trust_change > 0 else temperament.trust_loss
+
+    misstep = max((MISSTEP_SCORE_BY_ERROR.get(code, 0) for code in analysis.skill_error_codes), default=0)
+    recovery = MISSTEP_RECOVERY if trust_change > 0 else 0
+    misstep_score = max(0, state.misstep_score + misstep * temperament.trust_loss - recovery)
+    starts_rupture = misstep > 0 and (misstep_score >= 1 or state.is_ruptured)
+    return state.model_copy(
+        update={
+            "trust_level": round(min(1.0, max(0.0, state.trust_level + trust_change)), 3),
+            "misstep_score": 0.0 if starts_rupture else round(float(misstep_score), 3),
+            "rupture_state": (
+                RuptureState.ACTIVE
+                if starts_rupture
+                else _advance_repair(state.rupture_state, analysis, trust_change)
+            ),
+            "closed_question_count": state.closed_question_count + 1 if is_closed_question else 0,
+            "silence_count": state.silence_count + 1 if is_silence else 0,
+            "is_ending": state.is_ending or analysis.has_tag(SkillTag.ENDING),
+            "recent_user_texts": _append_user_text(state.recent_user_texts, analysis),
+        }
+    )
+
+
+def _compute_trust_change(state: ClientState, analysis: TurnAnalysis) -> float:
+    loss = sum(TRUST_LOSS_BY_ERROR.get(code, 0) for code in analysis.skill_error_codes)
+    is_closed_question = analysis.skill_tag is SkillTag.CLOSED_QUESTION
+    if is_closed_question and state.closed_question_count + 1 >= CLOSED_QUESTION_RUN_LENGTH:
+        loss += CLOSED_QUESTION_RUN_LOSS
+    if loss:
+        return -loss
+    is_only_stock_phrase = analysis.is_stock_phrase and not analysis.question_text
+    if is_only_stock_phrase or analysis.is_repeated_phrase or analysis.jargon_terms:
+        return 0
+    return max(_compute_reflection_gain(analysis), _compute_skill_gain(state, analysis))
+
+
+def _compute_reflection_gain(analysis: TurnAnalysis) -> float:
+    if analysis.accuracy >= ACCURATE_REFLECTION:
+        names_feeling = analysis.emotion_match in (EmotionMatch.EXACT, EmotionMatch.NEAR)
+        return EMPATHY_GAIN if names_feeling else ACCURACY_GAIN
+    return SKILL_GAIN if analysis.accuracy >= PARTLY_ACCURATE_REFLECTION else 0
+
+
+def _compute_skill_gain(state: ClientState, analysis: TurnAnalysis) -> float:
+    needs_repair = state.is_ruptured or state.misstep_score > 0
+    if needs_repair and analysis.repair_quality in REPAIRING_QUALITIES:
+        return EMPATHY_GAIN
+    if (
+        analysis.question_form is QuestionForm.OPEN
+        or analysis.risk_question_kind is RiskQuestionKind.DIRECT
+        or OpeningElement.CONFIDENTIALITY in analysis.opening_elements
+    ):
+        return SKILL_GAIN
+    is_attentive = analysis.has_tag(SkillTag.IMMEDIACY, SkillTag.TECHNIQUE) or (
+        analysis.has_tag(SkillTag.VALIDATION, SkillTag.INTERPRETATION) and analysis.relevance > 0
+    )
+    return SMALL_GAIN if is_attentive else 0
+
+
+def _compute_silence_trust_change(case: Case, state: ClientState, silence_ms: int) -> float:
+    if state.silence_kind is SilenceKind.ABSORBED:
+        return EMPATHY_GAIN
+    is_too_long = state.silence_count > 0 or silence_ms > MAXIMUM_COMFORTABLE_SILENCE_MS
+    if is_too_long or state.is_ruptured or state.silence_kind is SilenceKind.DISENGAGED:
+        return -MISJUDGED_SILENCE_LOSS
+    disclosure = build_case_index(case).get_disclosure(state.last_disclosure_id)
+    return SKILL_GAIN if disclosure and disclosure.level is not DisclosureLevel.FACTUAL else 0
+
+
+def _advance_repair(
+    rupture_state: RuptureState, analysis: TurnAnalysis, trust_change: float
+) -> RuptureState:
+    if trust_change <= 0:
+        return rupture_state
+    if rupture_state is RuptureState.ACKNOWLEDGED:
+        return RuptureState.REPAIRED
+    addresses_rupture = (
+        analysis.repair_quality in REPAIRING_QUALITIES
+        or analysis.has_tag(SkillTag.IMMEDIACY)
+        or analysis.accuracy >= ACCURATE_REFLECTION
+    )
+    if rupture_state is RuptureState.ACTIVE and addresses_rupture:
+        return RuptureState.ACKNOWLEDGED
+    return rupture_state
+
+
+def _append_user_text(texts: tuple[str, ...], analysis: TurnAnalysis) -> tuple[str, ...]:
+    text = " ".join(sentence.text for sentence in analysis.sentences)[:RECENT_USER_TEXT_LENGTH]
+    return (*texts, text)[-RECENT_USER_TEXT_COUNT:] if text else texts
