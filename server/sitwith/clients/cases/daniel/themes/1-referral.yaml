@@ -1,0 +1,95 @@
+label: the referral
+cues: occupational health, occ health, referral, referred, sent, complaint, complained, daughter complained, tick, box, sign off, signed off, fit for duty, your idea, told to come, made to come, be here, Stuart, off the road, old lady, the woman
+example_responses:
+  person_centred: This wasn't your idea, and you're far from sure that it has anything to offer you.
+  cbt: Since you have to be here, is there one practical thing that would be worth an hour of your time?
+  psychodynamic: I wonder what it's like to be the one who is being looked at, for once.
+  integrative: You didn't choose this. What way of using the time would feel least like a waste?
+  solution_focused: What would occupational health need to see to leave you alone?
+  motivational_interviewing: Whether you use this is up to you. What, if anything, do you make of their concern?
+  gestalt: What are you aware of, sitting in that chair?
+  existential: Others decided that you should be here. What do you want to do with that?
+disclosures:
+  - text: (Arms folded) Occupational health sent me. Six sessions, then they review it. No offence, but I don't see what talking's going to do. >> I know the model. I've done the wellbeing module, I've taught half of it. I'm here so the box gets ticked.
+    emotions: sceptical, irritated, reluctant
+    key_phrase: don't see what talking's going to do
+    reflection: You're here because you were told to be, and you doubt that there's anything in it for you.
+    open_question: What is it like to be sent?
+    follow_ups:
+      feeling: It's irritating, if you want a word. Nineteen years, and I'm sat in a room with a box of tissues on my rest day. >> I'm usually the one asking the questions. I don't much care for this side.
+      Why did they send you? What led to the referral? What are they concerned about? referral: There was a complaint, and my team leader thinks I've "changed". That's the clinical term, apparently. >> Two data points and he's drawn a line through them. It's annoying.
+      What happens at the review? What happens after the six sessions?: They decide if I stay on the road. All they get from you is that I turned up. I checked. >> So I'll turn up. I don't like having it hanging over me.
+  - text: There was a complaint. Elderly faller, nine hours on the floor before we got there. The daughter had a go at me, and I said there were sicker people than her mother. >> Which was accurate. Clinically the job was faultless. It's the first complaint I've had in my life, and it's for stating a fact.
+    emotions: annoyed, defensive, uneasy
+    key_phrase: sicker people than her mother
+    reflection: You took the blame for a wait that you hadn't caused, and one sentence has been held against you.
+    open_question: How do you look back on that moment now?
+    follow_ups:
+      feeling: At the time, nothing much. I wasn't even angry. It came out like reading a bus timetable. >> I'd have understood it better if I'd lost my temper. That's the part that nags.
+      How did she react? What did the daughter say? What did she do?: She just looked at me. Then she said, "What's happened to you people?" >> I've been called all sorts. I don't know why that one's stuck.
+      What happened to the patient? Was the mother all right?: Fractured hip, and cold. She did all right, I checked. >> I don't usually check. Make of that what you like.
+  - text: So Stuart calls me in and does the head tilt. Says people have noticed I'm not myself. People. I trained half of them. >> Nobody said it to my face. They've been discussing me in the mess room like a handover, and that does rankle.
+    emotions: resentful, exposed, hurt
+    key_phrase: people have noticed
+    reflection: It stings to be talked about by people who used to look to you.
+    open_question: What was it like to hear that they'd noticed?
+    follow_ups:
+      feeling: Insulted, mainly. And a bit caught out. I thought I was covering it. >> Not that there's an "it". You know what I mean.
+      What have they noticed? What did he mean by not yourself?: That I've gone quiet. That I eat in the cab. That I don't do the chat with patients any more. >> None of which is a disciplinary matter. It's uncomfortable, being observed.
+      Do you agree? Is he right? Is there any truth in it?: He's not entirely wrong. I'd dispute the significance. >> Anyone would be different after the last five years. I resent being the one singled out.
+  - text: (Unfolds his arms) What gets me is that the old lady heard. She apologised. Lying there with a broken hip, she said sorry for wasting our time. >> I used to be the one they asked for by name. I'd have had her laughing before we got her in the chair. I'm not proud of it.
+    level: emotional
+    emotions: ashamed, guilty, sad
+    key_phrase: She apologised
+    reflection: It's her apology that you can't shake, far more than the complaint.
+    open_question: What happened in you when she said sorry?
+    follow_ups:
+      feeling: Ashamed. There you are, there's a feeling. It turned up about three days late. >> She was somebody's mum. She'd put a cardigan on for us.
+      What would you say to her? What do you wish you had said?: I'd tell her she wasn't wasting anything. That she should never have been left that long. >> I've drafted it in my head a few times. It doesn't sit well, leaving it.
+  - text: If I'm straight with you, I'm worried what you'll find. If they take me off the road, I don't know what I'd do with myself. >> I've seen people go on light duties. They count stock for six months and then there's a collection. That scares me more than any job.
+    level: emotional
+    emotions: worried, frightened, exposed
+    key_phrase: take me off the road
+    reflection: Being honest here feels as if it could cost you the thing that you can least afford to lose.
+    open_question: What would it mean to you to be off the road?
+    follow_ups:
+      feeling: It's a cold feeling. Like when you see a rhythm on the monitor you don't like. >> So I manage what I tell you. It's tiring, to be frank.
+      What do you think I might find? What are you worried I will find?: That Stuart's right. That something's gone, and it isn't coming back with a fortnight's leave. >> I'd rather not have that confirmed.
+  - text: (Long breath) I'm the one who comes when it's gone wrong. That's all I am, really. If I'm the one who needs help, I'm no use to anybody. >> There's crew and there's patients. I've never had a third category. >> I can hear that it's not a sustainable position. I just don't know another one.
+    level: core_belief
+    emotions: frightened, ashamed, lost
+    key_phrase: no use to anybody
+    reflection: If you aren't the one who helps, it feels as though there's nothing left of you.
+    open_question: What is it like to be the one in the chair, saying that?
+    follow_ups:
+      feeling: Exposed. Like having your shirt cut off in the street. I've done that to hundreds of people and never thought about it. >> It's not as bad as I'd expected. Don't quote me.
+      Do you think that of your patients? Are people who need help no use?: Of course I don't think it of them. They're just people having the worst day of their lives. >> Yes, all right. I see what you've done there.
+answers:
+  feeling:
+    - About being sent? Irritated. It feels like a punishment with a pot plant in it. >> I've covered every Christmas they asked me to. This is what comes back.
+    - Wary, I suppose. I don't like being assessed by people who haven't done the job. >> That's not aimed at you particularly.
+  thought:
+    - I think, this is the service covering itself. Send the man for counselling and you needn't fix anything. >> It locates the fault in me. I object to that.
+    - I think, say enough to get signed off and not so much that they start writing. >> You did ask.
+  body: Jaw, mostly. My dentist says I grind. Otherwise my obs are unremarkable. >> It tightened up in your waiting room, I did notice that.
+  example: The occupational health nurse gave me the questionnaire. I know how it's scored, so I put down enough to be plausible. >> She referred me anyway. Apparently I was too calm. That got under my skin.
+  meaning: What bothers me is having my judgement questioned. It's the one thing I've always been sure of. >> Once there's a note on your file, everything you do gets read through it.
+  self_view: That I'm a problem to be managed, presumably. I've always been who they send the problems to. >> It's a demotion, whatever they call it. It doesn't feel good.
+  onset: The complaint was in May, the referral in June. Stuart reckons I've been off since about February. >> He's oddly specific about that. I didn't ask why.
+  frequency: It's one complaint in nineteen years. I think about it most days, which is disproportionate. >> Usually at traffic lights. It's a nuisance.
+  trigger: Being asked if I'm all right, in that voice. That sets my teeth on edge. >> I use that voice. I know what it means when you use it.
+  impact: I'm watched now. I second-guess what I say on scene, and I keep out of the mess room. >> It's made me more like the thing they're worried about. I find that galling.
+  behaviour: I'm civil, I say I'm fine, and I go and check the vehicle. >> It's the best-stocked ambulance in south London.
+  coping: I get on with it. Turn up, do the job, go home. It's worked for two decades. >> I'll grant you it's working less well.
+  aftermath: I wrote a reflective statement, the service sent a letter, and officially that was the end of it. >> It was a very good statement. I didn't feel a word of it.
+  fear:
+    - That I say the wrong thing in here and end up behind a desk. >> People talk about no stigma. I've seen what happens to the rota. So I'm careful.
+    - That if I start taking it apart, it won't go back together in time for Thursday's shift. >> You don't strip an engine while it's running. That's a real concern.
+  cause: They're nervous. We've lost a lot of staff, and a referral's cheaper than an ambulance. >> And I gave them a reason. I'm annoyed with myself for that.
+  function: Being sceptical has served me well. You don't get your hopes up and you don't get caught out. >> It keeps people at a workable distance.
+  barrier: It's not what you do, in my job. You make a joke and you book clear for the next one. >> Once you're the one who's struggling, nobody wants to be crewed with you. That's the worry.
+  exception: I don't mind it from Kez. She just puts a tea on the dash and says nothing. >> That I can take. It doesn't require a response.
+  origin: I've never liked being fussed over. I was the man of the house at thirteen, and people asking how I was just got in the way. >> There was a teacher who tried. I was very polite to her as well.
+  others_view: Stuart thinks I'm burnt out. My wife said "good" when I told her about the referral, rather quickly. >> So there's a consensus. It's not pleasant being the last to be consulted.
+  wish: I'd like to be signed off and left to do my job. >> And, if we're wishing, to not dread it. But the first would do.
+  scale: As an irritation, six out of ten. I'd point out that patients always say seven. >> It was an eight when the letter came.

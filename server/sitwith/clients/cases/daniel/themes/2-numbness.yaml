@@ -1,0 +1,92 @@
+label: the not feeling much
+cues: numb, numbness, feel nothing, felt nothing, feeling nothing, feel anything, flat, switch, switched off, detached, autopilot, empty, stopped caring, used to care, compassion, glass, shut down
+example_responses:
+  person_centred: You're still doing it all, and something that used to be there has gone quiet.
+  cbt: When you notice that nothing's there, what do you tell yourself it means?
+  psychodynamic: I wonder whether feeling little has been a way of getting through something.
+  integrative: You've explained it clearly. Would you be willing to try describing it from the inside?
+  solution_focused: When did you last notice even a flicker of something? What was going on?
+  motivational_interviewing: Switching off gets you through a shift, and you aren't sure that you like the price.
+  gestalt: What is the nothing like, right now, as you sit here?
+  existential: What is it like to be so close to life and death, and untouched by it?
+disclosures:
+  - text: I don't get stressed, that's what they've got wrong. I don't get anything. I can do a cardiac arrest and then eat a sandwich. >> It's habituation. Repeat a stimulus enough and the response drops off. It's just a bit more thorough than I'd expected.
+    emotions: numb, detached
+    key_phrase: I don't get anything
+    reflection: It isn't that it's too much. It's that nothing registers at all.
+    open_question: What is it like, that not getting anything?
+    follow_ups:
+      feeling: It isn't like anything. It's like a dead arm. You can see it's yours. >> I wouldn't call it unpleasant. That's what's slightly unnerving.
+      Is there a job that stayed with you? Was there a particular call? Did something happen?: Everyone's got one or two. There was one in February. It's not relevant. >> It was a routine job, on paper. I'd rather leave it there for now.
+  - text: You need a switch, in this work. Off for the job, on again after. Mine used to come back on by about the second set of lights. >> At some point it stopped coming back. I couldn't give you a time of onset, which bothers me, professionally.
+    emotions: numb, uneasy, tired
+    key_phrase: You need a switch
+    reflection: The switch that used to protect you has stuck at off.
+    open_question: What was it like when it used to come back on?
+    follow_ups:
+      feeling: Flat. Everything's the same size. A stabbing, a parking ticket, my own birthday. >> It's restful, in a way. It's also a bit like not being there.
+      What were you like before? What was it like when it came back on?: I'd get a lump in my throat over an old couple holding hands. I'd come home buzzing from a good job. >> I was a bit of a soft touch, actually. I miss him, somewhat.
+  - text: I still do the voice. Hand on the shoulder, "You're doing really well, my love." I can hear myself doing it, like a recording. >> The patients can't tell, mostly. I get thank-you cards. I feel like I've obtained them by deception.
+    emotions: hollow, detached, guilty
+    key_phrase: like a recording
+    reflection: All the right words still come, and you aren't in them.
+    open_question: How is it to hear yourself like that?
+    follow_ups:
+      feeling: Hollow. A bit fraudulent. They're giving me the worst moment of their life and I'm thinking about parking. >> They deserve somebody who's actually in.
+      Does it affect your work? Are you still safe? Have you made mistakes?: Clinically I'm as good as I've ever been. Possibly better. No tremor. >> I've audited myself, so I'm not being complacent. It's everything round the edges that's gone.
+  - text: (Looks at the wall) We delivered a baby in a lift last month. Everyone crying, Kez crying. I stood there waiting for it to arrive, the feeling. And I noted the time. >> Those are the jobs that pay for all the others. When that one didn't land, I did get frightened.
+    level: emotional
+    emotions: frightened, empty, sad
+    key_phrase: waiting for it to arrive
+    reflection: Even joy couldn't get through, and that scared you.
+    open_question: What was it like, standing there waiting?
+    follow_ups:
+      feeling: Lonely, oddly. Four people in a lift, five, and I was behind glass. >> I'd assumed I was only blocking the bad stuff. It turns out there's just the one tap.
+      What did you do afterwards? What happened after?: I cleaned the vehicle for forty minutes. It didn't need it. >> I didn't want Kez to see my face not doing anything.
+  - text: I miss it. That's the stupid part. I even miss being upset. At least then I knew I was the right person to be there. >> I used to have a cry in the sluice and feel clean afterwards. I'd give a lot for that now.
+    level: emotional
+    emotions: sad, bereft, empty
+    key_phrase: I even miss being upset
+    reflection: You're grieving for the part of you that could be moved.
+    open_question: What do you miss most about him?
+    follow_ups:
+      feeling: It's a sort of homesickness. Faint. Like hearing a party three streets away. >> I suppose that's a feeling, technically. First one this week.
+      When did you last cry? When were you last upset?: Two winters ago, over a man and his dog. Nothing since. >> I've tried. I put on the sad music, like an idiot.
+  - text: (Quietly) I think I had a certain amount of good in me and I've used it up. What's left is just a cold man who knows the protocols. >> Tissue doesn't come back once it's dead. I keep thinking it's that, and not something that's asleep. >> I'd like to be wrong. I'm not used to wanting that.
+    level: core_belief
+    emotions: hopeless, ashamed, sad
+    key_phrase: I've used it up
+    reflection: You're afraid that the caring man has gone for good, and it matters to you terribly.
+    open_question: What is it like to live with that verdict?
+    follow_ups:
+      feeling: Bleak. And my throat's gone tight, which is interesting. >> I suppose dead tissue wouldn't hurt.
+      Would a cold man be troubled by it? Would a cold man care?: No. I suppose he wouldn't be losing sleep over it. >> That's a reasonable differential. I'll think about it.
+answers:
+  feeling:
+    - That's rather the problem. I go to look and there's nothing on the shelf. Tired, if that counts. >> I'm not being awkward. I'd tell you if I found something.
+    - Blank, mostly. With a bit of unease round the edge, that it's blank. >> Like a quiet child at a crash. It's the quiet ones you worry about.
+  thought:
+    - I think, you should be feeling something now. Quite neutrally, like noticing the fuel's low. >> Then I think about the paperwork.
+    - Sometimes I think, what sort of person isn't bothered by this? >> I don't pursue it. I'm not keen on where it goes.
+  body: Heavy. Like wearing the lead apron. Resting pulse of fifty-eight, whatever's in front of me. >> There's a band round my chest sometimes. I've done an ECG. It's not that.
+  example: Last week I told a woman her husband had died. Fifty years married. I did it well, and I was wondering if the chip shop would still be open. >> It was. I had a large cod. That's disturbed me since.
+  meaning: The caring was the point. Anyone can learn the drugs. Without it I'm a taxi with a defibrillator. >> So it's not a small thing to have mislaid.
+  self_view: That I've turned into the kind of medic I used to warn students about. >> We had one when I started. I thought he was a disgrace. I feel differently about him now.
+  onset: It's been coming on since the pandemic, gradually. It went completely about February. >> I didn't notice for a while. You don't notice a noise stopping.
+  frequency: It's constant. It isn't episodes, it's the baseline. >> Rest days included, which I hadn't bargained for.
+  trigger: The more emotion there is in the room, the further off I go. Relatives, especially. >> Somebody starts wailing and I can feel the shutter come down. It's very efficient.
+  impact: It doesn't stay at work. Food's just fuel, music's just noise. I watched my son score a goal and had to remember to cheer. >> He looked round for me, too. That wasn't good.
+  behaviour: I do an impression of myself. I know what I'd have said, so I say it. >> It takes a surprising amount of energy.
+  coping: I keep moving. Overtime, mostly. It's less noticeable when I'm busy. >> I'm aware that's treating the burn with more fire.
+  aftermath: Nothing happens after. I book clear and we get the next one. >> I keep expecting a bill to come. It makes me uneasy that it hasn't.
+  fear:
+    - If it came back on, it might all come at once. That's nineteen years of jobs. >> I've seen that happen to a man, in the garage at Deptford. I don't fancy it.
+    - That I'd go down and not get up. And there's a mortgage and two children on top of me. >> Or that it never comes back at all. I can't decide which frightens me more.
+  cause: Chronic exposure, inadequate recovery. The system down-regulates. It's quite well described in the literature. >> Knowing the mechanism hasn't helped as much as you'd think.
+  function: It lets me work. You can't cannulate a child with your heart breaking. >> It's good kit. I just can't get it off.
+  barrier: There's no gap to do it in. You can't have a feeling in fourteen minutes and be ready for the next one. >> And I'm not sure I'd know how to start, now. That's embarrassing.
+  exception: There was a fox on the forecourt one morning, about five. It looked at me, and I felt something. Lasted a few seconds. >> Nobody needed anything, I suppose. It was rather nice.
+  origin: I went like this once before, when my dad died. Everyone said how well I was taking it. >> I got a lot of credit for it. I suppose it stuck as a method.
+  others_view: My wife says it's like living with a very considerate lodger. >> She didn't say it nastily. I'd have preferred nastily.
+  wish: I'd like to be moved by something. Doesn't have to be big. An advert would do. >> Just to know the wiring's intact.
+  scale: If ten's completely numb, about eight. >> I'd be concerned about that in someone else.
