@@ -31,6 +31,7 @@ def load_cases() -> Mapping[str, Case]:
     return {case.id: case for case in sorted(cases, key=lambda case: case.profile.sort_order)}
 
 
+@cache
 def load_case(case_directory: Path) -> Case:
     """Read `<part>.yaml` for each part of a case, and `themes/<order>-<theme id>.yaml`."""
     parts = {path.stem: _read_yaml(path) for path in case_directory.glob("*.yaml")}
