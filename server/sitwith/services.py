@@ -11,6 +11,11 @@ from sitwith.feedback.generator import FeedbackGenerator, RubricFeedbackGenerato
 from sitwith.feedback.language_model_generator import LanguageModelFeedbackGenerator
 from sitwith.language_model.adapter import LanguageModel
 from sitwith.simulation.reply_generator import AuthoredReplyGenerator, ReplyGenerator
+from sitwith.speech.flite import FliteSynthesizer
+from sitwith.speech.moonshine import MoonshineTranscriber
+from sitwith.speech.speech_server import SpeechServerSynthesizer
+from sitwith.speech.synthesis import SpeechSynthesizer
+from sitwith.speech.transcription import Transcriber
 
 
 @dataclass(frozen=True)
@@ -21,6 +26,8 @@ class Services:
     mailer: Mailer
     reply_generator: ReplyGenerator
     feedback_generator: FeedbackGenerator
+    transcriber: Transcriber
+    speech_synthesizer: SpeechSynthesizer
 
 
 def build_language_model(settings: Settings) -> LanguageModel | None:
@@ -46,5 +53,11 @@ def build_services(settings: Settings) -> Services:
             LanguageModelFeedbackGenerator(language_model)
             if language_model
             else RubricFeedbackGenerator()
+        ),
+        transcriber=MoonshineTranscriber(settings.transcription_model_directory),
+        speech_synthesizer=(
+            SpeechServerSynthesizer(str(settings.speech_synthesis_url))
+            if settings.speech_synthesis_url
+            else FliteSynthesizer()
         ),
     )

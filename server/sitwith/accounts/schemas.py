@@ -4,7 +4,7 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator, EmailStr, StringConstraints
+from pydantic import AfterValidator, Field, StringConstraints, validate_email
 
 from sitwith.core.enums import Approach
 from sitwith.core.schemas import ApiModel
@@ -21,7 +21,14 @@ def normalize_code(code: str) -> str:
     return digits
 
 
-EmailAddress = Annotated[EmailStr, AfterValidator(str.lower)]
+def normalize_email(email: str) -> str:
+    _, address = validate_email(email.strip())
+    return address.lower()
+
+
+EmailAddress = Annotated[
+    str, AfterValidator(normalize_email), Field(json_schema_extra={"format": "email"})
+]
 DisplayName = Annotated[
     str, StringConstraints(strip_whitespace=True, min_length=1, max_length=MAX_DISPLAY_NAME_LENGTH)
 ]

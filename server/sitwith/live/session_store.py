@@ -6,6 +6,7 @@ from datetime import datetime
 import anyio
 from psycopg.errors import UniqueViolation
 from sqlalchemy.exc import IntegrityError
+from sqlalchemy.orm.attributes import flag_modified
 from sqlalchemy.orm.exc import StaleDataError
 from sqlmodel import Session, select
 
@@ -127,6 +128,8 @@ class SessionStore:
         def run_transaction(db_session: Session, now: datetime) -> list[ServerEvent]:
             db_session.add(practice_session)
             timing.advance_clock(practice_session, now)
+            # The UPDATE checks the generation, so it is sent even when the time is unchanged.
+            flag_modified(practice_session, "last_activity_at")
             events = apply_change(db_session, now)
             ending.commit_session(db_session, self._task_queue, practice_session, now)
             return events
