@@ -42,6 +42,7 @@ def plan_listening_poses(expression: Expression) -> list[Pose]:
     times = np.arange(LISTENING_LOOP_SECONDS * FRAME_RATE, dtype=np.float64) / FRAME_RATE
     glance = ease_in_and_out(times, 5, 5 + mannerisms.glance_seconds, 0.1)
     head_turn = ease_in_and_out(times, 5, 5.4 + mannerisms.glance_seconds, 0.5)
+    sway = np.sin(2 * np.pi * times / LISTENING_LOOP_SECONDS) * 1.2
     nods = (
         ease_in_and_out(times, 1.6, 2.3, 0.35)
         + ease_in_and_out(times, 2.3, 2.9, 0.3) * 0.6
@@ -51,7 +52,7 @@ def plan_listening_poses(expression: Expression) -> list[Pose]:
         blink=_plan_blinks(len(times), 0.9, mannerisms, np.random.default_rng(0)),
         glance=glance,
         breath=_plan_breathing(times, LISTENING_LOOP_SECONDS, mannerisms),
-        yaw=head_turn * (mannerisms.glance_x - REST_POSES[expression].eyes.gaze_x) * 2,
+        yaw=sway + head_turn * (mannerisms.glance_x - REST_POSES[expression].eyes.gaze_x) * 2,
         pitch=nods * mannerisms.nod_pixels,
         roll=ease_in_and_out(times, 0, 4.6, 1.6) * 0.5,
         brow_lift=ease_in_and_out(times, 1.3, 2.9, 0.5) * mannerisms.nod_pixels * 0.4,

@@ -123,8 +123,8 @@ REST_POSES: Mapping[Expression, Pose] = {
         EyePose(
             lid_closure=0.04,
             lower_lid_raise=0.75,
-            inner_brow_raise=0.2,
-            outer_brow_raise=0.3,
+            inner_brow_raise=0.22,
+            outer_brow_raise=0.05,
             cheek_raise=1,
         ),
         MouthPose(stretch=0.7, smile=0.95, lip_pressure=0.2),

@@ -44,12 +44,12 @@ class FrameBuffer:
             visible_background = cv2.multiply(
                 view_box.crop_frame(background_plane), cv2.bitwise_not(alpha), scale=1 / 255
             )
-            view_box.crop_frame(plane)[:] = cv2.add(values, visible_background)
+            cv2.add(values, visible_background, dst=view_box.crop_frame(plane))
 
 
 def _split_planes(yuva: MatLike) -> list[tuple[MatLike, MatLike]]:
     """Return the Y plane and the half-size U and V planes, each with its alpha."""
-    y, _, _, alpha = cv2.split(yuva)
+    y, alpha = cv2.extractChannel(yuva, 0), cv2.extractChannel(yuva, 3)
     half_size_yuva = cv2.resize(yuva, None, fx=0.5, fy=0.5, interpolation=cv2.INTER_AREA)
     _, u, v, half_size_alpha = cv2.split(half_size_yuva)
     return [(y, alpha), (u, half_size_alpha), (v, half_size_alpha)]

@@ -67,6 +67,12 @@ def test_loop_ends_in_the_pose_in_which_it_restarts(frames):
     assert difference < SAME_POSE_DIFFERENCE
 
 
+def test_picture_changes_in_every_half_second(frames):
+    differences = [measure_difference(*pair) for pair in pairwise(frames[:: FRAME_RATE // 2])]
+
+    assert min(differences) > 0.05
+
+
 def test_mouth_stays_closed(frames):
     assert not any(map(is_mouth_open, frames))
 

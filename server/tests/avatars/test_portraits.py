@@ -5,8 +5,8 @@ import numpy as np
 import pytest
 from PIL import Image, ImageColor, ImageOps
 
-from sitwith.avatars.drawing import load_drawing
-from sitwith.avatars.portraits import render_portrait, render_scene
+from sitwith.avatars.drawing import list_avatar_ids, load_drawing
+from sitwith.avatars.portraits import prerender_stills, render_portrait, render_scene
 from sitwith.avatars.rasterizer import FRAME_VIEW_BOX
 from sitwith.avatars.video import render_reply_clip
 from sitwith.core.enums import Expression
@@ -35,3 +35,10 @@ def test_scene_cropped_to_the_video_matches_its_first_frame():
     scene = ImageOps.fit(Image.open(BytesIO(render_scene(AVATAR_ID))), frame.size)
 
     assert measure_difference(np.array(scene), np.array(frame), FRAME_VIEW_BOX) < 3
+
+
+def test_prerendering_caches_both_stills_of_every_avatar():
+    prerender_stills()
+
+    assert render_portrait.cache_info().currsize == len(list_avatar_ids())
+    assert render_scene.cache_info().currsize == len(list_avatar_ids())

@@ -29,8 +29,8 @@ nose:
   bridge_half_width: 8
   tip_drop: 1.5
 mouth:
-  upper_lip_color: "#6b3b31"
-  lower_lip_color: "#93594b"
+  upper_lip_color: "#7d463a"
+  lower_lip_color: "#a36555"
   y: 86
   half_width: 30
   upper_lip_height: 9

@@ -20,9 +20,9 @@ eyes:
   crease_height: 4.5
 brows:
   color: "#7d4527"
-  y: -27
-  thickness: 4.6
-  arch_height: 6.5
+  y: -26
+  thickness: 5
+  arch_height: 5.2
 nose:
   base_y: 55
   half_width: 14

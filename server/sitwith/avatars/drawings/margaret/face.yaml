@@ -19,9 +19,9 @@ eyes:
   lash_thickness: 1.8
   crease_height: 4
 brows:
-  color: "#8f8584"
-  y: -28
-  thickness: 4.4
+  color: "#786d6c"
+  y: -29
+  thickness: 4.6
   arch_height: 5
 nose:
   base_y: 54
