@@ -1,11 +1,17 @@
 import { DeviceMicrophoneStream } from "@/services/audio/DeviceMicrophoneStream"
 import type { LiveSessionServices } from "@/services/liveSessionServices"
 
-export function createFakeLiveSessionServices(): LiveSessionServices {
+import { FakeSocketServer } from "./FakeSocketServer"
+
+/** Live session services that talk to `server`, and touch neither files nor the screen lock. */
+export function createFakeLiveSessionServices(server = new FakeSocketServer()): LiveSessionServices {
   return {
-    openSocket: () => ({ send: () => undefined, close: () => undefined }),
+    openSocket: server.openSocket,
     createMicrophoneStream: (audioStream) => new DeviceMicrophoneStream(audioStream),
-    recordingFiles: { appendToForm: () => Promise.resolve(), deleteFile: () => undefined },
+    recordingFiles: {
+      appendToForm: async (form, fieldName, uri) => form.append(fieldName, uri),
+      deleteFile: () => undefined,
+    },
     acquireWakeLock: () => () => undefined,
   }
 }

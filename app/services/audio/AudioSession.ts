@@ -5,7 +5,6 @@ import type {
   MicrophoneStream,
   PlaybackRequest,
   Recorder,
-  Recording,
   ReplyOutput,
 } from "./types"
 import { waitForAbort, waitForEvent } from "./waitForEvent"
@@ -51,8 +50,8 @@ export class AudioSession {
 
   constructor(private readonly devices: AudioDevices) {}
 
-  /** Records until stopped. `onStart` is called once the microphone is open. */
-  startRecording(onStart: () => void): AudioActivity<Recording | null> {
+  /** Records until stopped, and results in the file URI. `onStart` is called once the microphone is open. */
+  startRecording(onStart: () => void): AudioActivity<string | null> {
     return this.startActivity("recording", async (signal) => {
       await this.devices.recorder.start()
       if (!signal.aborted) onStart()
@@ -105,7 +104,10 @@ export class AudioSession {
       this.state = state
       return runActivity(signal).finally(() => (this.state = "idle"))
     })
-    this.prepareOutput()
+    void this.enqueueTask(async () => {
+      const hasNextActivity = this.controller !== controller
+      if (!hasNextActivity) await output.enterIdleState()
+    })
     return { result, stop: () => controller.abort() }
   }
 

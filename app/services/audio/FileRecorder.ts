@@ -1,7 +1,7 @@
 import { type AudioRecorder, type RecordingOptions, RecordingPresets } from "expo-audio"
 
 import { convertDecibelsToLevel } from "./audioLevel"
-import type { AudioLevelListener, Recorder, Recording } from "./types"
+import type { AudioLevelListener, Recorder } from "./types"
 
 const METERING_INTERVAL_MS = 80
 
@@ -32,11 +32,9 @@ export class FileRecorder implements Recorder {
     }, METERING_INTERVAL_MS)
   }
 
-  async stop(): Promise<Recording | null> {
+  async stop(): Promise<string | null> {
     clearInterval(this.meteringInterval)
-    // The recorder resets its duration when it stops.
-    const durationMs = this.recorder.getStatus().durationMillis
     await this.recorder.stop()
-    return this.recorder.uri ? { uri: this.recorder.uri, durationMs } : null
+    return this.recorder.uri
   }
 }

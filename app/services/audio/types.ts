@@ -10,15 +10,11 @@ export interface MicrophoneStream {
   stop(): void
 }
 
-export interface Recording {
-  uri: string
-  durationMs: number
-}
-
 /** Capture to a file, used by push-to-talk. */
 export interface Recorder {
   start(): Promise<void>
-  stop(): Promise<Recording | null>
+  /** Resolves to the URI of the file. */
+  stop(): Promise<string | null>
 }
 
 /** Access to the file that a `Recorder` produced. */
@@ -37,7 +33,8 @@ export interface PlaybackRequest {
   clips: readonly ReplyClip[]
   /** The client's pause before the first clip. Loading overlaps it. */
   delayMs: number
-  onClipStart: (clipIndex: number) => void
+  /** Called as each clip starts. */
+  onStart: () => void
 }
 
 /** Plays the client's replies: audio in voice mode, video in video mode. */

@@ -40,7 +40,10 @@ export function waitForEvent(
     function restartTimeout() {
       clearTimeout(timer)
       if (timeoutMs === undefined) return
-      timer = setTimeout(() => reject(new Error(`No event within timeoutMs=${timeoutMs}`)), timeoutMs)
+      timer = setTimeout(
+        () => reject(new Error(`No event within timeoutMs=${timeoutMs}`)),
+        timeoutMs,
+      )
     }
 
     const unsubscribe = subscribe({ resolve, reject, restartTimeout })

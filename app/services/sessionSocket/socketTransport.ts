@@ -13,7 +13,10 @@ export interface SocketTransport {
 /** Opens a socket that is authenticated with `token` by the time `onOpen` is called. */
 export type OpenSocket = (url: string, token: string, handlers: SocketHandlers) => SocketTransport
 
-export function createSocketTransport(socket: WebSocket, handlers: SocketHandlers): SocketTransport {
+export function createSocketTransport(
+  socket: WebSocket,
+  handlers: SocketHandlers,
+): SocketTransport {
   socket.onopen = handlers.onOpen
   socket.onmessage = (event: MessageEvent<string>) => handlers.onMessage(event.data)
   socket.onclose = handlers.onClose

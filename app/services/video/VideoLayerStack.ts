@@ -45,7 +45,9 @@ export class VideoLayerStack {
     const previousLayer = this.visibleLayer
     const zIndex = ++this.topZIndex
     this.visibleLayer = layer
-    this.setEntries(this.entries.map((entry) => (entry.layer === layer ? { layer, zIndex } : entry)))
+    this.setEntries(
+      this.entries.map((entry) => (entry.layer === layer ? { layer, zIndex } : entry)),
+    )
     await waitForDuration(CROSSFADE_MS)
     await this.removeLayers((candidate) => candidate === previousLayer)
   }

@@ -46,7 +46,8 @@ export class VideoReplyOutput implements ReplyOutput {
         await this.playClip(request, clipIndex, delay, signal)
       } catch {
         await Promise.all([this.stack.removeLayers(() => true), delay])
-        return this.playRemainingAudio(request, clipIndex, signal)
+        const clips = request.clips.slice(clipIndex)
+        return this.audioOutput.playReply({ ...request, clips, delayMs: 0 }, signal)
       }
     }
   }
@@ -72,7 +73,7 @@ export class VideoReplyOutput implements ReplyOutput {
 
     this.preloadFootage(request, clipIndex + 1)
     layer.player.muted = this.isMuted
-    request.onClipStart(clipIndex)
+    request.onStart()
     await Promise.all([this.stack.showLayer(layer), layer.waitUntilFinished(signal)])
     await layer.setPlaying(false)
   }
@@ -82,12 +83,6 @@ export class VideoReplyOutput implements ReplyOutput {
     const clipUrl = clips[clipIndex]?.videoUrl
     if (clipUrl) this.stack.preloadLayer("reply", clipUrl)
     else if (this.listeningUrl) this.stack.preloadLayer("listening", this.listeningUrl)
-  }
-
-  private playRemainingAudio(request: PlaybackRequest, firstIndex: number, signal: AbortSignal) {
-    const clips = request.clips.slice(firstIndex)
-    const onClipStart = (clipIndex: number) => request.onClipStart(firstIndex + clipIndex)
-    return this.audioOutput.playReply({ clips, delayMs: 0, onClipStart }, signal)
   }
 
   private async showListeningFootage(): Promise<void> {

@@ -1,0 +1,85 @@
+import { useTranslation } from "react-i18next"
+import { ScrollView, useWindowDimensions, View } from "react-native"
+import type { SharedValue } from "react-native-reanimated"
+
+import { Text } from "@/components/Text"
+import { createThemedStyles, radius, sizes, spacing } from "@/theme"
+
+import { getCueText } from "../frame/clientTurnText"
+import { ReportButton } from "@/components/ReportButton"
+import { useLiveSession } from "../LiveSessionContext"
+import { EndOfTurnPicker } from "../spoken/EndOfTurnPicker"
+import { useCaptions } from "../spoken/useCaptions"
+import type { SpokenConversationProps } from "../spoken/useSpokenConversation"
+import { Waveform } from "../spoken/Waveform"
+
+/** Longer captions scroll rather than cover the client's face. */
+const MAX_WINDOW_SHARE = 0.14
+
+interface VideoCaptionsProps extends SpokenConversationProps {
+  level: SharedValue<number>
+  /** The round buttons have no captions here, so the status line says how push-to-talk works. */
+  talkLabel: string
+  /** While false, only the status line shows. */
+  areCaptionsOn: boolean
+}
+
+export function VideoCaptions({
+  conversation,
+  level,
+  talkLabel,
+  areCaptionsOn,
+}: VideoCaptionsProps) {
+  const { t } = useTranslation()
+  const styles = useStyles()
+  const maxHeight = useWindowDimensions().height * MAX_WINDOW_SHARE
+  const { reportReply } = useLiveSession()
+  const { statusText, userCaption, clientTurn, isFirstTurn } = useCaptions(conversation)
+  // The face shows the cue, so it is captioned only for a reply without words.
+  const exchangeText = clientTurn ? clientTurn.text || getCueText(clientTurn) : userCaption
+  const caption = isFirstTurn ? t("liveSession.firstTurnPrompt") : exchangeText
+  const isUserTurn = conversation.phase === "ready" || conversation.phase === "listening"
+
+  return (
+    <View style={styles.root}>
+      <View style={styles.statusRow}>
+        <Text variant="small" weight="semibold" color="onOverlay" style={styles.status}>
+          {isUserTurn && !conversation.isOpenMic ? `${statusText} · ${talkLabel}` : statusText}
+        </Text>
+        {conversation.isMicrophoneOpen && (
+          <Waveform level={level} isActive barCount={5} height={20} color="onOverlay" />
+        )}
+        {clientTurn && (
+          <ReportButton
+            color="onOverlay"
+            style={styles.reportButton}
+            onPress={() => reportReply(clientTurn)}
+          />
+        )}
+      </View>
+      {areCaptionsOn && !!caption && (
+        <ScrollView key={clientTurn?.id} style={[styles.caption, { maxHeight }]}>
+          <Text variant="subheading" weight="medium" color="onOverlay">
+            {caption}
+          </Text>
+        </ScrollView>
+      )}
+      {conversation.isOpenMic && (
+        <EndOfTurnPicker conversation={conversation} textColor="onOverlay" />
+      )}
+    </View>
+  )
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  root: {
+    flexShrink: 1,
+    paddingHorizontal: spacing.md,
+    borderRadius: radius.md,
+    backgroundColor: colors.overlay,
+  },
+  statusRow: { minHeight: sizes.touchTarget, flexDirection: "row", alignItems: "center" },
+  status: { flex: 1, opacity: 0.85 },
+  reportButton: { marginRight: -spacing.sm },
+  caption: { marginTop: -spacing.xs, marginBottom: spacing.sm },
+}))
