@@ -12,10 +12,11 @@ from sitwith.billing.router import router as billing_router
 from sitwith.clients.case_loader import load_cases
 from sitwith.clients.router import router as clients_router
 from sitwith.clients.service import synchronize_catalogue
+from sitwith.core.body_limit import BodyLimitMiddleware
 from sitwith.core.dependencies import MAX_REQUEST_DB_SESSIONS
 from sitwith.core.error_handlers import add_error_handlers
 from sitwith.core.router import router as health_router
-from sitwith.core.schemas import MAX_JSON_BYTES, ErrorResponse
+from sitwith.core.schemas import ErrorResponse
 from sitwith.core.settings import Settings
 from sitwith.feedback.router import router as feedback_router
 from sitwith.history.router import router as history_router
@@ -50,7 +51,6 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
         title="Sitwith",
         version="0.1.0",
         lifespan=run_lifespan,
-        max_body_size=MAX_JSON_BYTES,
         responses={"default": {"model": ErrorResponse, "description": "An error"}},
         generate_unique_id_function=lambda route: route.name,
         # FastAPI's documentation pages load scripts from a third party.
@@ -59,6 +59,7 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     app.state.settings = settings
     app.state.services = services
     app.state.db_session_semaphore = anyio.Semaphore(MAX_REQUEST_DB_SESSIONS)
+    app.add_middleware(BodyLimitMiddleware)
     add_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)

@@ -10,6 +10,7 @@ from sitwith.core.task_queue import CeleryTaskQueue, TaskQueue, create_celery_ap
 from sitwith.feedback.generator import FeedbackGenerator, RubricFeedbackGenerator
 from sitwith.feedback.language_model_generator import LanguageModelFeedbackGenerator
 from sitwith.language_model.adapter import LanguageModel
+from sitwith.simulation.language_model_reply_generator import LanguageModelReplyGenerator
 from sitwith.simulation.reply_generator import AuthoredReplyGenerator, ReplyGenerator
 from sitwith.speech.flite import FliteSynthesizer
 from sitwith.speech.moonshine import MoonshineTranscriber
@@ -48,7 +49,11 @@ def build_services(settings: Settings) -> Services:
         database=Database(str(settings.database_url)),
         task_queue=CeleryTaskQueue(create_celery_app(settings)),
         mailer=SmtpMailer(settings.smtp_url, settings.mail_from),
-        reply_generator=AuthoredReplyGenerator(),
+        reply_generator=(
+            LanguageModelReplyGenerator(language_model)
+            if language_model
+            else AuthoredReplyGenerator()
+        ),
         feedback_generator=(
             LanguageModelFeedbackGenerator(language_model)
             if language_model

@@ -15,18 +15,22 @@ TOKEN_ALGORITHM = "HS256"
 TOKEN_AUDIENCE = "sitwith-api"
 
 
+def build_signing_key(secret: SecretStr) -> jwt.Key:
+    return jwt.Key.from_secret(secret.get_secret_value(), TOKEN_ALGORITHM)
+
+
 def issue_token(db_session: Session, secret: SecretStr, user: User, now: datetime) -> str:
     record = AuthToken(user_id=user.id, expires_at=now + TOKEN_LIFETIME)
     db_session.add(record)
     db_session.commit()
     claims = {"jti": str(record.id), "sub": str(user.id), "aud": TOKEN_AUDIENCE}
-    return jwt.encode(claims, secret.get_secret_value(), TOKEN_ALGORITHM)
+    return jwt.encode(claims, build_signing_key(secret), TOKEN_ALGORITHM)
 
 
 def decode_token_id(secret: SecretStr, token: str) -> UUID:
     try:
         claims = jwt.decode(
-            token, secret.get_secret_value(), [TOKEN_ALGORITHM], audience=TOKEN_AUDIENCE
+            token, build_signing_key(secret), [TOKEN_ALGORITHM], audience=TOKEN_AUDIENCE
         )
     except jwt.InvalidTokenError as error:
         raise UnauthorizedError("the bearer token is invalid") from error

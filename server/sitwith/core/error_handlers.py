@@ -9,7 +9,6 @@ from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from sqlalchemy.exc import OperationalError
 from starlette.exceptions import HTTPException
-from starlette.middleware.body_limit import MAX_BODY_SIZE_SCOPE_KEY
 
 from sitwith.core.errors import AppError, format_validation_errors
 
@@ -33,11 +32,6 @@ def add_error_handlers(app: FastAPI) -> None:
     ) -> JSONResponse:
         message = format_validation_errors(error.errors())
         return build_error_response(HTTPStatus.UNPROCESSABLE_ENTITY, "invalid_request", message)
-
-    @app.exception_handler(HTTPStatus.REQUEST_ENTITY_TOO_LARGE)
-    async def handle_oversized_body(request: Request, error: HTTPException) -> JSONResponse:
-        message = f"the request body exceeds max_bytes={request.scope[MAX_BODY_SIZE_SCOPE_KEY]}"
-        return build_error_response(error.status_code, "body_too_large", message)
 
     @app.exception_handler(HTTPException)
     async def handle_http_error(request: Request, error: HTTPException) -> JSONResponse:

@@ -15,7 +15,9 @@ def test_token_expires_after_180_days(account, clock):
 
 def test_token_with_another_signature_is_refused(account):
     claims = jwt.decode(account.token, options={"verify_signature": False})
-    token = jwt.encode(claims, "another-secret-0123456789-abcdefghijk")
+    token = jwt.encode(
+        claims, jwt.Key.from_secret("another-secret-0123456789-abcdefghijk", "HS256")
+    )
 
     response = account.get("/me", headers={"Authorization": f"Bearer {token}"})
 
