@@ -331,6 +331,7 @@ def upgrade() -> None:
         sa.Column("session_id", sa.Uuid(), nullable=False),
         sa.Column("overall_text", sqlmodel.AutoString(), nullable=False),
         sa.Column("mean_rating", sa.Numeric(precision=3, scale=2), nullable=False),
+        sa.Column("skill_tags", sa.ARRAY(sa.Text()), nullable=False),
         sa.Column("details", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.ForeignKeyConstraint(
             ["session_id"],
