@@ -3,6 +3,9 @@
 from dataclasses import dataclass
 from typing import Annotated
 
+from fastapi import Depends
+from fastapi.requests import HTTPConnection
+
 from sitwith.core.dependencies import (
     ClockDependency,
     DatabaseDependency,
@@ -10,7 +13,18 @@ from sitwith.core.dependencies import (
     TaskQueueDependency,
     inject_service,
 )
+from sitwith.live.media.renderer import MediaRenderer
 from sitwith.simulation.reply_generator import ReplyGenerator
+from sitwith.speech.transcription import Transcriber
+
+
+async def get_media_renderer(connection: HTTPConnection) -> MediaRenderer:
+    media_renderer: MediaRenderer = connection.app.state.media_renderer
+    return media_renderer
+
+
+MediaRendererDependency = Annotated[MediaRenderer, Depends(get_media_renderer)]
+TranscriberDependency = Annotated[Transcriber, inject_service("transcriber")]
 
 
 @dataclass(frozen=True)
@@ -20,3 +34,5 @@ class LiveServices:
     clock: ClockDependency
     task_queue: TaskQueueDependency
     reply_generator: Annotated[ReplyGenerator, inject_service("reply_generator")]
+    transcriber: TranscriberDependency
+    media_renderer: MediaRendererDependency

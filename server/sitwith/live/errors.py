@@ -1,3 +1,5 @@
+from http import HTTPStatus
+
 from sitwith.core.errors import AppError
 
 
@@ -39,6 +41,11 @@ class TurnLimitError(AppError):
 
 class TurnIdConflictError(AppError):
     code = "turn_id_conflict"
+
+
+class AudioNotAcceptedError(AppError):
+    code = "audio_not_accepted"
+    status_code = HTTPStatus.CONFLICT
 
 
 class ConnectionDroppedError(Exception):

@@ -1,5 +1,6 @@
 """The events of the `/sessions/live` socket. Each text frame is one event, as JSON."""
 
+from enum import StrEnum, auto
 from typing import Annotated, Literal
 from uuid import UUID
 
@@ -66,7 +67,10 @@ class UserTypingEvent(ApiModel):
 
 
 class AudioStartEvent(ApiModel):
-    """Opens the microphone. Binary frames of mono 16-bit little-endian PCM follow."""
+    """Opens the microphone. Binary frames of mono 16-bit little-endian PCM follow.
+
+    The server closes it with each `user_transcript` and `client_turn`.
+    """
 
     type: Literal["audio_start"]
     sample_rate: Annotated[int, Field(ge=8000, le=96000)]
@@ -75,6 +79,8 @@ class AudioStartEvent(ApiModel):
 
 class AudioStopEvent(ApiModel):
     type: Literal["audio_stop"]
+    submit: bool | None = None
+    """True ends the turn in progress. Otherwise its speech is discarded."""
 
 
 class EndEvent(ApiModel):
@@ -105,6 +111,16 @@ class AppFrame(RootModel[AppEvent]):
 class Clip(ApiModel):
     url: str
     text: str
+    audio_url: str | None = None
+    """In video, the same speech without the picture, for when the render is slow or fails."""
+
+
+class SpeechStatus(StrEnum):
+    """Whether replies are spoken. `disabled` is the user's setting; `unavailable` is a failure."""
+
+    AVAILABLE = auto()
+    DISABLED = auto()
+    UNAVAILABLE = auto()
 
 
 class SessionStartedEvent(ApiModel):
@@ -129,7 +145,22 @@ class UserSpeakingEvent(ApiModel):
     type: Literal["user_speaking"] = "user_speaking"
 
 
+class UserPartialTranscriptEvent(ApiModel):
+    """The whole turn so far, sent during a pause."""
+
+    type: Literal["user_partial_transcript"] = "user_partial_transcript"
+    text: str
+
+
+class UserSpeechDiscardedEvent(ApiModel):
+    """The sound that caused `user_speaking` held no words. The microphone stays open."""
+
+    type: Literal["user_speech_discarded"] = "user_speech_discarded"
+
+
 class UserTranscriptEvent(ApiModel):
+    """Ends an open-microphone turn. `client_turn` follows, without a `user_turn` from the app."""
+
     type: Literal["user_transcript"] = "user_transcript"
     turn_id: UUID
     text: str
@@ -146,6 +177,8 @@ class ClientTurnEvent(ApiModel):
     nonverbal_cue: str | None
     emotion: Expression
     pause_ms: int
+    speech_status: SpeechStatus | None = None
+    """Null in text."""
     clips: list[Clip] = Field(default_factory=list)
     listening_video_url: str | None = None
 
@@ -180,6 +213,8 @@ ServerEvent = (
     SessionStartedEvent
     | MinuteChargedEvent
     | UserSpeakingEvent
+    | UserPartialTranscriptEvent
+    | UserSpeechDiscardedEvent
     | UserTranscriptEvent
     | ClientTurnEvent
     | WarningEvent

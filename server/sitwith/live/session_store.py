@@ -74,6 +74,11 @@ class SessionStore:
         """Whether the session is open only to finish a pending turn."""
         return timing.get_remaining_paid_ms(self._practice_session) <= 0
 
+    @property
+    def is_heartbeat_overdue(self) -> bool:
+        interval = self._clock.get_time() - self._practice_session.last_activity_at
+        return interval >= timing.HEARTBEAT_OVERDUE_INTERVAL
+
     async def save_turns(self, turns: Sequence[Turn]) -> None:
         def insert_turns(db_session: Session) -> None:
             if self._lock_own_session(db_session) is None:

@@ -7,6 +7,7 @@ from sitwith.sessions.models import PracticeSession
 
 MINUTE_MS = 60_000
 FRAME_TIMEOUT = timedelta(seconds=10)
+HEARTBEAT_OVERDUE_INTERVAL = timedelta(seconds=5)
 RESUME_TIMEOUT = timedelta(seconds=30)
 IDLE_TIMEOUT = timedelta(minutes=5)
 # How long a session can stay open past its limit, free of charge, to finish a pending turn.

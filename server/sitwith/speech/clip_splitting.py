@@ -2,29 +2,30 @@
 
 import re
 
-# Later clips can be longer, because they are rendered while the first one plays.
-FIRST_CLIP_MAX_WORDS = 12
-CLIP_MAX_WORDS = 30
-CLIP_MIN_WORDS = 3
+MIN_CLIP_WORDS = 3
+FIRST_CLIP_WORD_LIMIT = 9
+LAST_CLIP_WORD_LIMIT = 30
+# A clip is rendered while the earlier ones play, so its limit grows with their length.
+WORD_LIMIT_GROWTH = 2
 
 WORD_CHARACTER_PATTERN = re.compile(r"[^\W_]")
-TITLE_PATTERN = re.compile(r"(Mr|Mrs|Ms|Dr|St)\.")
-SENTENCE_END_PATTERN = re.compile(r"[.!?…][\"'”’)]*$")
-CLAUSE_END_PATTERN = re.compile(r"[,;:–—][\"'”’)]*$")
+SENTENCE_END_PATTERN = re.compile(r"(?!(Mr|Mrs|Ms|Dr|St)\.).*[.!?…][\"'”’)]*")
+CLAUSE_END_PATTERN = re.compile(r".*[,;:–—][\"'”’)]*")
+CONJUNCTIONS = frozenset({"and", "but", "because", "when", "while", "until", "if", "which"})
 
 
 def split_reply(text: str) -> list[str]:
     """Return the text of each clip. A reply without words has no clips."""
-    if not has_words(text):
-        return []
-    words = text.split()
-    clip_texts: list[str] = []
-    while words:
-        word_count = (
-            _count_later_clip_words(words) if clip_texts else _count_first_clip_words(words)
+    words = text.split() if has_words(text) else []
+    clip_texts = []
+    start_index = 0
+    while start_index < len(words):
+        word_limit = min(
+            max(FIRST_CLIP_WORD_LIMIT, WORD_LIMIT_GROWTH * start_index), LAST_CLIP_WORD_LIMIT
         )
-        clip_texts.append(" ".join(words[:word_count]))
-        words = words[word_count:]
+        end_index = start_index + _count_clip_words(words[start_index:], word_limit)
+        clip_texts.append(" ".join(words[start_index:end_index]))
+        start_index = end_index
     return clip_texts
 
 
@@ -32,29 +33,19 @@ def has_words(text: str) -> bool:
     return WORD_CHARACTER_PATTERN.search(text) is not None
 
 
-def _count_first_clip_words(words: list[str]) -> int:
-    """Take the first sentence or, when that is long, its first clause."""
-    sentence_length = min(_find_boundaries(words, SENTENCE_END_PATTERN))
-    if sentence_length <= FIRST_CLIP_MAX_WORDS:
-        return sentence_length
-    return min(sentence_length, *_find_boundaries(words, CLAUSE_END_PATTERN))
-
-
-def _count_later_clip_words(words: list[str]) -> int:
-    """Take as many whole sentences as fit, and at least one."""
-    boundaries = _find_boundaries(words, SENTENCE_END_PATTERN)
-    return max((count for count in boundaries if count <= CLIP_MAX_WORDS), default=boundaries[0])
-
-
-def _find_boundaries(words: list[str], end_pattern: re.Pattern[str]) -> list[int]:
-    """Return, in ascending order, the word counts at which a clip can end."""
-    inner_boundaries = [
-        count
-        for count, word in enumerate(words, start=1)
-        if count >= CLIP_MIN_WORDS
-        and end_pattern.search(word)
-        and not TITLE_PATTERN.fullmatch(word)
-        and any(map(has_words, words[:count]))
-        and any(map(has_words, words[count:]))
+def _count_clip_words(words: list[str], word_limit: int) -> int:
+    """Cut at the strongest boundary within `word_limit`, or else at the first one after it."""
+    cut_indices = [
+        index
+        for index in range(MIN_CLIP_WORDS, len(words))
+        if any(map(has_words, words[:index])) and any(map(has_words, words[index:]))
     ]
-    return [*inner_boundaries, len(words)]
+    sentence_ends = [i for i in cut_indices if SENTENCE_END_PATTERN.fullmatch(words[i - 1])]
+    sentence_ends.append(len(words))
+    clause_ends = [i for i in cut_indices if CLAUSE_END_PATTERN.fullmatch(words[i - 1])]
+    conjunction_indices = [i for i in cut_indices if words[i] in CONJUNCTIONS]
+
+    for boundaries in (sentence_ends, clause_ends, conjunction_indices):
+        if boundaries and boundaries[0] <= word_limit:
+            return max(index for index in boundaries if index <= word_limit)
+    return min(sentence_ends + clause_ends + conjunction_indices)

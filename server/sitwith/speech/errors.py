@@ -15,7 +15,7 @@ class AudioUnreadableError(AppError):
 
 class AudioTooLongError(AppError):
     code = "audio_too_long"
-    status_code = HTTPStatus.REQUEST_ENTITY_TOO_LARGE
+    status_code = HTTPStatus.UNPROCESSABLE_ENTITY
 
 
 class NoSpeechDetectedError(AppError):
