@@ -2,6 +2,7 @@
 
 from uuid import UUID
 
+import sqlalchemy
 from sqlmodel import Session, col, select, tuple_
 
 from sitwith.clients.models import Client
@@ -13,6 +14,13 @@ from sitwith.history.cursor import HistoryCursor
 from sitwith.history.schemas import HistoryItem
 from sitwith.reflections.models import Reflection
 from sitwith.sessions.models import PracticeSession
+
+# Whole rows would also load each session's simulation state.
+SESSION_COLUMNS = [
+    getattr(PracticeSession, name)
+    for name in HistoryItem.model_fields
+    if name in PracticeSession.model_fields
+]
 
 
 def get_history_page(
@@ -31,11 +39,16 @@ def list_history_items(
 ) -> list[HistoryItem]:
     sort_columns = (col(PracticeSession.started_at), col(PracticeSession.id))
     statement = (
-        select(PracticeSession, SessionSummary.mean_rating, Reflection.id)
+        sqlalchemy.select(
+            *SESSION_COLUMNS,
+            col(SessionSummary.mean_rating),
+            col(Reflection.id).is_not(None).label("has_reflection"),
+        )
         .select_from(PracticeSession)
         .outerjoin(SessionSummary)
         .outerjoin(Reflection)
-        .where(PracticeSession.user_id == user_id, PracticeSession.state != SessionState.SETUP)
+        .where(col(PracticeSession.user_id) == user_id)
+        .where(col(PracticeSession.state) != SessionState.SETUP)
         .order_by(*(column.desc() for column in sort_columns))
         .limit(limit)
     )
@@ -47,13 +60,6 @@ def list_history_items(
         for client in db_session.exec(select(Client))
     }
     return [
-        HistoryItem.model_validate(
-            {
-                **practice_session.model_dump(exclude={"initial_client_state"}),
-                "client": clients[practice_session.client_id],
-                "mean_rating": mean_rating,
-                "has_reflection": reflection_id is not None,
-            }
-        )
-        for practice_session, mean_rating, reflection_id in db_session.exec(statement)
+        HistoryItem.model_validate({**row, "client": clients[row["client_id"]]})
+        for row in db_session.connection().execute(statement).mappings().all()
     ]

@@ -6,10 +6,10 @@ from zoneinfo import ZoneInfo
 from sqlmodel import Session, col, func, select
 
 from sitwith.core.enums import Plan
-from sitwith.feedback.models import FeedbackItem, SessionSummary
-from sitwith.progress.schemas import MinutesByMode, ProgressResponse, SkillTagCount, WeeklyRating
+from sitwith.feedback.models import SessionSummary
+from sitwith.progress.schemas import MinutesByMode, ProgressResponse, SkillTagCount
 from sitwith.progress.suggestion import suggest_practice
-from sitwith.progress.weeks import compute_weekly_ratings
+from sitwith.progress.weeks import list_weekly_ratings
 from sitwith.sessions.models import ACTIVE_STATES, PracticeSession
 
 
@@ -32,30 +32,13 @@ def get_progress(
     )
 
 
-def list_weekly_ratings(
-    db_session: Session, user_id: UUID, time_zone: ZoneInfo
-) -> list[WeeklyRating]:
-    # Grouped in Python, because PostgreSQL can lack older zone names that phones still report.
-    session_ratings = db_session.exec(
-        select(PracticeSession.started_at, SessionSummary.mean_rating)
-        .join(SessionSummary)
-        .where(PracticeSession.user_id == user_id)
-    )
-    return compute_weekly_ratings(session_ratings, time_zone)
-
-
 def count_sessions_by_skill_tag(db_session: Session, user_id: UUID) -> list[SkillTagCount]:
-    # A DISTINCT subquery is hashed, whereas count(DISTINCT session_id) would sort every card.
-    session_tags = (
-        select(FeedbackItem.session_id, FeedbackItem.skill_tag)
-        .join(PracticeSession)
-        .where(PracticeSession.user_id == user_id)
-        .distinct()
-        .subquery()
-    )
+    skill_tag = func.unnest(SessionSummary.skill_tags).label("skill_tag")
     rows = db_session.exec(
-        select(session_tags.c.skill_tag, func.count())
-        .group_by(session_tags.c.skill_tag)
-        .order_by(func.count().desc(), session_tags.c.skill_tag)
+        select(skill_tag, func.count())
+        .join_from(PracticeSession, SessionSummary)
+        .where(PracticeSession.user_id == user_id)
+        .group_by(skill_tag)
+        .order_by(func.count().desc(), skill_tag)
     )
     return [SkillTagCount(skill_tag=tag, session_count=count) for tag, count in rows]

@@ -55,7 +55,7 @@ def suggest_practice(db_session: Session, user_id: UUID, plan: Plan) -> Practice
         .limit(RECENT_SESSION_COUNT)
     ).all()
     turn_ratings = db_session.exec(
-        select(FeedbackItem.skill_tag, FeedbackItem.rating).where(
+        select(col(FeedbackItem.skill_tag), FeedbackItem.rating).where(
             col(FeedbackItem.session_id).in_([session_id for session_id, _ in recent_sessions])
         )
     ).all()

@@ -1,0 +1,3 @@
+from tests.history.fixtures import store_session
+
+__all__ = ["store_session"]
