@@ -12,14 +12,20 @@ export function setCachedReflection(
   sessionId: string,
   reflection: Reflection | null,
 ): void {
-  const queryState = queryClient.getQueryState<ReflectionsBySessionId>(reflectionsQueryKey)
-  const reflections = { ...queryState?.data }
-  if (reflection) reflections[sessionId] = reflection
-  else delete reflections[sessionId]
-  queryClient.setQueryData(reflectionsQueryKey, reflections)
+  const filters = { queryKey: reflectionsQueryKey }
+  const reflections = queryClient.setQueryData<ReflectionsBySessionId>(
+    reflectionsQueryKey,
+    (data) => {
+      if (!data) return data
+      const nextData = { ...data }
+      if (reflection) nextData[sessionId] = reflection
+      else delete nextData[sessionId]
+      return nextData
+    },
+  )
 
-  // The list is incomplete if it never loaded, and a response in flight predates this change.
-  if (queryState?.data === undefined || queryState.fetchStatus !== "idle") {
-    void queryClient.invalidateQueries({ queryKey: reflectionsQueryKey })
+  // A response that is still in flight predates this change.
+  if (!reflections || queryClient.isFetching(filters)) {
+    void queryClient.cancelQueries(filters).then(() => queryClient.invalidateQueries(filters))
   }
 }

@@ -8,6 +8,7 @@ import { useForm, useWatch } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 import { StyleSheet, View } from "react-native"
 
+import { getErrorMessage } from "@/i18n/errorMessages"
 import { useMe } from "@/queries/me"
 import { useServices } from "@/services/ServicesProvider"
 import {
@@ -16,7 +17,6 @@ import {
   type DateRange,
   getCpdLogFileName,
 } from "@/services/sharing/cpdLog"
-import { getErrorMessage } from "@/i18n/errorMessages"
 import { spacing } from "@/theme"
 import { formatNumber } from "@/utils/formatNumber"
 

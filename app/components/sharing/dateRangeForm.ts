@@ -7,13 +7,20 @@ import { type InferType, object, string } from "yup"
 
 import type { DateRange } from "@/services/sharing/cpdLog"
 
-/** Day first, as in Britain, or ISO order. A two-digit year must be tried before a full one. */
-const DATE_FORMATS = ["d M yy", "d M yyyy", "d MMMM yy", "d MMMM yyyy", "yyyy M d"]
+/** Day first, as in Britain, or ISO order. date-fns alone would accept a year of any length. */
+const DATE_FORMATS = [
+  { pattern: /^\d{4} /, dateFormat: "yyyy M d" },
+  { pattern: /\d \d{4}$/, dateFormat: "d M yyyy" },
+  { pattern: /\d \d{2}$/, dateFormat: "d M yy" },
+  { pattern: / \d{4}$/, dateFormat: "d MMMM yyyy" },
+  { pattern: / \d{2}$/, dateFormat: "d MMMM yy" },
+]
 
 export function parseDateInput(text: string): Date | undefined {
   const normalizedText = text.replace(/[\s/.,-]+/g, " ").trim()
-  const now = new Date()
-  return DATE_FORMATS.map((dateFormat) => parse(normalizedText, dateFormat, now)).find(isValid)
+  const match = DATE_FORMATS.find(({ pattern }) => pattern.test(normalizedText))
+  const date = match && parse(normalizedText, match.dateFormat, new Date())
+  return isValid(date) ? date : undefined
 }
 
 const dateSchema = string()

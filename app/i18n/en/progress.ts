@@ -25,7 +25,7 @@ export const progress = {
   suggestion: "{{skill}}, with {{name}}",
   suggestionHint: "Opens session setup",
   suggestionReason: {
-    lowest_rated: "Your recent ratings leave most room to grow here.",
-    not_practised: "It hasn’t come up in your recent feedback.",
+    lowest_rated: "Where you have most room to grow.",
+    not_practised: "It hasn’t come up lately.",
   },
 } as const

@@ -19,6 +19,8 @@ import { getRatingTone } from "@/utils/getRatingTone"
 import { useReflectionStatus } from "./useReflectionStatus"
 
 const NARROW_WINDOW_WIDTH = 360
+/** With less room than this, the indicators move below the labels. */
+const MIN_INDICATORS_WIDTH = 68
 
 const reflectionIcons = {
   saved: NotebookPen,
@@ -36,7 +38,8 @@ interface SessionCardProps {
 
 export function SessionCard({ item, onOpenReview, onOpenReflection, onDelete }: SessionCardProps) {
   const { t } = useTranslation()
-  const isNarrow = useWindowDimensions().width <= NARROW_WINDOW_WIDTH
+  const { width, fontScale } = useWindowDimensions()
+  const isNarrow = width <= NARROW_WINDOW_WIDTH
   const reflectionStatus = useReflectionStatus(item)
   const reflectionLabel = reflectionStatus && t(`history.reflectionStatus.${reflectionStatus}`)
   const stateLabel = t(`history.state.${item.state}`)
@@ -82,7 +85,7 @@ export function SessionCard({ item, onOpenReview, onOpenReflection, onDelete }: 
               </Text>
             </View>
           </View>
-          <View style={styles.indicators}>
+          <View style={[styles.indicators, { flexBasis: MIN_INDICATORS_WIDTH * fontScale }]}>
             {reflectionStatus && (
               <Touchable
                 role="link"
@@ -98,6 +101,7 @@ export function SessionCard({ item, onOpenReview, onOpenReflection, onDelete }: 
             ) : (
               <Badge
                 label={stateLabel}
+                style={styles.labels}
                 tone={item.state === "feedback_failed" ? "error" : "neutral"}
               />
             )}
@@ -126,7 +130,13 @@ const styles = StyleSheet.create({
   },
   labels: { flexShrink: 1 },
   usage: { flexDirection: "row", alignItems: "center", gap: spacing.xxs },
-  indicators: { flexDirection: "row", alignItems: "center" },
+  indicators: {
+    flexGrow: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "flex-end",
+  },
   reflectionLink: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,

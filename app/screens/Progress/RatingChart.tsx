@@ -65,7 +65,7 @@ export function RatingChart({ points, selectedPoint, onSelect }: RatingChartProp
         <View style={[styles.dateLabels, points.length === 1 && styles.singleDateLabel]}>
           {labelledPoints.map(({ weekStart }) => (
             <Text key={weekStart} variant="caption" color="textSecondary">
-              {formatWeekStart(weekStart)}
+              {formatWeekStart(weekStart, points[0]?.weekStart)}
             </Text>
           ))}
         </View>

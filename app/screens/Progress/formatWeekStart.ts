@@ -4,8 +4,9 @@ import { parseISO } from "date-fns/parseISO"
 
 const RECENT_MONTH_COUNT = 6
 
-/** `parseISO` reads a date without a time as local, whereas `new Date` would read it as UTC. */
-export function formatWeekStart(weekStart: string, now = new Date()): string {
-  const date = parseISO(weekStart)
-  return format(date, differenceInMonths(now, date) < RECENT_MONTH_COUNT ? "d MMM" : "d MMM yyyy")
+/** Includes the year unless `earliestWeekStart`, the oldest date shown beside it, is recent. */
+export function formatWeekStart(weekStart: string, earliestWeekStart = weekStart): string {
+  // `parseISO` reads a date without a time as local, whereas `new Date` would read it as UTC.
+  const isRecent = differenceInMonths(new Date(), parseISO(earliestWeekStart)) < RECENT_MONTH_COUNT
+  return format(parseISO(weekStart), isRecent ? "d MMM" : "d MMM yyyy")
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native"
-import { useRef } from "react"
+import { useRef, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { StyleSheet, type TextInput, useWindowDimensions } from "react-native"
 import { useKeyboardState } from "react-native-keyboard-controller"
@@ -31,6 +31,8 @@ export function ReflectionForm({ sessionId }: { sessionId: string }) {
   const navigation = useNavigation()
   const editor = useReflectionEditor(sessionId, () => navigation.goBack())
   const inputRef = useRef<TextInput>(null)
+  // Set only until the caret next moves, because a permanently controlled selection jumps.
+  const [selection, setSelection] = useState<{ start: number; end: number }>()
   const shareText = useShareReflectionText()
   // Offline, History has the session even if its Review was never opened.
   const historyItem = useHistory().data?.find((item) => item.id === sessionId)
@@ -45,8 +47,10 @@ export function ReflectionForm({ sessionId }: { sessionId: string }) {
     limit: formatNumber(MAX_REFLECTION_LENGTH),
   })
 
-  function insertParagraph(text: string) {
-    editor.appendParagraph(text)
+  function appendParagraph(text: string) {
+    const body = editor.body.trim() ? `${editor.body.trimEnd()}\n\n${text}\n` : `${text}\n`
+    editor.changeBody(body)
+    setSelection({ start: body.length, end: body.length })
     inputRef.current?.focus()
   }
 
@@ -66,7 +70,7 @@ export function ReflectionForm({ sessionId }: { sessionId: string }) {
       {!isKeyboardVisible && <SyncBanners sessionId={sessionId} />}
       {editor.hasStorageError && <Banner tone="error" message={t("reflection.storageFailed")} />}
       {shareText.isError && <Banner tone="error" message={t("sharing.failed")} />}
-      <PromptChips body={editor.body} onSelect={insertParagraph} />
+      <PromptChips body={editor.body} onSelect={appendParagraph} />
       <TextField
         ref={inputRef}
         multiline
@@ -78,9 +82,11 @@ export function ReflectionForm({ sessionId }: { sessionId: string }) {
         value={editor.body}
         containerStyle={styles.field}
         inputStyle={[styles.input, { height: editorHeight }]}
+        selection={selection}
+        onSelectionChange={() => setSelection(undefined)}
         onChangeText={editor.changeBody}
       />
-      {!isKeyboardVisible && <BookmarkedTurns sessionId={sessionId} onQuote={insertParagraph} />}
+      {!isKeyboardVisible && <BookmarkedTurns sessionId={sessionId} onQuote={appendParagraph} />}
     </Screen>
   )
 }

@@ -1,4 +1,4 @@
-import { useSyncExternalStore } from "react"
+import { useState, useSyncExternalStore } from "react"
 import { useTranslation } from "react-i18next"
 import { StyleSheet, View } from "react-native"
 
@@ -8,6 +8,7 @@ import { Skeleton } from "@/components/Skeleton"
 import type { RootScreenProps } from "@/navigators/routes"
 import { useReflectionStore } from "@/queries/ReflectionProvider"
 import { useServerReflections } from "@/queries/reflections"
+import { useRefetchOnFocus } from "@/queries/useRefetchOnFocus"
 import { radius, sizes, spacing } from "@/theme"
 
 import { ReflectionForm } from "./ReflectionForm"
@@ -17,9 +18,14 @@ export function ReflectionScreen({ route }: RootScreenProps<"Reflection">) {
   const store = useReflectionStore()
   const hasStoreSettled = useSyncExternalStore(store.subscribe, store.getHasLoadSettled)
   // Offline or after an error the user can still write, because saving keeps any other text.
-  const { isLoading, isFetched } = useServerReflections()
+  const { isLoading, refetch } = useServerReflections()
+  useRefetchOnFocus(refetch)
 
-  if (hasStoreSettled && (isFetched || !isLoading)) {
+  // Once the editor is open, a later load must not replace it with the skeleton.
+  const [isReady, setIsReady] = useState(false)
+  if (!isReady && hasStoreSettled && !isLoading) setIsReady(true)
+
+  if (isReady) {
     return <ReflectionForm key={route.params.sessionId} sessionId={route.params.sessionId} />
   }
   return (

@@ -58,8 +58,6 @@ export function useReflectionEditor(sessionId: string, onEditQueued: () => void)
     isSaving: editAction.isPending,
     hasStorageError: draftAction.isError || editAction.isError,
     changeBody,
-    appendParagraph: (text: string) =>
-      changeBody(body.trim() ? `${body.trimEnd()}\n\n${text}\n` : `${text}\n`),
     saveReflection: () => queueEdit(body),
     deleteReflection: () => queueEdit(null),
     discardDraft: () => updateDraft(undefined),

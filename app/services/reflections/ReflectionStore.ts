@@ -1,10 +1,10 @@
-import type { UserStorage } from "../storage/UserStorage"
 import {
   initialReflectionState,
   reduceReflectionState,
   type ReflectionAction,
   type ReflectionState,
 } from "./reflectionState"
+import type { UserStorage } from "../storage/UserStorage"
 
 const STORAGE_KEY = "reflection-state"
 

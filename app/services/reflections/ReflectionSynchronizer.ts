@@ -1,10 +1,10 @@
 import { focusManager, onlineManager } from "@tanstack/react-query"
 import { randomUUID } from "expo-crypto"
 
-import type { ApiClient } from "../api/ApiClient"
 import type { ReflectionEdit } from "./reflectionState"
 import type { ReflectionStore } from "./ReflectionStore"
 import { checkSessionExists, type Reflection, replayEdit } from "./replayEdit"
+import type { ApiClient } from "../api/ApiClient"
 
 export const INITIAL_RETRY_DELAY_MS = 2_000
 const MAX_RETRY_DELAY_MS = 60_000

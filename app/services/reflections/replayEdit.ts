@@ -1,8 +1,8 @@
+import type { ConflictOutcome, RecoveryReason, ReflectionEdit } from "./reflectionState"
+import { countCodePoints, MAX_REFLECTION_LENGTH, mergeBodies } from "./reflectionText"
 import type { ApiClient } from "../api/ApiClient"
 import { ApiError } from "../api/ApiError"
 import type { Schemas } from "../api/types"
-import type { ConflictOutcome, RecoveryReason, ReflectionEdit } from "./reflectionState"
-import { countCodePoints, MAX_REFLECTION_LENGTH, mergeBodies } from "./reflectionText"
 
 export type Reflection = Schemas["ReflectionResponse"]
 

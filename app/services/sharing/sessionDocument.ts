@@ -3,11 +3,11 @@ import { t } from "i18next"
 
 import { formatElapsedTime } from "@/utils/formatElapsedTime"
 
-import type { PracticeSession, Schemas, Turn } from "../api/types"
 import { listBookmarkedTurns } from "./bookmarkedTurns"
 import { type Html, html } from "./html"
 import { sessionDocumentStyles } from "./sessionDocumentStyles"
 import { formatSessionTime, formatSilence } from "./sessionText"
+import type { PracticeSession, Schemas, Turn } from "../api/types"
 
 type FeedbackItem = Schemas["FeedbackItemResponse"]
 
@@ -82,7 +82,7 @@ function renderReflection(body: string | null): Html {
 
 function renderSummary(summary: Schemas["FeedbackSummary"]): Html {
   const { meanRating, overallText, strengths, nextStep, focusVerdict } = summary
-  const strengthList = html`<h3>${t("sharing.document.strengths")}</h3>
+  const strengthList = html`<h3>${t("review.summary.strengths")}</h3>
     <ul>
       ${strengths.map((strength) => html`<li>${strength}</li>`)}
     </ul>`
@@ -95,7 +95,7 @@ function renderSummary(summary: Schemas["FeedbackSummary"]): Html {
       <div class="row-content">
         <p>${overallText}</p>
         ${strengths.length > 0 && strengthList}
-        ${renderField(t("sharing.document.nextStep"), nextStep)}
+        ${renderField(t("review.summary.nextStep"), nextStep)}
         ${renderField(t("sharing.document.focusSkill"), focusVerdict?.text)}
         <p class="caption footnote">${t("sharing.document.automaticFeedback")}</p>
       </div>
@@ -141,7 +141,7 @@ function renderTurn(turn: Turn, clientName: string, item?: FeedbackItem): Html {
 
 function renderCard(item: FeedbackItem): Html {
   const suggestion = item.hasAlternative
-    ? html`<h3>${t("sharing.document.alternative")}</h3>
+    ? html`<h3>${t("review.card.alternative")}</h3>
         <blockquote>“${item.suggestion}”</blockquote>`
     : html`<p class="footnote">${item.suggestion}</p>`
   return html`<div class="card">
@@ -149,8 +149,8 @@ function renderCard(item: FeedbackItem): Html {
       <span>${t(`skillTag.${item.skillTag}`)}</span>
       <span>${t("sharing.document.rating", { rating: item.rating })}</span>
     </p>
-    ${renderField(t("sharing.document.strength"), item.strength)}
-    ${renderField(t("sharing.document.rationale"), item.rationale)} ${suggestion}
+    ${renderField(t("review.card.strength"), item.strength)}
+    ${renderField(t("review.card.rationale"), item.rationale)} ${suggestion}
   </div>`
 }
 

@@ -8,6 +8,11 @@ export const sessionDocumentStyles = html`<style>
   @page {
     size: A4;
     margin: ${pdfPage.margin}pt;
+    @bottom-right {
+      content: counter(page) " / " counter(pages);
+      color: ${colors.textSecondary};
+      font: 8pt sans-serif;
+    }
   }
   * {
     margin: 0;

@@ -2,8 +2,8 @@ import { createContext, type PropsWithChildren, useState } from "react"
 
 import { useRequiredContext } from "@/utils/useRequiredContext"
 
-import { useAuth } from "../auth/AuthProvider"
 import { UserStorage } from "./UserStorage"
+import { useAuth } from "../auth/AuthProvider"
 
 const SIGNED_OUT_USER_ID = "signed-out"
 
