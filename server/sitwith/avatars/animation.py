@@ -18,9 +18,10 @@ FACE_TRANSITION_SECONDS = 0.3
 BODY_TRANSITION_SECONDS = 0.7
 BLINK_LID_CLOSURES = (0.55, 1, 0.55)
 BREATH_HEIGHT_PIXELS = 1.5
-# The compositor redraws only the head while `shoulder_raise` is unchanged, so breathing is
-# quantised to a step too small to see.
+# The compositor redraws only what moved, so breathing and head movement advance in sub-pixel steps.
 BREATH_STEP_PIXELS = 0.3
+HEAD_STEP_PIXELS = 0.4
+ROLL_PIXELS_PER_DEGREE = 3
 JAW_DROP_PIXELS = 4
 
 
@@ -42,7 +43,7 @@ def plan_listening_poses(expression: Expression) -> list[Pose]:
     times = np.arange(LISTENING_LOOP_SECONDS * FRAME_RATE, dtype=np.float64) / FRAME_RATE
     glance = ease_in_and_out(times, 5, 5 + mannerisms.glance_seconds, 0.1)
     head_turn = ease_in_and_out(times, 5, 5.4 + mannerisms.glance_seconds, 0.5)
-    sway = np.sin(2 * np.pi * times / LISTENING_LOOP_SECONDS) * 1.2
+    sway = ease_in_and_out(times, 6.2, 9, 1.4) * 1.6
     nods = (
         ease_in_and_out(times, 1.6, 2.3, 0.35)
         + ease_in_and_out(times, 2.3, 2.9, 0.3) * 0.6
@@ -54,7 +55,7 @@ def plan_listening_poses(expression: Expression) -> list[Pose]:
         breath=_plan_breathing(times, LISTENING_LOOP_SECONDS, mannerisms),
         yaw=sway + head_turn * (mannerisms.glance_x - REST_POSES[expression].eyes.gaze_x) * 2,
         pitch=nods * mannerisms.nod_pixels,
-        roll=ease_in_and_out(times, 0, 4.6, 1.6) * 0.5,
+        roll=ease_in_and_out(times, 0, 5, 1.3) * 0.7,
         brow_lift=ease_in_and_out(times, 1.3, 2.9, 0.5) * mannerisms.nod_pixels * 0.4,
     )
     return _apply_motion([REST_POSES[expression]] * len(times), motion, mannerisms)
@@ -142,6 +143,7 @@ def _shape_mouth(rest_mouth: MouthPose, viseme: Viseme, mannerisms: Mannerisms) 
 
 
 def _apply_motion(poses: Sequence[Pose], motion: Motion, mannerisms: Mannerisms) -> list[Pose]:
+    motion = _quantize_head_motion(motion)
     return [
         pose._replace(
             eyes=_move_eyes(pose.eyes, motion.glance[index], motion.blink[index], mannerisms),
@@ -149,6 +151,17 @@ def _apply_motion(poses: Sequence[Pose], motion: Motion, mannerisms: Mannerisms)
         )
         for index, pose in enumerate(poses)
     ]
+
+
+def _quantize_head_motion(motion: Motion) -> Motion:
+    """Hold the head until it has moved `HEAD_STEP_PIXELS`. The first and last frames stay exact."""
+    values = np.column_stack([motion.yaw, motion.pitch, motion.roll, motion.brow_lift])
+    for index in range(1, len(values) - 1):
+        displacements = abs(values[index] - values[index - 1]) * [1, 1, ROLL_PIXELS_PER_DEGREE, 1]
+        if displacements.max() < HEAD_STEP_PIXELS:
+            values[index] = values[index - 1]
+    yaw, pitch, roll, brow_lift = values.T
+    return motion._replace(yaw=yaw, pitch=pitch, roll=roll, brow_lift=brow_lift)
 
 
 def _move_eyes(eyes: EyePose, glance: float, blink: float, mannerisms: Mannerisms) -> EyePose:

@@ -24,6 +24,9 @@ from sitwith.avatars.yuv import FrameBuffer, convert_to_yuva
 
 EYES_VIEW_BOX = ViewBox(x=-80, y=-68, width=160, height=118)
 MOUTH_VIEW_BOX = ViewBox(x=-50, y=50, width=100, height=78)
+# Where the eyes, and the mouth with the jaw, can appear in any pose of the head.
+WARPED_EYES_VIEW_BOX = ViewBox(x=-96, y=-80, width=192, height=152)
+WARPED_JAW_VIEW_BOX = ViewBox(x=-96, y=40, width=192, height=160)
 
 
 class StaticLayers(NamedTuple):
@@ -52,17 +55,28 @@ def render_frames(avatar_id: str, poses: Iterable[Pose]) -> Iterator[NDArray[np.
     frame = FrameBuffer(layers.room)
     frame.draw_region(figure, FRAME_VIEW_BOX)
     head_view_box = find_head_view_box(figure)
-    previous_shoulder_raise = None
+    previous_pose = None
     for pose in poses:
         EYES_VIEW_BOX.crop_frame(figure)[:] = _render_eyes(avatar_id, pose.eyes)
         MOUTH_VIEW_BOX.crop_frame(figure)[:] = _render_mouth(avatar_id, pose.mouth)
-        changed_view_boxes = [head_view_box]
-        if pose.body.shoulder_raise != previous_shoulder_raise:
-            changed_view_boxes.append(SHOULDERS_VIEW_BOX)
-        previous_shoulder_raise = pose.body.shoulder_raise
-        for view_box in changed_view_boxes:
+        for view_box in _find_changed_regions(previous_pose, pose, head_view_box):
             frame.draw_region(warp_figure(figure, pose.body, view_box), view_box)
+        previous_pose = pose
         yield frame.pixels
+
+
+def _find_changed_regions(
+    previous_pose: Pose | None, pose: Pose, head_view_box: ViewBox
+) -> Iterator[ViewBox]:
+    if previous_pose is None or pose.body.shoulder_raise != previous_pose.body.shoulder_raise:
+        yield from (head_view_box, SHOULDERS_VIEW_BOX)
+    elif pose.body._replace(jaw_drop=0) != previous_pose.body._replace(jaw_drop=0):
+        yield head_view_box
+    else:
+        if pose.eyes != previous_pose.eyes:
+            yield WARPED_EYES_VIEW_BOX
+        if (pose.mouth, pose.body) != (previous_pose.mouth, previous_pose.body):
+            yield WARPED_JAW_VIEW_BOX
 
 
 @lru_cache(maxsize=512)  # An entry takes 76 kB.

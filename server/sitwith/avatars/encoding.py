@@ -15,7 +15,7 @@ from sitwith.avatars.rasterizer import FRAME_VIEW_BOX
 
 X264_OPTIONS = {
     "preset": "ultrafast",
-    "qp": "26",
+    "qp": "24",
     "threads": "1",
     # Sub-pixel motion search and deblocking keep slow head movement small and free of blocks.
     # The colour tags match `yuv.RGBA_TO_YUVA`.

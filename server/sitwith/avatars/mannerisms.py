@@ -53,5 +53,5 @@ MANNERISMS: Mapping[Expression, Mannerisms] = {
     Expression.WITHDRAWN: Mannerisms(
         nod_pixels=0, speech_motion_scale=0.4, glance_x=0.2, glance_y=0.2, glance_seconds=0.6
     ),
-    Expression.WARM: Mannerisms(nod_pixels=4, speech_smile=0.8, glance_x=0.4, glance_seconds=0.6),
+    Expression.WARM: Mannerisms(nod_pixels=4, speech_smile=0.55, glance_x=0.4, glance_seconds=0.6),
 }

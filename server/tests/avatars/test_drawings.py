@@ -3,15 +3,18 @@ import numpy as np
 import pytest
 from pydantic import ValidationError
 
+from sitwith.avatars.animation import JAW_DROP_PIXELS
 from sitwith.avatars.compositor import render_frames
 from sitwith.avatars.drawing import Face, UnknownAvatarError, list_avatar_ids, load_drawing
 from sitwith.avatars.lip_sync import VISEME_POSES, Viseme
-from sitwith.avatars.poses import REST_POSES
+from sitwith.avatars.poses import REST_POSES, EyePose, Pose
 from sitwith.avatars.rasterizer import FRAME_VIEW_BOX, Layer, rasterize_layers, rasterize_room
 from sitwith.avatars.warp import warp_figure
 from sitwith.avatars.yuv import FrameBuffer, convert_to_yuva
 from sitwith.clients.case_loader import load_cases
 from sitwith.core.enums import Expression
+
+PIXEL_TOLERANCE = 24
 
 
 def render_whole_frame(avatar_id, pose):
@@ -53,7 +56,21 @@ def test_drawing_fits_the_regions_that_the_compositor_redraws(avatar_id):
     ]
 
     for pose, frame in zip(poses, render_frames(avatar_id, poses), strict=True):
-        assert cv2.absdiff(frame, render_whole_frame(avatar_id, pose)).max() < 24
+        assert cv2.absdiff(frame, render_whole_frame(avatar_id, pose)).max() < PIXEL_TOLERANCE
+
+
+@pytest.mark.parametrize("expression", Expression)
+def test_eyes_and_jaw_are_fully_redrawn_while_the_head_is_still(expression):
+    rest_pose = REST_POSES[expression]
+    pose = Pose(
+        eyes=EyePose(lid_closure=1),
+        mouth=VISEME_POSES[Viseme.OPEN_VOWEL],
+        body=rest_pose.body._replace(jaw_drop=JAW_DROP_PIXELS),
+    )
+
+    *_, frame = render_frames("owen", [rest_pose, pose])
+
+    assert cv2.absdiff(frame, render_whole_frame("owen", pose)).max() < PIXEL_TOLERANCE
 
 
 @pytest.mark.parametrize("avatar_id", ["nobody", "", "../drawings/priya"])
