@@ -98,8 +98,9 @@ class LiveServer:
     async def open_session(self, client_id: str, mode: SessionMode) -> AsyncIterator[LiveClient]:
         """Start a session for a new Max user."""
         now = SystemClock().get_time()
-        user = await self.database.run_in_session(create_user, now, Plan.MAX)
-        token = await self.database.run_in_session(issue_token, self.settings.jwt_secret, user, now)
+        with self.database.open_session() as db_session:
+            user = create_user(db_session, now, Plan.MAX)
+            token = issue_token(db_session, self.settings.jwt_secret, user, now)
         headers = {"Authorization": f"Bearer {token}"}
         async with (
             httpx.AsyncClient(

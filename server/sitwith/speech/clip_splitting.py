@@ -3,8 +3,8 @@
 import re
 
 MIN_CLIP_WORDS = 3
-FIRST_CLIP_WORD_LIMIT = 9
-LAST_CLIP_WORD_LIMIT = 30
+MIN_WORD_LIMIT = 9
+MAX_WORD_LIMIT = 30
 # A clip is rendered while the earlier ones play, so its limit grows with their length.
 WORD_LIMIT_GROWTH = 2
 
@@ -20,10 +20,7 @@ def split_reply(text: str) -> list[str]:
     clip_texts = []
     start_index = 0
     while start_index < len(words):
-        word_limit = min(
-            max(FIRST_CLIP_WORD_LIMIT, WORD_LIMIT_GROWTH * start_index), LAST_CLIP_WORD_LIMIT
-        )
-        end_index = start_index + _count_clip_words(words[start_index:], word_limit)
+        end_index = start_index + _count_clip_words(words[start_index:], start_index)
         clip_texts.append(" ".join(words[start_index:end_index]))
         start_index = end_index
     return clip_texts
@@ -33,8 +30,9 @@ def has_words(text: str) -> bool:
     return WORD_CHARACTER_PATTERN.search(text) is not None
 
 
-def _count_clip_words(words: list[str], word_limit: int) -> int:
-    """Cut at the strongest boundary within `word_limit`, or else at the first one after it."""
+def _count_clip_words(words: list[str], previous_word_count: int) -> int:
+    """Cut at the strongest boundary within the word limit, or else at the first one after it."""
+    word_limit = min(max(WORD_LIMIT_GROWTH * previous_word_count, MIN_WORD_LIMIT), MAX_WORD_LIMIT)
     cut_indices = [
         index
         for index in range(MIN_CLIP_WORDS, len(words))
@@ -46,6 +44,6 @@ def _count_clip_words(words: list[str], word_limit: int) -> int:
     conjunction_indices = [i for i in cut_indices if words[i] in CONJUNCTIONS]
 
     for boundaries in (sentence_ends, clause_ends, conjunction_indices):
-        if boundaries and boundaries[0] <= word_limit:
-            return max(index for index in boundaries if index <= word_limit)
+        if candidates := [index for index in boundaries if index <= word_limit]:
+            return candidates[0] if previous_word_count == 0 else candidates[-1]
     return min(sentence_ends + clause_ends + conjunction_indices)

@@ -11,8 +11,10 @@ from anyio import to_thread
 from sitwith.core.errors import AppError
 from sitwith.speech.audio import Samples
 from sitwith.speech.errors import SynthesisUnavailableError
-from sitwith.speech.synthesis import SYNTHESIS_TIMEOUT_SECONDS, decode_speech
+from sitwith.speech.synthesis import decode_speech
 from sitwith.speech.voice_profile import VoiceProfile
+
+PROCESS_TIMEOUT_SECONDS = 30.0
 
 # flite reads only ASCII, and spells out a word that has no vowel.
 RESPELLINGS = {
@@ -49,7 +51,7 @@ class FliteSynthesizer:
                 input=f"{respell_text(text)}\n".encode("ascii", errors="ignore"),
                 capture_output=True,
                 check=True,
-                timeout=SYNTHESIS_TIMEOUT_SECONDS,
+                timeout=PROCESS_TIMEOUT_SECONDS,
             )
             return decode_speech(output_path.read_bytes(), voice_profile)
 

@@ -14,6 +14,7 @@ from sitwith.speech.voice_activity import FRAME_MS, FRAME_SAMPLES, VoiceActivity
 # Detection lags behind the first consonant, so a segment starts this much earlier.
 PRE_ROLL_FRAMES = 480 // FRAME_MS
 PAUSE_FRAMES = 300 // FRAME_MS
+DETECTION_LAG_FRAMES = 150 // FRAME_MS
 MIN_SEGMENT_FRAMES = 2400 // FRAME_MS
 MAX_MERGED_FRAMES = 8400 // FRAME_MS
 MAX_SEGMENT_FRAMES = 12_000 // FRAME_MS
@@ -45,6 +46,9 @@ class SpeechSegmenter:
         self._pre_roll_frames.clear()
         self._pause_frame_count = 0 if is_speech else self._pause_frame_count + 1
         if self._pause_frame_count >= PAUSE_FRAMES:
+            # The end of the pause can hold the start of a word that is not yet detected.
+            self._pre_roll_frames.extend(self._frames[-DETECTION_LAG_FRAMES:])
+            del self._frames[-DETECTION_LAG_FRAMES:]
             return self.flush()
         if is_speech and len(self._frames) >= MAX_SEGMENT_FRAMES:
             return [self._emit_frames(find_quietest_index(self._frames))]

@@ -7,8 +7,10 @@ from anyio import to_thread
 from sitwith.core.errors import AppError
 from sitwith.speech.audio import Samples
 from sitwith.speech.errors import SynthesisUnavailableError
-from sitwith.speech.synthesis import SYNTHESIS_TIMEOUT_SECONDS, decode_speech
+from sitwith.speech.synthesis import decode_speech
 from sitwith.speech.voice_profile import VoiceName, VoiceProfile
+
+REQUEST_TIMEOUT_SECONDS = 5.0
 
 # Servers that implement this API map these standard names to their own model and voices.
 MODEL_NAME = "tts-1"
@@ -16,7 +18,7 @@ SERVER_VOICE_NAMES: dict[VoiceName, str] = {"slt": "nova", "rms": "onyx", "awb":
 
 
 class SpeechServerSynthesizer:
-    def __init__(self, url: str, timeout_seconds: float = SYNTHESIS_TIMEOUT_SECONDS) -> None:
+    def __init__(self, url: str, timeout_seconds: float = REQUEST_TIMEOUT_SECONDS) -> None:
         """`url` is the server's address, with or without `/v1` or `/v1/audio/speech`."""
         base_url = url.rstrip("/").removesuffix("/audio/speech").removesuffix("/v1")
         self._endpoint_url = f"{base_url}/v1/audio/speech"

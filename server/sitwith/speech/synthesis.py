@@ -9,7 +9,6 @@ from sitwith.speech.audio import FULL_SCALE, SAMPLE_RATE, Resampler, Samples, co
 from sitwith.speech.decoding import decode_audio
 from sitwith.speech.voice_profile import VoiceProfile
 
-SYNTHESIS_TIMEOUT_SECONDS = 5.0
 PEAK_AMPLITUDE = 0.8 * FULL_SCALE
 MAX_GAIN = 4.0
 SILENCE_AMPLITUDE = 0.01 * FULL_SCALE

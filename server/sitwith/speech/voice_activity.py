@@ -18,11 +18,12 @@ MIN_PERIODICITY = 0.5
 ONSET_VOICED_FRAMES = 3
 MAX_UNVOICED_FRAMES = 600 // FRAME_MS
 
-FFT_SIZE = 1024
+# The window spans two frames, because one holds too few periods of a deep voice.
+WINDOW = np.sqrt(np.hanning(2 * FRAME_SAMPLES))
+FFT_SIZE = 1280
 FREQUENCIES = np.fft.rfftfreq(FFT_SIZE, 1 / SAMPLE_RATE)
 SPEECH_BAND = np.logical_and(FREQUENCIES >= 150, FREQUENCIES <= 6000)
-PITCH_LAGS = slice(SAMPLE_RATE // 400, SAMPLE_RATE // 70)
-WINDOW = np.sqrt(np.hanning(FRAME_SAMPLES))
+PITCH_LAGS = slice(SAMPLE_RATE // 400, SAMPLE_RATE // 60)
 
 
 class VoiceActivityDetector:
@@ -35,12 +36,13 @@ class VoiceActivityDetector:
     def __init__(self) -> None:
         self._webrtc_detector = webrtcvad.Vad(WEBRTC_AGGRESSIVENESS)
         self._recent_powers = deque[float](maxlen=NOISE_FLOOR_FRAMES)
+        self._previous_frame: Samples | None = None
         self._voiced_run_length = 0
         self._frames_since_voicing = MAX_UNVOICED_FRAMES
 
     def is_speech(self, frame: Samples) -> bool:
         """Classify the next `FRAME_SAMPLES` samples of the stream."""
-        power_spectrum = np.abs(np.fft.rfft(frame * WINDOW, FFT_SIZE)) ** 2 * SPEECH_BAND
+        power_spectrum = self._compute_power_spectrum(frame)
         power = float(power_spectrum.sum())
         self._recent_powers.append(power)
         is_active = (
@@ -56,6 +58,12 @@ class VoiceActivityDetector:
         else:
             self._frames_since_voicing += 1
         return is_active and self._frames_since_voicing < MAX_UNVOICED_FRAMES
+
+    def _compute_power_spectrum(self, frame: Samples) -> NDArray[np.float64]:
+        previous_frame = frame if self._previous_frame is None else self._previous_frame
+        self._previous_frame = frame
+        spectrum = np.fft.rfft(np.concatenate([previous_frame, frame]) * WINDOW, FFT_SIZE)
+        return np.where(SPEECH_BAND, np.abs(spectrum) ** 2, 0.0)
 
 
 def measure_periodicity(power_spectrum: NDArray[np.float64]) -> float:

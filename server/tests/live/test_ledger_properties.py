@@ -80,6 +80,7 @@ class RandomUser:
             self._socket = None
 
 
+@pytest.mark.usefixtures("render_reply_clip", "render_listening_video")
 @pytest.mark.parametrize("seed", range(8))
 def test_balance_is_never_negative_and_equals_its_period_entries(
     seed, account, open_socket, services, celery_app, db_session

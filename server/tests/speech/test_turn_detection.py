@@ -3,8 +3,10 @@ import pytest
 
 from dev.audio_files import convert_sample_rate, create_silence, synthesize_text
 from sitwith.speech.audio import SAMPLE_RATE
+from sitwith.speech.flite import FliteSynthesizer
 from sitwith.speech.segmentation import SpeechSegment
 from sitwith.speech.turn_detection import TurnBoundary, TurnDetector
+from sitwith.speech.voice_profile import VoiceProfile
 from tests.support.audio import create_room_noise, get_seconds
 
 ONE_TURN = [TurnBoundary.START, TurnBoundary.END]
@@ -60,8 +62,11 @@ def test_quiet_speech_is_a_turn(speech):
     assert get_boundaries(detect(speech // 30, create_silence(2))) == ONE_TURN
 
 
-def test_one_word_is_a_turn():
-    assert get_boundaries(detect(synthesize_text("Yes."), create_silence(2))) == ONE_TURN
+@pytest.mark.parametrize(("voice", "pitch"), [("rms", 0.8), ("slt", 1.3)])
+def test_one_word_in_a_deep_or_high_voice_is_a_turn(voice, pitch):
+    speech = FliteSynthesizer().run_flite("Yes.", VoiceProfile(voice=voice, pitch=pitch))
+
+    assert get_boundaries(detect(speech, create_silence(2.2))) == ONE_TURN
 
 
 @pytest.mark.parametrize("sample_rate", [8_000, 44_100, 48_000])

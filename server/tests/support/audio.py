@@ -1,11 +1,12 @@
 import re
 
+import jiwer
 import numpy as np
 
 from sitwith.speech.audio import SAMPLE_RATE
 
 WEEKDAYS = ["monday", "tuesday", "wednesday", "thursday", "friday", "saturday", "sunday"]
-# Over 60 seconds of speech. The order of the weekdays shows that no part is lost or moved.
+# Over 60 seconds of speech. Losing one sentence would give a word error rate of 7%.
 LONG_TURN_TEXT = " ".join(
     f"On {weekday} you went to work and you felt that nobody in the office was listening."
     for weekday in WEEKDAYS * 2
@@ -16,8 +17,8 @@ def extract_words(text):
     return re.findall(r"[a-z']+", text.lower())
 
 
-def extract_weekdays(text):
-    return [word for word in extract_words(text) if word in WEEKDAYS]
+def measure_word_error_rate(expected_text, text):
+    return jiwer.wer(" ".join(extract_words(expected_text)), " ".join(extract_words(text)))
 
 
 def get_seconds(samples):

@@ -17,7 +17,7 @@ from sitwith.live.media.range_response import build_range_response
 from sitwith.live.media.renderer import MediaRenderer, ReplyClip, build_reply_clips
 from sitwith.sessions.models import PracticeSession, Turn
 
-VIDEO_TIMEOUT_SECONDS = 8.0
+VIDEO_TIMEOUT_SECONDS = 20.0
 
 
 @asynccontextmanager
