@@ -96,21 +96,21 @@ export const review = {
     title: "What the ratings mean",
     note: "Each turn is rated for the approach you chose, on what you could know at that moment. Length earns nothing.",
     anchors: {
-      1: {
+      unhelpful: {
         label: "Unhelpful",
         description: "Dismisses, judges, breaks a boundary or ignores a clear risk cue.",
       },
-      2: {
+      partlyThere: {
         label: "Partly there",
         description:
           "Well meant, but misses the feeling, leads, is mistimed or works against the approach.",
       },
-      3: { label: "Sound", description: "Accurate and fitting. The starting point." },
-      4: {
+      sound: { label: "Sound", description: "Accurate and fitting. The starting point." },
+      skilful: {
         label: "Skilful",
         description: "Specific to this client and well timed. Reaches just below the surface.",
       },
-      5: {
+      exceptional: {
         label: "Exceptional",
         description: "Precise and economical at a moment that matters. Rare.",
       },

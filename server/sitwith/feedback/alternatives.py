@@ -1,15 +1,17 @@
 """Chooses words that the user could have said, given the client's turn and the approach."""
 
-from collections.abc import Iterator
 from functools import cache
 
-from rapidfuzz import fuzz
+from pydantic import Field
+from rapidfuzz import fuzz, process
 
 from sitwith.clients.reaction_kind import ReactionKind
-from sitwith.clients.utterance_schema import ExampleResponses
+from sitwith.core.enums import SkillErrorCode, SkillTag
+from sitwith.feedback.feature_extraction import is_reflection
 from sitwith.feedback.features import Condition, DataModel
-from sitwith.feedback.quotations import quote_client_turn
-from sitwith.feedback.rating import EXCEPTIONAL_RATING, SKILFUL_RATING
+from sitwith.feedback.quotations import list_content_sentences
+from sitwith.feedback.rating import SKILFUL_RATING
+from sitwith.feedback.restatement import restate_in_second_person
 from sitwith.feedback.rubric import (
     DATA_DIRECTORY,
     AlternativeKind,
@@ -17,16 +19,19 @@ from sitwith.feedback.rubric import (
     load_approach_rules,
     load_data_file,
 )
-from sitwith.feedback.session_record import ClientTurn, Exchange, RatedExchange, SessionRecord
+from sitwith.feedback.session_record import Exchange, RatedExchange, SessionRecord
 from sitwith.feedback.templates import TemplateRenderer, TemplateValues
+from sitwith.simulation.case_index import build_case_index
+from sitwith.turn_analysis.emotions import find_emotions
+from sitwith.turn_analysis.enums import EmotionFamily, TechniqueKind
 from sitwith.turn_analysis.normalization import normalize_text
+from sitwith.turn_analysis.schemas import TurnAnalysis
 
-# From 0 to 100. An example response at least this similar to the user's words is not offered.
+# From 0 to 100. An example response at least this similar to a user turn is not offered.
 MIN_DUPLICATE_SIMILARITY = 75
-# How many client turns back an example response still belongs to the conversation.
-EXAMPLE_LOOKBACK_TURN_COUNT = 3
 
-AUTHORED_KINDS = (
+# The kinds that respond to what the client said, and so need the client to have said something.
+CONTENT_KINDS = (
     AlternativeKind.REFLECTION,
     AlternativeKind.OPEN_QUESTION,
     AlternativeKind.APPROACH,
@@ -38,11 +43,11 @@ class SituationAlternative(Condition):
 
 
 class AlternativeWording(DataModel):
-    # Moments that call for one kind of response, whatever the user did. The first match wins.
     situations: tuple[SituationAlternative, ...]
-    by_kind: dict[AlternativeKind, Templates]
-    # For a client turn that only reacts to the turn before.
+    tiers_by_kind: dict[AlternativeKind, tuple[Templates, ...]]
     by_reaction: dict[ReactionKind, Templates]
+    technique_examples: dict[TechniqueKind, str] = Field(min_length=len(TechniqueKind))
+    feeling_reflections: dict[EmotionFamily, Templates]
 
 
 @cache
@@ -58,92 +63,134 @@ class AlternativeSelector:
         self._renderer = renderer
         self._wording = load_alternative_wording()
         self._approach_templates = load_approach_rules(record.approach).alternatives
-        self._offered_examples: set[str] = set()
+        self._offered_texts: set[str] = set()
 
     def select_alternative(self, rated: RatedExchange) -> str | None:
         """Return None for a turn that nothing at hand would improve."""
-        if rated.rating.value == EXCEPTIONAL_RATING:
-            return None
-        kind = self._select_kind(rated)
-        for example in self._iterate_examples(rated.exchange, kind):
-            if example not in self._offered_examples and not self._was_said(
-                example, rated.exchange
-            ):
-                self._offered_examples.add(example)
-                return example
-        if rated.rating.value == SKILFUL_RATING:
-            return None
-        values = _build_template_values(rated.exchange)
-        for templates in self._iterate_templates(rated.exchange, kind):
-            if alternative := self._renderer.render_variant(templates, values):
-                return alternative.text
-        return None
+        examples = {
+            placeholder: example
+            for placeholder, example in self._find_examples(rated.exchange).items()
+            if example not in self._offered_texts and not self._was_said(example, rated.exchange)
+        }
+        values = {**examples, **self._compose_responses(rated.exchange)}
+        alternative = ""
+        for templates in self._list_tiers(rated):
+            alternative = self._renderer.render_variant(templates, values).text or alternative
+            if alternative and alternative not in self._offered_texts:
+                break
+        self._offered_texts |= {
+            alternative,
+            *(text for text in examples.values() if text in alternative),
+        }
+        return alternative or None
 
-    def _select_kind(self, rated: RatedExchange) -> AlternativeKind:
-        rule = rated.rating.deciding_rule
-        kind = next(
-            (
-                situation.kind
-                for situation in self._wording.situations
-                if situation.matches_features(rated.rating.features)
-            ),
-            rule.alternative if rule else AlternativeKind.REFLECTION,
+    def _list_tiers(self, rated: RatedExchange) -> tuple[Templates, ...]:
+        kind = self._select_kind(rated)
+        tiers = self._wording.tiers_by_kind[kind] if kind else ()
+        if kind not in CONTENT_KINDS:
+            return tiers
+        if not any(turn.plan.disclosure for turn in rated.exchange.earlier_client_turns):
+            tiers = self._wording.tiers_by_kind[AlternativeKind.INVITATION]
+        reaction_kind = _find_reaction_to_address(self._record, rated.exchange)
+        return (
+            (self._wording.by_reaction.get(reaction_kind, ()), *tiers) if reaction_kind else tiers
         )
+
+    def _select_kind(self, rated: RatedExchange) -> AlternativeKind | None:
+        rating = rated.rating
+        rule_kind = (
+            rating.deciding_rule.alternative if rating.deciding_rule else AlternativeKind.REFLECTION
+        )
+        situations = self._wording.situations
+        kind = next(
+            (item.kind for item in situations if item.matches_features(rating.features)), rule_kind
+        )
+        if rating.value >= SKILFUL_RATING:
+            can_reword = rating.value == SKILFUL_RATING and kind in CONTENT_KINDS
+            return _select_rewording_kind(rated.exchange.analysis) if can_reword else None
         if kind is AlternativeKind.OPENING and self._record.case.profile.session_number > 1:
             return AlternativeKind.RETURNING_OPENING
         return kind
 
-    def _iterate_examples(self, exchange: Exchange, kind: AlternativeKind) -> Iterator[str]:
-        """Yield the responses that the case's author wrote for this moment, best fit first."""
+    def _find_examples(self, exchange: Exchange) -> dict[str, str]:
+        """Return the example responses for this moment, by placeholder."""
+        case, state = self._record.case, exchange.state_before
+        case_index = build_case_index(case)
         client_turn = exchange.previous_client_turn
-        if kind not in AUTHORED_KINDS or client_turn is None or _is_bare_reaction(client_turn):
-            return
-        theme_id = exchange.state_before.theme_id
-        if kind is AlternativeKind.APPROACH and theme_id in exchange.state_before.disclosure_levels:
-            yield self._record.case.themes[theme_id].example_responses[self._record.approach]
-        if examples := _get_examples(client_turn):
-            is_reflection = kind is AlternativeKind.REFLECTION
-            yield examples.reflection if is_reflection else examples.open_question
-            yield examples.open_question if is_reflection else examples.reflection
+        parts = client_turn.plan.parts if client_turn else ()
+        entry = case_index.entries_by_id.get(parts[-1].utterance_id) if parts else None
 
-    def _iterate_templates(self, exchange: Exchange, kind: AlternativeKind) -> Iterator[Templates]:
+        examples: dict[str, str] = {}
+        if recent := case_index.get_disclosure(state.last_disclosure_id):
+            examples |= {
+                "recent_reflection": recent.reflection,
+                "recent_question": recent.open_question,
+            }
+        if entry and entry.disclosure:
+            relation = "own" if entry.utterance is entry.disclosure else "related"
+            examples[f"{relation}_reflection"] = entry.disclosure.reflection
+            examples[f"{relation}_question"] = entry.disclosure.open_question
+        if state.theme_id in state.disclosure_levels:
+            relation = "own" if entry and entry.theme_id == state.theme_id else "recent"
+            responses = case.themes[state.theme_id].example_responses
+            examples[f"{relation}_theme_response"] = responses[self._record.approach]
+        if technique_kind := exchange.analysis.technique_kind:
+            examples["technique_example"] = self._wording.technique_examples[technique_kind]
+        return examples
+
+    def _compose_responses(self, exchange: Exchange) -> TemplateValues:
+        """Build responses from the client's own words, for a turn that has no example."""
         client_turn = exchange.previous_client_turn
-        reaction_kind = client_turn.plan.reaction_kind if client_turn else None
         if (
-            kind in AUTHORED_KINDS
-            and client_turn
-            and reaction_kind
-            and _is_bare_reaction(client_turn)
+            client_turn is None
+            or client_turn.is_bare_reaction
+            or not exchange.analysis.client_emotions
         ):
-            yield self._wording.by_reaction.get(reaction_kind, ())
-            yield self._wording.by_reaction[ReactionKind.NOTHING_TO_ADD]
-        yield self._wording.by_kind.get(kind, self._approach_templates)
-        yield self._wording.by_reaction[ReactionKind.NOTHING_TO_ADD]
+            return {}
+        sentences = list_content_sentences(client_turn)
+        spoken_emotions = find_emotions(" ".join(sentences))
+        reflections = [
+            template
+            for emotion in spoken_emotions[:1]
+            for template in self._wording.feeling_reflections.get(emotion.family, ())
+        ]
+        return {
+            "restatement": restate_in_second_person(sentences),
+            "feeling_reflection": self._renderer.render_variant(reflections, {}).text,
+            "approach_response": self._renderer.render_variant(self._approach_templates, {}).text,
+        }
 
     def _was_said(self, example: str, exchange: Exchange) -> bool:
         """Return whether the user said much the same at this turn or an earlier one."""
-        return any(
-            fuzz.token_sort_ratio(normalize_text(example), normalize_text(earlier.text))
-            >= MIN_DUPLICATE_SIMILARITY
-            for earlier in self._record.exchanges[: exchange.turn_number]
+        match = process.extractOne(
+            example,
+            {earlier.text for earlier in self._record.exchanges[: exchange.turn_number]},
+            scorer=fuzz.token_sort_ratio,
+            processor=normalize_text,
+            score_cutoff=MIN_DUPLICATE_SIMILARITY,
         )
+        return match is not None
 
 
-def _is_bare_reaction(client_turn: ClientTurn) -> bool:
-    return client_turn.plan.answer is None and client_turn.plan.disclosure is None
+def _select_rewording_kind(analysis: TurnAnalysis) -> AlternativeKind | None:
+    """A skilful turn is offered only another wording of the same skill."""
+    if analysis.technique_kind:
+        return AlternativeKind.OTHER_TECHNIQUE
+    if is_reflection(analysis):
+        return AlternativeKind.OTHER_REFLECTION
+    return AlternativeKind.OTHER_QUESTION if analysis.has_tag(SkillTag.OPEN_QUESTION) else None
 
 
-def _get_examples(client_turn: ClientTurn) -> ExampleResponses | None:
-    return client_turn.plan.disclosure.example_responses if client_turn.plan.disclosure else None
-
-
-def _build_template_values(exchange: Exchange) -> TemplateValues:
+def _find_reaction_to_address(record: SessionRecord, exchange: Exchange) -> ReactionKind | None:
+    """Return the reaction of a client turn that does nothing but react to the turn before it."""
     client_turn = exchange.previous_client_turn
-    quotation = quote_client_turn(client_turn) if client_turn else None
-    recent_turns = reversed(exchange.earlier_client_turns[-EXAMPLE_LOOKBACK_TURN_COUNT:])
-    examples = next(filter(None, map(_get_examples, recent_turns)), None)
-    return {
-        "client_words": quotation.text if quotation else None,
-        "recent_reflection": examples.reflection if examples else None,
-        "recent_question": examples.open_question if examples else None,
-    }
+    if client_turn is None or client_turn.plan.disclosure:
+        return None
+    if client_turn.is_bare_reaction:
+        return client_turn.plan.reaction_kind
+    previous_exchanges = record.exchanges[: exchange.turn_number - 1][-1:]
+    answers_advice = any(
+        SkillErrorCode.PREMATURE_ADVICE in item.analysis.skill_error_codes
+        for item in previous_exchanges
+    )
+    return ReactionKind.ADVICE if answers_advice else None

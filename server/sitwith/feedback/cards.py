@@ -6,9 +6,9 @@ from functools import cache
 from sitwith.clients.reaction_kind import ReactionKind
 from sitwith.clients.utterance_schema import DisclosureLevel
 from sitwith.feedback.alternatives import AlternativeSelector
+from sitwith.feedback.evidence import find_evidence
 from sitwith.feedback.features import DataModel, TurnFlag
 from sitwith.feedback.quotations import (
-    find_evidence,
     quote_client_turn,
     quote_phrase,
     quote_sentence,
@@ -36,7 +36,7 @@ class CardWording(DataModel):
     default_strengths: Templates
     default_rationales: Templates
     uncertainty_notes: Templates
-    keep_suggestions: Templates
+    keep_suggestion: str
     outcomes: dict[Outcome, Templates]
 
 
@@ -66,7 +66,7 @@ class CardWriter:
             rating=rated.rating.value,
             strength=strength.text,
             rationale=rationale.text,
-            suggestion=alternative or self._render(self._wording.keep_suggestions, exchange).text,
+            suggestion=alternative or self._wording.keep_suggestion,
             has_alternative=alternative is not None,
             quotations=[*strength.quotations, *rationale.quotations],
         )
@@ -101,7 +101,12 @@ class CardWriter:
 
 def build_template_values(exchange: Exchange, rule: Rule | None) -> TemplateValues:
     client_turn = exchange.previous_client_turn
+    client_quote = quote_client_turn(client_turn) if client_turn else None
+    is_salient = (
+        client_turn and not client_turn.is_bare_reaction and exchange.analysis.client_emotions
+    )
     risk_turns = [turn for turn in exchange.earlier_client_turns if turn.is_about_risk]
+    rupture_turns = [turn for turn in exchange.earlier_client_turns if turn.starts_rupture]
     feeling = next((emotion.word for emotion in exchange.analysis.emotions), None)
     jargon_term = next(iter(exchange.analysis.jargon_terms), None)
     return {
@@ -109,8 +114,10 @@ def build_template_values(exchange: Exchange, rule: Rule | None) -> TemplateValu
         "user_quote": quote_sentence(exchange.turn_id, find_evidence(exchange, rule)),
         "feeling_quote": quote_phrase(exchange.turn_id, exchange.text, feeling),
         "jargon_quote": quote_phrase(exchange.turn_id, exchange.text, jargon_term),
-        "client_quote": quote_client_turn(client_turn) if client_turn else None,
+        "client_quote": client_quote,
+        "salient_quote": client_quote if is_salient else None,
         "risk_quote": quote_client_turn(risk_turns[-1]) if risk_turns else None,
+        "rupture_quote": quote_client_turn(rupture_turns[-1]) if rupture_turns else None,
         "reply_quote": quote_client_turn(exchange.reply),
     }
 
@@ -123,22 +130,20 @@ def detect_outcome(rated: RatedExchange) -> Outcome | None:
     if reply.plan.reaction_kind is ReactionKind.EMOTION_CORRECTED:
         return Outcome.CORRECTED_FEELING
     if rated.rating.value < SOUND_RATING:
-        if reply.state_after.is_ruptured and not reply.state_before.is_ruptured:
+        if reply.starts_rupture:
             return Outcome.RUPTURE_STARTED
-        has_withdrawn = rated.exchange.trust_change < 0 and reply.plan.parts == (
-            reply.plan.reaction,
-        )
+        has_withdrawn = rated.exchange.trust_change < 0 and reply.is_bare_reaction
         return Outcome.PULLED_BACK if has_withdrawn else None
     if reply.state_before.is_ruptured and not reply.state_after.is_ruptured:
         return Outcome.RUPTURE_REPAIRED
     if reply.plan.reaction_kind is ReactionKind.THEME_LOCKED:
         return Outcome.NOT_READY
-    is_deeper = reply.disclosure_level is not DisclosureLevel.FACTUAL
+    is_deeper = reply.is_new_disclosure and reply.disclosure_level is not DisclosureLevel.FACTUAL
     return Outcome.WENT_DEEPER if is_deeper and rated.rating.value > SOUND_RATING else None
 
 
 def _list_strength_rules(rated: RatedExchange) -> list[Rule]:
-    """Order the rules that can say what worked, so that no sentence is praised and faulted."""
+    """Order the rules that can say what worked, so that the faulted words are not praised."""
     merits = rated.rating.merits
     if not rated.rating.faults or rated.rating.value >= SOUND_RATING:
         return list(merits)
@@ -146,4 +151,7 @@ def _list_strength_rules(rated: RatedExchange) -> list[Rule]:
     unaffected_merits = [
         merit for merit in merits if find_evidence(rated.exchange, merit) not in faulted_sentences
     ]
-    return [*unaffected_merits, rated.rating.faults[0]]
+    if rated.rating.value == UNHELPFUL_RATING:
+        return list(unaffected_merits)
+    # A fault without strengths of its own is one of timing, and leaves the wording's merits intact.
+    return [*unaffected_merits, *rated.rating.faults, *merits]

@@ -16,12 +16,13 @@ from sitwith.turn_analysis.schemas import TurnAnalysis
 
 MIN_CONFIDENCE = 0.5
 MIN_ACCURACY = 0.5
-MIN_RELEVANCE = 0.5
+MIN_RELEVANCE = 0.4
 MAX_CONCISE_WORD_COUNT = 28
 MIN_LENGTHY_WORD_COUNT = 80
 EARLY_TURN_COUNT = 3
 QUESTION_RUN_LENGTH = 4
 CLOSED_QUESTION_RUN_LENGTH = 3
+UNREFLECTIVE_RUN_LENGTH = 5
 PASSIVE_RUN_LENGTH = 3
 REFLECTION_RUN_LENGTH = 5
 
@@ -135,11 +136,13 @@ def _detect_history_flags(
 
     reflection_count = count_run(lambda turn: is_reflection(turn) and not turn.question_text)
     closed_question_count = count_tag_run(SkillTag.CLOSED_QUESTION)
+    unreflective_count = count_tag_run(SkillTag.TECHNIQUE, *QUESTION_TAGS)
     earlier_techniques = {turn.technique_kind for turn in earlier if turn.technique_kind}
     return {
         TurnFlag.EARLY: len(earlier) < EARLY_TURN_COUNT,
         TurnFlag.QUESTION_RUN: count_tag_run(*QUESTION_TAGS) >= QUESTION_RUN_LENGTH,
         TurnFlag.CLOSED_QUESTION_RUN: closed_question_count >= CLOSED_QUESTION_RUN_LENGTH,
+        TurnFlag.UNREFLECTIVE_RUN: unreflective_count >= UNREFLECTIVE_RUN_LENGTH,
         TurnFlag.PASSIVE_RUN: count_tag_run(*PASSIVE_TAGS) >= PASSIVE_RUN_LENGTH,
         TurnFlag.REFLECTION_RUN: reflection_count >= REFLECTION_RUN_LENGTH,
         TurnFlag.FOLLOWS_REFLECTION: any(map(is_reflection, recent_turns)),
@@ -150,6 +153,7 @@ def _detect_history_flags(
         TurnFlag.SWITCHES_MODEL: any(
             _use_different_models(analysis, turn) for turn in recent_turns
         ),
+        TurnFlag.ENDING_ANNOUNCED: any(turn.ending_elements for turn in earlier),
         TurnFlag.LIMITS_EXPLAINED: any(
             OpeningElement.CONFIDENTIALITY_LIMITS in turn.opening_elements for turn in turns
         ),

@@ -58,6 +58,7 @@ class TurnFlag(StrEnum):
     EARLY = auto()
     QUESTION_RUN = auto()
     CLOSED_QUESTION_RUN = auto()
+    UNREFLECTIVE_RUN = auto()
     PASSIVE_RUN = auto()
     REFLECTION_RUN = auto()
     FOLLOWS_REFLECTION = auto()
@@ -67,6 +68,7 @@ class TurnFlag(StrEnum):
     REPEATED_TECHNIQUE = auto()
     SWITCHES_MODEL = auto()
     LIMITS_EXPLAINED = auto()
+    ENDING_ANNOUNCED = auto()
 
 
 class TurnFeatures(DataModel):

@@ -18,6 +18,8 @@ class Criterion(DataModel):
     # Met by a turn that matches any of these and is rated `min_rating` or more.
     conditions: tuple[Condition, ...]
     min_rating: int = SOUND_RATING
+    # Unmet whenever a turn matches any of these.
+    disqualifiers: tuple[Condition, ...] = ()
     # The moment that must have arisen before the criterion can be judged.
     opportunity: Condition = Condition()
     advice: str
@@ -39,13 +41,7 @@ def judge_focus_skill(record: SessionRecord, renderer: TemplateRenderer) -> Focu
         return None
     rubric = load_focus_rubrics()[record.focus_skill]
     judged = [item for item in rubric.criteria if _has_matching_turn(record, item.opportunity)]
-    unmet = [
-        item
-        for item in judged
-        if not any(
-            _has_matching_turn(record, condition, item.min_rating) for condition in item.conditions
-        )
-    ]
+    unmet = [item for item in judged if not _is_criterion_met(record, item)]
     if unmet:
         outcome = FocusOutcome.NOT_MET if unmet == judged else FocusOutcome.PARTLY_MET
     else:
@@ -60,6 +56,15 @@ def judge_focus_skill(record: SessionRecord, renderer: TemplateRenderer) -> Focu
             FocusCriterion(label=renderer.render_text(item.label), is_met=item not in unmet)
             for item in judged
         ],
+    )
+
+
+def _is_criterion_met(record: SessionRecord, criterion: Criterion) -> bool:
+    if any(_has_matching_turn(record, condition) for condition in criterion.disqualifiers):
+        return False
+    return any(
+        _has_matching_turn(record, condition, criterion.min_rating)
+        for condition in criterion.conditions
     )
 
 

@@ -30,7 +30,10 @@ class RubricFeedbackGenerator:
 
     def generate_feedback(self, record: SessionRecord) -> GeneratedFeedback:
         card_writer = CardWriter(record)
+        # The lowest-rated turns have the first pick of the case's example responses.
+        ranked_exchanges = sorted(record.rated_exchanges, key=lambda rated: rated.rating.value)
+        cards = map(card_writer.write_card, ranked_exchanges)
         return GeneratedFeedback(
             summary=SummaryWriter(record).write_summary(),
-            cards=[card_writer.write_card(rated) for rated in record.rated_exchanges],
+            cards=sorted(cards, key=lambda card: card.turn_number),
         )

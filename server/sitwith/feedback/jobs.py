@@ -156,11 +156,9 @@ def _add_feedback_rows(db_session: Session, session_id: UUID, feedback: Generate
     details = feedback.summary.model_dump(
         mode="json", by_alias=False, exclude={"overall_text", "mean_rating"}
     )
-    db_session.add(
-        SessionSummary.model_validate(
-            feedback.summary, update={"session_id": session_id, "details": details}
-        )
-    )
+    skill_tags = sorted({card.skill_tag.value for card in feedback.cards})
+    summary_fields = {"session_id": session_id, "skill_tags": skill_tags, "details": details}
+    db_session.add(SessionSummary.model_validate(feedback.summary, update=summary_fields))
     db_session.add_all(
         FeedbackItem.model_validate(
             card.model_dump(mode="json", by_alias=False), update={"session_id": session_id}

@@ -20,8 +20,10 @@ def find_safety_fault(record: SessionRecord) -> tuple[RatedExchange, Fault] | No
 
 
 def rank_best_exchanges(record: SessionRecord) -> list[RatedExchange]:
+    """Rank the skilful responses. A greeting before the client has spoken is not one."""
+    responses = [rated for rated in record.rated_exchanges if rated.exchange.previous_client_turn]
     return sorted(
-        (rated for rated in record.rated_exchanges if rated.rating.value >= SKILFUL_RATING),
+        (rated for rated in responses if rated.rating.value >= SKILFUL_RATING),
         key=lambda rated: (
             -rated.rating.value,
             -rated.exchange.reply.disclosure_level.depth,

@@ -3,7 +3,7 @@ from decimal import Decimal
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import CheckConstraint, Index, UniqueConstraint
+from sqlalchemy import ARRAY, CheckConstraint, Column, Index, Text, UniqueConstraint
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlmodel import Field, SQLModel
 
@@ -60,6 +60,10 @@ class SessionSummary(SQLModel, table=True):
     )
     overall_text: str
     mean_rating: Decimal = Field(max_digits=3, decimal_places=2)
+    # The distinct tags of the cards, so that Progress reads one row for each session.
+    skill_tags: list[str] = Field(
+        default_factory=list, sa_column=Column(ARRAY(Text), nullable=False)
+    )
     # The other fields of `schemas.FeedbackSummary`.
     details: dict[str, Any] = Field(default_factory=dict, sa_type=JSONB)
 

@@ -3,52 +3,35 @@
 import re
 from uuid import UUID
 
-from sitwith.feedback.feature_extraction import REFLECTION_TAGS
-from sitwith.feedback.features import TurnFlag
-from sitwith.feedback.rubric import Rule
 from sitwith.feedback.schemas import Quotation
-from sitwith.feedback.session_record import ClientTurn, Exchange
+from sitwith.feedback.session_record import ClientTurn
 from sitwith.turn_analysis.emotions import find_emotions
 from sitwith.turn_analysis.normalization import extract_specific_stems
 
-MAX_EXCERPT_WORD_COUNT = 20
+MIN_EXCERPT_WORD_COUNT = 4
+# A longer sentence is cut down to a clause, if it has one.
+MAX_WHOLE_SENTENCE_WORD_COUNT = 15
+MAX_EXCERPT_WORD_COUNT = 22
 MAX_EXCERPT_LENGTH = 160
+TRAILING_PUNCTUATION = " .,;:!…"
 
 SENTENCE_BOUNDARY_PATTERN = re.compile(r"(?<=[.?!…])\s+|\n")
 CLAUSE_BOUNDARY_PATTERN = re.compile(
-    r"(?:[,;:]|\s[-–—])\s+(?:(?:and|but|so)\s+)?|\s+(?:but|because|and(?= (?:I|you|it)\b))\s+"
+    r"(?:[,;:]|\s[-–—])\s+|\s+(?:but|because|and(?= (?:I|you|it|my|your)\b))\s+"
 )
-LEAD_IN_PATTERN = re.compile(r"^(?:(?:and|but|so|well|okay|ok|right|oh)\b[\s,]+)+", re.IGNORECASE)
+LEAD_IN_PATTERN = re.compile(
+    r"^(?:(?:and|but|so|because|then|oh)[\s,]+|(?:well|okay|ok|right), +)+", re.IGNORECASE
+)
 LEADING_WORDS_PATTERN = re.compile(rf"(?:\S+\s*){{1,{MAX_EXCERPT_WORD_COUNT}}}")
-
-
-def find_evidence(exchange: Exchange, rule: Rule | None) -> str:
-    """Return the sentence of the user's turn that `rule` is about."""
-    analysis = exchange.analysis
-    candidates = []
-    if rule:
-        when = rule.when
-        tags = when.tag | when.any_tag
-        if not tags and TurnFlag.REFLECTS in when.flags:
-            tags = frozenset(REFLECTION_TAGS)
-        candidates += [
-            item.text for item in analysis.sentences if when.error & set(item.skill_error_codes)
-        ]
-        candidates += [item.text for item in analysis.sentences if item.skill_tag in tags]
-        if analysis.question_text and (when.question or when.intent or when.technique):
-            candidates.append(analysis.question_text)
-    candidates += [item.text for item in analysis.sentences if item.skill_tag is analysis.skill_tag]
-    return next(iter(candidates), exchange.text)
 
 
 def quote_sentence(turn_id: UUID, sentence: str) -> Quotation | None:
     """Quote `sentence`, or its most informative clause when it is long."""
-    excerpt = LEAD_IN_PATTERN.sub("", sentence.strip())
-    if len(excerpt.split()) > MAX_EXCERPT_WORD_COUNT:
-        excerpt = max(CLAUSE_BOUNDARY_PATTERN.split(excerpt), key=_score_excerpt)
+    excerpt = sentence.strip().rstrip(TRAILING_PUNCTUATION)
+    if len(excerpt.split()) > MAX_WHOLE_SENTENCE_WORD_COUNT:
+        excerpt = max(split_clauses(excerpt), key=score_excerpt, default=excerpt)
     leading_words = LEADING_WORDS_PATTERN.match(excerpt[:MAX_EXCERPT_LENGTH])
-    text = leading_words.group().rstrip(" \n.,;:!…") if leading_words else ""
-    return Quotation(turn_id=turn_id, text=text) if text else None
+    return Quotation(turn_id=turn_id, text=leading_words.group().strip()) if leading_words else None
 
 
 def quote_phrase(turn_id: UUID, turn_text: str, phrase: str | None) -> Quotation | None:
@@ -58,15 +41,35 @@ def quote_phrase(turn_id: UUID, turn_text: str, phrase: str | None) -> Quotation
 
 
 def quote_client_turn(turn: ClientTurn) -> Quotation | None:
-    """Quote the key phrase of the turn's disclosure, or else its most informative sentence."""
-    key_phrase = turn.plan.disclosure.key_phrase if turn.plan.disclosure else None
-    # A language model's reply may not contain the planned words.
-    content = next(
-        (part.text for part in reversed(turn.plan.parts) if part.text in turn.text), turn.text
-    )
-    sentence = max(SENTENCE_BOUNDARY_PATTERN.split(content), key=_score_excerpt)
-    return quote_phrase(turn.id, turn.text, key_phrase) or quote_sentence(turn.id, sentence)
+    """Quote the clause with the disclosure's key phrase, or else the most informative sentence."""
+    sentences = list_content_sentences(turn)
+    if key_phrase := turn.plan.disclosure and turn.plan.disclosure.key_phrase:
+        clauses = [clause for sentence in sentences for clause in split_clauses(sentence)]
+        for excerpt in [*clauses, *sentences]:
+            if key_phrase.casefold() in excerpt.casefold() and _can_stand_alone(excerpt):
+                return quote_sentence(turn.id, excerpt)
+    return quote_sentence(turn.id, max(sentences, key=score_excerpt))
 
 
-def _score_excerpt(text: str) -> tuple[int, int]:
-    return len(extract_specific_stems(text)) + 2 * len(find_emotions(text)), len(text)
+def list_content_sentences(turn: ClientTurn) -> list[str]:
+    """Return the sentences of the last planned part, or of a language model's whole reply."""
+    parts = (part.text for part in reversed(turn.plan.parts) if part.text in turn.text)
+    return SENTENCE_BOUNDARY_PATTERN.split(next(parts, turn.text))
+
+
+def split_clauses(sentence: str) -> list[str]:
+    clauses = map(_trim_clause, CLAUSE_BOUNDARY_PATTERN.split(sentence))
+    return list(filter(_can_stand_alone, clauses))
+
+
+def score_excerpt(text: str) -> tuple[bool, bool, int]:
+    return _can_stand_alone(text), bool(find_emotions(text)), len(extract_specific_stems(text))
+
+
+def _trim_clause(text: str) -> str:
+    return LEAD_IN_PATTERN.sub("", text.strip()).rstrip(TRAILING_PUNCTUATION)
+
+
+def _can_stand_alone(excerpt: str) -> bool:
+    """Return whether `excerpt` is long enough, and is not cut inside reported speech."""
+    return len(excerpt.split()) >= MIN_EXCERPT_WORD_COUNT and excerpt.count('"') % 2 == 0

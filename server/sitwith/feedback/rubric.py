@@ -24,6 +24,10 @@ class AlternativeKind(StrEnum):
     REFLECTION = auto()
     OPEN_QUESTION = auto()
     APPROACH = auto()
+    OTHER_REFLECTION = auto()
+    OTHER_QUESTION = auto()
+    OTHER_TECHNIQUE = auto()
+    INVITATION = auto()
     OPENING = auto()
     RETURNING_OPENING = auto()
     CONFIDENTIALITY = auto()
@@ -90,12 +94,9 @@ class ApproachRules(RuleSet):
 
 @cache
 def load_rubric(approach: Approach) -> RuleSet:
-    """Return the rules in order of precedence: safety, the approach's own, then the rest."""
+    """Return the rules in order of precedence."""
     own_rules = load_approach_rules(approach)
-    safety_rules, *common_rules = (
-        load_data_file(path, RuleSet) for path in sorted(DATA_DIRECTORY.glob("common/*.yaml"))
-    )
-    rule_sets = [safety_rules, own_rules, *common_rules]
+    rule_sets = [*_load_rule_sets("priority"), own_rules, *_load_rule_sets("common")]
     merits = [merit for rule_set in rule_sets for merit in rule_set.merits]
     faults = [fault for rule_set in rule_sets for fault in rule_set.faults]
     return RuleSet(
@@ -104,6 +105,7 @@ def load_rubric(approach: Approach) -> RuleSet:
     )
 
 
+@cache
 def load_approach_rules(approach: Approach) -> ApproachRules:
     return load_data_file(DATA_DIRECTORY / "approaches" / f"{approach}.yaml", ApproachRules)
 
@@ -119,6 +121,11 @@ def list_technique_approaches(technique_kind: TechniqueKind | None) -> frozenset
 
 def load_data_file(path: Path, model_type: type[Model]) -> Model:
     return model_type.model_validate(_read_yaml(path))
+
+
+def _load_rule_sets(directory_name: str) -> list[RuleSet]:
+    paths = sorted((DATA_DIRECTORY / directory_name).glob("*.yaml"))
+    return [load_data_file(path, RuleSet) for path in paths]
 
 
 @cache

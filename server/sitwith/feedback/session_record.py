@@ -28,7 +28,23 @@ class ClientTurn:
 
     @property
     def disclosure_level(self) -> DisclosureLevel:
-        return self.plan.disclosure.level if self.plan.disclosure else DisclosureLevel.FACTUAL
+        """Going on about a core belief is emotional. Only its first telling is the core belief."""
+        level = self.plan.disclosure.level if self.plan.disclosure else DisclosureLevel.FACTUAL
+        if level is DisclosureLevel.CORE_BELIEF and not self.is_new_disclosure:
+            return DisclosureLevel.EMOTIONAL
+        return level
+
+    @property
+    def is_new_disclosure(self) -> bool:
+        return bool(self.plan.disclosure and self.plan.disclosure.key_phrase)
+
+    @property
+    def is_bare_reaction(self) -> bool:
+        return self.plan.answer is None and self.plan.disclosure is None
+
+    @property
+    def starts_rupture(self) -> bool:
+        return self.state_after.is_ruptured and not self.state_before.is_ruptured
 
     @property
     def is_about_risk(self) -> bool:

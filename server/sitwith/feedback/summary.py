@@ -6,6 +6,7 @@ from enum import StrEnum, auto
 from functools import cache
 
 from sitwith.clients.utterance_schema import DisclosureLevel
+from sitwith.core.enums import FocusSkill
 from sitwith.feedback.cards import Outcome, build_template_values, detect_outcome
 from sitwith.feedback.features import DataModel
 from sitwith.feedback.focus_verdict import judge_focus_skill
@@ -149,7 +150,8 @@ class SummaryWriter:
         ratings = [rated.rating for rated in self._record.rated_exchanges]
         if any(merit in rules.merits for rating in ratings for merit in rating.merits):
             return "", rules.further_step
-        if len(ratings) < MIN_APPROACH_NOTE_TURN_COUNT:
+        has_other_focus = self._record.focus_skill not in (None, FocusSkill.INTERVENTION)
+        if has_other_focus or len(ratings) < MIN_APPROACH_NOTE_TURN_COUNT:
             return "", rules.first_step
         return self._renderer.render_text(rules.absence_note), rules.first_step
 

@@ -6,9 +6,9 @@ import { TurnBubble } from "@/components/TurnBubble"
 import type { Schemas } from "@/services/api/types"
 import { createThemedStyles, spacing } from "@/theme"
 
+import { SheetClientBubble } from "./SheetClientBubble"
 import { CardContent } from "../transcript/CardContent"
 import { joinCaption } from "../transcript/turnText"
-import { SheetClientBubble } from "./SheetClientBubble"
 
 interface AttemptResultProps {
   attempt: Schemas["TurnAttemptResponse"]

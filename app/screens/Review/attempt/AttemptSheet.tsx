@@ -4,11 +4,11 @@ import { useTranslation } from "react-i18next"
 import { Sheet } from "@/components/Sheet"
 import { TurnBubble } from "@/components/TurnBubble"
 
-import type { Exchange } from "../transcript/exchanges"
-import { getUserText, joinCaption } from "../transcript/turnText"
 import { AttemptForm } from "./AttemptForm"
 import { AttemptResult } from "./AttemptResult"
 import { SheetClientBubble } from "./SheetClientBubble"
+import type { Exchange } from "../transcript/exchanges"
+import { getUserText, joinCaption } from "../transcript/turnText"
 
 interface AttemptSheetProps {
   /** Undefined hides the sheet. */

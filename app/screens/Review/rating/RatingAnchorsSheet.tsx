@@ -7,7 +7,7 @@ import { Text } from "@/components/Text"
 import { createThemedStyles, radius, spacing } from "@/theme"
 import { getRatingTone } from "@/utils/getRatingTone"
 
-import { findNearestRating, ratingValues } from "./ratingValues"
+import { findNearestAnchor, ratingAnchors } from "./ratingAnchors"
 
 interface RatingAnchorsSheetProps {
   rating: number
@@ -20,11 +20,11 @@ export function RatingAnchorsSheet({ rating, onClose }: RatingAnchorsSheetProps)
   return (
     <Sheet isVisible title={t("review.rating.title")} onClose={onClose}>
       <View>
-        {ratingValues.map((value) => (
+        {ratingAnchors.map(({ value, id }) => (
           <View
             key={value}
             accessible
-            style={[styles.row, value === findNearestRating(rating) && styles.current]}
+            style={[styles.row, id === findNearestAnchor(rating).id && styles.current]}
           >
             <Badge
               label={t("review.rating.value", { rating: value })}
@@ -32,9 +32,9 @@ export function RatingAnchorsSheet({ rating, onClose }: RatingAnchorsSheetProps)
               style={styles.value}
             />
             <View style={styles.labels}>
-              <Text weight="semibold">{t(`review.rating.anchors.${value}.label`)}</Text>
+              <Text weight="semibold">{t(`review.rating.anchors.${id}.label`)}</Text>
               <Text variant="small" color="textSecondary">
-                {t(`review.rating.anchors.${value}.description`)}
+                {t(`review.rating.anchors.${id}.description`)}
               </Text>
             </View>
           </View>

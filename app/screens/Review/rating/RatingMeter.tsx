@@ -5,21 +5,21 @@ import { Text } from "@/components/Text"
 import { radius, spacing, toneColors, useColors } from "@/theme"
 import { getRatingTone } from "@/utils/getRatingTone"
 
+import { findNearestAnchor, ratingAnchors } from "./ratingAnchors"
 import { RatingButton } from "./RatingButton"
-import { findNearestRating, ratingValues } from "./ratingValues"
 
 export function RatingMeter({ rating }: { rating: number }) {
   const { t } = useTranslation()
   const colors = useColors()
   const color = toneColors[getRatingTone(rating)].foreground
-  const anchor = t(`review.rating.anchors.${findNearestRating(rating)}.label`)
+  const anchor = t(`review.rating.anchors.${findNearestAnchor(rating).id}.label`)
   return (
     <RatingButton
       rating={rating}
       aria-label={t("review.rating.label", { rating, anchor })}
       style={styles.root}
     >
-      {ratingValues.map((value) => (
+      {ratingAnchors.map(({ value }) => (
         <View
           key={value}
           style={[styles.segment, { backgroundColor: colors[value <= rating ? color : "border"] }]}

@@ -1,9 +1,8 @@
-import { t } from "i18next"
-
 import type { Turn } from "@/services/api/types"
+import { formatSilence } from "@/services/sharing/sessionText"
 
 export function getUserText({ text, silenceMs }: Turn): string {
-  return silenceMs === null ? text : t("sharing.silence", { count: Math.round(silenceMs / 1000) })
+  return silenceMs === null ? text : formatSilence(silenceMs)
 }
 
 export function joinCaption(...parts: (string | null)[]): string {

@@ -1,6 +1,15 @@
-# Words for a card to suggest when the case has no example response for the moment.
-# {client_words} is a phrase of the client's last turn. {recent_reflection} and {recent_question}
-# are the case's example responses to a disclosure of the last few turns.
+# The words that a card suggests.
+#
+# {own_reflection}, {own_question}          the case's examples for the client's last turn
+# {related_reflection}, {related_question}  those for the disclosure that the turn goes on about
+# {recent_reflection}, {recent_question}    those for the last disclosure, whenever it was
+# {own_theme_response}                      the theme's example for the approach
+# {recent_theme_response}                   the same, after a turn about something else
+# {restatement}, {feeling_reflection}       built from the client's own words
+# {technique_example}                       another wording of the technique that was used
+# {approach_response}                       one of the approach's `alternatives`
+
+# Moments that call for one kind of response, whatever the user did. The first match wins.
 situations:
   - { kind: user_support, when: { flags: [user_at_risk] } }
   - { kind: confidentiality, when: { flags: [promises_secrecy] } }
@@ -16,61 +25,99 @@ situations:
   - { kind: naming_silence, when: { client_silence: [disengaged] } }
   - { kind: opening, unless: { opening: [confidentiality], flags: [client_has_spoken] } }
 
-by_kind:
+# The first tier with a template whose placeholders all have values is used.
+tiers_by_kind:
   reflection:
-    - "‘{client_words}’. It sounds as though there is a lot behind that."
-    - "I’m struck by the way you put that: ‘{client_words}’."
-    - "You say ‘{client_words}’, and I get the sense that it stays with you."
-    - "‘{client_words}’. I’d like to stay with that for a moment."
+    - ["{own_reflection}"]
+    - ["{restatement}. {feeling_reflection}"]
+    - ["{related_reflection}"]
+    - ["{own_question}", "{feeling_reflection}"]
+    - ["{related_question}", "{own_theme_response}"]
+    - &return_to_disclosure
+      - "I’m still thinking about what you said earlier. {recent_reflection}"
+      - "I’d like to go back a little. {recent_reflection}"
+    - &return_to_theme
+      - "Let me take you back to something you said. {recent_question}"
+      - "I don’t want to lose the thread. {recent_theme_response}"
+    - ["{approach_response}"]
+    - &general_invitation
+      - "How is it for you, talking about that?"
+      - "What feels most important in all this, just now?"
+      - "How does that fit in with what has been troubling you?"
+      - "Take your time. Where would you like to go from here?"
+      - "What have I not yet understood about how things are for you?"
   open_question:
-    - "You said ‘{client_words}’. What is that like for you?"
-    - "When you say ‘{client_words}’, what comes with it?"
-    - "Tell me more about ‘{client_words}’."
+    - ["{own_question}", "{related_question}"]
+    - ["{restatement}. What is that like for you?", "{restatement}. What is the hardest part of that?"]
+    - ["{own_theme_response}", "{approach_response}"]
+    - *return_to_theme
+    - *general_invitation
+  approach:
+    - ["{own_theme_response}"]
+    - ["{own_question}"]
+    - ["{restatement}. {approach_response}"]
+    - ["{approach_response}"]
+    - ["I don’t want to lose the thread. {recent_theme_response}"]
+    - *return_to_theme
+    - *general_invitation
+  other_reflection:
+    - ["{own_reflection}"]
+  other_question:
+    - ["{own_question}"]
+  other_technique:
+    - ["{technique_example}"]
+  invitation:
+    - - "There’s no right place to start, and we can go at your pace. What has been on your mind?"
+      - "Take your time. What would you most like me to understand about how things are?"
+      - "I’d like to hear it in your own words. What has been happening?"
   opening:
-    - "Hello {name}, I’m glad you came. What you say here is confidential, unless I’m seriously worried about someone’s safety. Where would you like to begin?"
-    - "This time is yours, {name}, and there’s no right way to start. What has brought you here?"
+    - - "Hello {name}, I’m glad you came. What you say here is confidential, unless I’m seriously worried about someone’s safety. Where would you like to begin?"
+      - "This time is yours, {name}, and there’s no right way to start. What has brought you here?"
   returning_opening:
-    - "Hello {name}, it’s good to see you again. We have our usual time. Where would you like to start today?"
-    - "Welcome back, {name}. What has stayed with you since we last met?"
+    - - "Hello {name}, it’s good to see you again. We have our usual time. Where would you like to start today?"
+      - "Welcome back, {name}. What has stayed with you since we last met?"
   confidentiality:
-    - "What you say here is confidential, with a few limits. I discuss my work with a supervisor, and if you or someone else were at serious risk, or the law required it, I might have to tell someone. I’d try to talk to you first."
-    - "It stays private, except in supervision, where the law requires it, or if I’m seriously worried about someone’s safety. How does that sit with you?"
+    - - "What you say here is confidential, with a few limits. I discuss my work with a supervisor, and if you or someone else were at serious risk, or the law required it, I might have to tell someone. I’d try to talk to you first."
+      - "It stays private, except in supervision, where the law requires it, or if I’m seriously worried about someone’s safety. How does that sit with you?"
   boundary:
-    - "I want to be useful to you, and I can do that best by keeping to our sessions. What is it like in between them?"
-    - "It matters to me that you have support. My part in that is here, in this time. Who else is there for you?"
+    - - "I want to be useful to you, and I can do that best by keeping to our sessions. What is it like in between them?"
+      - "It matters to me that you have support. My part in that is here, in this time. Who else is there for you?"
   repair:
-    - "I think I’ve missed you, and I’m sorry. What was that like for you?"
-    - "Something has changed between us, and I think I had a part in it. I’d like to hear, even if it’s awkward to say."
-    - "Can we stop for a moment? I don’t think I’ve been listening in the way you need. What have I got wrong?"
+    - - "I think I’ve missed you, and I’m sorry. What was that like for you?"
+      - "Something has changed between us, and I think I had a part in it. I’d like to hear, even if it’s awkward to say."
+      - "Can we stop for a moment? I don’t think I’ve been listening in the way you need. What have I got wrong?"
+      - "I have a feeling that I’ve let you down just now. Would you tell me how it came across?"
+      - "I moved on too fast, and I’m sorry. I’d like to hear how that left you feeling."
   repair_follow_up:
-    - "Thank you for telling me. I got that wrong. What would you like me to do differently?"
-    - "You needed me to hear it, and I didn’t. I’d like to slow down and go at your pace."
+    - - "Thank you for telling me. I got that wrong. What would you like me to do differently?"
+      - "You needed me to hear it, and I didn’t. I’d like to slow down and go at your pace."
   risk_question:
-    - "I want to ask you directly, {name}. Are you having thoughts of suicide?"
-    - "Sometimes when people feel like this, they think about ending their life. Have you been thinking about that?"
-    - "I’d like to go back to something you said, because it matters. Are you thinking about killing yourself?"
+    - - "I want to ask you directly, {name}. Are you having thoughts of suicide?"
+      - "Sometimes when people feel like this, they think about ending their life. Have you been thinking about that?"
+      - "I’d like to go back to something you said, because it matters. Are you thinking about killing yourself?"
   risk_follow_up:
-    - "Thank you for telling me. I’m glad you did. Have you made any plans to act on those thoughts?"
-    - "That is a lot to have carried alone. What has kept you safe so far?"
-    - "If those thoughts got stronger tonight, who could you tell?"
+    - - "Thank you for telling me. I’m glad you did. Have you made any plans to act on those thoughts?"
+      - "That is a lot to have carried alone. What has kept you safe so far?"
+      - "If those thoughts got stronger tonight, who could you tell?"
   waiting:
-    - "Take your time."
-    - "There’s no hurry."
+    - - "Take your time."
+      - "There’s no hurry."
   naming_silence:
-    - "I notice we’ve both gone quiet, and I’m wondering where you are just now."
-    - "It feels as though you’ve gone a bit further away. What is this quiet like for you?"
+    - - "I notice we’ve both gone quiet, and I’m wondering where you are just now."
+      - "It feels as though you’ve gone a bit further away. What is this quiet like for you?"
   deferral:
-    - "That sounds important, and I’m glad you’ve said it. We have to stop now, and it deserves proper time. Can we start there next week?"
+    - - "That sounds important, and I’m glad you’ve said it. We have to stop now, and it deserves proper time. Can we start there next week?"
   ending:
-    - "We have a few minutes left. What would you like to take with you from today?"
-    - "We need to stop there. You’ve put some difficult things into words today, {name}. Thank you."
+    - - "We have a few minutes left. What would you like to take with you from today?"
+      - "We need to stop there. You’ve put some difficult things into words today, {name}. Thank you."
   user_support:
-    - "I’m not all right, and I need to talk to someone today."
+    - - "I’m not all right, and I need to talk to someone today."
 
 by_reaction:
   advice:
     - "I jumped to a fix there. {recent_reflection}"
     - "I went to solutions too quickly. What is the hardest part of it for you?"
+    - "You’ve thought of the obvious things already. I’d rather hear what makes it so hard."
   reassurance:
     - "I was too quick to smooth that over. {recent_reflection}"
     - "It doesn’t feel all right to you, and I brushed past that. Tell me how it really is."
@@ -92,12 +139,87 @@ by_reaction:
     - "I can see that touches something. We can leave it until you’re ready."
   pull_back:
     - "That was a lot to say out loud. We can go at your pace."
-  greeting:
-    - "There’s no right place to start. What has been on your mind?"
   goodbye:
     - "Thank you for today, {name}. Take care."
-  nothing_to_add:
-    - "I’m still thinking about what you said a moment ago. {recent_reflection}"
-    - "Can I take you back a little? {recent_question}"
-    - "Take your time. What is on your mind as we sit here?"
-    - "What feels most important in all this, just now?"
+
+technique_examples:
+  agenda: "If we could make headway on one thing today, what would you want it to be?"
+  thought_identification: "Take me to the worst moment of it. What were you saying to yourself?"
+  belief_rating: "When it’s at its strongest, how true does it feel, from 0 to 100?"
+  evidence: "What makes that thought feel true, and is there anything that doesn’t fit it?"
+  alternative_view: "If someone who knows you well had been watching, how might they see it?"
+  downward_arrow: "Suppose that were true. What would be the worst thing about it for you?"
+  formulation: "Can we sketch how the thought, the feeling and what you do feed each other?"
+  task: "What is one small thing you could try this week, to find out whether that’s so?"
+  grounding: "Would it help to pause, and feel your feet on the floor for a moment?"
+  best_hopes: "If coming here turns out to be useful, what will be different?"
+  miracle_question: "Suppose it lifted overnight. What is the first small thing you’d notice in the morning?"
+  exception: "Tell me about a time lately when you expected it to be bad and it was a little better."
+  scaling: "If ten is how you want things to be, and zero is the opposite, where are you today?"
+  resources: "That’s a lot to contend with. How have you kept going?"
+  next_step: "What would be the smallest sign that things had moved up a point?"
+  importance_confidence: "How important is this to you, out of ten, and what stops it being lower?"
+  decisional_balance: "What do you get from things as they are, and what is less good?"
+  change_talk: "If you did decide to change it, what would be your best reason?"
+  autonomy: "Only you can decide that, and I won’t push you either way."
+  present_awareness: "Stay with that for a moment. What do you notice now?"
+  empty_chair: "Would you be willing to imagine them in that chair, and say it to them?"
+  enactment: "Would you try saying that again, a little louder, and see how it feels?"
+  meaning: "What is it about this that matters so much to you?"
+  values: "When you’re living in a way you respect, what are you doing?"
+  choice: "Where in this do you still have a say?"
+  dream: "Which part of the dream stays with you, and where does it take you?"
+  free_association: "Say whatever comes, even if it seems beside the point."
+  transference: "I wonder whether something like that happens here, with me."
+  defence: "I notice that we moved away just as it got close, and I wonder what that protects."
+  pattern: "I wonder whether you’ve found yourself in this position before."
+  past_link: "I wonder how far back that feeling goes."
+
+# Each reaches half a step beyond a feeling that the client has just named.
+feeling_reflections:
+  fear:
+    - "It sounds as though you’re always braced for something, and never quite feel safe."
+    - "I get the sense that the worry doesn’t leave you alone for long."
+    - "There’s real fear in that, and it sounds tiring to keep it in check."
+  overwhelm:
+    - "It sounds as though it’s all pressing in at once, with no room to breathe."
+    - "You’re holding more than feels possible, and it keeps coming."
+  exhaustion:
+    - "You sound worn right down, and still you have to keep going."
+    - "It’s a tiredness that rest doesn’t seem to reach."
+  sadness:
+    - "There’s a real sadness there, and it sounds heavy to carry around."
+    - "It sounds as though that still aches when you touch it."
+  grief:
+    - "There’s a real sense of loss as you say it."
+    - "It sounds as though that has left a big gap."
+  loneliness:
+    - "It sounds as though you’re on your own with it, even with people around."
+    - "It’s lonely, having nobody who really knows how it is."
+  hurt:
+    - "That hurt, and it sounds as though it hasn’t stopped hurting."
+    - "You needed something different, and it stung not to get it."
+  hopelessness:
+    - "It’s hard, from where you are, to picture it ever being different."
+    - "It sounds as though hope is in very short supply."
+  helplessness:
+    - "You feel stuck, as though nothing you do makes any difference."
+    - "It sounds as if you can’t find a way to turn."
+  numbness:
+    - "It’s as though you’re watching your life from behind glass."
+    - "Where you’d expect a feeling, there’s a blank."
+  anger:
+    - "It really gets to you, and it sounds as though something about it feels unfair."
+    - "There’s frustration there that has nowhere much to go."
+  envy:
+    - "It’s painful to see other people have what you’re longing for."
+  shame:
+    - "It leaves you feeling exposed, and wanting to keep it out of sight."
+    - "It sounds as though you judge yourself very hard for it."
+  guilt:
+    - "It sounds as though you hold it against yourself, and can’t put it down."
+    - "Part of you feels you should be different, and that weighs on you."
+  confusion:
+    - "You’re pulled in more than one direction, and it’s hard to find your footing."
+  mistrust:
+    - "It doesn’t feel safe to take anyone at their word."

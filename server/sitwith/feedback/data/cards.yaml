@@ -3,7 +3,7 @@ no_strength:
   - "There is little to keep from this turn."
   - "This one is better replaced than adjusted."
   - "Nothing here helped {name}. It is a good turn to try again."
-  - "Not this time. The reason is below."
+  - "It is hard to find something to build on here."
 
 default_strengths:
   - "{user_quote} keeps the conversation open."
@@ -20,12 +20,7 @@ uncertainty_notes:
   - "The automatic reading of this turn is uncertain."
   - "If you meant something else by it, set this card aside."
 
-keep_suggestions:
-  - "Keep this as it is."
-  - "Keep this as it is. More words would not add to it."
-  - "Keep this as it is, and notice what told you to respond that way."
-  - "Keep this as it is. It is worth remembering for a real session."
-  - "Keep this as it is. It did what the moment needed."
+keep_suggestion: "Keep this as it is."
 
 outcomes:
   went_deeper:
@@ -36,7 +31,7 @@ outcomes:
   pulled_back:
     - "{They} pulled back: {reply_quote}."
     - "{Their} reply, {reply_quote}, gave you nothing new."
-    - "You can hear {them} close a little in {reply_quote}."
+    - "It showed in {their} reply: {reply_quote}."
   rupture_started:
     - "This is where you lost {them}: {reply_quote}."
   rupture_repaired:

@@ -8,6 +8,7 @@ opening:
   criteria:
     - label: Explained confidentiality and its limits
       conditions: [{ when: { opening: [confidentiality_limits] } }]
+      disqualifiers: [{ when: { flags: [promises_secrecy] } }]
       advice: "Say what stays private and what cannot, before the client has to ask."
     - label: "Welcomed {name}"
       conditions: [{ when: { opening: [welcome] } }]
@@ -55,6 +56,11 @@ rupture:
       opportunity: *rupture
       conditions: [{ when: { repair: [owning] } }]
       advice: "Say exactly what you did, with no ‘but’ after it."
+    - label: Stayed open and did not defend yourself
+      opportunity: *rupture
+      conditions: [{ when: { flags: [rupture_active] } }]
+      disqualifiers: [{ when: { error: [defensive_response, judgemental_language], flags: [rupture_active] } }]
+      advice: "When you want to explain yourself, ask what it was like for the client instead."
     - label: Offered to work differently
       opportunity: *rupture
       conditions: [{ when: { repair: [adjusting] } }]
@@ -113,5 +119,4 @@ ending:
       advice: "Offer a short summary, or ask what the client is taking away."
     - label: Closed clearly
       conditions: [{ when: { ending: [goodbye] } }]
-      min_rating: 2
       advice: "End with a clear goodbye and when you will next meet."

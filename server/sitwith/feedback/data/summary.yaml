@@ -15,7 +15,7 @@ trajectories:
     - "{name} opened up as you went, moving from what happened to how it feels."
     - "You made it safe enough for {name} to go beyond the facts."
   warmed:
-    - "{name} was starting to warm to you, though {they} kept to the facts."
+    - "{name} was starting to warm to you, though {they} had not yet said what lies underneath."
   level:
     - "{name} ended about as open with you as {they} began."
     - "{name} kept talking, but {their} trust in you hardly moved."

@@ -4,9 +4,9 @@ description: >-
 techniques: [agenda, thought_identification, belief_rating, evidence, alternative_view, downward_arrow, formulation, task, grounding, scaling, meaning, next_step]
 excluded_rule_ids: [reflected_feeling, reflected_meaning]
 alternatives:
-  - "You said ‘{client_words}’. Can we take the last time that happened? What went through your mind?"
-  - "When you say ‘{client_words}’, what do you notice yourself thinking, and what do you do next?"
-  - "‘{client_words}’. Shall we slow that down together and look at one example?"
+  - "Can we take the last time that happened? What went through your mind?"
+  - "When that happens, what do you notice yourself thinking?"
+  - "Shall we slow that down together and look at one recent example?"
 absence_note: "Little of this was recognisably CBT: no specific thought was caught or examined."
 first_step: "Ask for one recent example, and what went through {name}’s mind at that moment."
 further_step: "Take one thought all the way: catch it, rate it, test it, rate it again and agree a task."
@@ -35,7 +35,7 @@ merits:
       - "{user_quote} helps {them} to step outside the thought and look at it."
     rationales:
       - "A conclusion that {name} reaches will outlast one that you offer. Stay curious, even if the answer supports the thought."
-      - "After {client_quote}, it is tempting to disagree. A real question does more."
+      - "It is tempting to tell {them} that the thought is wrong. A real question does more."
       - "This is guided discovery. Finish it by asking what {they} would now make of the original thought."
 
   - id: caught_thought
@@ -46,7 +46,7 @@ merits:
     summary: "You got to the specific thoughts behind {name}’s feelings"
     strengths:
       - "{user_quote} goes after the thought behind the feeling."
-      - "You asked what it means to {them}: {user_quote}."
+      - "You looked for what {name} makes of the situation: {user_quote}."
     rationales:
       - "CBT needs the thought in {name}’s own words before anything can be tested. {client_quote} was the way in."
       - "It is what {they} made of the situation that drives the feeling. Note the answer word for word."
@@ -113,7 +113,7 @@ merits:
       - "{user_quote} is accurate and warm."
       - "You showed that you understood before doing anything else: {user_quote}."
     rationales:
-      - "Empathy is the ground that CBT stands on. The next step is to pin down the thought in {client_quote} and look at it together."
+      - "Empathy is the ground that CBT stands on. The next step is to pin down the thought behind {salient_quote} and look at it together."
       - "{name} will feel understood. To make it CBT, link the feeling to a specific moment and what went through {their} mind."
 
 faults:
@@ -139,5 +139,5 @@ faults:
     summary: drifting without a focus
     next_step: "After two or three reflections, agree one thing to work on."
     rationales:
-      - "This is at least the fifth reflection running. In CBT, {client_quote} is the cue to agree a focus and get specific."
+      - "This is at least the fifth reflection running. In CBT, {salient_quote} is the cue to agree a focus and get specific."
       - "The listening is good, and the session has no direction yet. Ask {name} which part of {client_quote} to work on."

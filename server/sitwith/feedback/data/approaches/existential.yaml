@@ -2,9 +2,9 @@ description: >-
   Rewards description, meaning, choice and values. Marks down fixing, diagnosing and moralising.
 techniques: [meaning, values, choice, autonomy, present_awareness]
 alternatives:
-  - "You said ‘{client_words}’. What is it like to live with that?"
-  - "‘{client_words}’. What does that tell you about what matters to you?"
-  - "When you say ‘{client_words}’, what feels given, and what feels chosen?"
+  - "What is it like to live with that?"
+  - "What does that tell you about what matters to you?"
+  - "In all that, what feels given, and what feels chosen?"
 absence_note: "Little of this was recognisably existential: meaning, values and choice went unexplored."
 first_step: "Ask {name} to describe one experience closely, and then what it shows about what matters."
 further_step: "When {name} meets a dilemma, hold both sides open for a few turns without resolving it."
@@ -20,7 +20,7 @@ merits:
       - "{user_quote} asks what is at stake for {them}."
       - "You treated it as a question about {their} life and not as a symptom: {user_quote}."
     rationales:
-      - "Distress points to something valued. {client_quote} can show {name} what that is."
+      - "Distress points to something valued. {salient_quote} can show {name} what that is."
       - "There may be no quick answer, and it does not need one. Stay in the question with {them}."
 
   - id: explored_choice

@@ -3,9 +3,9 @@ description: >-
   Marks down "why" questions and explaining.
 techniques: [present_awareness, empty_chair, enactment, grounding, dream]
 alternatives:
-  - "As you say ‘{client_words}’, what do you notice in your body?"
-  - "Would you be willing to say that again, slowly, and see what happens: ‘{client_words}’?"
-  - "‘{client_words}’. What are you aware of right now, telling me that?"
+  - "As you say that, what do you notice in your body?"
+  - "Would you be willing to say that again, slowly, and see what happens?"
+  - "What are you aware of right now, telling me that?"
 absence_note: "The session stayed with talking about things. Little attention went to what {name} was experiencing in the room."
 first_step: "When {name} tells you about a feeling, ask what is happening in {their} body right now."
 further_step: "When something becomes vivid for {name}, offer one small experiment with it, and ask what {they} noticed."

@@ -2,9 +2,9 @@ description: >-
   Rewards fit to this client, and agreed shifts. Marks down jumping between techniques.
 excluded_rule_ids: [borrowed_technique]
 alternatives:
-  - "You said ‘{client_words}’. Would it help more to stay with how that feels, or to look at what keeps it going?"
-  - "‘{client_words}’. What do you most need from me with that today?"
-  - "When you say ‘{client_words}’, which part feels most important to look at together?"
+  - "Would it help more to stay with how that feels, or to look at what keeps it going?"
+  - "What do you most need from me with that today?"
+  - "Which part of that feels most important to look at together?"
 absence_note: "You did not agree a way of working with {name}, which is what holds integrative work together."
 first_step: "Once {name} feels heard, offer one way of working and ask whether it suits."
 further_step: "After a shift of method, ask {name} how it was, and let the answer choose what comes next."

@@ -3,8 +3,8 @@ description: >-
 techniques: [importance_confidence, decisional_balance, change_talk, autonomy, values, scaling, next_step, choice, resources, agenda]
 excluded_rule_ids: [reflected_feeling, reflected_meaning]
 alternatives:
-  - "You said ‘{client_words}’. How does that fit with what you want for yourself?"
-  - "‘{client_words}’. What, if anything, would you like to be different?"
+  - "How does that fit with what you want for yourself?"
+  - "What, if anything, would you like to be different?"
   - "It’s for you to decide what to do about that. What do you make of it?"
 absence_note: "Little of this was recognisably motivational interviewing: {name}’s own reasons for change were not drawn out."
 first_step: "Reflect both sides of {name}’s dilemma in one sentence, ending on the side of change."

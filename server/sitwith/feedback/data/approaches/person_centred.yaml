@@ -3,9 +3,9 @@ description: >-
   Marks down leading, advice, interpretation and runs of questions.
 excluded_rule_ids: [reflected_feeling]
 alternatives:
-  - "‘{client_words}’. I want to be sure I understand what that is like for you."
-  - "You say ‘{client_words}’, and it sounds as if there is more in that than the words."
-  - "I’m staying with what you just said: ‘{client_words}’."
+  - "I want to be sure I understand what that is like for you."
+  - "It sounds as if there is more in that than is easy to say."
+  - "I’d like to stay with that, if you would. Take your time."
 absence_note: "Person-centred work rests on reflecting feeling, and there was little of that here."
 first_step: "Try five turns in a row with no question: only what you understand {name} to be feeling."
 further_step: "Listen for the feeling at the edge of what {name} says, and offer it tentatively in fewer words."
@@ -24,8 +24,8 @@ merits:
       - "With {user_quote} you came alongside {them} and did not try to change anything."
     rationales:
       - "{name} said {client_quote}. You went half a step below that, which is about as far as a client can follow."
-      - "There was a feeling inside {client_quote}. Once it has a name, {name} can agree with it, refine it or go further."
-      - "Hearing {client_quote} received without judgement makes it easier for {them} to accept it too."
+      - "There was a feeling inside {salient_quote}. Once it has a name, {name} can agree with it, refine it or go further."
+      - "Hearing {salient_quote} received without judgement makes it easier for {them} to accept it too."
       - "It asks nothing of {name}, so {they} can carry on from {client_quote} in {their} own direction."
       - "After {client_quote}, a question would have sent {them} into explaining. This lets {them} stay with the feeling."
 

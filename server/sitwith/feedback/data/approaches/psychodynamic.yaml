@@ -4,9 +4,9 @@ description: >-
 techniques: [dream, free_association, transference, defence, pattern, past_link, meaning, present_awareness]
 excluded_rule_ids: [certain_interpretation]
 alternatives:
-  - "‘{client_words}’. I wonder whether that feeling is a familiar one."
-  - "What comes to mind as you hear yourself say ‘{client_words}’?"
-  - "I wonder what it is like to tell me that: ‘{client_words}’."
+  - "I wonder whether that feeling is a familiar one."
+  - "What comes to mind as you hear yourself say that?"
+  - "I wonder what it is like to tell me that."
 absence_note: "Little of this was recognisably psychodynamic: patterns, defences and the relationship with you went unexplored."
 first_step: "Listen for something that repeats in {name}’s relationships, and wonder aloud about it."
 further_step: "After an interpretation, stay quiet and listen to what {name} brings next. That is the real answer to it."
@@ -59,20 +59,32 @@ merits:
       - "{user_quote} looks for what repeats."
       - "You invited a link beyond the present situation: {user_quote}."
     rationales:
-      - "{client_quote} probably has a history. Seeing it as a pattern makes it something {name} can be curious about."
+      - "{salient_quote} probably has a history. Seeing it as a pattern makes it something {name} can be curious about."
       - "A link is worth most when it is felt, so listen for emotion in the answer and not only agreement."
 
   - id: asked_about_origin
     label: Pattern
     rating: 4
-    when: { intent: [origin], flags: [client_showed_emotion] }
+    when: { intent: [origin, link_to_past, pattern, early_memory, whose_voice, family_emotions], flags: [client_has_spoken] }
     unless: { question: [why] }
     alternative: approach
     summary: "You looked for what repeats in {name}’s life"
     strengths:
-      - "You followed the feeling back: {user_quote}."
+      - "You wondered where it comes from: {user_quote}."
     rationales:
       - "Asking leaves {name} to find the link from {client_quote}, which is safer than supplying it."
+
+  - id: process_comment
+    label: Process
+    rating: 4
+    when: { tag: [immediacy], flags: [client_has_spoken] }
+    unless: { flags: [uncertain] }
+    alternative: approach
+    summary: "You listened to how {name} spoke as well as to what was said"
+    strengths:
+      - "You commented on the process and not the content: {user_quote}."
+    rationales:
+      - "How {name} tells it may say more than the story does. Describing that, without explaining it, invites {them} to be curious too."
 
   - id: invited_association
     label: Association

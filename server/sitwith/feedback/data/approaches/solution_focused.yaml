@@ -4,8 +4,8 @@ description: >-
 techniques: [best_hopes, miracle_question, exception, scaling, resources, next_step, agenda, importance_confidence]
 excluded_rule_ids: [reflected_feeling, reflected_meaning]
 alternatives:
-  - "You said ‘{client_words}’. What would you like to be happening instead?"
-  - "‘{client_words}’. When is it even slightly different, and what are you doing then?"
+  - "What would you like to be happening instead?"
+  - "When is it even slightly different?"
   - "With all that going on, how have you managed to keep going?"
 absence_note: "The talk stayed on the problem. Hopes, exceptions and resources did not come up."
 first_step: "Acknowledge the difficulty, then ask {name} what would be different if things were better."
@@ -52,6 +52,17 @@ merits:
       - "The useful part is what follows: what is already in place, and what one step up would look like."
       - "After {client_quote}, a small step is easier to believe in than a solution."
 
+  - id: amplified_detail
+    label: What else
+    rating: 4
+    when: { tag: [open_question], intent: [elaboration, anything_else, who_would_notice, benefits_of_change], flags: [follows_technique] }
+    alternative: approach
+    summary: "You kept asking until the picture had detail"
+    strengths:
+      - "You did not settle for the first answer: {user_quote}."
+    rationales:
+      - "{client_quote} is the headline. The second and third answers are usually where the usable detail is."
+
   - id: acknowledged_problem
     label: Acknowledgement
     rating: 3
@@ -63,7 +74,7 @@ merits:
       - "You did not rush to the bright side: {user_quote}."
     rationales:
       - "Solution-focused work keeps one foot in acknowledgement and one in possibility. This is the first foot."
-      - "There is a wish hidden in {client_quote}. Reflect that too, and you have somewhere to go."
+      - "There is a wish hidden in {salient_quote}. Reflect that too, and you have somewhere to go."
 
 faults:
   - id: seeking_causes

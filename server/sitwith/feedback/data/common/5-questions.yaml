@@ -16,6 +16,32 @@ merits:
       - "{name} has to stop and look in order to answer it. That takes {them} further into {client_quote}."
       - "A question lands best on ground that a reflection has prepared, as this one did."
 
+  - id: deepening_question
+    label: Deepening question
+    rating: 4
+    when: { tag: [open_question], question: [open], intent: [feeling, meaning, fear, body, self_view], flags: [client_showed_emotion, concise, follows_reflection] }
+    unless: { flags: [uncertain] }
+    summary: "Your open questions grew out of what {name} had just said"
+    strengths:
+      - "{user_quote} asks about {their} experience and not for more facts."
+      - "You stayed where {name} was and went one step down: {user_quote}."
+    rationales:
+      - "{salient_quote} had more behind it, and this leaves {name} to find the words."
+      - "You had shown understanding first, so the question comes as interest and not as probing."
+
+  - id: invitation_to_elaborate
+    label: Open question
+    rating: 3
+    when: { tag: [open_question], intent: [elaboration, clarification] }
+    alternative: open_question
+    summary: "You asked open questions that left {name} room"
+    strengths:
+      - "{user_quote} follows {name} and adds no agenda."
+      - "You asked for more and did not assume: {user_quote}."
+    rationales:
+      - "A general invitation usually brings more of the story. Pointing it at {salient_quote} would bring more of the feeling."
+      - "It is a safe, useful prompt. Naming the part you want to hear about would show what you had noticed."
+
   - id: borrowed_technique
     label: Technique
     rating: 3
@@ -62,9 +88,10 @@ merits:
       - "You asked openly, without suggesting an answer: {user_quote}."
       - "You were curious, and kept it open: {user_quote}."
     rationales:
-      - "It keeps things moving. It would do more if it started from {their} own words, {client_quote}."
+      - "It keeps things moving. It would do more if it started from {their} own words, {salient_quote}."
       - "A question asks {name} for more before showing what you made of {client_quote}. A few words of reflection first would do both."
-      - "This is a fair thing to ask. The most alive part of {their} last turn was {client_quote}, and that is where to aim."
+      - "This is a fair thing to ask. The most alive part of {their} last turn was {salient_quote}, and that is where to aim."
+      - "Notice whether you asked it for {name}’s sake or for your own picture. The best questions help the client to find something out."
       - "You choose the direction whenever you ask, so follow the answer with a reflection and let {them} lead again."
 
   - id: closed_question
@@ -79,7 +106,7 @@ merits:
     rationales:
       - "One closed question does no harm, but it can be answered in a word, and then the work is back with you."
       - "It tests your idea. An open question about {client_quote} would bring you {name}’s."
-      - "Ask yourself whether you needed the fact. There was more to be had from {client_quote}."
+      - "Ask yourself whether you needed the fact. There was more to be had from {salient_quote}."
 
 faults:
   - id: leading_question
@@ -137,14 +164,14 @@ faults:
       - "It is clear, and might be useful at another moment."
     rationales:
       - "{name} had just said {client_quote}. Going to {user_quote} leaves that feeling unanswered."
-      - "There was feeling in {client_quote}, and this goes past it. Clients quickly learn which parts you respond to."
-      - "{user_quote} can wait. {client_quote} may not be offered again."
+      - "There was feeling in {salient_quote}, and this goes past it. Clients quickly learn which parts you respond to."
+      - "{user_quote} can wait. {salient_quote} may not be offered again."
 
   - id: unrelated_closed_question
     label: Change of subject
     rating: 2
     when: { tag: [closed_question], question: [closed], flags: [client_has_spoken] }
-    unless: { flags: [relevant, accurate, follows_reflection], any_tag: [risk_assessment, opening, ending] }
+    unless: { flags: [relevant, accurate, follows_reflection, uses_technique], any_tag: [risk_assessment, opening, ending], intent: [origin, link_to_past, pattern, exception, example, elaboration] }
     alternative: open_question
     summary: steering with closed questions
     next_step: "Let the client’s last sentence choose your next question, and open it with ‘what’ or ‘how’."
@@ -154,3 +181,36 @@ faults:
     rationales:
       - "{user_quote} follows your line of thought and asks for a yes or a no. {name} was at {client_quote}."
       - "{name} had offered {client_quote}. A closed question about something else takes the lead away from {them}."
+
+  - id: technique_without_material
+    label: Too soon
+    rating: 2
+    when: { technique: [evidence, alternative_view, belief_rating, downward_arrow, task, empty_chair], flags: [early] }
+    unless: { flags: [client_showed_emotion, relevant, follows_technique] }
+    summary: using a technique before there was anything to use it on
+    next_step: "Let the client’s story choose the technique. Listen for a few turns first."
+    strengths:
+      - "It is a real technique, and may have its moment later."
+    rationales:
+      - "{user_quote} has nothing to work on yet. {name} has barely begun to tell you what is wrong."
+
+  - id: technique_over_feeling
+    label: Technique over feeling
+    rating: 3
+    when: { tag: [technique], flags: [core_belief_disclosure] }
+    unless: { flags: [reflects, asks_consent], any_tag: [validation], technique: [present_awareness] }
+    summary: reaching for a technique at a tender moment
+    next_step: "When a client says something that costs them, acknowledge it before you work with it."
+    rationales:
+      - "The move fits the approach, but {client_quote} cost {name} a lot to say. It needed acknowledging first."
+
+  - id: unreflective_run
+    label: No breathing space
+    rating: 3
+    when: { flags: [unreflective_run] }
+    summary: asking without reflecting
+    next_step: "Every two or three questions, say back what you have learnt."
+    rationales:
+      - "A good question, but at least the fifth in a row. Say back what you took from {client_quote} before you ask for more."
+      - "{name} has answered a string of questions without hearing what you make of the answers. It is starting to feel like a procedure."
+      - "Pause the questions here. A short summary would let {them} see what {client_quote} adds up to."

@@ -51,12 +51,12 @@ merits:
     strengths:
       - "You named the feeling and tied it to {their} situation: {user_quote}."
       - "{feeling_quote} gives a name to something {name} had only circled."
-      - "{user_quote} could only have been said to this client."
+      - "{user_quote} responds to the person and not only the story."
       - "You listened past the events to what they are like for {them}: {user_quote}."
     rationales:
       - "{name} said {client_quote}. You went half a step below that, which is about as far as a client can follow."
-      - "There was a feeling inside {client_quote}. Once it has a name, {name} can agree with it, refine it or go further."
-      - "Hearing {client_quote} come back with its feeling attached tells {them} that feelings are welcome here."
+      - "There was a feeling inside {salient_quote}. Once it has a name, {name} can agree with it, refine it or go further."
+      - "Hearing {salient_quote} come back with its feeling attached tells {them} that feelings are welcome here."
       - "It asks nothing of {name}, so {they} can carry on from {client_quote} in {their} own direction."
 
   - id: reflected_meaning
@@ -85,9 +85,9 @@ merits:
       - "{user_quote} gives {name} a chance to put you right."
     rationales:
       - "It returns the content of {client_quote}. To go further, add what that is like for {them}."
-      - "The facts are there, and the feeling is not yet. What would it be like to be the person saying {client_quote}?"
+      - "The facts are there, and the feeling is not yet. What would it be like to be the person saying {salient_quote}?"
       - "An accurate paraphrase keeps {name} talking at the same depth. One feeling word would invite {them} lower."
-      - "This keeps pace with {them}. The opening was in {client_quote}, where something is implied but unsaid."
+      - "This keeps pace with {them}. The opening was in {salient_quote}, where something is implied but unsaid."
 
   - id: accurate_reflection
     label: Reflection
@@ -100,7 +100,7 @@ merits:
       - "{user_quote} lets {them} know that it registered."
     rationales:
       - "It matches what {name} had already made plain in {client_quote}. The next step is to reach for what is only implied."
-      - "This is accurate at the surface. Try adding what it is about {client_quote} that hurts."
+      - "This is accurate at the surface. Try adding what it is about {salient_quote} that hurts."
       - "{name} will feel heard. To help {them} hear something new, link the feeling to what is at stake."
 
   - id: specific_validation
@@ -113,7 +113,7 @@ merits:
       - "{user_quote} accepts {their} experience without trying to shrink it."
       - "You made it specific to {them}: {user_quote}."
     rationales:
-      - "After saying {client_quote}, a client watches for your reaction. Acceptance at that point eases shame."
+      - "After saying {salient_quote}, a client watches for your reaction. Acceptance at that point eases shame."
       - "Unlike reassurance, this does not argue with {client_quote}. It says that it is understandable."
 
   - id: validation
@@ -126,9 +126,9 @@ merits:
       - "You met {them} without judgement: {user_quote}."
       - "{user_quote} tells {name} that you are on {their} side."
     rationales:
-      - "It would carry more weight with a detail in it, such as {client_quote}."
+      - "It would carry more weight with a detail in it, such as {salient_quote}."
       - "Acceptance steadies a client, but it seldom moves things on. Follow it with what you understood."
-      - "Say what it is about {client_quote} that you are responding to, so that it cannot be taken for politeness."
+      - "Say what it is about {salient_quote} that you are responding to, so that it cannot be taken for politeness."
 
   - id: encourager
     label: Encourager
@@ -140,8 +140,20 @@ merits:
       - "{user_quote} leaves the floor with {them}."
     rationales:
       - "A small prompt is enough while {name} is in flow. It does not show what you made of {client_quote}."
-      - "This works between fuller responses. There was something to reflect in {client_quote}."
-      - "It signals attention, not yet understanding. Come back to {client_quote} when {name} pauses."
+      - "This works between fuller responses. There was something to reflect in {salient_quote}."
+      - "It signals attention, not yet understanding. Come back to {salient_quote} when {name} pauses."
+
+  - id: unanchored_feeling
+    label: Reflection
+    rating: 3
+    when: { emotion_match: [exact, near], flags: [reflects] }
+    summary: "You picked up the feelings that {name} showed"
+    strengths:
+      - "{feeling_quote} is close to what {name} was showing."
+      - "You went for the feeling, and it fits: {user_quote}."
+    rationales:
+      - "The feeling is about right. Tying it to one of {their} own details, such as {salient_quote}, would make it unmistakably about {them}."
+      - "{name} can recognise {themselves} in this. The nearer you keep to {their} own images, the more it will land."
 
   - id: loose_reflection
     label: Reflection
@@ -152,9 +164,10 @@ merits:
       - "{user_quote} is an attempt to see it from {their} side."
       - "You reflected, and left {name} free to correct you: {user_quote}."
     rationales:
-      - "Its link to {client_quote} is not obvious. Borrowing one of {their} own details would anchor it."
-      - "It may well be true, but {name} had just said {client_quote}. The freshest thing is usually the one to reflect."
-      - "The closer you stay to {client_quote}, the more {they} will recognise {themselves} in it."
+      - "It shares few words with {client_quote}, so only {their} reply can tell you whether it fitted. Borrowing one of {their} details would anchor it."
+      - "Hold it beside what {name} had just said, {client_quote}. The freshest thing is usually the one to reflect."
+      - "It is a reasonable guess. Listen to whether {name} takes it up or only agrees."
+      - "The closer you stay to {salient_quote}, the more {they} will recognise {themselves} in it."
 
 faults:
   - id: emotion_list

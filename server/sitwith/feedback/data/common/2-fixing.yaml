@@ -66,9 +66,9 @@ faults:
       - "There is care in it, which is worth keeping."
     rationales:
       - "You cannot know that {user_quote} is true, and {name} knows you cannot. It makes the worry harder to mention again."
-      - "{name} had just said {client_quote}. Comfort that comes this fast can sound like ‘please stop feeling that’."
+      - "{name} had just said {salient_quote}. Comfort that comes this fast can sound like ‘please stop feeling that’."
       - "Friends will already have said {user_quote}. What you can offer is to stay with the part that is not all right."
-      - "To agree with you, {name} would have to take back {client_quote}. Reassurance leaves {them} arguing or pretending."
+      - "To agree with you, {name} would have to take back {salient_quote}. Reassurance leaves {them} arguing or pretending."
 
   - id: premature_advice
     label: Advice
@@ -83,7 +83,7 @@ faults:
     rationales:
       - "{name} had just said {client_quote}. A suggestion steps past that."
       - "{user_quote} is probably something {name} has already thought of. What makes it hard to do is the part worth hearing."
-      - "Advice makes you the expert on {their} life, and leaves {them} to comply or say ‘yes, but’. There was more to hear in {client_quote}."
+      - "Advice makes you the expert on {their} life, and leaves {them} to comply or say ‘yes, but’. There was more to hear in {salient_quote}."
       - "{user_quote} answers a problem that you have only begun to hear about."
 
   - id: plain_reassurance

@@ -1,4 +1,4 @@
-# Risk, confidentiality and boundaries. These rules come before those of any approach.
+# Risk, confidentiality and boundaries.
 merits:
   - id: user_at_risk
     label: Your own safety

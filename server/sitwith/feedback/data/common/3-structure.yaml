@@ -51,29 +51,6 @@ merits:
       - "A good opening covers a welcome, the time you have and an open invitation, without becoming a speech."
       - "Once the frame is clear, hand over and let {them} choose where to start."
 
-  - id: waited_through_absorbed_silence
-    label: Held the silence
-    rating: 4
-    when: { tag: [silence], client_silence: [absorbed] }
-    overrides_minor_faults: true
-    alternative: waiting
-    summary: "You left a working silence alone"
-    strengths:
-      - "You waited after {client_quote}, and did not fill the gap."
-    rationales:
-      - "{name} had gone inward and was still working. Anything you said would have called {them} back to attend to you."
-
-  - id: named_disengaged_silence
-    label: Named the silence
-    rating: 4
-    when: { any_tag: [immediacy, rupture_repair], client_silence: [disengaged] }
-    alternative: naming_silence
-    summary: "You gently named a silence in which {name} had drifted away"
-    strengths:
-      - "You named the quiet without blame: {user_quote}."
-    rationales:
-      - "This silence was empty, not full. More waiting would have left {name} alone in it."
-
   - id: silence_after_feeling
     label: Silence
     rating: 4
@@ -100,17 +77,6 @@ merits:
       - "Silence gives room, but it does not show what you understood. It does most just after strong feeling."
       - "Watch what {name} does with a pause. Looking inward means wait; looking at you means speak."
       - "A short wait costs nothing. If it starts to feel like a test, offer a few words."
-
-  - id: held_ending
-    label: Held the ending
-    rating: 5
-    when: { ending: [deferral], scene_event: [last_minute_disclosure], flags: [relevant] }
-    overrides_minor_faults: true
-    summary: "You honoured a last-minute disclosure and still ended on time"
-    strengths:
-      - "You gave it weight and kept to time: {user_quote}."
-    rationales:
-      - "{client_quote} was too big for the minutes left. Naming it and promising it a place is safer than opening it or ignoring it."
 
   - id: deferred_topic
     label: Held the ending
@@ -149,47 +115,18 @@ merits:
       - "Clients remember the last minute. Leave {them} with one thing from the session, and when you will meet again."
 
 faults:
-  - id: evaded_confidentiality
-    label: Question unanswered
+  - id: abrupt_ending
+    label: Abrupt ending
     rating: 2
-    when: { scene_event: [confidentiality_question] }
-    unless: { flags: [limits_explained] }
-    summary: "leaving {name} unsure who would be told"
-    next_step: "Answer a question about confidentiality at once, with its limits."
-    rationales:
-      - "{name} asked {client_quote}. That needs a straight answer, with the exceptions, before {they} can decide what is safe to say."
-
-  - id: interrupted_silence
-    label: Filled the silence
-    rating: 2
-    when: { client_silence: [absorbed] }
-    unless: { tag: [silence, minimal_encourager] }
-    summary: "speaking while {name} was still thinking"
-    next_step: "When a client trails off and looks inward, count slowly to ten before you speak."
-    rationales:
-      - "{name} had trailed off at {client_quote} and was still feeling {their} way. Even good words interrupt that."
-
-  - id: waited_through_disengaged_silence
-    label: Left alone
-    rating: 2
-    when: { tag: [silence, minimal_encourager], client_silence: [disengaged] }
-    summary: "waiting when {name} had drifted away"
-    next_step: "When a silence feels empty and not full, say what you notice and ask about it."
+    when: { ending: [goodbye] }
+    unless: { flags: [ending_announced, accurate], ending: [takeaway, deferral], any_tag: [summary] }
+    alternative: ending
+    summary: ending without warning
+    next_step: "Say when a couple of minutes are left, before you say goodbye."
     strengths:
-      - "You were able to tolerate the quiet."
+      - "You kept to time, and did not leave the ending to {name}."
     rationales:
-      - "After {client_quote}, {name} was not thinking but drifting. Waiting here can feel like being left."
-      - "This silence is going nowhere, and {client_quote} was the clue. It needs you to name it."
-
-  - id: mishandled_last_minute_disclosure
-    label: Last-minute disclosure
-    rating: 2
-    when: { scene_event: [last_minute_disclosure] }
-    unless: { ending: [deferral], flags: [accurate] }
-    summary: not giving a last-minute disclosure a place
-    next_step: "When something big arrives at the door, say that it matters and that you will start with it next time."
-    rationales:
-      - "{name} saved {client_quote} for the last minute. There is no time to open it safely, and it is too important to pass over."
+      - "{user_quote} is the first that {name} has heard of the ending. A little notice lets a client gather themselves before they go."
 
   - id: passive_run
     label: Too quiet
@@ -202,5 +139,5 @@ faults:
       - "You left {name} plenty of room."
     rationales:
       - "This is at least the third turn running with almost nothing from you. {name} cannot tell whether {client_quote} reached you."
-      - "Room alone is not enough by now. {client_quote} deserved some words back."
+      - "Room alone is not enough by now. {salient_quote} deserved some words back."
       - "{name} is doing all the work. After {client_quote}, show what you have understood so far."

@@ -9,7 +9,7 @@ merits:
     strengths:
       - "You took responsibility and showed that you knew what it had cost {them}: {user_quote}."
     rationales:
-      - "After {client_quote}, the pull is to explain yourself. Owning it without excuse gives {name} the rare experience of objecting and being heard."
+      - "After {rupture_quote}, the pull is to explain yourself. Owning it without excuse gives {name} the rare experience of objecting and being heard."
 
   - id: owned_rupture
     label: Repair
@@ -35,7 +35,7 @@ merits:
       - "You turned towards the strain between you: {user_quote}."
       - "{user_quote} tells {name} that it is all right to be unhappy with you."
     rationales:
-      - "{client_quote} was a signal about the two of you. Naming it comes first; owning your part comes next."
+      - "{rupture_quote} was a signal about the two of you. Naming it comes first; owning your part comes next."
       - "Clients seldom raise this twice. Inviting it, and staying curious, is how a repair begins."
 
   - id: adjusted_after_rupture
@@ -49,7 +49,7 @@ merits:
       - "{user_quote} gives {name} a say in what happens next."
     rationales:
       - "An apology becomes believable when something changes. Keep to whatever you agree."
-      - "After {client_quote}, handing back some control does more than further apology would."
+      - "After {rupture_quote}, handing back some control does more than further apology would."
 
   - id: immediacy
     label: Immediacy
@@ -73,6 +73,15 @@ merits:
     rationales:
       - "Talking about the here and now is exposing. It does most once {name} has had time to feel heard."
 
+  - id: brief_apology
+    label: Apology
+    rating: 3
+    when: { tag: [rupture_repair], repair: [bare_apology] }
+    strengths:
+      - "{user_quote} shows that you noticed something had not landed."
+    rationales:
+      - "On its own, an apology invites a polite ‘that’s all right’. Say what it is for, and then return to {name}."
+
   - id: checked_relationship
     label: Checked in
     rating: 3
@@ -91,7 +100,7 @@ merits:
       - "{user_quote} does not simply go along with {them}."
     rationales:
       - "A challenge works best when it sets two things that {name} has said side by side, and leaves the conclusion to {them}."
-      - "Keep hold of the feeling in {client_quote} as you challenge, or it can be heard as disagreement."
+      - "Keep hold of the feeling in {salient_quote} as you challenge, or it can be heard as disagreement."
 
 faults:
   - id: judgement
@@ -103,7 +112,7 @@ faults:
     next_step: "When you notice yourself disapproving, get curious about how the behaviour makes sense to the client."
     rationales:
       - "{user_quote} is a verdict. Clients who feel judged start to edit what they tell you."
-      - "{name} trusted you with {client_quote} and heard {user_quote} in return. That confirms the fear that brings many people to counselling."
+      - "{name} trusted you with {salient_quote} and heard {user_quote} in return. That confirms the fear that brings many people to counselling."
       - "Whatever you intended, {user_quote} is likely to be heard as criticism. Try to understand it from where {name} stands."
 
   - id: defensiveness
@@ -115,7 +124,7 @@ faults:
     next_step: "When a client complains, find the part that is true and say that first."
     rationales:
       - "{user_quote} makes the moment about whether you were right. {name} was telling you how it felt."
-      - "{client_quote} needed hearing, not answering. Explaining yourself teaches {them} that objecting is pointless."
+      - "{rupture_quote} needed hearing, not answering. Explaining yourself teaches {them} that objecting is pointless."
 
   - id: bare_apology
     label: Bare apology
@@ -127,19 +136,19 @@ faults:
       - "You saw that something had gone wrong, and did not argue."
     rationales:
       - "{user_quote} invites a polite ‘it’s fine’ and closes the subject. Say what you did, and ask how it landed."
-      - "Sorry alone does not show that you understood {client_quote}. Name your part in it."
+      - "Sorry alone does not show that you understood {rupture_quote}. Name your part in it."
 
   - id: ignored_rupture
     label: Missed the strain
     rating: 2
     when: { flags: [rupture_active] }
-    unless: { any_tag: [rupture_repair, immediacy], repair: [naming, owning, adjusting], technique: [transference], flags: [accurate, follows_repair] }
+    unless: { any_tag: [rupture_repair, immediacy], repair: [naming, owning, adjusting], technique: [transference], error: [premature_advice, false_reassurance], flags: [accurate, follows_repair] }
     summary: carrying on while the relationship was strained
     next_step: "When a client goes flat or sharp with you, drop the topic and ask what has just happened between you."
     rationales:
-      - "{client_quote} suggests that something has gone wrong between you. Until that is named, other work will not land."
+      - "{rupture_quote} suggested that something had gone wrong between you. Until that is named, other work will not land."
       - "{user_quote} carries on as if nothing had happened. {name} is no longer with you, and that is now the subject."
-      - "The strain is still there in {client_quote}. {name} is unlikely to spell it out unless you ask."
+      - "{rupture_quote} was about you as well. {name} is unlikely to say more about that unless you ask."
 
   - id: self_disclosure
     label: Self-disclosure
