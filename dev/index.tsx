@@ -1,3 +1,5 @@
+import "./browser.css"
+
 import { registerRootComponent } from "expo"
 
 import { App } from "@/App"

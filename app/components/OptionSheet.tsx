@@ -1,4 +1,5 @@
-import Check from "lucide-react-native/icons/check"
+import Circle from "lucide-react-native/icons/circle"
+import CircleCheck from "lucide-react-native/icons/circle-check"
 import { View } from "react-native"
 
 import { createThemedStyles, radius, sizes, spacing } from "@/theme"
@@ -59,7 +60,11 @@ export function OptionSheet<Value>({
                   </Text>
                 )}
               </View>
-              {isSelected && <Icon icon={Check} color="accent" />}
+              <Icon
+                icon={isSelected ? CircleCheck : Circle}
+                color={isSelected ? "accent" : "textSecondary"}
+                size={22}
+              />
             </Touchable>
           )
         })}

@@ -1,6 +1,10 @@
-import type { ReactNode } from "react"
-import { ScrollView, type StyleProp, View, type ViewStyle } from "react-native"
-import { KeyboardAvoidingView } from "react-native-keyboard-controller"
+import { type ReactNode, useState } from "react"
+import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native"
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from "react-native-keyboard-controller"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
 import { type ColorName, createThemedStyles, spacing, useColors } from "@/theme"
@@ -20,6 +24,7 @@ interface ScreenProps {
   contentStyle?: StyleProp<ViewStyle>
 }
 
+/** When the keyboard opens, fixed content shrinks and scrolling content follows the caret. */
 export function Screen({
   children,
   header,
@@ -33,11 +38,14 @@ export function Screen({
   const styles = useStyles()
   const colors = useColors()
   const insets = useSafeAreaInsets()
+  const [footerHeight, setFooterHeight] = useState(0)
+  const isScrollable = layout === "scroll"
   const bottomInset = isTab ? 0 : insets.bottom
   const contentBottomInset = footer ? 0 : bottomInset
 
   return (
     <KeyboardAvoidingView
+      enabled={!isScrollable}
       behavior="padding"
       // The keyboard covers the home indicator, so the bottom inset slides behind it.
       keyboardVerticalOffset={-bottomInset}
@@ -47,8 +55,9 @@ export function Screen({
       ]}
     >
       {header}
-      {layout === "scroll" ? (
-        <ScrollView
+      {isScrollable ? (
+        <KeyboardAwareScrollView
+          bottomOffset={spacing.xl + (footer ? footerHeight - bottomInset : 0)}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
             styles.scrollContent,
@@ -57,14 +66,25 @@ export function Screen({
           ]}
         >
           {children}
-        </ScrollView>
+        </KeyboardAwareScrollView>
       ) : (
         <View style={[styles.fill, { paddingBottom: contentBottomInset }, contentStyle]}>
           {children}
         </View>
       )}
       {!!footer && (
-        <View style={[styles.footer, { paddingBottom: spacing.sm + bottomInset }]}>{footer}</View>
+        <KeyboardStickyView
+          enabled={isScrollable}
+          offset={{ opened: bottomInset }}
+          style={[
+            styles.footer,
+            background !== "surface" && styles.footerBorder,
+            { paddingBottom: spacing.sm + bottomInset },
+          ]}
+          onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+        >
+          {footer}
+        </KeyboardStickyView>
       )}
     </KeyboardAvoidingView>
   )
@@ -84,4 +104,5 @@ const useStyles = createThemedStyles((colors) => ({
     paddingTop: spacing.sm,
     backgroundColor: colors.surface,
   },
+  footerBorder: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colors.border },
 }))

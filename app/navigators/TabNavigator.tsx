@@ -37,7 +37,6 @@ export function TabNavigator() {
         tabBarStyle: {
           height: TAB_BAR_HEIGHT + insets.bottom,
           paddingTop: spacing.xxs,
-          borderTopWidth: 0,
           elevation: 0,
         },
         tabBarIcon: ({ focused }) => (

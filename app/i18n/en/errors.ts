@@ -22,7 +22,7 @@ export const errors = {
   audio_empty: "Nothing was recorded. Please try again.",
   audio_unreadable: "That recording didn’t come through. Please say it again.",
   audio_too_long: "A spoken turn can last up to two minutes.",
-  audio_too_large: "That recording is over 12 MB. Please try a shorter turn.",
+  body_too_large: "That is too large to send. A recording can be up to 12 MB.",
   audio_not_accepted: "Your recording couldn’t be sent while the session was paused.",
   attempt_limit_reached: "You’ve used your three tries for this turn.",
   feedback_not_ready: "Your feedback isn’t ready yet.",

@@ -2,10 +2,10 @@ export const sessionSetup = {
   title: "Session with {{name}}",
   approach: "Approach",
   mode: "Mode",
-  modeCost_one: "{{count}} credit a min",
-  modeCost_other: "{{count}} credits a min",
+  modeCost_one: "{{count}} credit a\u00A0min",
+  modeCost_other: "{{count}} credits a\u00A0min",
   modeHint: {
-    text: "Type at your own pace. The clock starts with your first message.",
+    text: "Type your turns. The clock starts with your first.",
     voice: "Speak aloud and hear {{name}} answer, with captions.",
     video:
       "Read {{name}}’s face as you talk: you may see a withdrawal before you hear it. Your own picture never leaves this phone.",

@@ -60,7 +60,7 @@ export function SceneScrollView({ client, children }: PropsWithChildren<{ client
           // Offline, the portrait is already on disk from the library.
           source={{ uri: resolveUrl(hasSceneFailed ? client.portraitUrl : client.sceneUrl) }}
           cachePolicy="memory-disk"
-          contentPosition={{ top: "25%", left: "50%" }}
+          contentPosition="top"
           transition={200}
           style={[styles.scene, { height: sceneHeight }]}
           onError={() => setHasSceneFailed(true)}

@@ -8,6 +8,7 @@ import { OfflineBanner } from "@/components/OfflineBanner"
 import { QueryState } from "@/components/QueryState"
 import { Screen } from "@/components/Screen"
 import { TabHeader } from "@/components/TabHeader"
+import { useRefreshControl } from "@/components/useRefreshControl"
 import type { TabScreenProps } from "@/navigators/routes"
 import { useClients } from "@/queries/clients"
 import type { Client } from "@/services/api/types"
@@ -24,6 +25,7 @@ export function ClientLibraryScreen({ navigation }: TabScreenProps<"Clients">) {
   const clientsQuery = useClients()
   const clients = clientsQuery.data ?? []
   const [filter, setFilter] = useState<ClientFilter>({})
+  const refreshControl = useRefreshControl(clientsQuery.refetch)
   const listRef = useRef<ScrollView>(null)
   useScrollToTop(listRef)
 
@@ -68,7 +70,11 @@ export function ClientLibraryScreen({ navigation }: TabScreenProps<"Clients">) {
       {clients.length > 0 && (
         <OfflineBanner message={t("clientLibrary.offline")} style={styles.banner} />
       )}
-      <ScrollView ref={listRef} contentContainerStyle={[styles.cards, styles.list]}>
+      <ScrollView
+        ref={listRef}
+        refreshControl={refreshControl}
+        contentContainerStyle={[styles.cards, styles.list]}
+      >
         <QueryState query={clientsQuery} skeleton={<LibrarySkeleton />}>
           {renderClients}
         </QueryState>
