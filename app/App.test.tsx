@@ -1,4 +1,4 @@
-import { renderAsync, screen } from "@testing-library/react-native"
+import { render, screen } from "@testing-library/react-native"
 
 import { createTestServices } from "@test/createTestServices"
 import { fakeApi } from "@test/fakeApi"
@@ -6,14 +6,14 @@ import { pressButton } from "@test/press"
 
 import { App } from "./App"
 
-async function launchApp() {
+function launchApp() {
   const services = createTestServices()
-  await renderAsync(<App services={services} />)
+  render(<App services={services} />)
   return services
 }
 
 it("opens the library for a stored token", async () => {
-  await launchApp()
+  launchApp()
 
   expect(await screen.findByText("Priya, 29")).toBeOnTheScreen()
 })
@@ -21,7 +21,7 @@ it("opens the library for a stored token", async () => {
 it("returns to sign-in and forgets the token after a 401", async () => {
   fakeApi.onGet("/clients").reply(401, { code: "unauthorized" })
 
-  const { tokenStore } = await launchApp()
+  const { tokenStore } = launchApp()
 
   expect(await screen.findByText(/You’ve been signed out/)).toBeOnTheScreen()
   expect(tokenStore.readCredentials()).toBeNull()
@@ -29,7 +29,7 @@ it("returns to sign-in and forgets the token after a 401", async () => {
 
 it("stays signed in when the server is unreachable at launch", async () => {
   fakeApi.onGet("/me").networkError()
-  const { tokenStore } = await launchApp()
+  const { tokenStore } = launchApp()
 
   await pressButton("Retry")
 

@@ -16,6 +16,8 @@ interface ScreenProps {
   footer?: ReactNode
   /** "fixed" fills the space without padding, for a screen that has its own list. */
   layout?: "scroll" | "fixed"
+  /** "resize" shrinks the content to fit above the keyboard. "scroll" follows the caret. */
+  keyboardBehavior?: "resize" | "scroll"
   /** The tab bar already clears the bottom inset. */
   isTab?: boolean
   /** False lets the content run under the status bar. */
@@ -24,12 +26,12 @@ interface ScreenProps {
   contentStyle?: StyleProp<ViewStyle>
 }
 
-/** When the keyboard opens, fixed content shrinks and scrolling content follows the caret. */
 export function Screen({
   children,
   header,
   footer,
   layout = "scroll",
+  keyboardBehavior = "resize",
   isTab = false,
   hasTopInset = true,
   background = "background",
@@ -39,13 +41,13 @@ export function Screen({
   const colors = useColors()
   const insets = useSafeAreaInsets()
   const [footerHeight, setFooterHeight] = useState(0)
-  const isScrollable = layout === "scroll"
+  const followsCaret = keyboardBehavior === "scroll"
   const bottomInset = isTab ? 0 : insets.bottom
   const contentBottomInset = footer ? 0 : bottomInset
 
   return (
     <KeyboardAvoidingView
-      enabled={!isScrollable}
+      enabled={!followsCaret}
       behavior="padding"
       // The keyboard covers the home indicator, so the bottom inset slides behind it.
       keyboardVerticalOffset={-bottomInset}
@@ -55,8 +57,9 @@ export function Screen({
       ]}
     >
       {header}
-      {isScrollable ? (
+      {layout === "scroll" ? (
         <KeyboardAwareScrollView
+          enabled={followsCaret}
           bottomOffset={spacing.xl + (footer ? footerHeight - bottomInset : 0)}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
@@ -74,7 +77,7 @@ export function Screen({
       )}
       {!!footer && (
         <KeyboardStickyView
-          enabled={isScrollable}
+          enabled={followsCaret}
           offset={{ opened: bottomInset }}
           style={[
             styles.footer,

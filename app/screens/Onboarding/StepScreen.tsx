@@ -20,6 +20,7 @@ export function StepScreen({ title, introduction, children, footer, onBack }: St
   return (
     <Screen
       background="surface"
+      keyboardBehavior="scroll"
       header={<Header onBack={onBack} />}
       footer={footer}
       contentStyle={styles.content}
