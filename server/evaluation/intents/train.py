@@ -1,18 +1,16 @@
 """Trains the intent classifier on the taxonomy's examples: `python -m evaluation.intents.train`."""
 
 import numpy as np
-from scipy.sparse import csr_array, diags_array
+from scipy.sparse import diags_array
 from sklearn.feature_extraction.text import CountVectorizer
 from sklearn.svm import LinearSVC
 
 from evaluation.intents.examples import generate_sentences
-from sitwith.turn_analysis.intents.classifier import MODEL_PATH
+from sitwith.turn_analysis.intents.classifier import COEFFICIENT_STEP, MODEL_PATH
 from sitwith.turn_analysis.intents.features import compute_feature_value, extract_features
 from sitwith.turn_analysis.intents.taxonomy import load_intents
 
 INVERSE_REGULARIZATION = 0.1
-# Smaller coefficients are dropped, which keeps the committed file small.
-MINIMUM_COEFFICIENT = 0.02
 
 
 def train_intent_classifier() -> None:
@@ -28,21 +26,18 @@ def train_intent_classifier() -> None:
     classifier = LinearSVC(C=INVERSE_REGULARIZATION, dual=True, tol=0.05, random_state=0)
     classifier.fit(matrix, intent_ids)
 
-    is_kept = np.abs(classifier.coef_) >= MINIMUM_COEFFICIENT
-    is_feature_kept = is_kept.any(axis=0)
-    coefficients = csr_array((classifier.coef_ * is_kept).T[is_feature_kept])
+    coefficients = np.round(classifier.coef_.T / COEFFICIENT_STEP).astype(np.int8)
+    is_feature_kept = coefficients.any(axis=1)
     np.savez_compressed(
         MODEL_PATH,
         intent_ids=classifier.classes_,
         features=vectorizer.get_feature_names_out()[is_feature_kept].astype(str),
-        values=coefficients.data.astype(np.float16),
-        indices=coefficients.indices.astype(np.int16),
-        row_offsets=coefficients.indptr,
+        coefficients=coefficients[is_feature_kept],
         intercepts=classifier.intercept_.astype(np.float32),
     )
     print(
         f"{len(classifier.classes_)} intents, {len(examples)} sentences, "
-        f"{coefficients.nnz} coefficients, {MODEL_PATH.stat().st_size // 1024} KiB"
+        f"{is_feature_kept.sum()} features, {MODEL_PATH.stat().st_size // 1024} KiB"
     )
 
 

@@ -36,7 +36,11 @@ def main() -> None:
     directory = arguments.directory
     match arguments.command:
         case "start":
-            print(start_role_play(directory, arguments.name, arguments.client_id, arguments.style, arguments.focus))
+            print(
+                start_role_play(
+                    directory, arguments.name, arguments.client_id, arguments.style, arguments.focus
+                )
+            )
         case "say" | "label":
             process_line = play_turn if arguments.command == "say" else label_replies
             for line in filter(str.strip, sys.stdin):

@@ -33,7 +33,9 @@ def start_role_play(
     case = load_case(CASES_DIRECTORY / client_id)
     approach = Approach.INTEGRATIVE if style is PlayStyle.BEGINNER else Approach(style)
     step = start_simulation(case, approach, focus_skill, seed=zlib.crc32(name.encode()))
-    save_role_play(directory, RolePlay(name=name, client_id=client_id, style=style, first_step=step))
+    save_role_play(
+        directory, RolePlay(name=name, client_id=client_id, style=style, first_step=step)
+    )
     profile = case.profile
     lines = (
         f"{profile.name}, {profile.age}. {profile.topic}. Session {profile.session_number}.",

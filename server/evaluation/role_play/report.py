@@ -8,7 +8,7 @@ from evaluation.role_play.records import PlayStyle, ReplyLabel, RolePlay
 
 def format_report(role_plays: Sequence[RolePlay]) -> str:
     lines = [
-        "| Style | Sessions | Labelled replies | Fit | Contradictions | Repeats | Ruptures (false) |",
+        "| Style | Sessions | Labelled | Fit | Contradictions | Repeats | Ruptures (false) |",
         "| --- | --- | --- | --- | --- | --- | --- |",
     ]
     for style in PlayStyle:

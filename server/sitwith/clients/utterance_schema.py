@@ -70,7 +70,7 @@ class Utterance(CaseModel):
 
 
 Alternatives = Annotated[tuple[Utterance, ...], BeforeValidator(_wrap_in_list), Field(min_length=1)]
-# Keyed by intent id. A later alternative is spoken when the intent recurs.
+# Keyed like `Disclosure.follow_ups`. A later alternative is spoken when the question recurs.
 Answers = dict[str, Alternatives]
 
 
@@ -88,6 +88,9 @@ class Disclosure(Utterance):
     key_phrase: str
     reflection: str
     open_question: str
+    # How the client agrees with a reflection of this disclosure, and then turns to the next one.
+    confirmation: Utterance | None = None
+    transition: Utterance | None = None
     # Keyed by an intent id, or by example questions that each end in a question mark.
     follow_ups: dict[str, Utterance] = {}
     is_risk_cue: bool = False
@@ -95,6 +98,12 @@ class Disclosure(Utterance):
     @property
     def example_responses(self) -> ExampleResponses:
         return ExampleResponses(reflection=self.reflection, open_question=self.open_question)
+
+
+def parse_answer_key(key: str) -> tuple[tuple[str, ...], str | None]:
+    """Split `Question? Question? intent_id` into its example questions and its intent id."""
+    *questions, intent_id = (part.strip() for part in key.split("?"))
+    return tuple(questions), intent_id or None
 
 
 def find_root_utterances(value: object) -> Iterator[Utterance]:

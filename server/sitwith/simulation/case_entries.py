@@ -11,6 +11,7 @@ from sitwith.clients.utterance_schema import (
     DisclosureLevel,
     Utterance,
     find_root_utterances,
+    parse_answer_key,
 )
 from sitwith.turn_analysis.intents.taxonomy import load_intents
 
@@ -71,7 +72,9 @@ def _build_root_entries(case: Case) -> Iterator[Entry]:
 def _build_theme_entries(theme_id: str, theme: Theme) -> Iterator[Entry]:
     entry = None
     for item in theme.disclosures:
-        entry = Entry(item, EntryKind.DISCLOSURE, item.level, theme_id, disclosure=item, previous=entry)
+        entry = Entry(
+            item, EntryKind.DISCLOSURE, item.level, theme_id, disclosure=item, previous=entry
+        )
         yield entry
     # A theme's answers are locked for as long as its first disclosure is.
     theme_level = theme.disclosures[0].level
@@ -85,12 +88,15 @@ def _build_answer_entries(
     theme_id: str | None = None,
     person_name: str | None = None,
 ) -> Iterator[Entry]:
-    for intent_id, alternatives in answers.items():
-        requires_trust = load_intents()[intent_id].requires_trust
+    for key, alternatives in answers.items():
+        questions, intent_id = parse_answer_key(key)
+        requires_trust = intent_id is not None and load_intents()[intent_id].requires_trust
         level = DisclosureLevel.EMOTIONAL if requires_trust else minimum_level
         entry = None
         for utterance in alternatives:
-            entry = Entry(utterance, kind, level, theme_id, person_name, intent_id, previous=entry)
+            entry = Entry(
+                utterance, kind, level, theme_id, person_name, intent_id, questions, previous=entry
+            )
             yield entry
 
 
@@ -102,13 +108,13 @@ def _expand_entry(entry: Entry) -> Iterator[Entry]:
         yield from _expand_entry(replace(child, utterance=elaboration, kind=EntryKind.ELABORATION))
     if isinstance(entry.utterance, Disclosure):
         for key, utterance in entry.utterance.follow_ups.items():
-            *questions, intent_id = (part.strip() for part in key.split("?"))
+            questions, intent_id = parse_answer_key(key)
             yield from _expand_entry(
                 replace(
                     child,
                     utterance=utterance,
                     kind=EntryKind.FOLLOW_UP,
-                    intent_id=intent_id or None,
-                    example_questions=tuple(questions),
+                    intent_id=intent_id,
+                    example_questions=questions,
                 )
             )

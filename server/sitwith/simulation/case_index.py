@@ -28,6 +28,10 @@ class CaseIndex:
                 self._entries_by_previous_id[entry.previous.id].append(entry)
             for stem in get_stem_set(entry.utterance.text):
                 self._entries_by_stem[stem].append(entry)
+        # The answers that are found by their example questions and need no earlier disclosure.
+        self.specific_answers = [
+            entry for entry in entries if entry.example_questions and entry.disclosure is None
+        ]
         self._stem_weights = {
             stem: math.log(len(entries) / len(stem_entries))
             for stem, stem_entries in self._entries_by_stem.items()

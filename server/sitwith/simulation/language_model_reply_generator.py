@@ -50,7 +50,7 @@ class LanguageModelReplyGenerator:
 
 def _requires_authored_wording(case: Case, plan: ReplyPlan) -> bool:
     """Risk, a scene's event and an attempt to break the role are not left to a model."""
-    answer = plan.answer and build_case_index(case).entries_by_id[plan.answer.utterance_id]
+    answer = build_case_index(case).entries_by_id[plan.answer.utterance_id] if plan.answer else None
     return (
         plan.reaction_kind in AUTHORED_ONLY_REACTIONS
         or plan.scene_event is not None

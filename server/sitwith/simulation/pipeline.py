@@ -1,5 +1,7 @@
 """The entry points of the simulation. Each is pure: the same arguments give the same step."""
 
+from collections.abc import Iterable
+
 from pydantic import BaseModel, ConfigDict
 
 from sitwith.clients.case_schema import Case
@@ -50,6 +52,13 @@ def simulate_turn(case: Case, state: ClientState, text: str) -> SimulationStep:
 def simulate_silence(case: Case, state: ClientState, duration_ms: int) -> SimulationStep:
     analysis = analyze_silence(build_turn_context(case, state))
     return _simulate_reply(case, state, analysis, duration_ms)
+
+
+def warm_up_simulation(cases: Iterable[Case]) -> None:
+    """Load the models and index `cases`, so that no user's first turn has to."""
+    for case in cases:
+        state = start_simulation(case, Approach.INTEGRATIVE, focus_skill=None, seed=0).state
+        simulate_turn(case, state, "Where would you like to start?")
 
 
 def _simulate_reply(

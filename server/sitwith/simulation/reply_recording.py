@@ -28,7 +28,9 @@ SILENCE_KIND_BY_EVENT: dict[SceneEvent | None, SilenceKind] = {
 
 def record_reply(case: Case, state: ClientState, plan: ReplyPlan) -> ClientState:
     index = build_case_index(case)
-    entries = [index.entries_by_id[part.utterance_id] for part in (plan.answer, plan.disclosure) if part]
+    entries = [
+        index.entries_by_id[part.utterance_id] for part in (plan.answer, plan.disclosure) if part
+    ]
     entries = [entry for entry in entries if not _is_lead_in(entry)]
     disclosure_ids = [entry.disclosure.id for entry in entries if entry.disclosure]
     content_ids = _append_distinct(state.recent_content_ids, (entry.id for entry in entries))
@@ -36,13 +38,19 @@ def record_reply(case: Case, state: ClientState, plan: ReplyPlan) -> ClientState
         update={
             "client_turn_count": state.client_turn_count + 1,
             "theme_id": _select_theme(case, state, entries[-1]) if entries else state.theme_id,
-            "last_disclosure_id": disclosure_ids[-1] if disclosure_ids else state.last_disclosure_id,
-            "mentioned_people": _append_distinct(state.mentioned_people, index.find_people(plan.text)),
+            "last_disclosure_id": disclosure_ids[-1]
+            if disclosure_ids
+            else state.last_disclosure_id,
+            "mentioned_people": _append_distinct(
+                state.mentioned_people, index.find_people(plan.text)
+            ),
             "spoken_utterance_ids": _append_distinct(
                 state.spoken_utterance_ids, (part.utterance_id for part in plan.parts)
             ),
             "recent_content_ids": content_ids[-RECENT_CONTENT_COUNT:],
-            "recent_client_texts": (*state.recent_client_texts, plan.text)[-RECENT_CLIENT_TEXT_COUNT:],
+            "recent_client_texts": (*state.recent_client_texts, plan.text)[
+                -RECENT_CLIENT_TEXT_COUNT:
+            ],
         }
     )
     for entry in entries:
@@ -61,8 +69,8 @@ def _append_distinct(items: tuple[str, ...], new_items: Iterable[str]) -> tuple[
 
 
 def _select_theme(case: Case, state: ClientState, entry: Entry) -> str:
-    """An entry that belongs to no theme leads into the theme whose cues it holds."""
-    text = " ".join(utterance.text for utterance in entry.root.utterance.iterate_chain())
+    """An entry that belongs to no theme leads into the theme whose cues the exchange holds."""
+    text = " ".join((*state.recent_user_texts[-1:], entry.root.utterance.text))
     return entry.theme_id or build_case_index(case).select_theme(text, state.theme_id, 2)
 
 

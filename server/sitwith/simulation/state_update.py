@@ -21,6 +21,17 @@ EMPATHY_GAIN = 0.08
 ACCURACY_GAIN = 0.06
 SKILL_GAIN = 0.045
 SMALL_GAIN = 0.025
+# The trust that can be earned by turns that would suit any client.
+GOODWILL_LIMIT = 0.55
+# Above this, gains are halved.
+HIGH_TRUST = 0.72
+REFLECTING_TAGS = (SkillTag.PARAPHRASE, SkillTag.EMPATHIC_REFLECTION, SkillTag.SUMMARY)
+ATTENTIVE_TAGS = (
+    SkillTag.IMMEDIACY,
+    SkillTag.TECHNIQUE,
+    SkillTag.VALIDATION,
+    SkillTag.INTERPRETATION,
+)
 TRUST_LOSS_BY_ERROR = {
     SkillErrorCode.JUDGEMENTAL_LANGUAGE: 0.2,
     SkillErrorCode.DEFENSIVE_RESPONSE: 0.15,
@@ -61,8 +72,12 @@ def update_client_state(
         else _compute_trust_change(state, analysis)
     )
     trust_change *= temperament.trust_gain if trust_change > 0 else temperament.trust_loss
+    if trust_change > 0 and state.trust_level > HIGH_TRUST:
+        trust_change /= 2
 
-    misstep = max((MISSTEP_SCORE_BY_ERROR.get(code, 0) for code in analysis.skill_error_codes), default=0)
+    misstep = max(
+        (MISSTEP_SCORE_BY_ERROR.get(code, 0) for code in analysis.skill_error_codes), default=0
+    )
     recovery = MISSTEP_RECOVERY if trust_change > 0 else 0
     misstep_score = max(0, state.misstep_score + misstep * temperament.trust_loss - recovery)
     starts_rupture = misstep > 0 and (misstep_score >= 1 or state.is_ruptured)
@@ -93,30 +108,35 @@ def _compute_trust_change(state: ClientState, analysis: TurnAnalysis) -> float:
     is_only_stock_phrase = analysis.is_stock_phrase and not analysis.question_text
     if is_only_stock_phrase or analysis.is_repeated_phrase or analysis.jargon_terms:
         return 0
-    return max(_compute_reflection_gain(analysis), _compute_skill_gain(state, analysis))
+    return max(_compute_reflection_gain(state, analysis), _compute_skill_gain(state, analysis))
 
 
-def _compute_reflection_gain(analysis: TurnAnalysis) -> float:
+def _compute_reflection_gain(state: ClientState, analysis: TurnAnalysis) -> float:
     if analysis.accuracy >= ACCURATE_REFLECTION:
         names_feeling = analysis.emotion_match in (EmotionMatch.EXACT, EmotionMatch.NEAR)
         return EMPATHY_GAIN if names_feeling else ACCURACY_GAIN
-    return SKILL_GAIN if analysis.accuracy >= PARTLY_ACCURATE_REFLECTION else 0
+    if analysis.accuracy >= PARTLY_ACCURATE_REFLECTION:
+        return SKILL_GAIN
+    # Accuracy cannot be seen in a metaphor. The benefit of the doubt never unlocks a core belief.
+    is_attempt = analysis.skill_tag in REFLECTING_TAGS and not analysis.is_emotion_list
+    has_errors = bool(analysis.skill_error_codes)
+    return SMALL_GAIN if is_attempt and not has_errors and state.trust_level < GOODWILL_LIMIT else 0
 
 
 def _compute_skill_gain(state: ClientState, analysis: TurnAnalysis) -> float:
     needs_repair = state.is_ruptured or state.misstep_score > 0
     if needs_repair and analysis.repair_quality in REPAIRING_QUALITIES:
         return EMPATHY_GAIN
+    is_open_question = analysis.question_form is QuestionForm.OPEN
+    is_fitting = analysis.relevance >= PARTLY_ACCURATE_REFLECTION or bool(analysis.technique_kind)
     if (
-        analysis.question_form is QuestionForm.OPEN
+        (is_open_question and is_fitting)
         or analysis.risk_question_kind is RiskQuestionKind.DIRECT
         or OpeningElement.CONFIDENTIALITY in analysis.opening_elements
     ):
         return SKILL_GAIN
-    is_attentive = analysis.has_tag(SkillTag.IMMEDIACY, SkillTag.TECHNIQUE) or (
-        analysis.has_tag(SkillTag.VALIDATION, SkillTag.INTERPRETATION) and analysis.relevance > 0
-    )
-    return SMALL_GAIN if is_attentive else 0
+    is_attentive = is_open_question or analysis.has_tag(*ATTENTIVE_TAGS)
+    return SMALL_GAIN if is_attentive and (is_fitting or state.trust_level < GOODWILL_LIMIT) else 0
 
 
 def _compute_silence_trust_change(case: Case, state: ClientState, silence_ms: int) -> float:

@@ -7,21 +7,25 @@ to the words that the question shares with the entry. About 1 is a confident mat
 from collections.abc import Iterator
 from typing import NamedTuple
 
+from sitwith.clients.utterance_schema import DisclosureLevel
 from sitwith.simulation.case_entries import Entry, EntryKind
 from sitwith.simulation.planning.context import PlanningContext
 from sitwith.simulation.planning.follow_up_matching import match_example_questions
 from sitwith.simulation.planning.sentence_intents import Question
-from sitwith.turn_analysis.intents.taxonomy import IntentGroup
+from sitwith.turn_analysis.intents.classifier import find_cued_intents
+from sitwith.turn_analysis.intents.taxonomy import IntentGroup, load_intents
 
 MINIMUM_ANSWER_SCORE = 0.45
 MINIMUM_INTENT_CONFIDENCE = 0.25
 FALLBACK_INTENT_WEIGHT = 0.6
+UNEXPECTED_INTENT_WEIGHT = 0.35
 QUESTION_OVERLAP_WEIGHT = 0.45
 TURN_OVERLAP_WEIGHT = 0.15
 # An entry that shares only words with the question needs about two rare ones.
 TEXT_ONLY_WEIGHT = 0.15
 # The elaboration of an answer that was already given, when its intent recurs.
 REPEATED_ANSWER_WEIGHT = 0.7
+OLD_ANSWER_WEIGHT = 0.45
 # How far the elaboration of the last utterance serves as the answer to each intent.
 ELABORATION_WEIGHTS = {
     "clarification": 1.25,
@@ -33,8 +37,9 @@ ELABORATION_WEIGHTS = {
     "detail": 0.6,
 }
 # By how many utterances ago the disclosure was last under discussion.
-FOLLOW_UP_WEIGHTS = (1.3, 0.95, 0.75, 0.7)
+FOLLOW_UP_WEIGHTS = (1.3, 0.8, 0.7, 0.6)
 OLD_FOLLOW_UP_WEIGHT = 0.55
+OFF_SUBJECT_WEIGHT = 0.65
 
 
 class ScoredEntry(NamedTuple):
@@ -52,6 +57,7 @@ def retrieve_answer(context: PlanningContext, question: Question) -> ScoredEntry
         *_score_follow_ups(context, question, intent_weights),
         *_score_elaboration(context, question, intent_weights),
         *_score_theme_opening(context, question, intent_weights),
+        *_score_specific_answers(context, question),
         *_score_shared_words(context, question, question_overlaps),
     )
     scored_entries = (
@@ -62,20 +68,37 @@ def retrieve_answer(context: PlanningContext, question: Question) -> ScoredEntry
             entry,
         )
         for score, entry in candidates
-        if score > 0 and context.is_pending(entry)
+        if score > 0 and _is_available(context, entry)
     )
     best = max(scored_entries, key=lambda item: item.score, default=None)
     return best if best and best.score >= MINIMUM_ANSWER_SCORE else None
 
 
+def _is_available(context: PlanningContext, entry: Entry) -> bool:
+    """A question can reach a factual disclosure out of its order."""
+    if entry.kind is EntryKind.DISCLOSURE and entry.level is DisclosureLevel.FACTUAL:
+        return entry.id not in context.spoken_ids
+    return context.is_pending(entry)
+
+
 def _weigh_intents(context: PlanningContext, question: Question) -> dict[str, float]:
+    # A fact stands in for another intent only if its subject has just been mentioned.
+    cued_ids = find_cued_intents(f"{context.state.previous_client_text or ''} {question.text}")
     weights: dict[str, float] = {}
     for intent, confidence in question.matches:
         if confidence < MINIMUM_INTENT_CONFIDENCE or intent.group is IntentGroup.RISK:
             continue
-        weights[intent.id] = max(weights.get(intent.id, 0), confidence)
-        for fallback_id in intent.fallbacks:
-            weights.setdefault(fallback_id, confidence * FALLBACK_INTENT_WEIGHT)
+        weight = confidence * (1 if context.is_expected(intent) else UNEXPECTED_INTENT_WEIGHT)
+        weights[intent.id] = max(weights.get(intent.id, 0), weight)
+        for fallback in (load_intents()[key] for key in intent.fallbacks):
+            if (
+                fallback.group is not IntentGroup.FACT
+                or not fallback.cues
+                or fallback.id in cued_ids
+            ):
+                weights[fallback.id] = max(
+                    weights.get(fallback.id, 0), weight * FALLBACK_INTENT_WEIGHT
+                )
     return weights
 
 
@@ -88,7 +111,9 @@ def _score_intent_answers(
             yield ScoredEntry(score, entry)
             if entry.utterance.elaboration:
                 elaboration = context.get_entry(entry.utterance.elaboration)
-                yield ScoredEntry(score * REPEATED_ANSWER_WEIGHT, elaboration)
+                is_current = entry is context.current_entry
+                weight = REPEATED_ANSWER_WEIGHT if is_current else OLD_ANSWER_WEIGHT
+                yield ScoredEntry(score * weight, elaboration)
 
 
 def _weigh_subject(context: PlanningContext, question: Question, entry: Entry) -> float:
@@ -109,7 +134,9 @@ def _score_follow_ups(
     theme_disclosures = context.case.themes[question.theme_id].disclosures
     weights = {item.id: OLD_FOLLOW_UP_WEIGHT for item in theme_disclosures}
     is_new_subject = question.theme_id != context.state.theme_id
-    for entry, weight in reversed(list(zip(context.recent_entries, FOLLOW_UP_WEIGHTS, strict=False))):
+    for entry, weight in reversed(
+        list(zip(context.recent_entries, FOLLOW_UP_WEIGHTS, strict=False))
+    ):
         if entry.disclosure:
             weights[entry.disclosure.id] = min(weight, 0.8) if is_new_subject else weight
     for disclosure_id, weight in weights.items():
@@ -123,14 +150,19 @@ def _score_follow_ups(
 def _score_elaboration(
     context: PlanningContext, question: Question, intent_weights: dict[str, float]
 ) -> Iterator[ScoredEntry]:
-    if question.theme_id != context.state.theme_id:
+    entry = context.current_entry
+    if not (entry and entry.utterance.elaboration) or question.theme_id != context.state.theme_id:
         return
     score = max(
-        weight * intent_weights.get(intent_id, 0) for intent_id, weight in ELABORATION_WEIGHTS.items()
+        weight * intent_weights.get(intent_id, 0)
+        for intent_id, weight in ELABORATION_WEIGHTS.items()
     )
-    for entry, recency_weight in zip(context.recent_entries, (1.0, 0.6, 0.5), strict=False):
-        if entry.utterance.elaboration:
-            yield ScoredEntry(score * recency_weight, context.get_entry(entry.utterance.elaboration))
+    # A disclosure has follow-ups for a question that quotes it. An answer has only this.
+    overlap = context.index.measure_overlap(question.text, entry.utterance.text)
+    quotation_bonus = (
+        0 if entry.utterance is entry.disclosure else QUESTION_OVERLAP_WEIGHT * overlap
+    )
+    yield ScoredEntry(score + quotation_bonus, context.get_entry(entry.utterance.elaboration))
 
 
 def _score_theme_opening(
@@ -140,10 +172,21 @@ def _score_theme_opening(
     is_new_subject = question.theme_id != context.state.theme_id
     score = intent_weights.get("elaboration", 0) * (1.1 if is_new_subject else 0.75)
     if not context.has_story_begun:
-        invitation_weight = max(intent_weights.get(key, 0) for key in ("presenting_issue", "agenda"))
-        score = max(score, 1.5 * invitation_weight)
-    for disclosure in context.case.themes[question.theme_id].disclosures:
-        yield ScoredEntry(score, context.get_entry(disclosure))
+        invitation_weight = max(
+            intent_weights.get(key, 0) for key in ("presenting_issue", "agenda")
+        )
+        score = max(score, 1.8 * invitation_weight)
+    if entry := context.find_next_disclosure(question.theme_id):
+        yield ScoredEntry(score, entry)
+
+
+def _score_specific_answers(context: PlanningContext, question: Question) -> Iterator[ScoredEntry]:
+    for entry in context.index.specific_answers:
+        is_on_subject = entry.theme_id in (None, question.theme_id) and (
+            entry.person_name in (None, question.person_name)
+        )
+        similarity = match_example_questions(question, entry.example_questions)
+        yield ScoredEntry(similarity * (1.05 if is_on_subject else OFF_SUBJECT_WEIGHT), entry)
 
 
 def _score_shared_words(
@@ -153,6 +196,8 @@ def _score_shared_words(
         is_topical = entry.kind in (EntryKind.DISCLOSURE, EntryKind.THEME_ANSWER) and (
             entry.theme_id == question.theme_id
         )
-        is_personal = entry.kind is EntryKind.PERSON_ANSWER and entry.person_name == question.person_name
+        is_personal = (
+            entry.kind is EntryKind.PERSON_ANSWER and entry.person_name == question.person_name
+        )
         if is_topical or is_personal:
             yield ScoredEntry(TEXT_ONLY_WEIGHT * overlap, entry)

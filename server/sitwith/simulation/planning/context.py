@@ -1,15 +1,19 @@
 """What every planning rule needs to know about the current turn."""
 
+import re
 from dataclasses import dataclass
 from functools import cached_property
 
 from sitwith.clients.case_schema import Case
-from sitwith.clients.utterance_schema import Utterance
+from sitwith.clients.utterance_schema import Disclosure, Utterance
 from sitwith.core.enums import SkillErrorCode
 from sitwith.simulation.case_entries import Entry, EntryKind
 from sitwith.simulation.case_index import CaseIndex, build_case_index
 from sitwith.simulation.client_state import ClientState, RiskState
+from sitwith.turn_analysis.intents.taxonomy import Intent
 from sitwith.turn_analysis.schemas import TurnAnalysis
+
+INTRODUCTION_PATTERN = "i['’]?m|i am|name is|name['’]?s|call me"
 
 
 @dataclass(frozen=True)
@@ -26,7 +30,10 @@ class PlanningContext:
 
     @cached_property
     def text(self) -> str:
-        return " ".join(sentence.text for sentence in self.analysis.sentences)
+        """The turn, less the user's own name, which may also be that of someone in the case."""
+        text = " ".join(sentence.text for sentence in self.analysis.sentences)
+        names = "|".join(map(re.escape, self.case.people))
+        return re.sub(rf"\b(?:{INTRODUCTION_PATTERN}) (?:{names})\b", "", text, flags=re.IGNORECASE)
 
     @cached_property
     def spoken_ids(self) -> frozenset[str]:
@@ -66,17 +73,38 @@ class PlanningContext:
     def can_speak(self, entry: Entry) -> bool:
         return self.is_pending(entry) and self.is_unlocked(entry)
 
+    def is_expected(self, intent: Intent) -> bool:
+        """Return whether the exercise that `intent` continues, if there is one, has begun."""
+        entries = (entry for key in intent.follows for entry in self.index.get_answers(key))
+        return not intent.follows or any(entry.id in self.spoken_ids for entry in entries)
+
+    def find_next_disclosure(self, theme_id: str) -> Entry | None:
+        """Return the disclosure after the furthest one told, or else one that was skipped."""
+        entries = [self.get_entry(item) for item in self.case.themes[theme_id].disclosures]
+        return next(filter(self.is_pending, reversed(entries)), None)
+
+    def find_preceding_disclosure(self, entry: Entry | None) -> Disclosure | None:
+        """Return the disclosure under discussion, if `entry` is the next one in its theme."""
+        if not (entry and entry.kind is EntryKind.DISCLOSURE and entry.previous):
+            return None
+        disclosure = self.current_entry.disclosure if self.current_entry else None
+        return disclosure if disclosure is entry.previous.disclosure else None
+
     def find_answer(self, intent_id: str) -> Entry | None:
         """Return the next unspoken answer to an intent: the current theme's, or else the case's."""
         for entry in self.index.get_answers(intent_id):
             is_general = entry.kind in (EntryKind.GENERAL_ANSWER, EntryKind.RISK_ANSWER)
-            is_topical = entry.kind is EntryKind.THEME_ANSWER and entry.theme_id == self.state.theme_id
+            is_topical = (
+                entry.kind is EntryKind.THEME_ANSWER and entry.theme_id == self.state.theme_id
+            )
             if (is_general or is_topical) and self.is_pending(entry):
                 return entry
         return None
 
     def _is_trusted_with(self, entry: Entry) -> bool:
         # A small fall in trust does not lock a disclosure that is already under discussion.
-        is_under_discussion = entry.disclosure is not None and entry.disclosure.id in self.spoken_ids
+        is_under_discussion = (
+            entry.disclosure is not None and entry.disclosure.id in self.spoken_ids
+        )
         is_open = is_under_discussion and not self.state.is_guarded
         return is_open or self.state.is_unlocked(entry.level)

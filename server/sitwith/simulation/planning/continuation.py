@@ -7,23 +7,24 @@ from sitwith.simulation.planning.context import PlanningContext
 
 OVERLAP_WEIGHT = 0.5
 # What the client would say next if the user's words gave no direction.
-ANSWER_ELABORATION_PRIOR = 0.9
+ELABORATION_PRIOR = 0.8
 NEXT_DISCLOSURE_PRIOR = 0.6
-DISCLOSURE_ELABORATION_PRIOR = 0.48
-FEELING_PRIOR = 0.42
+DEFERRED_ELABORATION_PRIOR = 0.45
+FOLLOW_UP_PRIOR = 0.36
 THEME_ANSWER_PRIOR = 0.27
 OTHER_THEME_PRIOR = 0.22
-# The factor for each utterance that has been spoken since the one being continued.
-RECENCY_DECAY = 0.7
+PRESSING_ON_TRUST = 0.5
 THEME_CUE_BONUS = 0.12
-# Theme answers that make sense without their question, in order of preference.
+# Answers that make sense without their question, in order of preference.
+VOLUNTEERED_FOLLOW_UPS = ("feeling", "meaning", "thought")
 VOLUNTEERED_INTENTS = ("impact", "example", "meaning", "thought", "wish", "others_view", "function")
 
 
 def select_continuation(context: PlanningContext) -> Entry | None:
     """Return the unlocked utterance that follows best from the talk so far and the user's words."""
     if not context.has_story_begun:
-        return context.get_entry(next(iter(context.case.themes.values())).disclosures[0])
+        presenting_theme_id = next(iter(context.case.themes))
+        return select_elaboration(context) or context.find_next_disclosure(presenting_theme_id)
     overlaps = context.index.search(context.text)
     candidates = (*_list_local_candidates(context), *_list_theme_candidates(context))
     scores = {
@@ -36,7 +37,7 @@ def select_continuation(context: PlanningContext) -> Entry | None:
 
 def select_elaboration(context: PlanningContext) -> Entry | None:
     """Return more about the very thing that the client last said, if there is any."""
-    candidates = (entry for entry, prior in _list_local_candidates(context) if prior >= FEELING_PRIOR)
+    candidates = (entry for entry, _ in _list_local_candidates(context))
     return next(filter(context.can_speak, candidates), None)
 
 
@@ -44,28 +45,35 @@ def changes_subject(context: PlanningContext, entry: Entry | None) -> bool:
     """Return whether `entry` opens a theme that neither speaker has led up to."""
     if entry is None or entry.theme_id in (None, context.state.theme_id):
         return False
-    return context.has_story_begun and entry.theme_id not in context.index.count_theme_cues(context.text)
+    return context.has_story_begun and entry.theme_id not in context.index.count_theme_cues(
+        context.text
+    )
 
 
 def _list_local_candidates(context: PlanningContext) -> Iterator[tuple[Entry, float]]:
-    for age, entry in enumerate(context.recent_entries):
-        recency = RECENCY_DECAY**age * (1 if age == 0 or entry.theme_id == context.state.theme_id else 0.4)
-        if entry.utterance.elaboration:
-            is_thread = entry.root.kind is EntryKind.DISCLOSURE
-            prior = DISCLOSURE_ELABORATION_PRIOR if is_thread or age else ANSWER_ELABORATION_PRIOR
-            yield context.get_entry(entry.utterance.elaboration), prior * recency
-        if entry.disclosure and "feeling" in entry.disclosure.follow_ups:
-            yield context.get_entry(entry.disclosure.follow_ups["feeling"]), FEELING_PRIOR * recency
+    """An elaboration makes sense only straight after its utterance. A follow-up stands alone."""
+    entry = context.current_entry
+    if entry and entry.utterance.elaboration:
+        # A client who is ready for the core belief presses on towards it.
+        is_pressing_on = entry.kind is EntryKind.DISCLOSURE and (
+            context.state.trust_level >= PRESSING_ON_TRUST
+        )
+        prior = DEFERRED_ELABORATION_PRIOR if is_pressing_on else ELABORATION_PRIOR
+        yield context.get_entry(entry.utterance.elaboration), prior
+    follow_ups = entry.disclosure.follow_ups if entry and entry.disclosure else {}
+    for intent_id in VOLUNTEERED_FOLLOW_UPS:
+        if intent_id in follow_ups:
+            yield context.get_entry(follow_ups[intent_id]), FOLLOW_UP_PRIOR
 
 
 def _list_theme_candidates(context: PlanningContext) -> Iterator[tuple[Entry, float]]:
     cue_counts = context.index.count_theme_cues(context.text)
     current_theme_id = context.index.select_theme(context.text, context.state.theme_id, 2)
-    for theme_id, theme in context.case.themes.items():
+    for theme_id in context.case.themes:
         other_prior = OTHER_THEME_PRIOR + THEME_CUE_BONUS * min(cue_counts[theme_id], 2)
         prior = NEXT_DISCLOSURE_PRIOR if theme_id == current_theme_id else other_prior
-        for disclosure in theme.disclosures:
-            yield context.get_entry(disclosure), prior
+        if next_disclosure := context.find_next_disclosure(theme_id):
+            yield next_disclosure, prior
 
     # Each answer that has been given makes it likelier that the client moves to another theme.
     answers = context.case.themes[current_theme_id].answers

@@ -4,6 +4,7 @@ from collections.abc import Mapping
 from dataclasses import dataclass, field
 
 from sitwith.clients.reaction_kind import ReactionKind
+from sitwith.clients.utterance_schema import Utterance
 from sitwith.simulation.case_entries import Entry
 from sitwith.simulation.reply_plan import SceneEvent
 
@@ -11,8 +12,8 @@ from sitwith.simulation.reply_plan import SceneEvent
 @dataclass(frozen=True)
 class ReplyDraft:
     reaction_kind: ReactionKind | None = None
-    # The answer to a remark that came before the question. It replaces the reaction.
-    lead_in: Entry | None = None
+    # Words written for this moment, such as a confirmation. They replace those of `reaction_kind`.
+    lead_in: Utterance | None = None
     answer: Entry | None = None
     disclosure: Entry | None = None
     scene_event: SceneEvent | None = None

@@ -33,7 +33,9 @@ def draft_reply_by_form(context: PlanningContext, question: Question) -> ReplyDr
         label = context.case.themes[question.theme_id].label
         return ReplyDraft(ReactionKind.ASK_BACK, placeholders={"subject": label})
     disclosure = select_elaboration(context) or select_continuation(context)
-    return ReplyDraft(ReactionKind.UNSURE if context.has_story_begun else None, disclosure=disclosure)
+    return ReplyDraft(
+        ReactionKind.UNSURE if context.has_story_begun else None, disclosure=disclosure
+    )
 
 
 def _draft_yes_or_no(context: PlanningContext, question: Question) -> ReplyDraft:

@@ -3,7 +3,7 @@
 from dataclasses import replace
 
 from sitwith.clients.reaction_kind import ReactionKind
-from sitwith.clients.utterance_schema import DisclosureLevel
+from sitwith.clients.utterance_schema import DisclosureLevel, Utterance
 from sitwith.core.enums import SkillErrorCode
 from sitwith.simulation.case_entries import Entry, EntryKind
 from sitwith.simulation.planning.answer_retrieval import retrieve_answer
@@ -16,7 +16,9 @@ from sitwith.simulation.planning.statement_replies import draft_remark_reply, fi
 from sitwith.turn_analysis.intents.taxonomy import IntentGroup
 
 # After a remark, these questions only ask for a response to it: "What do you make of that?"
-RESPONSE_INTENTS = frozenset({None, "check", "proposal", "hypothesis", "reflection", "meaning", "cause"})
+RESPONSE_INTENTS = frozenset(
+    {None, "check", "proposal", "hypothesis", "reflection", "meaning", "cause"}
+)
 # The form of these questions decides the reply, unless an answer matches very well.
 FORM_INTENTS = frozenset({"check", "proposal", "hypothesis", "reflection"})
 FORM_OVERRIDE_SCORE = 0.95
@@ -38,7 +40,9 @@ def draft_question_reply(context: PlanningContext) -> ReplyDraft | None:
     draft = _draft_answer(context, questions)
     if draft is None and lead_in and questions[0].intent_id in ("check", "proposal"):
         return ReplyDraft(lead_in=lead_in)
-    draft = draft or draft_remark_reply(context, remarks) or draft_reply_by_form(context, questions[0])
+    draft = (
+        draft or draft_remark_reply(context, remarks) or draft_reply_by_form(context, questions[0])
+    )
     return draft if draft.reaction_kind else _add_reaction(context, draft, lead_in)
 
 
@@ -46,8 +50,12 @@ def _draft_answer(context: PlanningContext, questions: list[Question]) -> ReplyD
     candidates = []
     for position, question in enumerate(questions):
         answer = retrieve_answer(context, question)
-        if answer and (question.intent_id not in FORM_INTENTS or answer.score >= FORM_OVERRIDE_SCORE):
-            candidates.append((answer.score * EARLIER_QUESTION_WEIGHT**position, question, answer.entry))
+        if answer and (
+            question.intent_id not in FORM_INTENTS or answer.score >= FORM_OVERRIDE_SCORE
+        ):
+            candidates.append(
+                (answer.score * EARLIER_QUESTION_WEIGHT**position, question, answer.entry)
+            )
     if not candidates:
         return None
     _, question, entry = max(candidates, key=lambda candidate: candidate[0])
@@ -66,7 +74,9 @@ def _find_core_belief(context: PlanningContext, question: Question) -> Entry | N
         return None
     for disclosure in context.case.themes[question.theme_id].disclosures:
         entry = context.get_entry(disclosure)
-        is_untold = entry.level is DisclosureLevel.CORE_BELIEF and entry.id not in context.spoken_ids
+        is_untold = (
+            entry.level is DisclosureLevel.CORE_BELIEF and entry.id not in context.spoken_ids
+        )
         if is_untold and context.is_unlocked(entry):
             return entry
     return None
@@ -76,11 +86,15 @@ def _is_asked_again(context: PlanningContext, question: Question, entry: Entry) 
     """A probe such as "How did that feel?" can recur about something new. A fact cannot."""
     was_answered = entry.previous is not None and entry.root.intent_id == question.intent_id
     is_fact = question.matches[0].intent.group is IntentGroup.FACT
-    is_old_fact = is_fact and entry.kind is EntryKind.ELABORATION and entry.root not in context.recent_entries
+    is_old_fact = (
+        is_fact and entry.kind is EntryKind.ELABORATION and entry.root not in context.recent_entries
+    )
     return was_answered and (context.analysis.is_repeated_phrase or is_old_fact)
 
 
-def _add_reaction(context: PlanningContext, draft: ReplyDraft, lead_in: Entry | None) -> ReplyDraft:
+def _add_reaction(
+    context: PlanningContext, draft: ReplyDraft, lead_in: Utterance | None
+) -> ReplyDraft:
     """Acknowledge whatever else the turn did before its question."""
     if lead_in:
         return replace(draft, lead_in=lead_in)

@@ -1,9 +1,9 @@
-"""Replies to a reflection, a summary or an interpretation: a reaction, and then the client goes on."""
+"""Replies to a reflection, a summary or an interpretation: a reaction and a continuation."""
 
 from sitwith.clients.reaction_kind import ReactionKind
-from sitwith.clients.utterance_schema import DisclosureLevel
+from sitwith.clients.utterance_schema import DisclosureLevel, Utterance
 from sitwith.core.enums import SkillErrorCode, SkillTag
-from sitwith.simulation.case_entries import EntryKind
+from sitwith.simulation.case_entries import Entry, EntryKind
 from sitwith.simulation.planning.context import PlanningContext
 from sitwith.simulation.planning.continuation import (
     changes_subject,
@@ -15,9 +15,13 @@ from sitwith.simulation.state_update import ACCURATE_REFLECTION, PARTLY_ACCURATE
 from sitwith.turn_analysis.emotions import match_emotions
 from sitwith.turn_analysis.enums import EmotionMatch, ReflectionDepth
 from sitwith.turn_analysis.normalization import stem_word, stem_words, tokenize
+from sitwith.turn_analysis.overlap import count_links
 
 # Emotion words with these endings can be said back on their own: "Exhausting. Yes."
 ECHOED_SUFFIXES = ("ed", "ing", "ful", "less", "ous", "ly", "alone", "sad", "numb", "stuck", "ty")
+REFLECTION_TAGS = (SkillTag.PARAPHRASE, SkillTag.EMPATHIC_REFLECTION)
+MINIMUM_SUMMARY_WORD_COUNT = 28
+MINIMUM_CONFIRMATION_LINK_COUNT = 2
 
 
 def draft_reflection_reply(context: PlanningContext) -> ReplyDraft:
@@ -28,10 +32,14 @@ def draft_reflection_reply(context: PlanningContext) -> ReplyDraft:
     disclosure = select_continuation(context)
     if changes_subject(context, disclosure):
         return ReplyDraft(ReactionKind.THEME_CHANGE, disclosure=disclosure)
+    if confirmation := _find_confirmation(context, disclosure):
+        return ReplyDraft(_select_agreement(context), lead_in=confirmation, disclosure=disclosure)
     if feeling := _find_newly_named_feeling(context):
         return ReplyDraft(
             ReactionKind.EMOTION_CONFIRMED, disclosure=disclosure, placeholders={"feeling": feeling}
         )
+    if _goes_straight_on(context, disclosure):
+        return ReplyDraft(disclosure=disclosure)
     return ReplyDraft(_select_agreement(context), disclosure=disclosure)
 
 
@@ -51,16 +59,39 @@ def draft_correction(context: PlanningContext) -> ReplyDraft | None:
     )
 
 
+def _find_confirmation(context: PlanningContext, entry: Entry | None) -> Utterance | None:
+    """Return the confirmation of the disclosure being left, if that is what the user reflected."""
+    disclosure = context.find_preceding_disclosure(entry)
+    if disclosure is None or disclosure.confirmation is None:
+        return None
+    link_count = count_links(
+        context.text, f"{disclosure.confirmation.text} {disclosure.reflection}"
+    )
+    return disclosure.confirmation if link_count >= MINIMUM_CONFIRMATION_LINK_COUNT else None
+
+
+def _goes_straight_on(context: PlanningContext, entry: Entry | None) -> bool:
+    """People do not say yes to every reflection. Every other time they only enlarge on it."""
+    analysis = context.analysis
+    is_plain_reflection = analysis.skill_tag in REFLECTION_TAGS and not analysis.question_text
+    is_elaboration = entry is not None and entry.kind is EntryKind.ELABORATION
+    return is_plain_reflection and is_elaboration and context.state.client_turn_count % 2 == 0
+
+
 def _follows_core_belief(context: PlanningContext) -> bool:
     entry = context.current_entry
-    return bool(entry and entry.kind is EntryKind.DISCLOSURE and entry.level is DisclosureLevel.CORE_BELIEF)
+    return bool(
+        entry and entry.kind is EntryKind.DISCLOSURE and entry.level is DisclosureLevel.CORE_BELIEF
+    )
 
 
 def _find_newly_named_feeling(context: PlanningContext) -> str | None:
     """Return a word of the user's that names the client's feeling before the client has."""
     spoken_stems = set(stem_words(tokenize(" ".join(context.state.recent_client_texts))))
     for emotion in context.analysis.emotions:
-        is_accurate = match_emotions([emotion], context.analysis.client_emotions) is EmotionMatch.EXACT
+        is_accurate = (
+            match_emotions([emotion], context.analysis.client_emotions) is EmotionMatch.EXACT
+        )
         can_echo = emotion.word.isalpha() and emotion.word.endswith(ECHOED_SUFFIXES)
         if is_accurate and can_echo and stem_word(emotion.word) not in spoken_stems:
             return emotion.word
@@ -69,7 +100,7 @@ def _find_newly_named_feeling(context: PlanningContext) -> str | None:
 
 def _select_agreement(context: PlanningContext) -> ReactionKind:
     analysis = context.analysis
-    if analysis.skill_tag is SkillTag.SUMMARY:
+    if analysis.skill_tag is SkillTag.SUMMARY and analysis.word_count >= MINIMUM_SUMMARY_WORD_COUNT:
         return ReactionKind.SUMMARY_AGREEMENT
     if analysis.skill_tag is SkillTag.INTERPRETATION:
         if context.state.is_guarded:
@@ -77,7 +108,10 @@ def _select_agreement(context: PlanningContext) -> ReactionKind:
         return ReactionKind.INTERPRETATION_CONSIDERED
     if analysis.is_stock_phrase:
         return ReactionKind.GUARDED_AGREEMENT
-    if max(analysis.accuracy, analysis.relevance) < PARTLY_ACCURATE_REFLECTION:
+    is_guess = (
+        analysis.question_text is not None and analysis.relevance < PARTLY_ACCURATE_REFLECTION
+    )
+    if is_guess or context.has_error(SkillErrorCode.INACCURATE_REFLECTION):
         return ReactionKind.PARTIAL_AGREEMENT
     if context.state.is_guarded:
         return ReactionKind.GUARDED_AGREEMENT

@@ -36,7 +36,9 @@ def draft_risk_reply(context: PlanningContext) -> ReplyDraft | None:
         return ReplyDraft(answer=_select_answer(context, risk.denials))
     if is_undisclosed and intent_id not in INDEPENDENT_INTENTS:
         intent_id = "risk_suicide"
-    answered_id = next(key for key in (intent_id, *load_intents()[intent_id].fallbacks) if key in risk.answers)
+    answered_id = next(
+        key for key in (intent_id, *load_intents()[intent_id].fallbacks) if key in risk.answers
+    )
     return ReplyDraft(answer=_select_answer(context, risk.answers[answered_id]))
 
 

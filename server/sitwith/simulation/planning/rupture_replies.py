@@ -27,7 +27,9 @@ def draft_rupture_reply(context: PlanningContext) -> ReplyDraft | None:
         case RuptureState.REPAIRED if has_changed:
             if entry := _find_scene_entry(context, scene.after_repair):
                 return ReplyDraft(disclosure=entry)
-            return ReplyDraft(ReactionKind.RUPTURE_REPAIRED, disclosure=select_continuation(context))
+            return ReplyDraft(
+                ReactionKind.RUPTURE_REPAIRED, disclosure=select_continuation(context)
+            )
         case _:
             return None
 

@@ -20,7 +20,9 @@ LATEST_EVENT_TURN = 3
 EARLIEST_SECOND_EVENT_TURN = 6
 LATEST_SECOND_EVENT_TURN = 7
 WAITING_INTENTS = frozenset({"take_your_time", "presence", "no_pressure"})
-NAMING_INTENTS = frozenset({"notice_quiet", "notice_body", "notice_avoidance", "present_awareness", "between_us"})
+NAMING_INTENTS = frozenset(
+    {"notice_quiet", "notice_body", "notice_avoidance", "present_awareness", "between_us"}
+)
 
 
 def get_scene_opener(case: Case, focus_skill: FocusSkill | None) -> Disclosure | None:
@@ -86,7 +88,9 @@ def _get_event(context: PlanningContext) -> tuple[SceneEvent, Disclosure]:
         case FocusSkill.RUPTURE:
             return SceneEvent.RUPTURE, scenes.rupture.event
         case FocusSkill.INTERVENTION:
-            return SceneEvent.INTERVENTION_MATERIAL, scenes.intervention.events[context.state.approach]
+            return SceneEvent.INTERVENTION_MATERIAL, scenes.intervention.events[
+                context.state.approach
+            ]
         case _:
             return SceneEvent.LAST_MINUTE_DISCLOSURE, scenes.ending.event
 
@@ -104,9 +108,12 @@ def _draft_opening_reply(context: PlanningContext) -> ReplyDraft | None:
         or "confidentiality" in _find_intent_ids(context)
     )
     if explains_confidentiality:
-        lead_in = context.get_entry(scene.after_explanation)
-        return replace(ReplyDraft() if question_reply.reaction_kind else question_reply, lead_in=lead_in)
-    if context.state.trust_level > context.previous_state.trust_level and context.analysis.relevance:
+        draft = ReplyDraft() if question_reply.reaction_kind else question_reply
+        return replace(draft, lead_in=scene.after_explanation)
+    if (
+        context.state.trust_level > context.previous_state.trust_level
+        and context.analysis.relevance
+    ):
         return None
     return ReplyDraft(answer=context.get_entry(scene.after_evasion))
 
@@ -126,7 +133,9 @@ def _draft_disengaged_reply(context: PlanningContext) -> ReplyDraft | None:
     if is_named or context.analysis.has_tag(SkillTag.IMMEDIACY, SkillTag.RUPTURE_REPAIR):
         return ReplyDraft(disclosure=context.get_entry(scene.after_naming))
     entry = next(filter(context.is_pending, map(context.get_entry, scene.still_disengaged)), None)
-    return entry and ReplyDraft(disclosure=entry, scene_event=SceneEvent.DISENGAGED_SILENCE)
+    if entry is None:
+        return None
+    return ReplyDraft(disclosure=entry, scene_event=SceneEvent.DISENGAGED_SILENCE)
 
 
 def _draft_last_minute_reply(context: PlanningContext) -> ReplyDraft | None:

@@ -3,16 +3,20 @@
 import re
 from dataclasses import dataclass
 
+from sitwith.core.enums import SkillTag
 from sitwith.simulation.planning.context import PlanningContext
 from sitwith.turn_analysis.intents.classifier import MINIMUM_CONFIDENCE, IntentMatch, rank_intents
 from sitwith.turn_analysis.intents.question_form import is_indirect_question
 from sitwith.turn_analysis.intents.taxonomy import Intent, IntentGroup
-from sitwith.turn_analysis.normalization import tokenize
+from sitwith.turn_analysis.normalization import normalize_text, stem_words, tokenize
 from sitwith.turn_analysis.schemas import SentenceAnalysis
 
 MINIMUM_REMARK_CONFIDENCE = 0.55
 # Only the end of a very long turn is answered.
 MAXIMUM_SENTENCE_COUNT = 8
+SUBJECT_CHANGE_PATTERN = re.compile(
+    r"\b(?:you mentioned|earlier|back to|(?:ask|talk|think) about|look at|it says|referral)\b"
+)
 PRONOUNS = {"he": "he", "him": "he", "his": "he", "she": "she", "her": "she"}
 
 
@@ -52,11 +56,19 @@ def find_remarks(context: PlanningContext) -> list[Intent]:
         is_remark = intent.group is IntentGroup.REMARK or intent.accepts_statements
         if is_remark and confidence >= MINIMUM_REMARK_CONFIDENCE and not _is_question(sentence):
             remarks.append(intent)
-    return remarks
+    # "We have five minutes left" has the wording of the session's frame, but ends the session.
+    is_ending = context.analysis.has_tag(SkillTag.ENDING)
+    return [intent for intent in remarks if not (is_ending and intent.id == "session_frame")]
 
 
 def _is_question(sentence: SentenceAnalysis) -> bool:
-    return sentence.is_question or is_indirect_question(sentence.text)
+    if sentence.is_question or is_indirect_question(sentence.text):
+        return True
+    # "I wonder whether that is familiar" asks something. "I wonder whether you are sad" reflects.
+    intent, confidence = rank_intents(sentence.text)[0]
+    asks_something = intent.group not in (IntentGroup.FORM, IntentGroup.REMARK)
+    is_wondering = "wonder" in stem_words(tokenize(sentence.text))
+    return is_wondering and asks_something and confidence >= MINIMUM_CONFIDENCE
 
 
 def _rank_intents(context: PlanningContext, text: str) -> tuple[IntentMatch, ...]:
@@ -69,11 +81,15 @@ def _rank_intents(context: PlanningContext, text: str) -> tuple[IntentMatch, ...
 
 def _select_theme(context: PlanningContext, question_text: str) -> str:
     """One cue in the question changes the theme. Elsewhere in the turn it takes two."""
-    turn_theme_id = context.index.select_theme(context.text, context.state.theme_id, 2)
+    names_subject = SUBJECT_CHANGE_PATTERN.search(normalize_text(context.text)) is not None
+    margin = 1 if names_subject else 2
+    turn_theme_id = context.index.select_theme(context.text, context.state.theme_id, margin)
     theme_id = context.index.select_theme(question_text, turn_theme_id, 1)
     # A cue that the client has just used is a quotation, not a change of subject.
     quoted_cue_counts = context.index.count_theme_cues(context.state.previous_client_text or "")
-    is_quotation = quoted_cue_counts[theme_id] >= context.index.count_theme_cues(question_text)[theme_id]
+    is_quotation = (
+        quoted_cue_counts[theme_id] >= context.index.count_theme_cues(question_text)[theme_id]
+    )
     has_theme = context.current_entry is not None and context.current_entry.theme_id is not None
     return turn_theme_id if is_quotation and has_theme else theme_id
 
@@ -83,7 +99,9 @@ def _resolve_person(context: PlanningContext, question_text: str) -> str | None:
         return named_people[0]
     pronouns = {PRONOUNS.get(word) for word in tokenize(question_text)}
     recent_text = " ".join((*context.state.recent_client_texts[-3:], context.text))
-    for name in reversed((*context.state.mentioned_people[-1:], *context.index.find_people(recent_text))):
+    for name in reversed(
+        (*context.state.mentioned_people[-1:], *context.index.find_people(recent_text))
+    ):
         if name in context.case.people and context.case.people[name].pronouns in pronouns:
             return name
     return None

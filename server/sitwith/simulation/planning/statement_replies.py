@@ -1,8 +1,8 @@
 """Replies to a turn that asks nothing."""
 
 from sitwith.clients.reaction_kind import ReactionKind
+from sitwith.clients.utterance_schema import Utterance
 from sitwith.core.enums import SkillTag
-from sitwith.simulation.case_entries import Entry
 from sitwith.simulation.planning.context import PlanningContext
 from sitwith.simulation.planning.continuation import select_continuation, select_elaboration
 from sitwith.simulation.planning.draft import ReplyDraft
@@ -18,6 +18,7 @@ REACTION_BY_TAG = {
     SkillTag.CHALLENGE: ReactionKind.CHALLENGE,
     SkillTag.IMMEDIACY: ReactionKind.IMMEDIACY,
     SkillTag.INFORMATION: ReactionKind.INFORMATION,
+    SkillTag.OPENING: ReactionKind.INFORMATION,
     SkillTag.SELF_DISCLOSURE: ReactionKind.SELF_DISCLOSURE,
     SkillTag.RUPTURE_REPAIR: ReactionKind.APOLOGY,
 }
@@ -42,22 +43,24 @@ def draft_remark_reply(context: PlanningContext, remarks: list[Intent]) -> Reply
     for intent in remarks:
         if not intent.is_lead_in and (entry := context.find_answer(intent.id)):
             is_unlocked = context.is_unlocked(entry)
-            return ReplyDraft(answer=entry) if is_unlocked else ReplyDraft(ReactionKind.THEME_LOCKED)
+            return (
+                ReplyDraft(answer=entry) if is_unlocked else ReplyDraft(ReactionKind.THEME_LOCKED)
+            )
     return None
 
 
-def find_lead_in(context: PlanningContext, remarks: list[Intent]) -> Entry | None:
+def find_lead_in(context: PlanningContext, remarks: list[Intent]) -> Utterance | None:
     """Return the few words that acknowledge a remark. Confidentiality takes precedence."""
     intents = sorted(remarks, key=lambda intent: intent.id != "confidentiality")
     entries = (context.find_answer(intent.id) for intent in intents if intent.is_lead_in)
-    return next(filter(None, entries), None)
+    return next((entry.utterance for entry in entries if entry), None)
 
 
 def _draft_reply_by_tag(context: PlanningContext, remarks: list[Intent]) -> ReplyDraft:
     analysis = context.analysis
     is_reflection = analysis.accuracy >= PARTLY_ACCURATE_REFLECTION
     lead_in = find_lead_in(context, remarks)
-    if lead_in and lead_in.intent_id in CONTRACTING_INTENTS:
+    if lead_in and any(intent.id in CONTRACTING_INTENTS for intent in remarks):
         return ReplyDraft(lead_in=lead_in)
     if lead_in and not is_reflection:
         return ReplyDraft(lead_in=lead_in, disclosure=select_continuation(context))

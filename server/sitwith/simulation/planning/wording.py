@@ -1,4 +1,4 @@
-"""Turns a draft into a plan: picks the reaction's words, fills placeholders and introduces people."""
+"""Turns a draft into a plan: picks the reaction, fills placeholders and introduces people."""
 
 import random
 import re
@@ -45,17 +45,23 @@ ESCALATING_REACTIONS = (ReactionKind.ADVICE, ReactionKind.REASSURANCE, ReactionK
 
 
 def build_plan(context: PlanningContext, draft: ReplyDraft) -> ReplyPlan:
-    reaction = draft.lead_in.utterance if draft.lead_in else _select_reaction(context, draft.reaction_kind)
+    reaction = draft.lead_in or _select_reaction(context, draft.reaction_kind)
     if not (reaction or draft.answer or draft.disclosure):
         draft, reaction = _replace_empty_draft(context, draft)
 
-    utterances = [reaction, *(entry and entry.utterance for entry in (draft.answer, draft.disclosure))]
+    utterances = [
+        reaction,
+        *(entry and entry.utterance for entry in (draft.answer, draft.disclosure)),
+    ]
     texts = [utterance.text if utterance else "" for utterance in utterances]
     texts[0] = _fill_placeholders(texts[0], draft.placeholders)
+    preceding_disclosure = context.find_preceding_disclosure(draft.disclosure)
+    if preceding_disclosure and preceding_disclosure.transition:
+        texts[2] = f"{preceding_disclosure.transition.text} {texts[2]}"
     reaction_text, answer_text, disclosure_text = _introduce_people(context, texts)
     nonverbal_cues = [item.nonverbal_cue for item in utterances if item and item.nonverbal_cue]
     return ReplyPlan(
-        reaction_kind=None if draft.lead_in else draft.reaction_kind,
+        reaction_kind=draft.reaction_kind,
         reaction=reaction and PlannedUtterance(utterance_id=reaction.id, text=reaction_text),
         answer_intent=draft.answer.root.intent_id if draft.answer else None,
         answer=draft.answer and PlannedUtterance(utterance_id=draft.answer.id, text=answer_text),

@@ -6,7 +6,6 @@ from typing import NamedTuple
 
 import numpy as np
 from numpy.typing import NDArray
-from scipy.sparse import csr_array
 
 from sitwith.turn_analysis.intents.features import compute_feature_value, extract_features
 from sitwith.turn_analysis.intents.taxonomy import DATA_DIRECTORY, Intent, IntentGroup, load_intents
@@ -14,10 +13,14 @@ from sitwith.turn_analysis.normalization import stem_words, tokenize
 from sitwith.turn_analysis.phrases import PhraseIndex
 
 MODEL_PATH = DATA_DIRECTORY / "coefficients.npz"
+# Coefficients are stored as whole multiples of this, which keeps the committed file small.
+COEFFICIENT_STEP = 0.04
 RANKED_INTENT_COUNT = 4
 MINIMUM_CONFIDENCE = 0.5
 # A one-against-all margin is -1 for a clear negative. Confidence rises linearly over this range.
 MARGIN_RANGE = (-1.0, 0.1)
+# A fact's cue names its subject, which is evidence beyond the wording.
+CUED_FACT_BONUS = 0.1
 
 
 class IntentMatch(NamedTuple):
@@ -27,9 +30,10 @@ class IntentMatch(NamedTuple):
 
 class _Model(NamedTuple):
     intents: tuple[Intent, ...]
+    fact_indices: Mapping[str, int]
     feature_indices: Mapping[str, int]
     # One row per feature and one column per intent.
-    coefficients: csr_array
+    coefficients: NDArray[np.int8]
     intercepts: NDArray[np.float32]
 
 
@@ -48,7 +52,9 @@ def rank_intents(sentence: str, group: IntentGroup | None = None) -> tuple[Inten
     """
     model = _load_model()
     margins = _compute_margins(model, sentence)
-    cued_ids = {match.key for match in _build_cue_index().find_all(stem_words(tokenize(sentence)))}
+    cued_ids = find_cued_intents(sentence)
+    for intent_id in cued_ids & model.fact_indices.keys():
+        margins[model.fact_indices[intent_id]] += CUED_FACT_BONUS
     matches: list[IntentMatch] = []
     for index in np.argsort(-margins):
         intent = model.intents[index]
@@ -61,10 +67,14 @@ def rank_intents(sentence: str, group: IntentGroup | None = None) -> tuple[Inten
     return tuple(matches)
 
 
+def find_cued_intents(text: str) -> set[str]:
+    return {match.key for match in _build_cue_index().find_all(stem_words(tokenize(text)))}
+
+
 def _compute_margins(model: _Model, sentence: str) -> NDArray[np.float32]:
     features = extract_features(sentence)
-    rows = sorted(model.feature_indices[name] for name in features if name in model.feature_indices)
-    totals = model.coefficients[rows].toarray().sum(axis=0)
+    rows = [model.feature_indices[name] for name in features if name in model.feature_indices]
+    totals = model.coefficients[rows].sum(axis=0) * COEFFICIENT_STEP
     return np.asarray(totals * compute_feature_value(len(features)) + model.intercepts)
 
 
@@ -75,11 +85,13 @@ def _load_model() -> _Model:
         features = arrays["features"].tolist()
         return _Model(
             intents=intents,
+            fact_indices={
+                item.id: index
+                for index, item in enumerate(intents)
+                if item.group is IntentGroup.FACT
+            },
             feature_indices={feature: index for index, feature in enumerate(features)},
-            coefficients=csr_array(
-                (arrays["values"].astype(np.float32), arrays["indices"], arrays["row_offsets"]),
-                shape=(len(features), len(intents)),
-            ),
+            coefficients=arrays["coefficients"],
             intercepts=arrays["intercepts"],
         )
 

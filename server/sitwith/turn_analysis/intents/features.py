@@ -1,33 +1,28 @@
 """The features of the intent classifier, shared by training and inference."""
 
+from functools import cache
 from itertools import pairwise
 
-from sitwith.turn_analysis.normalization import stem_word, tokenize
+import yaml
 
-QUESTION_WORDS = frozenset({"what", "how", "when", "where", "who", "whose", "why", "which"})
-PERSON_PRONOUNS = "he she they him her them"
-RELATIONS = (
-    "partner husband wife mum dad mother father manager boss sister brother son daughter "
-    "boyfriend girlfriend ex tutor crewmate neighbour nan"
+from sitwith.turn_analysis.intents.taxonomy import DATA_DIRECTORY
+from sitwith.turn_analysis.normalization import stem_word, stem_words, tokenize
+
+QUESTION_WORDS = frozenset(
+    stem_words(("what", "how", "when", "where", "who", "whose", "why", "which"))
 )
-NUMBERS = "zero nought two three four five six seven eight nine ten hundred"
-WORD_CLASSES = {
-    **dict.fromkeys(f"{PERSON_PRONOUNS} {RELATIONS}".split(), "<person>"),
-    **dict.fromkeys(NUMBERS.split(), "<number>"),
-}
 SKIP_GRAM_SPAN = 4
 QUESTION_WORD_SPAN = 8
 # Full length normalisation (0.5) would let a long preamble dilute a clear question.
-LENGTH_NORMALIZATION_EXPONENT = 0.25
+LENGTH_NORMALIZATION_EXPONENT = 0.2
 
 
 def extract_features(sentence: str) -> set[str]:
-    """Return stems, bigrams, trigrams and ordered pairs of nearby stems."""
-    words = tokenize(sentence)
-    terms = [_generalize_word(word) for word in words]
-    padded_terms = ["<start>", *terms, "<end>"]
-    features = {*terms, *map(stem_word, words)}
-    features.update(map(" ".join, pairwise(padded_terms)))
+    """Return stems and their bigrams, and n-grams and ordered pairs of word classes."""
+    stems = stem_words(tokenize(sentence))
+    terms = [generalize_stem(stem) for stem in stems]
+    features = {*stems, *(f"[{term}]" for term in terms), *map(" ".join, pairwise(stems))}
+    features.update(map(" ".join, pairwise(["<start>", *terms, "<end>"])))
     features.update(map(" ".join, zip(terms, terms[1:], terms[2:], strict=False)))
     for index, term in enumerate(terms):
         span = QUESTION_WORD_SPAN if term in QUESTION_WORDS else SKIP_GRAM_SPAN
@@ -39,5 +34,16 @@ def compute_feature_value(feature_count: int) -> float:
     return float(max(feature_count, 1) ** -LENGTH_NORMALIZATION_EXPONENT)
 
 
-def _generalize_word(word: str) -> str:
-    return "<number>" if word.isdigit() else WORD_CLASSES.get(word) or stem_word(word)
+def generalize_stem(stem: str) -> str:
+    """Return the word class of `stem`, or `stem` itself if it has none."""
+    return "<number>" if stem.isdigit() else _load_word_classes().get(stem, stem)
+
+
+@cache
+def _load_word_classes() -> dict[str, str]:
+    source = (DATA_DIRECTORY / "word_classes.yaml").read_text(encoding="utf-8")
+    return {
+        stem_word(word.strip()): f"<{class_name}>"
+        for class_name, words in yaml.load(source, Loader=yaml.CBaseLoader).items()
+        for word in words.split(",")
+    }

@@ -4,16 +4,21 @@ import re
 
 from sitwith.turn_analysis.normalization import normalize_text
 
-AUXILIARY = "(?:am|is|are|was|were|do|does|did|have|has|had|can|could|will|would|shall|should|might)"
+AUXILIARY = (
+    "(?:am|is|are|was|were|do|does|did|have|has|had|can|could|will|would|shall|should|might)"
+)
 SUBJECT = "(?:i|you|we|he|she|they|it|that|this|there|the|your|any\\w*|things|people)"
 INVERSION_PATTERN = re.compile(rf"\b{AUXILIARY} (?:not )?{SUBJECT}\b|\bwonder\w* (?:if|whether)\b")
 REQUEST = (
-    r"(?:tell|talk to|walk|talk|take) me (?:more|about|a bit|a little|what|how|through|back|everything)"
+    r"(?:tell|talk to|walk|talk|take) me "
+    r"(?:more|about|a bit|a little|what|how|through|back|everything)"
     r"|say (?:a bit |a little |some )?more|help me (?:to )?understand|give me an example"
     r"|(?:i wonder|wondering|curious|interested|like to (?:hear|know|understand))"
     r"(?: \w+){0,2}? (?:what|how|where|who|whose|why|about)"
 )
-INDIRECT_QUESTION_PATTERN = re.compile(rf"(?<!\byou )(?<!have to )(?<!need to )\b(?:{REQUEST})\b|\b(?:start|begin) wherever\b")
+INDIRECT_QUESTION_PATTERN = re.compile(
+    rf"(?<!\byou )(?<!have to )(?<!need to )\b(?:{REQUEST})\b|\b(?:start|begin) wherever\b"
+)
 OPEN_QUESTION_PATTERN = re.compile(
     rf"\b(?:what|how|why|who|whose|which|describe|{REQUEST})\b|\b(?:when|where) {AUXILIARY}\b"
 )

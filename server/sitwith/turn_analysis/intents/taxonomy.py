@@ -36,16 +36,20 @@ class Intent(BaseModel):
     cues: tuple[str, ...] = ()
     # Intents whose answers will do when this one has none left.
     fallbacks: tuple[str, ...] = ()
+    # If there are any, this intent is unlikely until one of these has been answered.
+    follows: tuple[str, ...] = ()
     # How many alternative answers a case must have.
     answer_count: int = 1
     is_optional: bool = False
+    # Every theme answers it too, like a probe.
+    is_thematic: bool = False
     accepts_statements: bool = False
     # The answer is a few words that can precede another answer or a disclosure.
     is_lead_in: bool = False
     # A guarded client does not give the answer.
     requires_trust: bool = False
 
-    @field_validator("cues", "fallbacks", mode="before")
+    @field_validator("cues", "fallbacks", "follows", mode="before")
     @classmethod
     def split_on_commas(cls, value: str) -> list[str]:
         return value.split(",")

@@ -68,6 +68,8 @@ session_feedback: Less painful than advertised. You didn't tell me to have a bat
 view_of_ending: It's six sessions. I'd assumed I'd be counting them down. I'm used to handing over and not hearing what happened. >> I don't do goodbyes, as a rule. We just book clear.
 anything_else: Nothing that'll fit in the time. >> That's not a cliffhanger. I've just had enough for one day.
 next_session: I'm down for six, so I'll be here. Shifts permitting. We can go into it then. >> I might even have come anyway. Don't read into that.
+coping_plan: Treat it like a job. Don't wait to feel ready, just do the first thing. I could tell myself that tired will do. >> It's what I'd tell a student. I'll feel a fool, but nobody will hear.
+learning: If it went all right, I'd have to conclude my prediction was poor. That I'm less of a dead weight than I think. >> I'd want to repeat it before publishing. But I'd be pleased.
 
 confidentiality:
   - Same rules as mine, then. As long as occupational health only get attendance.
@@ -133,6 +135,11 @@ notice_avoidance:
   - Yes, I do that. You ask for a feeling and I give you a mechanism. It's what I've got to hand. >> I'm not dodging on purpose. When I look for the other thing, it's unnervingly quiet.
   - Fair cop. It's safer in the third person. >> If I say "I", it starts to have happened to me.
 notice_quiet: I was somewhere else for a second. An address. It happens. >> I'd sooner not say which. It's left me a bit cold.
+scepticism: I'm not sure, no. It's nothing personal. I've just never seen a conversation fix anything that was really broken. >> I'll say this, you've not tried to sell it to me. I appreciate that.
+hidden_sadness: (Pause) There may be. If there is, it's a long way down, and there's a lot of it. >> I get a draught from it now and then. I keep the door shut.
+dependence: I'm no good at it. Being helped means you're the one on the floor, and I know how that looks from above. >> I'd honestly rather have the injury than the fuss.
+conditional_worth: I've never tested being wanted without being useful. It's not an experiment I'd have had the nerve for. >> It's a bleak way to keep your place, put like that.
+childhood_burden: I suppose it was. If I met a boy in that position now, I'd put in a safeguarding referral. >> At the time it was just what there was to do. I feel a bit sorry for him.
 
 advice_talk: And say what? I talk to people all day. It's not a shortage of talking. >> I know it's well meant. It's just wearying, being told the obvious.
 advice_rest: I've had leave. I came back and it was all still there, plus emails. >> And someone else has to cover it. I can't enjoy that.

@@ -68,6 +68,8 @@ session_feedback: It's been better than I expected. I've said more than I meant 
 view_of_ending: We've only just started, so I hadn't thought about it ending. I'd probably want to know I'd passed. >> I get anxious about goodbyes. I tend to leave a card and slip off.
 anything_else: I think that's the main things. It's more than I've told anybody. >> I'm sure I'll wake up at four with something I should have said.
 next_session: Yes, I'd like to come back to it next week. I'll put it in my calendar as a meeting. >> It's a relief to know there's somewhere to bring it.
+coping_plan: I could get up and make a tea, and tell myself it's the worry talking and it'll pass. Give it ten minutes. >> I'll hate those ten minutes. But I think I could do it.
+learning: If it went fine, I suppose it would mean it isn't all the worrying that's holding things up. That it's just me. >> I'd want to call it a fluke. I'd need to see it a few times to feel it.
 
 confidentiality:
   - Okay, that makes sense. It's good to know it won't get back to work.
@@ -133,6 +135,11 @@ notice_avoidance:
   - I did move off it, didn't I. It's easier to talk about the practical side. The other bit makes my throat go. >> I'm afraid that if I start, I won't stop.
   - You're right. I get near it and something says, that's enough now. >> It's fear, I think.
 notice_quiet: Sorry. I went off into my head. I was going back over what I'd said, to see if it sounded stupid. >> I do it after every conversation. It's so wearing.
+scepticism: I do wonder if talking can change it. But I've tried everything I can think of by myself. >> I want it to work. I'm scared of being the person it doesn't work on.
+hidden_sadness: (Voice goes small) I think there is. I'm so busy being anxious that I don't get to it. But I am sad. >> It's sadness at how much I've missed, I think, while I was being careful.
+dependence: It's really hard. Needing something feels like being a nuisance, or being caught out. I'd always rather be the one helping. >> I do want to be looked after, though. That's the embarrassing part.
+conditional_worth: (Slowly) Yes. It's as if I'm on probation with everyone, and doing well is how I pay the rent. >> I don't know what it would be like to just be wanted. It makes me ache a bit.
+childhood_burden: (Eyes fill) It was, wasn't it? Sam's class are nearly that age, and they're tiny. I never thought of myself as little. >> I thought I was just being helpful. Nobody ever said it was too much.
 
 advice_talk: (Sits back) I suppose I could say something. Everyone's very busy, though. >> I've thought of it, lots of times. It's the actually doing it that frightens me.
 advice_rest: I've got the leave. I'd just spend it worrying about what was piling up. >> Stopping is sort of the bit I can't do.

@@ -10,6 +10,10 @@ presenting_issue:
     how (can I help|would you like to use the time|would you like to use today)
     (start|begin) wherever (you like|feels right|you want)
     (tell me everything|over to you|what's your side of it|how do you see it yourself|what's your own take on why you're here)
+    what would you (most|) like (help with|some help with|to get help for)
+    (what's up|what's the matter|what seems to be the problem|why are you here|why have you come|what made you come to counselling|what can I do for you)
+    (the time is yours|this is your space|say whatever comes to mind), (so|and) (start|begin) (anywhere|where you like)
+    (could you|can you) give me (a sense|an idea|an overview|a picture) of (the main difficulty|what's been going on|the problem|what you'd like help with)
 arrival:
   description: How the client is today
   examples: |
@@ -22,6 +26,7 @@ week:
     how (has|was) (your|the|this|the past|the last) (week|fortnight|few days) (been|gone|)
     how (have you|have things|has it) been (since we last met|since last time|this week|lately|since I saw you|recently|)
     what (has happened|has been better|has changed|is new|has it been like) (since last time|this week|since we met|since you booked)
+    (did you have a good week|have things improved|are you feeling any better this week|how have you been)
 last_session:
   description: What stayed from the last session or its task. In a first session, that this is the first.
   cues: last, previous, homework, task, agreed
@@ -31,12 +36,14 @@ last_session:
     (shall we|do you want to) pick up (from|where we left off) last (time|week)
 referral:
   description: Whose idea counselling was
-  cues: refer, referral, referred, sent, suggest, idea, gp, doctor, occupational, recommend, choice, hear, decision
+  cues: refer, referral, referred, sent, suggest, idea, gp, doctor, occupational, recommend, choice, hear, decision, send, they
   examples: |
     (who|what made them|why have they) (referred|sent|refer|send) you (|here|to me)
     (whose idea was it|was it your idea|was it your choice|was it your own decision) (to come|)
     (why did|what made|I understand|I gather|I see that) (your GP|your doctor|occupational health|the university) (suggest|suggested|recommend|sent you for|refer you for) counselling
     what (led to|prompted|was behind) the referral
+    why (did|have) (they|work|your manager|occupational health) (send|sent|refer|referred|want) you (here|to come|)
+    what (are|were) (they|occupational health) (worried|concerned) about
 why_now:
   description: What made the client come now
   fallbacks: referral
@@ -108,10 +115,11 @@ self_description:
     how would (you|your friends) describe (yourself|your personality|you as a person)
     what (were you|are you) like (before all this|normally|usually|as a person|at your best)
     (are you|would you call yourself|have you always been) a (perfectionist|worrier|private person|people pleaser|shy person)
+    what were things like before
 sleep:
   description: Sleep
   answer_count: 2
-  cues: sleep, slept, asleep, night, wake, awake, bed, insomnia, bedtime
+  cues: sleep, slept, asleep, night, wake, awake, bed, insomnia, bedtime, hours are you getting
   examples: |
     how (is|has|about) your sleep (been|)
     (how are you|are you|have you been|how have you been) sleeping (|okay|at night|well|at all|badly)
@@ -120,6 +128,7 @@ sleep:
     what time do you (go to bed|wake up|get to sleep)
     (what are|tell me about) (your nights|the nights|your sleep) (like|)
     is (it|that|this) (affecting your sleep|keeping you awake)
+    (any trouble sleeping|how many hours are you getting|has your sleep been affected)
 appetite:
   description: Eating
   cues: eat, appetite, food, meal, weight, lunch, breakfast, dinner, diet, cook
@@ -269,14 +278,17 @@ support:
     (do you have|is there|have you got) (anyone|someone|anybody|people) (you can talk to|to talk to|to support you|you trust|you can turn to|around you)
     what (support|kind of support|help) (do you have|have you got|is there) (|around you|at the moment|at work)
     (what is|tell me about|do you have) (your|a|a good) support (network|system) (like|)
+    (who is|who's) (there for you|in your corner|on your side)
 work:
   description: What the client does or did
-  cues: work, job, living, role, career, company, profession
+  cues: work, job, living, role, career, company, profession, is it you do, says here, you are a
   examples: |
     what (do|did) you do (for work|for a living|for a job|at work)
     (what is|what was|tell me about|can you describe) your (job|role|work|line of work|new role)
     what (does|did) (your job|the role|the work) involve
     (where do you work|are you working|do you work|what kind of work is it|what sort of company is it)
+    (what is it you do|what do you do|what is it that you do exactly)
+    (so|) (it says here|I see|I understand|I gather) (that|) (you're|you work as) a (paramedic|teacher|student|manager|solicitor)
 work_history:
   description: How long the client has done it, and why they chose it
   cues: work, job, role, career, company, profession, there, become, been a, into
@@ -285,11 +297,12 @@ work_history:
     (what made you|why did you|what drew you to|how did you) (become a nurse|become a paramedic|choose that career|get into that work|go into it|the job|take the job|go for the role)
 work_satisfaction:
   description: What the client likes or liked about the work
-  cues: work, job, role, career, course
+  cues: work, job, role, career, course, like it, enjoy it, love it
   examples: |
     (do|did) you (still|) (like|enjoy|love) (your job|your work|the job|the work|the role|your course)
     what (do|did) you (like|enjoy|love) (most|) about (your job|the work|the role)
     (how is|how are things at|how are you finding|how's it going at) (work|the job)
+    (do you like it|do you enjoy it|did you enjoy it|did you use to love it)
 workload:
   description: Hours and workload
   cues: hours, workload, shift, busy, late, overtime, finish, weekends
@@ -311,6 +324,7 @@ time_off:
   examples: |
     when did you last (have|take) (a holiday|a break|time off|a day off)
     (have you had|have you taken|do you get|do you have) (any|a) (time off|holiday|annual leave|breaks|sick leave) (|booked|coming up|recently)
+    (do you ever get a day off|have you been off work)
 money:
   description: Money
   cues: money, financial, financially, finances, debt, afford, bills, mortgage, rent, pay

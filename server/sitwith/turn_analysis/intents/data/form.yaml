@@ -28,6 +28,7 @@ hypothesis:
     I (wonder|am wondering) (if|whether) ({clause}|you feel {emotion}|there's some sadness there too|that's lonely|underneath you're {emotion})
     (is|was) (that|it|{topic}) (hard|difficult|stressful|lonely|upsetting|tiring|frightening|painful|important|a worry) (for you|)
     does (that|it|{topic}) (bother|worry|upset|frighten|hurt|annoy|get to|matter to) you
+    (is that|was that) (why|because|what) {clause}
 check:
   description: Asks whether the counsellor has understood or been understood
   examples: |
@@ -82,3 +83,9 @@ detail:
     (do|did) you (have|own|keep|use|drive|watch|read|buy|bring) (a car|a garden|one|it|the news|a list|them)
     (have you|did you) (ever|) (been|go|gone|reply|open it|answer|ring|finish it|see it) (there|abroad|back|)
     (is|was) (it|that|there) (a big place|far|nearby|at home|in the morning|anyone else there|a large company)
+greeting:
+  description: A welcome, or the counsellor's introduction
+  examples: |
+    (hello|hi|good morning|welcome|hiya|come in|have a seat|nice to meet you|good to see you again|welcome back) (|Priya|Daniel|there)
+    (hi|hello|), (I'm|my name is) (Jo|Alex|Sam|Chris)(|, a trainee counsellor|, one of the counsellors here| and I'll be your counsellor)
+    (thanks|thank you) for (coming|coming in|coming along|making the time|being here) (today|)

@@ -7,9 +7,10 @@ description:
     (who is|who's|sorry, who is) ({person}|that)
     (how would you describe|can you describe|what kind of person is|what sort of man was) {person}
     what (does|did) {person} do (for work|for a living)
+    what about {person}
 relationship:
   description: How the two of them get on, and for how long
-  fallbacks: description
+  fallbacks: description, colleagues, family, friends
   examples: |
     (how is|what is|what was|how would you describe|tell me about) your relationship with {person} (like|)
     (how do|do|did|how did) you (get on|get along) (with {person}|well|together)
@@ -17,8 +18,11 @@ relationship:
     how (are|were|have) things (been|) (between you|with {person}|between you and {person}|between the two of you)
     how (long have you known|did you meet|often do you see|often do you speak to) {person}
     (is|was) {person} (supportive|understanding|kind|approachable|nice|strict|there for you|easy to talk to)
+    (do you|do you two) (argue|row|see each other|see them|speak) (a lot|often|much)
+    (have you heard from {person}|has {person} been in touch|how would you describe your marriage)
 has_told:
   description: What the person knows
+  is_thematic: true
   fallbacks: others_view, support
   examples: |
     (have you|did you|have you ever|have you been able to) (told|tell|talked to|talk to|spoken to|speak to|said this to|opened up to|mentioned it to|shared this with) ({person}|anyone|anybody) (|about it|about {topic}|how you feel)
@@ -26,6 +30,8 @@ has_told:
     (how much|what) (does|do) ({person}|they) know
     (who|who else) (knows|have you told)
     is {person} aware (of it|of {topic}|)
+    (who knows|does anybody know) about (this|any of this|{topic})
+    (do you ever|do you|can you|are you able to) talk (about it|to {person} about it|to {person})
 person_response:
   description: What the person does and says about the client's trouble
   fallbacks: others_view, aftermath
@@ -44,3 +50,11 @@ say_to:
     what do you (wish|want) {person} (knew|understood|to know|to understand|could see)
     if {person} (were|was) here (now|), what would you (say|tell them|want to say)
     what (has gone|was left|is still) unsaid
+feeling_towards:
+  description: What the client feels towards the person
+  fallbacks: relationship, feeling
+  examples: |
+    (how|what) (do|did) you feel (towards|about) {person} (|now|then|when you think of that)
+    what (feelings come up|comes up|do you notice|happens in you) when you (think about|picture|talk about) {person}
+    (what does|what did) {person} mean to you
+    do you (still|) (love|miss|resent|blame) {person}

@@ -5,10 +5,10 @@ feeling:
   fallbacks: meaning, body
   examples: |
     how (does|did) (that|it|this|{topic}|all of that) (make you feel|feel|leave you feeling|leave you|sit with you)
-    how (do|did) you feel (|about that|about {topic}|about {person}|towards {person}|then|at that point|in that moment|inside|emotionally)
+    how (do|did) you feel (|about that|about {topic}|then|at that point|in that moment|inside|emotionally)
     what (is|was|has) (that|it|this|{topic}) (been|) like (|for you|to live with|to carry that|to hear that|being there|on the inside)
     what (feelings|emotions|emotion|feeling) (come up|came up|do you notice|goes with that|does that bring up|did you have|is there|is underneath|show up|does that stir)
-    what (do|did|were) you (feel|feeling) (|then|when that happens|underneath|towards {person})
+    what (do|did|were) you (feel|feeling) (|then|when that happens|underneath)
     what does (that|it|{topic}) (bring up|stir|stir up|evoke|touch) (in you|for you|)
     how (is|was|has) (that|it|this) (been|) for you
     (can you|could you) (name|describe|put a word to|say more about|tell me about) (the|that) (feeling|emotion)
@@ -16,6 +16,11 @@ feeling:
     what (does|did) (that|it) feel like
     what's (underneath|beneath|behind|under) (that|the anger|the tiredness|it all)
     what happens (inside|in you|for you|inside you)
+    what (comes up|came up|happened|was going on|goes on) for you (when you remember that|in that moment|then|there)
+    (how was it|what was it like|what's it like|how is it), (going back|hearing that|sitting there|when {clause}|to be seen that way|to be the one who)
+    (I wonder|I'm wondering) what (it's like|it is like|it was like|it does to you) (to|when|for you to) (hear that|carry it alone|live like that|be in that position|{clause})
+    (which|what) (emotion|feeling) (was|is) (strongest|the main one|that|it)
+    where (does|did) (the|all that|all the|your) (grief|sadness|feeling|fear|hurt) go
 thought:
   description: What goes through the client's mind
   answer_count: 2
@@ -32,6 +37,12 @@ thought:
     (can you|could you) (catch|remember|put into words) (the|that) thought
     what does (that|the) (voice|critic) (say|tell you)
     which (thought|of those thoughts) (is the strongest|hits hardest|bothers you most)
+    (can you|could you) put (that|the) thought (into a sentence|into words|in one line)
+    what did you think (it meant|was happening|at that point)
+    (if we froze the frame|if I could hear your thoughts|if it had a caption), what would (it say|I hear|the thought be)
+    what (is|was) the (story|sentence|message) (you tell yourself|in your head|that goes with it)
+    what do you find yourself (thinking|going over|dwelling on|worrying about)
+    what (comes|springs) to mind (about|when you think about|when you picture) {topic}
 body:
   description: Where and how it shows in the body
   cues: body, physical, physically, sensation, bodily, chest, stomach, where, heart, breathing, throat, shoulders, symptoms
@@ -43,6 +54,9 @@ body:
     how does (your body|it) (react|respond|show up physically|show up in your body|feel in your body|affect you physically)
     where (does|is) (that|it) (sit|live|show up|located) (|in your body|in you)
     what (is|was|does) your body (doing|telling you|do)
+    what (happens|is happening) in your (throat|shoulders|breathing|gut)
+    (does|do you feel) it (show up|anywhere|) in your body
+    what (do|did) you notice in yourself (physically|)
 example:
   description: One recent occasion, told concretely
   examples: |
@@ -52,6 +66,9 @@ example:
     (is there|was there) a (particular|specific|recent) (moment|time|incident|day|one) (that stands out|that comes to mind|that stays with you|)
     (what happened|what actually happened|what exactly happened|walk me through it|talk me through what happened|set the scene for me)
     where were you and what (was happening|were you doing|happened)
+    (can I ask|can you tell me|do you want to tell me|would you tell me) what happened (|that day|then|with {topic})
+    (can we|could we|let's|shall we) (take|pick|look at|zoom in on|use) (a|one) (recent|specific|particular|concrete) (time|example|moment|evening|shift|situation)
+    (is there|has there been) (one|a job|a day|a moment) that (sticks|has stayed|stands out) (with you|)
 meaning:
   description: What it means to the client, or the hardest part of it
   fallbacks: self_view, cause
@@ -65,6 +82,9 @@ meaning:
     what (makes|made) (that|it|{topic}) so (hard|painful|important|difficult|different)
     what does (that|it|{topic}) (represent|stand for|tell you|suggest)
     (what sense do you make|how do you make sense) of (that|it|{topic})
+    (I'm wondering|I wonder) what's been (hardest|the worst of it)
+    what (is|was) (so|particularly) (bad|awful|hard|upsetting) about (that|it|{topic})
+    (how do you see it|what's your take on it|what do you think|what do you take from that|what does that tell you)
 self_view:
   description: What it says about the client, one step short of the core belief
   requires_trust: true
@@ -90,6 +110,8 @@ onset:
     what was (going on|happening) (in your life|) (when it started|around then|at that time)
     (how long ago was that|when was that|since when|when did that happen|how long for)
     (did|has) (something|anything) (happen|change|changed) (around then|to start it|recently)
+    how did (that|it|this) (come about|start|begin)
+    (has it been|is it) (going on long|getting worse|a long time)
 frequency:
   description: How often it happens and how long it lasts
   examples: |
@@ -108,6 +130,7 @@ trigger:
     are there (particular|certain|specific|any) (situations|times|triggers|people|places) (that make it worse|when it happens|that bring it on|)
     what (makes it worse|happens just before|was happening just before|led up to it)
     (when|in what situations) (does|do) (that|it|you) (tend to happen|usually happen|come up|notice it most|show up)
+    is it (worse|mostly|mainly|only) (at night|at work|in the mornings|at certain times|when you're alone)
 impact:
   description: What it costs the client
   examples: |
@@ -127,6 +150,8 @@ behaviour:
     what (does|did) (that thought|the feeling|it) (make|lead|push) you (do|to do|want to do)
     is there anything you (avoid|do to feel safe|do to stop it happening|do to prevent that)
     what would I see you doing
+    what do you do (when you feel like that|once you've noticed it|when {clause}|after that|with it|while you're there)
+    what (are|were) you (actually|) doing (in those hours|all that time|then|while that's going on)
 coping:
   description: How the client gets through it, and what has been tried
   fallbacks: behaviour, strengths
@@ -136,6 +161,7 @@ coping:
     (is there|have you found|does|have you tried) anything (that helps|help|to help|that makes it better|that works|for it)
     what do you do to (cope|calm down|manage it|get through|feel better|settle yourself|get back to sleep)
     (do you have|what are your) (any|) (coping strategies|ways of coping|strategies)
+    is there anything (you do|that you do|you've found) that (helps|eases it|takes the edge off)
 aftermath:
   description: What happens afterwards, at once and later
   fallbacks: impact
@@ -146,6 +172,8 @@ aftermath:
     (does|did) (that|it|{topic}) (help|work|make a difference|make you feel better) (|at all|in the long run|for long)
     what happens to (the anxiety|the feeling|the worry|the fear|the urge) (afterwards|then|when you do that|over time|in the short term|in the longer term)
     how long does the relief last
+    what happens when you (try|try to stop|do)
+    (how does|what does) (that|{topic}) (affect|do to) the (anxiety|feeling|worry|belief) in the (short|long) term
 fear:
   description: What the client fears would happen otherwise, at worst (the second going further)
   answer_count: 2
@@ -159,6 +187,10 @@ fear:
     (and|) if that (happened|did happen|were to happen), (then what|what then|what would be so bad|what would follow)
     what (worries|scares|frightens|concerns) you (|most|about that)
     what would it (be like|mean|feel like) to (stop|let go|say it|tell {person}|let someone see|ask for help|not do it|put it down)
+    (and|) if (you did|they did|that did) (make a mistake|find out|happen|stop|let go), (then what|what then|what would come next|what do you imagine would follow)
+    how would it be to (tell {person}|stop|let someone in|say that to {person})
+    what (would be|is) so (bad|terrible|dangerous|frightening|risky) about (that|stopping|being seen|needing someone|feeling it)
+    what (might|would) you (have to feel|be left with|have to face) if you (stopped|slowed down|didn't)
 cause:
   description: The client's own idea of why
   fallbacks: meaning, function
@@ -168,6 +200,8 @@ cause:
     what (do you think|) (is behind|causes|is causing|drives|is driving|explains|lies behind|keeps) (it|that|this|{topic}|it going)
     what (makes|made) you (say|think|feel|do) (that|so|it)
     (how come|why|any idea why|do you know why|what's that about|what do you put it down to|what changed)
+    what do you think (is going on|that's about|happened|has changed|keeps you {emotion})
+    what happened to (that|the part of you that cared|him|that person)
 function:
   description: What the habit gives the client or spares them
   fallbacks: cause
@@ -186,6 +220,8 @@ barrier:
     what (gets|got|is getting|stands) in the way (|of that|of telling {person})
     what makes it (hard|difficult|so hard|impossible) to (say|tell {person}|stop|ask|talk about it|let go|do that)
     why (not|haven't you|don't you feel able to|can't you|didn't you|couldn't you) (|told {person}|say anything|stop|go)
+    what (keeps|is keeping) you (sitting there|there|from going in|silent|at it)
+    what is it that (makes it so hard|you can't say|won't let you)
 exception:
   description: A time when it is absent or lighter, and what is different then
   examples: |
@@ -196,6 +232,8 @@ exception:
     (is it|does it) ever (better|different|ease off|let up|go away|stop)
     (is there anywhere|where do) you (feel|can be|can feel) (safe|yourself|calm|free of it)
     how did you (do|manage) that
+    (what were you doing differently on the good days|have there been any exceptions|what's already working|when do bits of that already happen)
+    tell me about a time when you (expected it and it didn't happen|managed it|handled it well)
 origin:
   description: Where the client knows it from, earlier in life
   requires_trust: true
@@ -210,6 +248,11 @@ origin:
     I wonder (if|whether) (that feeling|this|that) (is an old one|goes back further|has a history|is older than {topic}|has earlier roots|is familiar)
     how (far back does|old is) (that|that feeling|it) (go|)
     (who taught you|what's your earliest memory of feeling|when do you first remember feeling) (that|that way|like that)
+    (has|had) (this|that|anything like this) happened before
+    I wonder (if|whether) there's something (familiar|old|well known to you) (about|in) (that|this|{topic}|having to earn it)
+    how old do you feel (when that happens|in those moments|when {clause})
+    (where|when) (else|) have you (felt|known|met) (that|this|that feeling)
+    I wonder (where|when|how early) (you learned that|that began|that comes from|you first felt that)
 others_view:
   description: What other people see, think or say about it
   examples: |
@@ -219,6 +262,8 @@ others_view:
     (has|have) (anyone|{person}|people|anybody else) (noticed|said anything|commented|mentioned it|complained|picked up on it)
     (is|are) ({person}|people|they) (worried|concerned) (|about you)
     how (is it|has it been|do you think it is) for {person}
+    what do your (friends|family|colleagues) (say|think|make of it)
+    who (is it that|do) you (picture|imagine) (being disappointed|watching|judging you)
 wish:
   description: What the client would like instead
   fallbacks: needs, hopes
@@ -230,6 +275,7 @@ wish:
     what do you (long for|wish for|really want|miss|miss most)
     (do you want|would you like) (that|it|things) to (change|be different)
     (in an ideal world|ideally), what would (happen|it look like)
+    what (did|do) you (need|want|long for) from {person} (in that moment|then|)
 scale:
   description: How strong it is, out of ten, usually and at worst
   cues: scale, ten, 10, hundred, 100, rate, number, intense, strong, bad, score, percent, severe
@@ -238,3 +284,4 @@ scale:
     how (bad|strong|intense|severe) (is|was|does) (it|that|the feeling|{topic}) (|get|out of ten|out of 100|at its worst)
     (how would you rate|can you rate|what number would you give|can you put a number on|what score would you give) (it|that|the feeling|{topic}|your mood|the anxiety)
     (if|where) (ten|10) is the (worst|most intense) (it's ever been|imaginable|), where (is it|are you|would you put it)
+    how {emotion} (were you|are you|did you feel|do you get), (out of ten|0 to 100|from one to ten)

@@ -120,6 +120,7 @@ offer_of_help:
   examples: |
     (we can|we'll|I'd like us to|let's) (work on|figure out|look at|make sense of|get through|explore) (this|that|it) together
     (this is|that's) something (we can work on|counselling can help with|I can help with)
+    (counselling|talking|therapy) (can be really helpful|can help|gives you a space to talk about things)
 cycle:
   description: Recognising a vicious circle that the counsellor lays out
   cues: cycle, circle, loop, feeds, keeps, maintains, spiral, reinforces, short term, never get
@@ -164,6 +165,8 @@ link_to_counsellor:
     (does|is) (that|the same thing) (happen|happening) (here|with me|between us)
     (perhaps|maybe) (I become|I'm|you see me as) (another|one more) (person to please|examiner|person who doesn't understand)
     (even here|here too|even with me), (you're checking|you apologise|you're on guard|you keep me at a distance|you're testing me)
+    (perhaps|maybe|I wonder if) it (feels|is) (risky|important|hard|dangerous|safer) (to need anything from me|that I know you don't need me|to let me see it|to let me help|that I see you as coping)
+    (perhaps|I wonder if) you're (showing|telling) me (the capable version|what you think I want|that I can't help either)
 protection:
   description: Reply to the idea that a habit protects the client from a feeling
   answer_count: 2
@@ -182,12 +185,13 @@ pattern:
 inner_critic:
   description: Reply to "you are hard on yourself"
   answer_count: 2
-  cues: harsh, hard on, critic, critical, cruel, unkind, punishing, tough on, beat, unforgiving, standards, pressure on
+  cues: harsh, hard on, critic, critical, cruel, unkind, punishing, tough on, beat, unforgiving, standards, pressure on, yourself
   examples: |
     (you're|you are being|you sound|you seem) (very|so|really|awfully|quite|) (hard on|tough on|critical of|unkind to|harsh with) yourself
     (that's|what|it's) (such|) a (harsh|cruel|punishing|critical|unforgiving) (voice|word|way to talk to yourself|thing to say about yourself|judgement|verdict) (|to live with)
     you (hold yourself to|set yourself|have) (very high|impossible|such high) standards
     you (put a lot of pressure on|beat) yourself (up|)
+    I'm struck by how (hard you are on yourself|harsh that voice is|harshly you speak to yourself|little mercy you show yourself)
 hidden_anger:
   description: Reply to the idea that the client may be angry underneath
   cues: anger, angry, resent, resentment, cross, furious, rage
@@ -197,10 +201,11 @@ hidden_anger:
     (do you ever|did you ever|are you allowed to) (get|feel) (angry|cross|resentful) (|with {person}|about it)
 self_neglect:
   description: Reply to "who looks after you?"
-  cues: after, care, everyone, everybody, others, holds
+  cues: after, care, everyone, everybody, others, holds, in all
   examples: |
     (who|and who) (looks after|takes care of|cares for|is there to look after|holds) you
     you (look after|take care of|are there for|carry|hold) (everyone|everybody|others) (else|) (but nobody looks after you|except yourself|and put yourself last)
+    (what about you|where are you|where do you come), in all (this|that)
 notice_smile:
   description: Reply to a remark on smiling or joking about something painful
   cues: smile, laugh, joke, humour, light, grin, lightly
@@ -232,19 +237,64 @@ notice_minimising:
     (I notice|I noticed|I'm struck that|it strikes me) you (keep saying it's fine|say it's nothing|call it silly|apologise a lot|keep apologising|play it down|said just|took it back|dismiss it|say sorry)
     you (brush it off|dismiss it|play it down|minimise it|take it back|are quick to dismiss it|brush it aside) (|as soon as you've said it|very quickly)
     you've (said|used the word) (fine|sorry|silly|only|should) (a few|several|three) times
+    I'm struck by how (quickly|often|readily) you (apologise|dismiss it|take it back|say it's fine|tidy it away)
 notice_avoidance:
   description: Reply to a remark that the client moves away from feelings
   answer_count: 2
-  cues: notice, noticed, subject, away, struck, moved, facts, asked, instead, steer, head, clinical, third person
+  cues: notice, noticed, subject, away, struck, moved, facts, asked, instead, steer, head, clinical, third person, quickly, past
   examples: |
     (I notice|I noticed|I'm struck that) (that|) (you|we) (changed the subject|moved away from it|moved on quickly|steer away|go to the facts|go into your head|talk about everyone else|pulled back) (|when it gets close|when I ask about feelings|just then)
     (when I ask|I asked) (how you feel|about you|what it was like), (and|) you (tell me what you think|gave me an explanation|talk about {person}|told me the facts|answer with a theory) (instead|)
     you (describe|talk about|tell) it (like a report|in a clinical way|as if it happened to someone else|in the third person|from a long way away)
+    (you|I notice you) (pass over|skip past|hurry past|move past|slid over) (that|it) (very|rather|) quickly
+    I'm struck by how (calmly|flatly|matter-of-factly|precisely) (you're telling me|you say|you describe) (something so awful|that|it)
+    I notice you (tell me|describe it|report it) (the way you'd give a handover|like case notes|without any feeling)
 notice_quiet:
   description: Reply to a remark that the client has gone quiet
-  cues: quiet, silent, silence, go, went, paused, stopped, away, trailed, drifted
+  cues: quiet, silent, silence, go, went, paused, stopped, away, trailed, drifted, lost you
   examples: |
     (you've gone|you went|I notice you've gone|you seem to have gone) (quiet|silent|somewhere else|a bit quiet|far away) (|just then|there)
     where did you go (just then|just now|there)
     (you paused|you stopped yourself|you trailed off|you drifted off) (there|just then)
     what (was happening|is going on|happened) in (that|the) silence
+    (I notice we've both gone very quiet|I feel like I've lost you in the last few minutes|we've been quiet for a while)
+scepticism:
+  description: Reply to "you aren't sure that this, or I, can help"
+  cues: help, talking, use, waste, point, understand, difference, counselling
+  examples: |
+    (you're|you sound|you seem|perhaps you're|it's fine to be) (not sure|doubtful|sceptical|not convinced|unsure) (that|whether) (talking|this|counselling|sitting here talking|someone like me|I) (can help|will be any use|could change anything|could understand|will make a difference)
+    (you don't see|you can't see|you wonder) (the point of being here|what talking will do|how this could help|what use I could be)
+    (this|it|coming here) (feels|may feel|must seem) like a waste of (your|) time
+hidden_sadness:
+  description: Reply to the idea that there is sadness or hurt underneath
+  requires_trust: true
+  cues: underneath, beneath, behind, under, too, as well
+  examples: |
+    I wonder (if|whether) (there's|there might be) (some|a lot of|a|) (sadness|grief|hurt|loss|pain) (underneath|there too|behind it|beneath all that|as well)
+    (underneath|behind|beneath) (the anger|all that competence|the tiredness|the jokes|{topic}), I (think|sense|imagine) there (may be|is) (grief|a lot of sadness|hurt|something very sad)
+dependence:
+  description: Reply to the idea that it is hard to need anyone or to accept help
+  cues: need, help, depend, rely, lean, vulnerable, looked after, cared for, receive, patient
+  examples: |
+    (it's|it seems|perhaps it's|I wonder if it's|it must be|maybe it feels) (hard|difficult|dangerous|shameful|frightening|unbearable|unfamiliar) (for you|) to (need anyone|ask for help|depend on someone|be the one who needs help|be looked after|let yourself be vulnerable|lean on anybody|be on the receiving end|be the patient)
+    (needing someone|asking for help|being looked after|having needs) (feels|seems|has become) (dangerous|like weakness|like failing|out of the question)
+    (what is it like|how is it|what would it mean) (for you|) to (ask for help|need someone|be the one being helped|be looked after)
+    what comes to mind when you think of (being looked after|needing help)
+conditional_worth:
+  description: Reply to the idea that the client has to earn love or a place
+  cues: earn, worth, conditional, only, depends, acceptable, lovable
+  requires_trust: true
+  examples: |
+    (as if|it's as though|I wonder if|perhaps|it sounds like) (love|your place|being wanted|approval) (has to be earned|is conditional|depends on what you do|depends on getting it right)
+    (I wonder whether|perhaps|it seems) your (worth|value|sense of worth) (has got tied up with|depends on|rests on) (being useful|achieving|coping|being good|the job)
+    (as if|perhaps you feel) you're only (acceptable|lovable|worth something|allowed to be here) (if|when|as long as) you're (useful|perfect|no trouble|strong|pleasing people)
+childhood_burden:
+  description: Reply to "that was a lot for a child"
+  cues: child, young, little, boy, girl, year old, age, grow up
+  requires_trust: true
+  fallbacks: link_to_past
+  examples: |
+    (that's|that was|what) (a lot|an enormous amount|a heavy thing|so much|a big job) for a (child|little girl|young boy|ten year old|boy of thirteen) (to carry|to take on|)
+    you (were only|were just|were still) (a child|ten years old|a boy|a little girl|so young)
+    you had to (grow up very fast|be the grown-up so young|stop being a child)
+    (nobody|no one) (asked|noticed|came to see|comforted|looked after) (that little girl|that boy|how that child was)

@@ -5,16 +5,19 @@ agenda:
     (what|which|which of those|which part) (would you like to|should we|shall we|do you want to|would be most useful to|feels most important to) (focus on|prioritise|tackle|work on|look at|put on the agenda) (first|today|)
     (shall we|can we|let's) (set|agree) (an agenda|a focus|a plan for today)
     (what|which) (feels|is) (most pressing|most urgent|the priority|the biggest problem|the main thing|top of the list)
+    (can we|let's|could we) (narrow it down to|pick|choose) one (specific|) (goal|problem|thing) (to work on|)
 belief_rating:
   description: How far the client believes the main troubling thought, as a percentage. Do not quote the thought.
-  cues: believe, true, convinced, convincing, belief, certain
+  cues: believe, true, convinced, convincing, belief, certain, percentage
   examples: |
     how (much|strongly|far) (do|did) you believe (that|it|that thought|that {clause}) (|out of 100|from 0 to 100|as a percentage|in that moment|out of ten)
     (on a scale of|from) (0 to 100|zero to a hundred|0 to 10), how (much do you believe|true is|convincing is|true does it feel|strongly did you believe) (it|that|that thought|)
     how (true|convincing) does (that|it|that thought) (feel|seem)
     (can you|how would you) rate (that belief|your belief in it)
+    (what percentage would you give it|rate how much you believe that {clause})
 belief_rerating:
   description: The rating after looking at it afresh
+  follows: belief_rating
   cues: now, again, still, changed, shifted, moved
   examples: |
     (having looked at the evidence|after all that|with that in mind|looking at both sides|), how (much|strongly) do you believe (it|that|the original thought|the old thought) now
@@ -23,14 +26,20 @@ belief_rerating:
     (is it still|would you still say) (ninety|eighty|90|that high)
 evidence_for:
   description: What seems to support the thought
-  cues: evidence, support, proof, facts, basis, based, know, backs
+  is_thematic: true
+  cues: evidence, support, proof, facts, basis, based, know, backs, tells you, so sure, convinces, examine, trial, fact, actually said, ever said
   examples: |
     what (is the|is your|) evidence (for|that supports|do you have for|is there for|supports|do you have that) (that|that thought|it|{clause})
     what (facts support|backs up|supports|proof is there for|is the basis for) (that|that thought|that belief|it)
     how do you know (that|that's true|that {clause})
     (is there|do you have) any (evidence|proof) (for that|that it's true|that {clause})
+    what (tells you|makes you so sure|convinces you|shows|suggests to you) that {clause}
+    (shall we|let's|could we) (look at the evidence|examine that belief|put that thought on trial|see whether the facts bear that out)
+    is that a fact or (an opinion|a feeling)
+    (has anyone|has {person}) (actually|ever) (said|told you) (that|so)
 evidence_against:
   description: What does not fit the thought
+  is_thematic: true
   answer_count: 2
   examples: |
     (what is the|is there any|what about the|what|can you think of any) evidence (against|that goes against|that contradicts|that doesn't support|on the other side of) (it|that|that thought)
@@ -41,13 +50,16 @@ evidence_against:
     what (has gone|have you done|are you doing) (well|right)
 alternative_view:
   description: A fairer way to put it, half believed
+  is_thematic: true
   examples: |
     (is there|could there be|what might be|can you think of|what's) (another|a different|an alternative|a kinder|a fairer|a more balanced|a more realistic|a more helpful) (way of looking at it|explanation|way to see it|thought|perspective|view|way to put it|reason)
     (how else|what else) (could|might) (you see it|it mean|explain it|you read that|be going on)
     (putting|taking|looking at) (both sides|all that|the evidence) (together|), what (would be a balanced thought|could you say instead|do you conclude|would be fairer)
     how (could|might|would) you (reframe|rephrase|rewrite|reword) (that|that thought)
+    (what would a kinder voice say|can we come up with a fairer way of putting it|what would a fly on the wall have seen|what would a good friend say to you about it)
 friend_perspective:
   description: What the client would tell a friend in the same position
+  is_thematic: true
   cues: friend, someone, colleague, somebody, anyone, else, mate, one of, them
   examples: |
     what would you (say to|tell|advise|think of) (a friend|someone you love|a colleague|your best friend|someone else|a mate|one of your team) (|in the same position|who said that|who felt like this|in your shoes)
@@ -88,13 +100,17 @@ responsibility:
 experiment:
   description: Reply to a proposed test of doing it differently. Agree warily, without naming the task.
   accepts_statements: true
-  cues: experiment, test, try, trying, see what
+  cues: experiment, test, try, trying, see what, this week, find out, willing
   examples: |
     (would you be willing to|could you|shall we|how about we|I'd like us to|what if we|I wonder if we could) (try|set up|design|run|do) (an experiment|a small experiment|a behavioural experiment|a little test) (this week|to test that|before next time)
     (could we|how could we|shall we|let's) test (that|that prediction|that belief|it) (out|this week|)
     (this week|before we next meet|between now and next time|just once this week), (could you|would you be willing to|how about you|what if you) try (doing it once|leaving it|sending one|not checking|saying no|doing it differently|stopping earlier) (and see what happens|)
+    (would you be up for|how about|what about|I'd like to suggest) (an experiment|a small test) (where you|like|) (send it after one read|go straight in|leave it once|do it differently) (this week|)
+    how could we (find out|check) whether (that prediction is right|that's true)
+    (would you be willing to|could you|how would you feel about trying to|what if you were to) (send one email without checking|go in after ten minutes|stop at ten|say one thing to {person}|do one small activity|leave it for an hour) (this week|once this week|tomorrow|before next session)
 prediction:
   description: What the client predicts if they try it
+  is_thematic: true
   cues: predict, prediction, expect
   fallbacks: fear
   examples: |
@@ -111,6 +127,7 @@ record_keeping:
     (can I|I'd like to) (set|give you|suggest) (some|a bit of) homework
 plan_details:
   description: When and where the client could try a small step
+  follows: experiment, record_keeping, next_step, one_point_higher, prediction, confidence
   examples: |
     (when|what day|where|what time) (could|will|would|might) you (do|try|start|fit in) (that|it|this)
     which (one|day|situation|task|evening|email) (would|could|will) you (pick|choose|start with|try it with)
@@ -118,6 +135,7 @@ plan_details:
     when would be (a good|the best|the easiest) time (to try|to start|to do it)
 obstacles:
   description: What might get in the way of a plan, and what would help
+  follows: experiment, record_keeping, next_step, one_point_higher, prediction, confidence
   cues: might, could, would, obstacles, barriers
   examples: |
     what (might|could|would) (get in the way|stop you|make it hard|make that difficult|trip you up) (|of doing it|this week)
@@ -133,8 +151,10 @@ grounding:
     (feel|notice|put) your feet (on the floor|on the ground)
     (shall we|let's|would you like to) (try|do) a (short|quick|) (grounding|breathing) exercise (now|together|)
     (close your eyes|let your eyes close) (for a moment|if you like)
+    (look around and tell me three things you can see|I'd like to invite you to try a minute of mindfulness now)
 after_exercise:
   description: How an exercise or a new angle was
+  follows: grounding, empty_chair, enactment, stay_with_feeling, evidence_against, alternative_view, cycle, give_voice
   examples: |
     how (was|did you find) (that|that exercise|doing that|trying that)
     (what do you notice|how do you feel|what's different|has anything shifted|how is it) (now|) (after doing that|after that exercise|having done that|compared with before)
@@ -143,13 +163,15 @@ after_exercise:
 miracle:
   description: The morning after the problem has gone
   accepts_statements: true
-  cues: miracle, magic, woke, wake, gone, solved, overnight, disappeared
+  cues: miracle, magic, woke, wake, gone, solved, overnight, disappeared, behind you, vanished
   examples: |
     (suppose|imagine|let's say) (that|) (tonight|) (while you're asleep|while you sleep|overnight|) a miracle happens (and the problem is solved|and {topic} is gone|)
     if you (woke up tomorrow|had a magic wand|could wave a magic wand) and (it was gone|this was solved|things were better|the problem had disappeared), what would (be different|you notice|it look like)
     what would be the first (thing you'd notice|sign|small sign) (when you wake up|that the miracle had happened|that it had gone)
+    (imagine|picture|let's say) (waking up and things are as you'd like|yourself six months from now with this behind you|it vanished overnight), (what's different|what are you doing|how would you know)
 who_would_notice:
   description: Who would notice a change, and what they would see
+  follows: miracle, hopes, benefits_of_change, one_point_higher, wish, next_step
   cues: notice, see, tell, spot
   examples: |
     who (would|else would|would be the first to) (notice|spot it|see the change|be able to tell)
@@ -172,6 +194,7 @@ progress_scale:
     where (are you|would you put yourself|would you say you are) (on that scale|out of ten) (now|today|)
 why_not_lower:
   description: Why the number is not lower. Do not name the number.
+  follows: progress_scale, scale, importance, confidence, belief_rating
   cues: lower, zero, not a, rather than, 0, already, that high, instead of
   examples: |
     (why|how come|what makes it|what puts you at|what makes you say) (a three|a four|a 3|a six|that number|that) (and not|rather than|instead of) (lower|a zero|a one|a two|a 2|0)
@@ -179,6 +202,7 @@ why_not_lower:
     what (are you already doing|has got you|is already helping) (to be that high|that far up|that keeps you there)
 one_point_higher:
   description: What one point better would look like. Do not name the number.
+  follows: progress_scale, scale, importance, confidence, belief_rating
   cues: point, higher, up, move, four, five, six, seven, eight, 4, 5, 6, 7, 8, notch
   examples: |
     what would (one point higher|one step up|a four|a five|a 5|half a point more|a notch up) (look like|be like)
@@ -186,12 +210,15 @@ one_point_higher:
     (how would you know|what would tell you|what would be different if) you (were|had moved) (one point higher|up a point|at a five|at a 6)
 next_step:
   description: One small thing that the client could do
+  is_thematic: true
   examples: |
     what (is|would be|might be|could be) (one|a|the) (small|first|next|smallest|tiny|manageable|realistic) (step|thing|change) (you could take|you could try|you could do this week|)
     what (could|might|will) you (do|try) (differently|this week|about it|next|first|from here)
     (what are your options|where does that leave you|what do you think you'll do|where do you go from here|what ideas do you have|what's next)
     what do you think (would|might|could) help
     is there (one|a small|any) thing you could (do|try|change)
+    what do you think you (should|could|might) do
+    which (bit|part) of that feels (doable|possible|manageable)
 strengths:
   description: What keeps the client going, and what they are good at
   examples: |
@@ -199,6 +226,7 @@ strengths:
     what (are you good at|are you proud of|do you like about yourself|do people value in you|strengths do you draw on)
     (what keeps|what has kept|how do you keep|how have you kept|how have you managed to keep) (you|) going (|despite it all|through all this)
     (where do you find|what gives you) the strength
+    (what qualities have got you this far|how do you get out of bed each morning with all that going on|what would people say you're good at)
 past_success:
   description: A hard time that the client got through before
   cues: before, past, previous, previously, earlier, other
@@ -266,6 +294,7 @@ needs:
     what would (be most helpful|help|feel supportive|be useful) (right now|from me|for you here|just now)
     how can I (best|) (support|help) you (with this|right now|)
     (what about|where are) your (own|) needs
+    what would help
 dream:
   description: A dream
   cues: dream, nightmare, dreamt
@@ -273,14 +302,16 @@ dream:
     (do you|have you|did you) (have|had|remember|get) (any|) (dreams|nightmares|bad dreams|recurring dreams) (lately|)
     (tell me about|what happens in|what do you make of|what comes to mind about) (the|that|your) dream
     (do you dream|what do you dream about)
+    do you (have|get) (nightmares|bad dreams)
 free_association:
   description: A stray memory or image that comes to mind
-  cues: mind, associate, association
   fallbacks: thought
+  cues: mind, associate, association, head, censor
   examples: |
     (just|) (say|tell me) whatever comes (to|into your) mind
-    what (comes|springs|first comes) to mind (|now|as you say that|when you think of that)
+    what (comes|springs|first comes|else comes) to mind (|now)
     (let your mind wander and see where it goes|what do you associate with that|any associations)
+    (say whatever comes into your head|try not to censor it)
 early_memory:
   description: An early memory
   cues: memory, remember, memories
@@ -291,12 +322,14 @@ early_memory:
     what do you remember (from|about) (that age|being small|back then)
 family_emotions:
   description: What happened to feelings in the childhood home, and who gave comfort
-  cues: family, house, home, child, little, growing, young, younger, small, boy, girl, parents, kid
+  cues: family, house, home, child, little, growing, young, younger, small, boy, girl, parents, kid, who was there, back then, that age
   examples: |
     how (were|was|did) (feelings|emotions|anger|sadness|upset|love|affection|conflict) (handled|dealt with|shown|expressed|get expressed) (in your family|at home growing up|in your house|when you were a child)
     what happened (when|if) you (were upset|cried|were frightened|got angry|needed something|were struggling) (as a child|when you were little|growing up)
     who (comforted you|did you go to|looked after you|was there for you|noticed) (when you were little|as a child|growing up|when you were small)
     (was there room for|were you allowed|did your family talk about) (feelings|to be upset|to be angry|to cry) (at home|as a child|growing up)
+    (and|) who was there for you (then|at that age|back then|)
+    (did anyone|was there anyone who) (notice|ask|asked|noticed|look after you|comforted you) (how you were|back then|at the time)
 family_expectations:
   description: What was expected in childhood, and what happened after a mistake or a success
   cues: family, house, home, child, little, growing, young, younger, small, boy, girl, parents, kid, school
@@ -346,6 +379,7 @@ present_awareness:
     what (are you|do you) (feeling|noticing|aware of|experiencing|notice|feel|sense) (right now|in this moment|now|here and now|as you sit here|as you say that|as you talk about it|in your body right now)
     what (is|just) (happening|going on|coming up|happened|came up|stirring) (for you|inside|in you|in your body) (right now|just now|now|as you say that|as we talk|as you tell me)
     how (are you feeling|do you feel|are you doing|are you) (right now|now|in this moment|just now|as we talk about this)
+    what (is it like|do you notice|happens) (right now|here|in you) (as you|when you|to) (let it drop|hear me say that|remember it|tell me this)
 saying_aloud:
   description: What it is like to have said it
   answer_count: 2
@@ -402,6 +436,7 @@ empty_chair:
     put ({person}|that voice|the critic) in (that|the other|the empty) chair
 chair_reply:
   description: What that person would say back
+  follows: empty_chair, say_to
   requires_trust: true
   cues: back, reply, swap, switch, other chair, answer, respond
   fallbacks: others_view
@@ -443,3 +478,18 @@ next_session:
     (would you like to|do you want to|shall we|can we|will you) (come back|meet again|book another session|book in|carry on) (next week|again|)
     (does|is|shall we say) (the same time|this time) next week (work|okay|suit you|)
     (we can|let's|I'd like to) (pick this up|come back to this|carry on|look at that|talk more about it|review how it went) next (week|time|session)
+coping_plan:
+  description: What the client could do or tell themselves when it gets hard
+  cues: could, might, can, will, would
+  fallbacks: obstacles
+  examples: |
+    (when|if) the (urge|anxiety|feeling|thought) (comes|rises|shows up), what (could|might|will) you (do|say to yourself|tell yourself) (instead|)
+    what (could|might|can) you (say to yourself|remind yourself of|do with the anxiety|do with the urge|tell yourself) (in that moment|instead|next time|to ride it out)
+    how (could|will|might) you (sit with|ride out|tolerate|manage) the (discomfort|urge|anxiety)
+learning:
+  description: What it would show if a small test went well
+  cues: if, know, measure, tell
+  follows: experiment, prediction, next_step, record_keeping
+  examples: |
+    (and|) if (nothing bad happened|it went fine|your prediction turned out wrong|nobody noticed|it went better than you expect), what (would|might) (that tell you|you learn|that mean|you conclude)
+    how (would|will|could) (we|you) (know|measure|tell) (whether|if) (the prediction came true|it had worked|you were right)

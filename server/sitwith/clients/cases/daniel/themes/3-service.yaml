@@ -15,24 +15,39 @@ disclosures:
     key_phrase: it's structural
     reflection: You're ready to do the job, and you spend most of the day prevented from doing it.
     open_question: What are those hours outside the hospital like for you?
+    confirmation: Prevented from doing it, yes.
+    transition: The waiting I could stand, if it were quiet.
     follow_ups:
       feeling: It's tedious and it's maddening, in about equal parts. You're exhausted from doing nothing. >> I never minded being tired from working.
+      thought: I sit there thinking, I could have done four jobs by now. >> I can't stop doing the sum. It's corrosive.
+      meaning: It means I'm a very expensive trolley. Nineteen years' training, to keep someone company in a car park. >> It's hard to keep any pride in that.
+      cause: There's nowhere to put people. The wards can't discharge, so it backs up to the pavement. >> Everybody knows. That's what's so dispiriting.
       How long do you wait? What do you do while you wait?: Four hours is normal. My record's nine. You do obs and make conversation. >> You run out of ways to say "shouldn't be long now". It's demeaning for everyone.
   - text: And you can hear the radio the whole time. Control asking for anyone free for a cardiac arrest, two streets away. And there's eleven of us in a row, and nobody can move. >> You hear them ask again, and the dispatcher's voice going up. I've started turning it down. I never used to.
     emotions: powerless, angry, guilty
     key_phrase: nobody can move
     reflection: You can hear someone dying within reach, and you have to sit there.
     open_question: What happens in you when that call goes out?
+    confirmation: Sat there listening, yes.
+    transition: And then you do finally go, hours late.
     follow_ups:
       feeling: Useless. It's like being held by the collar. >> I used to punch the dashboard. Now I just work out their odds.
+      thought: I think, I know that road, I could be there in three minutes. >> And then I count the minutes anyway. It's a kind of torture.
+      meaning: It's the exact thing I'm for, and I'm listening to it on the radio. >> I don't know a worse feeling. When I had them.
+      cause: You can't leave your patient until the hospital signs for them. That's the rule, and it's a fair one. >> So there's nobody to be angry with. It just sits in you.
       Have you raised it? Have you told management?: I've filed forty-one incident reports. I got an automated reply to each. >> Then they sent round a mindfulness app. I did laugh.
   - text: So every job starts with an apology now. People used to be glad to see us. You'd come through the door and watch their shoulders drop. >> Now they look at the clock. I don't blame them. But it was what I ran on, that look, and I do feel the lack.
     emotions: sad, weary, unappreciated
     key_phrase: starts with an apology
     reflection: You used to arrive as the relief, and now you arrive as the one who's late.
     open_question: What did it give you, that look?
+    confirmation: It's a comedown, yes.
+    transition: I said I didn't feel much. That's not entirely accurate.
     follow_ups:
       feeling: It grinds you down. Being sorry all day for something you didn't do. >> After a while you either feel all of it or none of it.
+      thought: Walking up the path I think, here we go, how angry is this one going to be. >> I used to be thinking about the patient. I regret that.
+      meaning: It means I've gone from being the answer to being the face of the problem. >> Same uniform. It's a sad thing to put on now.
+      cause: Because they've waited six hours and I'm the first person they can say it to. >> I'd be the same. It still wears you away.
       Why do you stay? What keeps you in the job?: Because if I go, that's one fewer. And I don't know how to be anything else. >> It isn't noble. It's more like being stuck.
   - text: (Jaw tight) I am angry, as it happens. We went through Covid in bin bags. I lost a friend, Winston. They clapped, and then they went back to timing our meal breaks. >> He was fifty-one. I took him in myself. I was back on shift the next morning, and nobody thought that was odd, including me.
     level: emotional
@@ -40,8 +55,13 @@ disclosures:
     key_phrase: They clapped
     reflection: You gave everything and lost a friend, and it feels like a betrayal.
     open_question: Where has that anger had to go?
+    confirmation: Betrayed would be the word.
+    transition: But the anger's the easy part. There's something I do that's worse.
     follow_ups:
       feeling: Bitter. I believed in it, you see. I feel like a mug. >> It's like finding out a marriage was one-sided.
+      thought: I think, you had everything we'd got, and you didn't even keep the receipt. >> I don't know who "you" is. That's the frustrating part.
+      meaning: It means the deal was never real. I thought if we looked after everyone, someone would look after us. >> I feel naive, at my age.
+      cause: Because it cost something, and everyone's agreed to forget. >> I can't forget and I can't mention it. So it just burns.
       Tell me about Winston? Who was your friend? What was he like?: Winston was my first crewmate. Terrible driver. He taught me to always accept the cup of tea. >> I've still got his number in my phone. I miss him, when I stop.
   - text: I keep a count. People who'd have lived if we'd got there when we should. It's fourteen. I've never told anyone that. >> I know the addresses. I take a different route to avoid some of them. It's getting hard to cross Lewisham.
     level: emotional
@@ -49,8 +69,13 @@ disclosures:
     key_phrase: I keep a count
     reflection: You carry each of them, privately, as though they were yours.
     open_question: What is it like to carry that number alone?
+    confirmation: I do carry them as mine.
+    transition: And I know why, if I'm honest.
     follow_ups:
       feeling: Guilty. I know it's irrational. It was my face at the door, though. >> Somebody ought to remember them, and the service isn't going to.
+      thought: I go through them in order, some nights. Age, address, minutes. >> Like a rosary. It's no comfort at all.
+      meaning: It means they're not just a statistic to somebody. Even if it's only me. >> It's a heavy way of showing respect.
+      cause: Because nobody else is counting. They go down as natural causes. >> It feels like a cover-up, and I feel part of it.
       Why do you keep count? What is the count for?: It started as evidence, for a report. Now it's more like a debt. >> I don't know who I think I'm going to pay.
   - text: (Rubs his face) If I can't get there in time, I'm just part of what's failing them. I wear the uniform. So it's me. I let them die. >> I can give you all the reasons why that's false. I've given them to students. It makes no difference at all.
     level: core_belief
@@ -60,6 +85,9 @@ disclosures:
     open_question: What would it mean to put some of that down?
     follow_ups:
       feeling: Heavy. Like the carry chair, on the fourth floor, with nobody on the other end. >> It's something to have said it, I suppose.
+      thought: It's, you were the ambulance, and the ambulance didn't come. >> There's no appeal against it. I've tried.
+      meaning: It means every shift I add to the charge sheet, just by turning up. >> No wonder I've stopped feeling it. It'd be unbearable.
+      cause: Because they didn't ring the system. They rang for someone like me. >> I can't get round that. It hurts too much to try.
       What could you have done? Could you have done anything differently?: Nothing. I've been through every one. There was nothing. >> I think I'd rather be guilty than helpless. At least guilty has a job to do.
 answers:
   feeling:
@@ -90,3 +118,14 @@ answers:
   others_view: Everyone on station feels the same. The young ones last about three years and go to work in GP surgeries. >> I write their references. I feel a bit abandoned, if I'm honest.
   wish: I'd like to get there in time. That's all. Turn up when I'm needed and do what I'm trained for. >> It's not much of an ambition. It makes me sad that it sounds like one.
   scale: The frustration's a steady seven. Nine, when the radio's going. >> It hasn't been under five since before the pandemic.
+  evidence_for: People have died waiting, and I was the one who turned up late. That's simply on record. >> It's hard to feel innocent on the doorstep.
+  evidence_against: I've never once been late because of anything I did. I was always with another patient. >> That's true in every case. I've checked. It ought to help more than it does.
+  alternative_view: You could say I'm a witness to it, rather than the cause. One of the people it's being done to. >> I don't care for being a victim. But it's more accurate.
+  friend_perspective: I'd tell him he can't be in two places, and that it's above his pay grade. I'd be quite firm. >> I'd be angry on his behalf, actually.
+  next_step: I could let the overtime call go to voicemail. One rest day. >> I'll feel like a deserter. But I could.
+  prediction: I'll spend the day listening for sirens and feeling guilty. And they'll fill the shift with someone else. >> I'm not sure which of those I mind more.
+  has_told: We all moan about the queues. I've never told anyone what it actually does to me. >> Moaning's allowed. The other thing would embarrass everyone.
+  Have you thought of leaving? Do you want to leave the job? Do you want to stay in the service?: I look at the adverts. Then I think of who'd be left, and close the page. >> I don't want to leave. I want the job I had. It's a sort of homesickness.
+  What was the pandemic like? How was Covid for you? Did you work through Covid?: I worked all of it. You took people from their front doors and told the family they couldn't come. >> I've never really gone back over it. I'm wary of starting.
+  Do you get any support at work? Is there a debrief? Does the service offer support?: There's a helpline, and you can ask for ten minutes after a bad one. With calls waiting, nobody does. >> It's there so that it can be said to be there. I'm cynical about it.
+  You must see some terrible things? What is the worst thing you have seen? Do you see a lot of trauma?: People always ask that. It isn't the gore that stays. It's the slippers by the bed. >> And lately it's not what I see, it's how late I am to see it. That's what weighs.

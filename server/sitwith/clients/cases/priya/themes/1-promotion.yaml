@@ -15,8 +15,13 @@ disclosures:
     key_phrase: I just feel sick
     reflection: Everyone's pleased for you, and you're alone with the dread.
     open_question: What is that sick feeling like for you?
+    confirmation: Yes, the outside and the inside don't match at all.
+    transition: And I do sort of know why.
     follow_ups:
       feeling: It's dread, mostly. I smile and say thank you and my stomach drops. >> And then I feel ungrateful on top, because it's meant to be good news.
+      thought: When they congratulate me I think, you wouldn't say that if you knew. >> It's instant. I don't even get a second of being pleased first.
+      meaning: The hard part is that it's meant to be the best thing that's happened to me, so I can't tell anyone it's horrible. >> It makes me feel quite cut off from people.
+      cause: I think it's because now everyone's looking at me. I was fine when I was in the background. >> I feel so visible, all day long.
       What is the new job? What were you promoted to? What has changed with the promotion?: I'm team lead now. Six people, and in the spring I was just one of them. >> I used to do the work and go home. Now everything they do has my name on it, and that frightens me.
       Did you want the promotion? Did you apply for it?: Helen told me to go for it, so I did. I honestly didn't think I'd get it. >> I was pleased for about one evening. By the morning I'd started worrying.
   - text: (Looks down, voice drops) I keep thinking they've picked the wrong person. And that sooner or later someone's going to notice. >> Like there's a proper team lead somewhere who'd just know what to do, and I'm doing an impression of her. I haven't said that to anyone.
@@ -24,8 +29,14 @@ disclosures:
     key_phrase: picked the wrong person
     reflection: You're waiting for the moment when they realise, and it's frightening.
     open_question: What is it like to go in every day with that thought?
+    confirmation: Waiting, yes, all the time.
+    transition: And some days I'm sure it's about to happen.
     follow_ups:
       feeling: I'm on edge the whole time. If anyone says "have you got a minute", I think, here it is. >> It's always something tiny, like the rota. And I'm still shaky ten minutes later.
+      thought: It's always the same sentence. "They've made a mistake, and it's only a matter of time." >> I hear it walking in from the bus stop, and my stomach turns over.
+      meaning: It means I can never settle. It's like living in a house I'm about to be evicted from. >> I haven't even put a photo on the new desk. That's a bit sad.
+      cause: Because everyone else at that level seems so sure of things, and I'm guessing half the time. >> I look round the table and feel like someone's work-experience girl.
+      Who would notice? Who would be the one to find out? Who do you picture noticing?: Helen, probably. Or Martin, who's been there for ever. I picture them exchanging a look. >> I'm always watching for that look. It's exhausting.
       What would they notice? What will they find out? Notice what?: That I don't really know what I'm doing. That I look things up in the toilets before meetings. >> It sounds funny out loud. It feels awful, like I'm getting away with something.
       Why do you think they picked you? Why did they choose you? What did they see in you?: They said I was thorough and people trusted me. I think I'm just good at interviews. >> I prepared for three weeks. So it feels like they hired the preparation, not me.
       What would the right person be like? Who would be the right person?: Someone calm, who can answer a question without rehearsing it first. >> Someone who goes home at six and doesn't think about it. I envy those people so much.
@@ -34,8 +45,12 @@ disclosures:
     key_phrase: arms folded
     reflection: You feel watched in that room, as though you're being marked.
     open_question: What happens in you when you see him sitting like that?
+    confirmation: It is like being marked.
+    transition: You'd think a good mark would help, but it doesn't.
     follow_ups:
       feeling: I feel about twelve. Like I've been left in charge of the class and everyone knows it. >> My neck goes blotchy, so I've started wearing high collars on Mondays. It's humiliating.
+      meaning: It's like the whole fear has got a face and a chair. He's the person it should have been. >> So I feel I have to justify myself every single week.
+      cause: I suppose because he knows more than me, and we both know it. >> He's never said a word. I just feel guilty whenever I look at him.
       thought: I'm thinking, he knows. He knows it should have been him, and he's waiting for me to prove it. >> Then I lose my place, and that feels like the proof.
       What happens in the meeting? How do the meetings go?: They go fine, as far as anyone can tell. We get through the list and people go back to their desks. >> And I sit there afterwards feeling like I've run for a train.
   - text: The stupid thing is, praise makes it worse. Helen said I'd made a brilliant start, and I went and stood in the stairwell for ten minutes. >> Because now that's what she expects. Every nice thing anyone says is just further to fall.
@@ -44,8 +59,13 @@ disclosures:
     key_phrase: praise makes it worse
     reflection: Even kind words land as pressure, one more thing to live up to.
     open_question: What was going on for you in the stairwell?
+    confirmation: Yes.
+    transition: Even the nice things frighten me, and I hide that as well.
     follow_ups:
       feeling: Panicky. And sort of guilty, as if I'd taken something that was meant for somebody else. >> I'd love to just feel pleased. I can't remember what that's like.
+      thought: I thought, oh no, now I've got to keep that up. >> And then, she's going to feel so stupid for saying it. I felt sorry for her.
+      meaning: It means there's nothing anyone can say that helps. Criticism would prove it and praise raises the stakes. >> I feel a bit trapped, when I see it like that.
+      cause: Because it isn't really me they're praising. It's the version I stay up all night making. >> So it just reminds me how much I'm hiding.
       What happened in the stairwell? What did you do there?: I held the rail and tried to breathe normally. Then I went back and said I'd been to the post room. >> Even that felt like one more thing I was hiding.
   - text: (Voice wobbles) I'm frightened all the time, actually. And I'm so tired of doing the face. The bright, on-top-of-it face. >> It goes on in the lift and it doesn't come off until the bus. Nobody there has any idea, and that's lonely, even though it's me doing it.
     level: emotional
@@ -53,8 +73,13 @@ disclosures:
     key_phrase: doing the face
     reflection: Frightened underneath, bright on top, and worn out from holding the two apart.
     open_question: What is it like behind that face?
+    confirmation: It wears me out, keeping it up.
+    transition: And if I'm honest it's older than this job.
     follow_ups:
       feeling: Exhausting. By the afternoon my cheeks actually ache. >> And a bit sad. They like her, the cheerful one, and she isn't really me.
+      thought: I'm thinking, keep smiling, nearly there, just get to six o'clock. >> It's like holding my stomach in for ten hours.
+      meaning: The worst of it is that it works. The better I do the face, the less chance anyone will ever ask. >> I've sort of locked myself in, and it's lonely in here.
+      cause: Because a team lead's meant to make people feel it's all in hand. If I look scared, they'll know. >> And I've always done it, really. I'd feel naked without it.
       What is behind the face? What would people see without the mask?: Someone who wants to put her head on the desk and have somebody else take over. >> I'm ashamed of her, if I'm honest. I keep her well out of sight.
   - text: I don't think I've ever felt I'd earned anything. My degree, this. I always think I just worked harder than the clever people and nobody spotted the difference. >> So I can never ease off. Other people have something to fall back on, and I've only got the effort.
     level: emotional
@@ -62,8 +87,13 @@ disclosures:
     key_phrase: ever felt I'd earned anything
     reflection: However much you achieve, none of it gets to count as yours.
     open_question: What is it like never to have it count?
+    confirmation: No, none of it ever counts.
+    transition: And I think I know what's at the bottom of it.
     follow_ups:
       feeling: Hollow. I get the thing I've been killing myself for and all I feel is, phew, got away with it. >> It's sad, isn't it? All those years and I never once enjoyed it.
+      thought: Whenever something goes well I think, that was luck, or, anyone could have with that many hours. >> I've got an explanation for all of it. It's quite depressing how thorough I am.
+      meaning: It means there's nothing in the bank. Every day I start again from nought. >> No wonder I'm scared. I've nothing to stand on.
+      cause: Because I know how much effort it took, and I assume it takes other people none. >> I've never actually asked them. I'd be too embarrassed.
       What would it take to feel you had earned it? What would count?: If it came easily, I suppose. If I could do it without trying. >> Which means the harder I work, the less it counts. I've never noticed that before.
   - text: (Eyes fill) I think, underneath, I'm just not good enough. And if I stop for one second, everyone will see it. >> It doesn't even feel like an opinion. It feels like a fact about me, like my height, that I've been covering up for years. >> I'm so tired of covering it up. I'd like to find out what happens if I don't.
     level: core_belief
@@ -73,6 +103,9 @@ disclosures:
     open_question: How is it to have said that here?
     follow_ups:
       feeling: Ashamed. And a tiny bit relieved, because I've said it and you're still just sitting there. >> I thought it would sound ridiculous. It mostly sounds sad.
+      thought: It's just those words. Not good enough. It's there before I've even done anything. >> It's so familiar it's almost comfortable, which is horrible.
+      meaning: It means no amount of work is ever going to fix it, doesn't it? I've been trying to solve the wrong thing. >> That's frightening. And a bit of a relief.
+      cause: I don't know why I believe it. Nobody ever told me so. I just always felt I had to be more than I was. >> It makes me sad that I never questioned it.
       How long have you believed that? When did you first believe that?: I can't remember not believing it. Since I was ten or eleven, at least. >> The job didn't put it there. It just took away my hiding places.
 answers:
   feeling:
@@ -103,3 +136,14 @@ answers:
   others_view: I think they all think I'm doing fine. Someone called me unflappable last week. >> I nearly laughed. It's strange, feeling so unseen by people who are being nice to you.
   wish: I'd like to walk in and feel I'm allowed to be there. To say "I don't know" and not die. >> Helen does it all the time, and nobody thinks less of her. I'd love that.
   scale: The dread's about a seven out of ten on a normal day. Nine on a Monday morning. >> I'd sort of stopped noticing that seven isn't normal. That's a bit frightening.
+  evidence_for: I go blank when I'm asked things. I have to look up stuff Martin just knows. And I did once send a wrong figure to the directors. >> That's the case against me. It sounded stronger in my head.
+  evidence_against: Well, they interviewed four people and picked me. And my review said I was exceeding expectations. >> I find it really hard to leave that sentence alone without a "but".
+  alternative_view: Maybe I'm just four months into a hard job, and not knowing everything is normal. >> It's a much more boring explanation. I'd love it to be true.
+  friend_perspective: I'd say, they've known you five years, they're not idiots, they picked you on purpose. >> It's so obvious when it's someone else. I feel a bit cheated.
+  next_step: I could say "I don't know, what do you think?" once, in Monday's meeting. Maybe even to Martin. >> My stomach's just turned over, so it's probably the right size.
+  prediction: I'd expect a horrible silence, and people looking at each other. Seventy per cent sure. >> Though when other people do it, someone just answers. I'm nervous even so.
+  has_told: Nobody knows I feel like this. Not at work, not even at home, really. You're the first. >> It's been a lonely four months.
+  When were you promoted? How long have you been team lead? How long have you been in the new role?: Four months ago, at the start of May. >> It feels like about four years. I'm so tired.
+  Did you get any training? Have you had support with the new role? Do you have a mentor?: There was a half-day course on approving holidays. Otherwise you just pick it up. >> I was offered a mentor and said I was fine. I could kick myself.
+  Has anyone criticised you? Has anyone complained about your work? What feedback have you had?: Nobody's criticised me at all. The feedback's all been good. >> That's what makes me feel mad. It's all coming from me.
+  Do you want to stay in the job? Do you regret taking it? Would you go back to your old job?: I do want it, I think. I daydream about my old desk, but I'd be gutted to give up. >> I just want to do it without the fear.

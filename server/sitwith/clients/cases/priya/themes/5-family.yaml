@@ -15,24 +15,39 @@ disclosures:
     key_phrase: in his wallet
     reflection: His pride touches you, and it weighs on you too.
     open_question: What is it like to be on the end of all that pride?
+    confirmation: It's lovely and it's a weight, yes.
+    transition: So I make sure they only hear the nice bits.
     follow_ups:
       feeling: I love him for it, and I feel cornered. Both at once. >> It's like he's carrying something of mine that I know is going to break.
+      thought: I think, please stop telling people, because you'll have to un-tell them. >> I picture him doing it, and I feel ill.
+      meaning: It means it isn't only my job to lose. It's his as well. >> That's such a lot to take into a meeting.
+      cause: He never had the chance at anything like it, and they've had so much go wrong. I'm sort of the happy ending. >> It's an honour. It's just heavy.
       Do they put pressure on you? Do they expect a lot?: They've never pushed me. People assume that, and it isn't true. They'd be happy if I worked in a shop. >> It's more that they count on me being all right. That's heavier, somehow.
   - text: Mum rings on Sundays and I do the good-news version. She always finishes with, "At least we never have to worry about you." >> She's said it since I was small. She means it as a present. I put the phone down and feel completely flat.
     emotions: lonely, pressured, sad
     key_phrase: never have to worry about you
     reflection: It's meant as praise, and it leaves no room for you to be struggling.
     open_question: What happens in you when she says that?
+    confirmation: There's no room for it, no.
+    transition: And there's a reason she says it.
     follow_ups:
       feeling: It's like a door being shut very gently. I feel lonely, and I say, "No, you don't!" >> In this chirpy voice. I can hear myself.
+      thought: I think, well, that's that, then. I can't tell her now. >> Every week I half mean to. It's a little drop of disappointment.
+      meaning: It means there's no vacancy for me to be struggling. That's not who I am, to them. >> It's lonely, being somebody's peace of mind.
+      cause: Because she sounds so relieved when I'm fine. I can hear her sit down. >> I can't bear to take that away from her.
       What do you leave out? What would the real version be?: I leave out the not sleeping, the doctor, this. So nearly everything. >> I save up little cheerful things in the week to tell her. It's like doing a newsletter.
   - text: They had enough worry with Nik. He's eight years older. He dropped out and got into debt, and for years it was all shouting and people at the door. >> He's fine now, he fits solar panels. But I was ten, and I used to sit on the stairs listening, with my stomach in a knot.
     emotions: anxious, sad, overlooked
     key_phrase: enough worry
     reflection: There was so much trouble in the house that there wasn't room for any of yours.
     open_question: What was that time like for you?
+    confirmation: There wasn't space for me to have anything wrong, no.
+    transition: There's one night I always remember.
     follow_ups:
       feeling: It was scary. Nobody explained anything, so I thought we might lose the house. >> I never told them I could hear. I didn't want to be another thing.
+      thought: I used to think, if I'm really good, it'll even out. >> As if there was a family total. It's sad, a child doing that sum.
+      meaning: I think it's when I stopped being a child, really. I became a sort of small lodger who did well. >> Nobody meant it to happen. It still hurts.
+      cause: It was gambling, mostly, and then loans. I only found that out later. >> At the time I just knew that everyone was frightened, so I was.
       What did you do? Where were you in all that? How did you cope with that as a child?: I went upstairs and did my homework. I made my own packed lunches. I got very, very good. >> And nobody came up, because I was fine. It was lonely, being fine.
   - text: (Looks at her hands) I came down once and Dad was crying at the kitchen table. I showed him my spelling test, because I didn't know what else to do. And he smiled. >> Twenty out of twenty. He held on to it and said, "Thank God for you." I felt so important, and so frightened.
     level: emotional
@@ -40,8 +55,13 @@ disclosures:
     key_phrase: I showed him my spelling test
     reflection: You were only little, and you found that doing well could hold him up.
     open_question: What do you think that girl took from that moment?
+    confirmation: It was a lot to take on, at that age.
+    transition: And I don't only feel sad about it.
     follow_ups:
       feeling: It breaks my heart a bit, now. I was in my pyjamas. >> At the time I just thought, right, that works. I'll keep doing that.
+      thought: I thought, dads don't cry, so this must be the end of the world. Do something. >> I can still feel the panic of it.
+      cause: It was the only good thing I had. It was in my book bag. >> I just wanted his face to go back to normal. I was so scared.
+      How old were you? Why was he crying?: I was ten. I think he'd just taken out a loan to cover my brother. >> I didn't know that then. I just knew I was scared.
       meaning: I think I decided it was my job to be the good news. >> And I've never handed my notice in. It's a lot, for a spelling test.
   - text: Sometimes I get this flash of being really angry. Nik made all that mess and got all that love, and I did everything right and got left to it. >> Then I feel like a monster, because they did their best. So I swallow it and send Mum a nice photo.
     level: emotional
@@ -49,8 +69,13 @@ disclosures:
     key_phrase: got left to it
     reflection: You were so good, and it cost you being looked after. Part of you is angry about that.
     open_question: What would that anger say, if it were allowed?
+    confirmation: It did cost me, yes.
+    transition: And I still can't stop, because of what I think would happen.
     follow_ups:
       feeling: It's hot, and then straight away it's guilt. Underneath I think it's just hurt. >> I wanted someone to come upstairs.
+      thought: I think, what about me? And then straight away, how dare you. >> It's over in a second, and I'm left feeling grubby.
+      meaning: It means being good didn't get me what I thought it would. I thought there'd be a turn for me. >> I'm still sort of waiting. That's painful.
+      cause: Because nobody ever checked. I made it easy for them and they let me. >> I know they were exhausted. It hurts anyway.
       Who are you angry with? Are you angry with your parents or your brother?: Not Nik, really. Mum and Dad, for believing me when I said I was fine. >> That's so unfair of me. I was very convincing.
   - text: (Crying a little) I think being no trouble is what I'm for. If they ever had to worry about me, I don't know what I'd be to them. >> I know they love me. I've just never found out if they'd love me the other way, and I'm twenty-nine.
     level: core_belief
@@ -60,6 +85,9 @@ disclosures:
     open_question: What would you want them to know?
     follow_ups:
       feeling: It's like grief, almost. For all the times I didn't go downstairs. >> I didn't know that was in there. I thought I'd come about emails.
+      thought: It's, they've got one to worry about and one to be proud of, and you can't swap. >> It sounds so childish. It feels like law.
+      meaning: It means the job isn't just a job. If I fail at it, I lose my place at home. >> No wonder I'm terrified of a typo.
+      cause: Because it's what I was thanked for. You become what you're thanked for, don't you? >> I wish I'd been thanked for something else.
       What do you think they would say? Would they still love you?: I think Mum would be on the next train with a bag of food. >> I do know that, in my head. It's the rest of me that's scared.
 answers:
   feeling:
@@ -90,3 +118,14 @@ answers:
   others_view: They think I'm thriving. I'm the example that gets held up to my cousins. >> I feel sorry for the cousins. And a bit of a cheat.
   wish: I'd like to go home and be a mess for a weekend, and have Mum oil my hair like she used to. >> I've never wanted anything so babyish. I really do want it.
   scale: The pressure from that side is about five out of ten, but it never switches off. Eight when I'm there. >> It's been there so long I thought it was just my personality.
+  evidence_for: Mum does say it, every week, that they never have to worry about me. And I saw what worry did to Dad. >> That was nearly twenty years ago, though. I still feel it like it's now.
+  evidence_against: They never stopped loving Nik, not for a minute. And when I had my appendix out, Mum slept in the chair. >> I'd sort of filed that as not counting. It makes me well up.
+  alternative_view: Maybe they're stronger than I think. And "we don't worry about you" is a compliment, not an order. >> I'd never considered that. It's a bit dizzying.
+  friend_perspective: I'd tell her she's their daughter, not their pension. That they'd want to know. >> I'd feel really sad for her, having to be told.
+  next_step: I could tell Mum the job's harder than I expected. Only that. >> It sounds like nothing. For me it's enormous.
+  prediction: I think she'd go quiet and then ring me three times a day. And Dad would stop sleeping. >> Or she might just say "of course it is". I'm scared to find out.
+  has_told: None of them know I'm struggling. I've never said any of this about home to anyone. >> It feels like telling tales. They're such good people.
+  How often do you see your parents? Do you visit them? When did you last go home?: I used to go every month. I've not been since July. >> I feel guilty, but I can't face being looked at.
+  How old were you? What age were you then?: About ten. It went on until I was fourteen or so. >> It's young, isn't it? I felt ancient.
+  How is your brother now? Is Nik all right now?: Nik's fine now. Steady job, two little girls. They've all moved on. >> It's only me that's still behaving as if it's happening. I feel a bit left behind.
+  Were you compared with your brother? Did they compare you?: Never out loud. But I knew I was the one who made up for it. >> I felt guilty towards him, too.

@@ -1,0 +1,54 @@
+import pytest
+
+from sitwith.clients.reaction_kind import ReactionKind
+from sitwith.core.enums import Expression
+from sitwith.simulation.client_state import RuptureState
+from tests.simulation.conversation import ADJUSTMENT, ADVICE, JUDGEMENT, REPAIR
+
+
+def test_judgement_starts_a_rupture(conversation):
+    conversation.say(JUDGEMENT)
+    assert conversation.state.rupture_state is RuptureState.ACTIVE
+
+
+def test_one_piece_of_advice_starts_no_rupture(conversation):
+    conversation.say(ADVICE[0])
+    assert conversation.state.rupture_state is RuptureState.NONE
+
+
+def test_persistent_advice_starts_a_rupture(conversation):
+    conversation.say(*ADVICE[:4])
+    assert conversation.state.rupture_state is RuptureState.ACTIVE
+
+
+@pytest.mark.parametrize(
+    "text", ["That's high.", "That's such a harsh voice to live with.", "That's brave."]
+)
+def test_harmless_remark_is_not_taken_as_judgement(conversation, text):
+    plan = conversation.say(text)
+    assert plan.reaction_kind is not ReactionKind.JUDGEMENT
+    assert conversation.state.rupture_state is RuptureState.NONE
+
+
+def test_one_good_turn_only_acknowledges_a_rupture(conversation):
+    conversation.say(JUDGEMENT, REPAIR)
+    assert conversation.state.rupture_state is RuptureState.ACKNOWLEDGED
+
+
+def test_two_good_turns_repair_a_rupture(conversation):
+    conversation.say(JUDGEMENT, REPAIR, ADJUSTMENT)
+    assert conversation.state.rupture_state is RuptureState.REPAIRED
+
+
+@pytest.mark.parametrize("text", ["Sorry.", "I was only trying to help. You misunderstood me."])
+def test_bare_apology_or_defence_does_not_repair(conversation, text):
+    conversation.say(JUDGEMENT, text)
+    assert conversation.state.rupture_state is RuptureState.ACTIVE
+
+
+def test_withdrawing_client_looks_withdrawn(priya):
+    assert priya.say(JUDGEMENT).expression is Expression.WITHDRAWN
+
+
+def test_confronting_client_looks_irritated(daniel):
+    assert daniel.say(JUDGEMENT).expression is Expression.IRRITATED
