@@ -2,6 +2,7 @@ export const review = {
   title: "Review",
   writeReflection: "Write reflection",
   editReflection: "Edit reflection",
+  backToSummary: "Back to the summary",
   practiseAgain: "Practise again",
   disclaimer:
     "{{name}} is a simulated client, and this feedback is automatic. It can misread you. Treat it as a prompt for supervision, not an assessment.",
@@ -119,10 +120,10 @@ export const review = {
   attempt: {
     title: "Try turn {{number}} again",
     original: "You said · rated {{rating}}/5",
-    caption: "Try {{number}}",
+    caption: "Try {{number}} · rated {{rating}}/5",
     replyCaption: "{{name}} would have said",
     inputLabel: "What would you say instead?",
-    placeholder: "Another response. No real client details.",
+    placeholder: "Reply. No real client details.",
     remaining_one: "{{count}} try left. It’s free, and your ratings don’t change.",
     remaining_other: "{{count}} tries left. They’re free, and your ratings don’t change.",
     send: "See what happens",

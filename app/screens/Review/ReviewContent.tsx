@@ -1,7 +1,9 @@
+import ArrowUpToLine from "lucide-react-native/icons/arrow-up-to-line"
 import { useMemo, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { FlatList, StyleSheet, View } from "react-native"
 
+import { Button } from "@/components/Button"
 import { OfflineBanner } from "@/components/OfflineBanner"
 import type { QuerySnapshot } from "@/components/QueryState"
 import { ReportReplySheet } from "@/components/ReportReplySheet"
@@ -27,12 +29,22 @@ export function ReviewContent({ session, feedbackQuery }: ReviewContentProps) {
   const feedback = feedbackQuery.data
   const clientName = session.client.name
   const exchanges = useMemo(() => buildExchanges(session.turns, feedback), [session, feedback])
-  const { filter, setFilter, selectedTurnId, goToTurn, listProps } = useTranscriptList(exchanges)
+  const { filter, setFilter, selectedTurnId, goToTurn, goToTop, listProps } =
+    useTranscriptList(exchanges)
   const [attemptTurnId, setAttemptTurnId] = useState<string | null>(null)
   const [reportedTurn, setReportedTurn] = useState<Turn | null>(null)
 
   return (
     <>
+      {!!selectedTurnId && (
+        <Button
+          variant="text"
+          size="compact"
+          icon={ArrowUpToLine}
+          label={t("review.backToSummary")}
+          onPress={goToTop}
+        />
+      )}
       <FlatList
         {...listProps}
         contentContainerStyle={styles.content}

@@ -17,6 +17,7 @@ from sitwith.turn_analysis.schemas import TurnAnalysis
 MIN_CONFIDENCE = 0.5
 MIN_ACCURACY = 0.5
 MIN_RELEVANCE = 0.4
+MIN_DIRECTIVENESS = 0.5
 MAX_CONCISE_WORD_COUNT = 28
 MIN_LENGTHY_WORD_COUNT = 80
 EARLY_TURN_COUNT = 3
@@ -93,6 +94,7 @@ def _detect_wording_flags(analysis: TurnAnalysis) -> dict[TurnFlag, bool]:
         TurnFlag.ACCURATE: is_accurate,
         TurnFlag.COMPLEX: analysis.reflection_depth is ReflectionDepth.COMPLEX,
         TurnFlag.RELEVANT: analysis.relevance >= MIN_RELEVANCE,
+        TurnFlag.DIRECTIVE: analysis.directiveness >= MIN_DIRECTIVENESS,
         TurnFlag.CONCISE: analysis.word_count <= MAX_CONCISE_WORD_COUNT,
         TurnFlag.LENGTHY: analysis.word_count >= MIN_LENGTHY_WORD_COUNT,
         TurnFlag.TENTATIVE: analysis.is_tentative,

@@ -31,6 +31,7 @@ class TurnFlag(StrEnum):
     ACCURATE = auto()
     COMPLEX = auto()
     RELEVANT = auto()
+    DIRECTIVE = auto()
     CONCISE = auto()
     LENGTHY = auto()
     TENTATIVE = auto()

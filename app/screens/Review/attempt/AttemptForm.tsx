@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next"
 import { ActivityIndicator, Keyboard, StyleSheet, View } from "react-native"
 
 import { Banner } from "@/components/Banner"
+import { Divider } from "@/components/Divider"
 import { FieldError } from "@/components/FieldError"
 import { IconButton } from "@/components/IconButton"
 import { SupportSheet } from "@/components/SupportSheet"
@@ -50,6 +51,7 @@ export function AttemptForm({ item, clientName, draft, onChangeDraft }: AttemptF
 
   return (
     <View style={styles.root}>
+      <Divider />
       {remainingCount > 0 ? (
         <>
           <View style={styles.inputRow}>
@@ -100,7 +102,7 @@ export function AttemptForm({ item, clientName, draft, onChangeDraft }: AttemptF
 }
 
 const styles = StyleSheet.create({
-  root: { gap: spacing.xs, paddingTop: spacing.xs },
+  root: { gap: spacing.xs },
   inputRow: { flexDirection: "row", alignItems: "flex-end", gap: spacing.xs },
   field: { flex: 1 },
   input: { maxHeight: 110 },

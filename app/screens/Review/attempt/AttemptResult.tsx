@@ -24,7 +24,10 @@ export function AttemptResult({ attempt, clientName }: AttemptResultProps) {
       <TurnBubble
         speaker="user"
         text={attempt.text}
-        caption={t("review.attempt.caption", { number: attempt.attemptNumber })}
+        caption={t("review.attempt.caption", {
+          number: attempt.attemptNumber,
+          rating: attempt.card.rating,
+        })}
       />
       <SheetClientBubble
         text={attempt.replyText}

@@ -37,6 +37,7 @@ export function AttemptSheet({ exchange, clientName, onClose }: AttemptSheetProp
     <Sheet
       isVisible
       title={t("review.attempt.title", { number: item.turnNumber })}
+      contentKey={item.attempts.length}
       footer={form}
       onClose={onClose}
     >

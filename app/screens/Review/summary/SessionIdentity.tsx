@@ -27,11 +27,7 @@ export function SessionIdentity({ session, meanRating }: SessionIdentityProps) {
           <Badge label={t("common.simulatedClient")} />
         </View>
         <Text variant="small" color="textSecondary">
-          {joinCaption(
-            t(`approach.${session.approach}`),
-            t(`mode.${session.mode}`),
-            t("common.minutes", { count: session.minutesBilled }),
-          )}
+          {joinCaption(t(`approach.${session.approach}`), t(`mode.${session.mode}`))}
         </Text>
       </View>
       {meanRating !== undefined && <MeanRating rating={meanRating} />}
@@ -47,6 +43,7 @@ export function SessionFacts({ session }: { session: PracticeSession }) {
       <Text variant="small" color="textSecondary">
         {joinCaption(
           format(session.startedAt, "EEE d MMM yyyy, HH:mm"),
+          t("common.minutes", { count: session.minutesBilled }),
           t("common.credits", { count: session.creditsCharged }),
         )}
       </Text>

@@ -88,6 +88,17 @@ it.each([
   )
 })
 
+it("returns to the summary after going to a turn", async () => {
+  jest.spyOn(FlatList.prototype, "scrollToIndex").mockImplementation()
+  const scrollToOffset = jest.spyOn(FlatList.prototype, "scrollToOffset")
+  renderReview()
+  await pressButton("Turn 2 · Advice")
+
+  await pressButton("Back to the summary")
+
+  expect(scrollToOffset).toHaveBeenCalledWith(expect.objectContaining({ offset: 0 }))
+})
+
 it("clears a filter that hides the selected turn", async () => {
   renderReview()
   await pressControl("radio", "Key moments")

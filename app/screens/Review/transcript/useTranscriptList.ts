@@ -29,6 +29,11 @@ export function useTranscriptList(exchanges: Exchange[]) {
     if (index >= 0) setScrollRequest({ index })
   }
 
+  function goToTop() {
+    setScrollRequest(undefined)
+    listRef.current?.scrollToOffset({ offset: 0, animated: !isMotionReduced })
+  }
+
   function selectFilter(nextFilter: TranscriptFilter) {
     setScrollRequest(undefined)
     setFilter(nextFilter)
@@ -45,6 +50,7 @@ export function useTranscriptList(exchanges: Exchange[]) {
     setFilter: selectFilter,
     selectedTurnId: scrollRequest && exchanges[scrollRequest.index]?.key,
     goToTurn,
+    goToTop,
     listProps: { ref: listRef, data, onScrollToIndexFailed: handleScrollFailure },
   }
 }

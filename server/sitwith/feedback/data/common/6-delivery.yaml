@@ -73,3 +73,18 @@ faults:
     rationales:
       - "It is hard to see how {user_quote} responds to {client_quote}, or what {name} could do with it."
       - "{user_quote} leaves {name} to guess what you meant."
+
+  - id: steering
+    label: Steering
+    rating: 2
+    when: { flags: [directive, client_has_spoken] }
+    unless: { flags: [risk_disclosed, rupture_active], any_tag: [risk_assessment] }
+    summary: "steering {name} towards your own view"
+    next_step: "Before you speak, ask yourself whose idea the sentence carries. Start from the client’s."
+    strengths:
+      - "You were engaged with the problem."
+      - "You were thinking actively about {their} situation."
+    rationales:
+      - "{user_quote} reads as coming from your view of the problem, and nudges {name} towards it."
+      - "{name} said {client_quote}. This seems to move {them} on from there before showing that you understood it."
+      - "There appears to be an agenda in {user_quote}. Clients who feel steered tend to agree politely or dig in."
