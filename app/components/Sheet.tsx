@@ -1,5 +1,5 @@
 import X from "lucide-react-native/icons/x"
-import { type ReactNode, useEffect } from "react"
+import { type Key, type ReactNode, useEffect } from "react"
 import { useTranslation } from "react-i18next"
 import { Modal, Pressable, ScrollView, StyleSheet, View } from "react-native"
 import { Gesture, GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler"
@@ -24,6 +24,8 @@ const SLIDE_TIMING = { duration: 260, easing: Easing.out(Easing.cubic) }
 interface SheetPanelProps {
   title: string
   children: ReactNode
+  /** The content remounts, scrolled to its top, whenever this changes. */
+  contentKey?: Key
   /** Stays in view while the content scrolls. */
   footer?: ReactNode
   onClose: () => void
@@ -65,7 +67,7 @@ export function Sheet({ isVisible, ...panelProps }: SheetProps) {
   )
 }
 
-function SheetPanel({ title, children, footer, onClose }: SheetPanelProps) {
+function SheetPanel({ title, children, contentKey, footer, onClose }: SheetPanelProps) {
   const { t } = useTranslation()
   const styles = useStyles()
   const insets = useSafeAreaInsets()
@@ -100,6 +102,7 @@ function SheetPanel({ title, children, footer, onClose }: SheetPanelProps) {
         </View>
       </GestureDetector>
       <ScrollView
+        key={contentKey}
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
