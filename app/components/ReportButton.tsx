@@ -2,9 +2,10 @@ import Flag from "lucide-react-native/icons/flag"
 import { useTranslation } from "react-i18next"
 import { StyleSheet } from "react-native"
 
+import { type ColorName, radius, sizes } from "@/theme"
+
 import { Icon } from "./Icon"
 import { Touchable, type TouchableProps } from "./Touchable"
-import { type ColorName, radius, sizes } from "@/theme"
 
 interface ReportButtonProps extends Pick<TouchableProps, "onPress" | "style"> {
   color?: ColorName

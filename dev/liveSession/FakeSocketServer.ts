@@ -79,7 +79,7 @@ export class FakeSocketServer {
     this.receivedEvents.push(event)
     if (event.type === "start") {
       const code = !event.endExistingSession && this.script.startErrorCode
-      if (code) return this.emitEvent({ type: "error", code, message: `startErrorCode=${code}` })
+      if (code) return this.emitEvent({ type: "error", code, message: code, turnId: null })
       this.session = new FakeSession(event, this.script, this.emitEvent)
     }
     this.session?.handleEvent(event)

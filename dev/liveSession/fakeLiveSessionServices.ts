@@ -4,7 +4,9 @@ import type { LiveSessionServices } from "@/services/liveSessionServices"
 import { FakeSocketServer } from "./FakeSocketServer"
 
 /** Live session services that talk to `server`, and touch neither files nor the screen lock. */
-export function createFakeLiveSessionServices(server = new FakeSocketServer()): LiveSessionServices {
+export function createFakeLiveSessionServices(
+  server = new FakeSocketServer(),
+): LiveSessionServices {
   return {
     openSocket: server.openSocket,
     createMicrophoneStream: (audioStream) => new DeviceMicrophoneStream(audioStream),

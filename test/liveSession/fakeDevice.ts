@@ -55,6 +55,7 @@ export class FakeEmitter {
   }
 
   protected emitEvent(name: string, payload?: object): void {
-    for (const listener of [...this.listeners]) if (listener.name === name) listener.callback(payload)
+    for (const listener of [...this.listeners])
+      if (listener.name === name) listener.callback(payload)
   }
 }

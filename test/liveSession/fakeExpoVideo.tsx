@@ -31,7 +31,8 @@ class FakeVideoPlayer extends FakeEmitter {
 
   constructor(readonly fileName: string) {
     super()
-    this.duration = (fileName.startsWith("listening") ? LISTENING_DURATION_MS : CLIP_DURATION_MS) / 1000
+    this.duration =
+      (fileName.startsWith("listening") ? LISTENING_DURATION_MS : CLIP_DURATION_MS) / 1000
     unreleasedPlayers.add(this)
     loadFile(fileName, (hasLoaded) => {
       this.status = hasLoaded ? "readyToPlay" : "error"

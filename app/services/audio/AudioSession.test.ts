@@ -11,7 +11,8 @@ function createAudioSession() {
   const calls = []
   const logCall = (name) => jest.fn(async () => void calls.push(name))
   const devices = {
-    setAudioMode: async (mode) => void calls.push(mode.allowsRecording ? "capture mode" : "playback mode"),
+    setAudioMode: async (mode) =>
+      void calls.push(mode.allowsRecording ? "capture mode" : "playback mode"),
     recorder: { start: logCall("start recorder"), stop: logCall("stop recorder") },
     microphoneStream: { start: logCall("start stream"), stop: logCall("stop stream") },
     output: {
@@ -42,7 +43,12 @@ it("stops playback and idles the output before it records", async () => {
   await flushPromises()
   session.startRecording(jest.fn())
   await flushPromises()
-  expect(calls.slice(-4)).toEqual(["stop playback", "idle output", "capture mode", "start recorder"])
+  expect(calls.slice(-4)).toEqual([
+    "stop playback",
+    "idle output",
+    "capture mode",
+    "start recorder",
+  ])
 })
 
 it("returns to idle when an activity is stopped", async () => {

@@ -26,8 +26,8 @@ export class TurnSender {
     store.subscribe((state, previousState) => this.handleStateChange(state, previousState))
   }
 
-  sendText(text: string, turnId: string = randomUUID()): void {
-    if (canSendTurn(this.store.getState())) this.transmitTurn(createUserTurn(turnId, text))
+  sendText(text: string): void {
+    if (canSendTurn(this.store.getState())) this.transmitTurn(createUserTurn(randomUUID(), text))
   }
 
   sendSilence(durationMs: number): void {

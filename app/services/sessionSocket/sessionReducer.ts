@@ -50,12 +50,7 @@ export function reduceSession(state: SessionState, event: SessionEvent, now: num
       return applyReply(state, event)
 
     case "user_speaking":
-      return {
-        ...state,
-        userSpeech: state.userSpeech ?? { partialText: "", isSubmitted: false },
-        // The server ignores a silence that crossed with the start of speech.
-        pendingTurn: state.pendingTurn?.turn.text ? state.pendingTurn : null,
-      }
+      return { ...state, userSpeech: state.userSpeech ?? { partialText: "", isSubmitted: false } }
     case "user_partial_transcript":
       return {
         ...state,

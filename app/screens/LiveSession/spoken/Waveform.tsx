@@ -1,17 +1,13 @@
-import { useEffect } from "react"
+import { useEffect, useState } from "react"
 import { StyleSheet, View } from "react-native"
-import Animated, {
-  type SharedValue,
-  useAnimatedStyle,
-  useReducedMotion,
-  useSharedValue,
-  withTiming,
-} from "react-native-reanimated"
+import { type SharedValue, useReducedMotion } from "react-native-reanimated"
+import Svg, { Path } from "react-native-svg"
 
-import { type ColorName, radius, useColors } from "@/theme"
+import { type ColorName, useColors } from "@/theme"
 
-const SAMPLE_INTERVAL_MS = 90
+const SAMPLE_INTERVAL_MS = 80
 const BAR_WIDTH = 5
+const BAR_PITCH = 9
 
 interface WaveformProps {
   level: SharedValue<number>
@@ -25,47 +21,38 @@ interface WaveformProps {
 
 /** The recent history of `level`, newest on the right. */
 export function Waveform({ level, isActive, barCount, height, color, opacity }: WaveformProps) {
-  const backgroundColor = useColors()[color]
+  const stroke = useColors()[color]
   const isMotionReduced = useReducedMotion()
-  const history = useSharedValue<number[]>([])
+  const [levels, setLevels] = useState<number[]>([])
 
   useEffect(() => {
     if (!isActive || isMotionReduced) return
     const interval = setInterval(() => {
-      history.set([level.get(), ...history.get()].slice(0, barCount))
+      const newestLevel = level.get()
+      setLevels((previousLevels) => [newestLevel, ...previousLevels].slice(0, barCount))
     }, SAMPLE_INTERVAL_MS)
     return () => {
       clearInterval(interval)
-      history.set([])
+      setLevels([])
     }
-  }, [barCount, history, isActive, isMotionReduced, level])
+  }, [barCount, isActive, isMotionReduced, level])
+
+  // One path for all bars, so that an update changes one native property and causes no layout.
+  const width = barCount * BAR_PITCH
+  const bars = Array.from({ length: barCount }, (_, index) => {
+    const length = Math.max(0.1, (levels[index] ?? 0) * (height - BAR_WIDTH))
+    return `M${width - (index + 0.5) * BAR_PITCH} ${(height - length) / 2}v${length}`
+  })
 
   return (
-    <View aria-hidden style={[styles.root, { height, opacity }]}>
-      {Array.from({ length: barCount }, (_, index) => (
-        <Bar key={index} {...{ history, index, height, backgroundColor }} />
-      ))}
+    <View aria-hidden style={[styles.root, { opacity }]}>
+      <Svg width={width} height={height}>
+        <Path d={bars.join("")} stroke={stroke} strokeWidth={BAR_WIDTH} strokeLinecap="round" />
+      </Svg>
     </View>
   )
 }
 
-interface BarProps {
-  history: SharedValue<number[]>
-  index: number
-  height: number
-  backgroundColor: string
-}
-
-function Bar({ history, index, height, backgroundColor }: BarProps) {
-  const heightStyle = useAnimatedStyle(() => ({
-    height: withTiming(Math.max(BAR_WIDTH, (history.get()[index] ?? 0) * height), {
-      duration: SAMPLE_INTERVAL_MS,
-    }),
-  }))
-  return <Animated.View style={[styles.bar, { backgroundColor }, heightStyle]} />
-}
-
 const styles = StyleSheet.create({
-  root: { flexDirection: "row-reverse", alignItems: "center", justifyContent: "center", gap: 4 },
-  bar: { width: BAR_WIDTH, borderRadius: radius.full },
+  root: { alignSelf: "center" },
 })

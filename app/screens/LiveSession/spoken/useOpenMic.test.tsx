@@ -117,7 +117,10 @@ it("opens the server's side again after a reconnection", async () => {
   const { server } = await renderOpenMic()
   await runAndFlush(() => server.dropConnection())
   await advanceTime(2000)
-  expect(server.receivedEvents.slice(-2)).toMatchObject([{ type: "resume" }, { type: "audio_start" }])
+  expect(server.receivedEvents.slice(-2)).toMatchObject([
+    { type: "resume" },
+    { type: "audio_start" },
+  ])
 })
 
 it("restarts capture when buffers stop", async () => {

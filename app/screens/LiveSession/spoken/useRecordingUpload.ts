@@ -1,7 +1,6 @@
-import { randomUUID } from "expo-crypto"
 import { useEffect } from "react"
 
-import { type RecordedTurn, useTranscribeRecording } from "@/queries/transcription"
+import { useTranscribeRecording } from "@/queries/transcription"
 import { ApiError } from "@/services/api/ApiError"
 import { useServices } from "@/services/ServicesProvider"
 
@@ -14,25 +13,32 @@ const REJECTED_AUDIO_STATUSES: (number | undefined)[] = [413, 422]
 export function useRecordingUpload() {
   const { sessionId, turnSender } = useLiveSession()
   const { recordingFiles } = useServices().liveSession
-  const { mutate, reset, variables, error, isPending, isSuccess } =
-    useTranscribeRecording(sessionId)
+  const {
+    mutate,
+    reset,
+    variables: latestUri,
+    error,
+    isPending,
+    isSuccess,
+  } = useTranscribeRecording(sessionId)
 
   const isRejected = error instanceof ApiError && REJECTED_AUDIO_STATUSES.includes(error.status)
-  const retainedTurn = isSuccess || isRejected ? undefined : variables
-  const retainedUri = retainedTurn?.uri
+  const isFileNeeded = !isSuccess && !isRejected
   useEffect(() => {
-    if (retainedUri) return () => recordingFiles.deleteFile(retainedUri)
-  }, [recordingFiles, retainedUri])
+    if (!latestUri) return
+    if (isFileNeeded) return () => recordingFiles.deleteFile(latestUri)
+    recordingFiles.deleteFile(latestUri)
+  }, [isFileNeeded, latestUri, recordingFiles])
 
-  function uploadTurn(turn: RecordedTurn) {
-    mutate(turn, { onSuccess: ({ text }) => turnSender.sendText(text, turn.turnId) })
+  function uploadRecording(uri: string) {
+    mutate(uri, { onSuccess: ({ text }) => turnSender.sendText(text) })
   }
 
   return {
     isUploading: isPending,
     error,
-    uploadRecording: (uri: string) => uploadTurn({ uri, turnId: randomUUID() }),
-    retryUpload: error && retainedTurn ? () => uploadTurn(retainedTurn) : null,
+    uploadRecording,
+    retryUpload: error && isFileNeeded && latestUri ? () => uploadRecording(latestUri) : null,
     dismissError: reset,
   }
 }

@@ -44,9 +44,7 @@ export function useSpokenConversation(output: ReplyOutput, level: SharedValue<nu
     isUploading: upload.isUploading,
   })
   const isLive = state.status === "live"
-  // Speech that has just begun overrides a silence, so the microphone stays open until its reply.
-  const isSilencePending = isLive && state.pendingTurn?.turn.text === ""
-  const canUserSpeak = phase === "ready" || phase === "listening" || isSilencePending
+  const canUserSpeak = phase === "ready" || phase === "listening"
   const isStreaming = inputMode === "open_mic" && canUserSpeak
 
   useOpenMic(audioSession, { isOpen: isStreaming, endOfTurnMs, level, onMicrophoneError })

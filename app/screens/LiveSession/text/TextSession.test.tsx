@@ -29,14 +29,18 @@ describe("conversation", () => {
   it("shows the user's turn and then the reply", async () => {
     await renderLiveSession("text")
     await sendText("  Where shall we start? ")
-    const labels = screen.getAllByLabelText(/^(You|Priya): /).map(({ props }) => props["aria-label"])
+    const labels = screen
+      .getAllByLabelText(/^(You|Priya): /)
+      .map(({ props }) => props["aria-label"])
     expect(labels).toEqual(["You: Where shall we start?", `Priya: ${FIRST_REPLY}`])
   })
 
   it("announces a reply with its cue", async () => {
     await renderLiveSession("text", { replies: [{ text: "Maybe.", nonverbalCue: "Sits back" }] })
     await sendText("Hello.")
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith("Priya: Sits back. Maybe.")
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      "Priya: Sits back. Maybe.",
+    )
   })
 
   it("leaves the clock stopped when the client speaks first", async () => {

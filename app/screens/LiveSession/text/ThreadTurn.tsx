@@ -5,13 +5,13 @@ import { View } from "react-native"
 import Animated, { FadeIn } from "react-native-reanimated"
 
 import { Hint } from "@/components/Hint"
+import { ReportButton } from "@/components/ReportButton"
 import { TurnBubble } from "@/components/TurnBubble"
 import type { LiveTurn } from "@/services/sessionSocket/sessionState"
 import { createThemedStyles, radius, spacing } from "@/theme"
 
 import { ThreadNote } from "./ThreadNote"
 import { describeClientTurn, getCueText, hasNoticeablePause } from "../frame/clientTurnText"
-import { ReportButton } from "@/components/ReportButton"
 
 const FADE_IN = FadeIn.duration(220)
 

@@ -2,11 +2,11 @@ import { useTranslation } from "react-i18next"
 import { ScrollView, useWindowDimensions, View } from "react-native"
 import type { SharedValue } from "react-native-reanimated"
 
+import { ReportButton } from "@/components/ReportButton"
 import { Text } from "@/components/Text"
 import { createThemedStyles, radius, sizes, spacing } from "@/theme"
 
 import { getCueText } from "../frame/clientTurnText"
-import { ReportButton } from "@/components/ReportButton"
 import { useLiveSession } from "../LiveSessionContext"
 import { EndOfTurnPicker } from "../spoken/EndOfTurnPicker"
 import { useCaptions } from "../spoken/useCaptions"

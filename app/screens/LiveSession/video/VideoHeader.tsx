@@ -30,7 +30,7 @@ export function VideoHeader() {
         <Text {...LABEL_PROPS}>{t("common.simulatedClient")}</Text>
       </View>
       <View style={styles.pill}>
-        <ElapsedTime weight="bold" {...LABEL_PROPS} />
+        <ElapsedTime weight="bold" style={styles.timer} {...LABEL_PROPS} />
         {separator}
         <Text aria-label={t("liveSession.creditsUsed", { count })} {...LABEL_PROPS}>
           {t("common.credits", { count })}
@@ -47,6 +47,7 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: "space-between",
     gap: spacing.xxs,
   },
+  timer: { minWidth: 39 },
   pill: {
     flexDirection: "row",
     gap: spacing.xxs,

@@ -39,7 +39,11 @@ describe("the screen", () => {
 
   it("shows the front camera mirrored, without its microphone", async () => {
     await renderVideo()
-    expect(screen.UNSAFE_getByType(CameraView).props).toMatchObject({ facing: "front", mirror: true, mute: true })
+    expect(screen.UNSAFE_getByType(CameraView).props).toMatchObject({
+      facing: "front",
+      mirror: true,
+      mute: true,
+    })
   })
 
   it("hides the camera preview", async () => {
@@ -147,21 +151,26 @@ describe("no player starts, stops, loops or changes mute while the microphone is
   }
 
   async function renderOpenMicReply() {
-    const view = await renderLiveSession("video", { replies: [REPLY, { ...REPLY, emotion: "warm" }] })
+    const view = await renderLiveSession("video", {
+      replies: [REPLY, { ...REPLY, emotion: "warm" }],
+    })
     await pressControl("Open mic", "switch")
     await advanceTime(1000, 50)
     await runAndFlush(() => view.server.emitTranscript("Hello."))
     return view
   }
 
-  it.each([0, 50, 100, 300, 2050, 2100, 4100, 4200])("when push-to-talk interrupts at %s ms", async (delayMs) => {
-    await renderVideo()
-    await holdToTalk()
-    await advanceTime(delayMs)
-    await holdToTalk()
-    await advanceTime(REPLY_DURATION_MS)
-    expectNoChangeDuringCapture()
-  })
+  it.each([0, 50, 100, 300, 2050, 2100, 4100, 4200])(
+    "when push-to-talk interrupts at %s ms",
+    async (delayMs) => {
+      await renderVideo()
+      await holdToTalk()
+      await advanceTime(delayMs)
+      await holdToTalk()
+      await advanceTime(REPLY_DURATION_MS)
+      expectNoChangeDuringCapture()
+    },
+  )
 
   it("through an open-mic turn and a silence", async () => {
     await renderOpenMicReply()

@@ -3,11 +3,11 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native"
 
 import { Card } from "@/components/Card"
 import { Divider } from "@/components/Divider"
+import { ReportButton } from "@/components/ReportButton"
 import { Text } from "@/components/Text"
 import { spacing } from "@/theme"
 
 import { getCueText } from "../frame/clientTurnText"
-import { ReportButton } from "@/components/ReportButton"
 import { useLiveSession } from "../LiveSessionContext"
 import { EndOfTurnPicker } from "../spoken/EndOfTurnPicker"
 import { useCaptions } from "../spoken/useCaptions"

@@ -37,9 +37,7 @@ export function VoiceSession() {
       <View style={[styles.content, isCompact && styles.compactContent]}>
         <SpokenNotices conversation={conversation} />
         <SpeakingPortrait level={level} isSpeaking={isClientSpeaking} />
-        {!isCompact && (
-          <ElapsedTime variant="title" weight="medium" align="center" style={styles.timer} />
-        )}
+        {!isCompact && <ElapsedTime variant="title" weight="medium" style={styles.timer} />}
         <CaptionCard conversation={conversation} minHeight={isCompact ? 140 : 168} />
         {!end && (
           <>
@@ -62,5 +60,6 @@ export function VoiceSession() {
 const styles = StyleSheet.create({
   content: { flex: 1, gap: spacing.sm, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
   compactContent: { gap: spacing.xs, paddingVertical: spacing.xs },
-  timer: { fontSize: 38, lineHeight: 46 },
+  // The font has no tabular figures, so centred digits would shift every second.
+  timer: { minWidth: 104, alignSelf: "center", fontSize: 38, lineHeight: 46 },
 })
