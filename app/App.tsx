@@ -15,11 +15,12 @@ import { AuthProvider } from "@/services/auth/AuthProvider"
 import { monitorConnectivity } from "@/services/network"
 import type { Services } from "@/services/Services"
 import { ServicesProvider } from "@/services/ServicesProvider"
-import { fontAssets } from "@/theme"
+import { fontAssets, useColors } from "@/theme"
 
 void preventAutoHideAsync()
 
 export function App({ services }: { services: Services }) {
+  const colors = useColors()
   const [areFontsLoaded, fontError] = useFonts(fontAssets)
   // After a font error, text falls back to the system font.
   const isReady = areFontsLoaded || fontError !== null
@@ -31,7 +32,7 @@ export function App({ services }: { services: Services }) {
 
   if (!isReady) return null
   return (
-    <GestureHandlerRootView>
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.background }}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
           <StatusBar style="auto" />
