@@ -1,5 +1,6 @@
 import { act, screen } from "@testing-library/react-native"
-import { useCameraPermissions, useMicrophonePermissions } from "expo-camera"
+import { getRecordingPermissionsAsync, requestRecordingPermissionsAsync } from "expo-audio"
+import { useCameraPermissions } from "expo-camera"
 import { AppState } from "react-native"
 
 import { buildEntitlement, buildUser } from "@test/builders"
@@ -10,10 +11,11 @@ import { renderScreen } from "@test/render"
 
 import { SessionSetupScreen } from "./SessionSetupScreen"
 
-jest.mock("expo-camera", () => ({
-  useCameraPermissions: jest.fn(),
-  useMicrophonePermissions: jest.fn(),
+jest.mock("expo-audio", () => ({
+  getRecordingPermissionsAsync: jest.fn(),
+  requestRecordingPermissionsAsync: jest.fn(),
 }))
+jest.mock("expo-camera", () => ({ useCameraPermissions: jest.fn() }))
 
 const checkMicrophone = jest.fn()
 const checkCamera = jest.fn()
@@ -22,7 +24,8 @@ beforeEach(() => {
   jest.clearAllMocks()
   checkMicrophone.mockResolvedValue({ granted: true })
   checkCamera.mockResolvedValue({ granted: true })
-  jest.mocked(useMicrophonePermissions).mockReturnValue([null, checkMicrophone, checkMicrophone])
+  jest.mocked(getRecordingPermissionsAsync).mockImplementation(checkMicrophone)
+  jest.mocked(requestRecordingPermissionsAsync).mockImplementation(checkMicrophone)
   jest.mocked(useCameraPermissions).mockReturnValue([null, checkCamera, checkCamera])
 })
 

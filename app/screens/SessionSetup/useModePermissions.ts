@@ -1,4 +1,5 @@
-import { useCameraPermissions, useMicrophonePermissions } from "expo-camera"
+import { getRecordingPermissionsAsync, requestRecordingPermissionsAsync } from "expo-audio"
+import { useCameraPermissions } from "expo-camera"
 import { useEffect, useState } from "react"
 import { AppState } from "react-native"
 
@@ -22,7 +23,6 @@ async function findDeniedPermission(
 
 /** Requests the permissions that a mode needs, and holds the state of the settings prompt. */
 export function useModePermissions(currentMode: SessionMode) {
-  const [, requestMicrophone, getMicrophone] = useMicrophonePermissions({ get: false })
   const [, requestCamera, getCamera] = useCameraPermissions({ get: false })
   const [denied, setDenied] = useState<DeniedPermission | null>(null)
   const isPromptVisible = denied !== null
@@ -31,14 +31,20 @@ export function useModePermissions(currentMode: SessionMode) {
     if (!isPromptVisible) return
     const subscription = AppState.addEventListener("change", (appState) => {
       if (appState !== "active") return
-      void findDeniedPermission(currentMode, getMicrophone, getCamera).then(setDenied)
+      void findDeniedPermission(currentMode, getRecordingPermissionsAsync, getCamera).then(
+        setDenied,
+      )
     })
     return () => subscription.remove()
-  }, [currentMode, getCamera, getMicrophone, isPromptVisible])
+  }, [currentMode, getCamera, isPromptVisible])
 
   /** Resolves with true when `mode` has every permission that it needs. */
   async function requestPermissions(mode: SessionMode): Promise<boolean> {
-    const deniedPermission = await findDeniedPermission(mode, requestMicrophone, requestCamera)
+    const deniedPermission = await findDeniedPermission(
+      mode,
+      requestRecordingPermissionsAsync,
+      requestCamera,
+    )
     setDenied(deniedPermission)
     return deniedPermission === null
   }
