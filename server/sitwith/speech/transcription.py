@@ -14,6 +14,9 @@ from sitwith.speech.decoding import decode_audio
 from sitwith.speech.errors import NoSpeechDetectedError
 from sitwith.speech.segmentation import split_recording
 
+# A long recording submits a few segments at a time, so that other sessions' turns interleave.
+MAX_CONCURRENT_SEGMENTS = 2
+
 UNFINISHED_CLAUSE_PATTERN = re.compile(
     r"(,|\b(an?|the|and|but|or|because|if|whether|as though|(sounds|seems) like|my|your|their))"
     r"\.*$",
@@ -34,9 +37,14 @@ class Transcriber(Protocol):
 
 async def transcribe_recording(transcriber: Transcriber, content: bytes) -> str:
     """Transcribe an audio file. Its segments are transcribed concurrently."""
+    semaphore = asyncio.Semaphore(MAX_CONCURRENT_SEGMENTS)
+
+    async def transcribe_segment(samples: Samples) -> str:
+        async with semaphore:
+            return await transcriber.transcribe_segment(samples)
+
     segments = await to_thread.run_sync(lambda: split_recording(decode_audio(content)))
-    texts = await asyncio.gather(*map(transcriber.transcribe_segment, segments))
-    text = join_segment_texts(texts)
+    text = join_segment_texts(await asyncio.gather(*map(transcribe_segment, segments)))
     if not text:
         raise NoSpeechDetectedError("the audio contains no words")
     return text
