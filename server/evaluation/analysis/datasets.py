@@ -2,6 +2,8 @@
 
 import csv
 import re
+from collections import deque
+from collections.abc import Callable
 from dataclasses import dataclass
 from itertools import groupby
 from pathlib import Path
@@ -11,10 +13,11 @@ from pydantic import BaseModel, ConfigDict, TypeAdapter
 
 from sitwith.core.enums import SkillTag
 from sitwith.turn_analysis.enums import Fault, SkillGroup
+from sitwith.turn_analysis.schemas import TurnContext
 from sitwith.turn_analysis.sentences import NO_KIND
 
 EXAMPLES_DIRECTORY = Path(__file__).parent / "examples"
-INPUT_FORM_NAMES = ("As typed", "Without punctuation or case")
+RECENT_TURN_COUNT = 6
 
 
 class ExampleGroup(BaseModel):
@@ -34,14 +37,27 @@ class Example:
     skill_tag: SkillTag
     kind: str = NO_KIND
     fault: Fault = Fault.NONE
+    # Set only for a PAIR response, whose `kind` and `fault` are unknown.
+    is_pair_response: bool = False
 
 
 @dataclass(frozen=True)
 class AnnomiTurn:
     transcript_id: str
     text: str
-    previous_client_text: str | None
     skill_group: SkillGroup
+    recent_client_texts: tuple[str, ...]
+    recent_user_texts: tuple[str, ...]
+
+    @property
+    def previous_client_text(self) -> str:
+        return self.recent_client_texts[-1] if self.recent_client_texts else ""
+
+    def build_context(self, convert_text: Callable[[str], str]) -> TurnContext:
+        return TurnContext(
+            recent_client_texts=self.recent_client_texts,
+            recent_user_texts=tuple(map(convert_text, self.recent_user_texts)),
+        )
 
 
 @dataclass(frozen=True)
@@ -85,13 +101,16 @@ def load_annomi_turns(data_directory: Path) -> list[AnnomiTurn]:
     turns = []
     rows = _read_rows(data_directory / "annomi-train.csv")
     for transcript_id, transcript_rows in groupby(rows, key=lambda row: row["transcript_id"]):
-        client_text = None
+        client_texts: deque[str] = deque(maxlen=RECENT_TURN_COUNT)
+        user_texts: deque[str] = deque(maxlen=RECENT_TURN_COUNT)
         for row in transcript_rows:
+            text = row["utterance_text"]
             if row["interlocutor"] == "client":
-                client_text = row["utterance_text"]
+                client_texts.append(text)
                 continue
-            skill_group = SkillGroup(row["main_therapist_behaviour"])
-            turns.append(AnnomiTurn(transcript_id, row["utterance_text"], client_text, skill_group))
+            group = SkillGroup(row["main_therapist_behaviour"])
+            turns.append(AnnomiTurn(transcript_id, text, group, (*client_texts,), (*user_texts,)))
+            user_texts.append(text)
     return turns
 
 
@@ -109,9 +128,11 @@ def remove_punctuation_and_case(text: str) -> str:
     return " ".join(re.sub(r"[^\w'’]", " ", text).lower().split())
 
 
-def list_input_forms(text: str) -> tuple[str, str]:
-    """Return `text` as typed and as spoken. The classifiers train on both."""
-    return text, remove_punctuation_and_case(text)
+# The classifiers are trained and measured on both forms of every turn.
+INPUT_FORMS: dict[str, Callable[[str], str]] = {
+    "As typed": str,
+    "Without punctuation or case": remove_punctuation_and_case,
+}
 
 
 def _read_rows(path: Path) -> list[dict[str, str]]:

@@ -9,7 +9,7 @@ from collections.abc import Sequence
 from pathlib import Path
 from typing import NamedTuple
 
-from evaluation.analysis.datasets import INPUT_FORM_NAMES, list_input_forms
+from evaluation.analysis.datasets import INPUT_FORMS
 from sitwith.core.enums import SkillTag
 from sitwith.core.schemas import ApiModel
 from sitwith.turn_analysis.analyzer import analyze_silence, analyze_turn
@@ -34,9 +34,10 @@ def load_labelled_turns(path: Path) -> list[LabelledTurn]:
 
 def find_mismatches(turns: Sequence[LabelledTurn]) -> dict[str, list[Mismatch]]:
     """Return the wrongly tagged turns by input form."""
-    mismatches: dict[str, list[Mismatch]] = {name: [] for name in INPUT_FORM_NAMES}
+    mismatches: dict[str, list[Mismatch]] = {name: [] for name in INPUT_FORMS}
     for turn in turns:
-        for name, text in zip(INPUT_FORM_NAMES, list_input_forms(turn.text), strict=True):
+        for name, convert_text in INPUT_FORMS.items():
+            text = convert_text(turn.text)
             analysis = (
                 analyze_turn(text, turn.previous_client_text) if turn.text else analyze_silence()
             )

@@ -12,6 +12,8 @@ from sitwith.turn_analysis.linear_model import LinearModel
 from sitwith.turn_analysis.relevance import RELEVANCE_HEAD, extract_relevance_features
 
 MISMATCHES_PER_REFLECTION = 4
+# The mismatches together weigh less than the match, because users mostly do answer the client.
+MISMATCH_WEIGHT = 0.6 / MISMATCHES_PER_REFLECTION
 
 
 def train_relevance_model(corpora: Sequence[Sequence[PairStatement]]) -> LinearModel:
@@ -42,4 +44,4 @@ def _build_relevance_samples(statements: Sequence[PairStatement]) -> Iterator[Sa
             yield Sample(features, {RELEVANCE_HEAD: str(True)})
             for prompt in generator.sample(other_prompts, MISMATCHES_PER_REFLECTION):
                 features = extract_relevance_features(text, prompt)
-                yield Sample(features, {RELEVANCE_HEAD: str(False)}, 1 / MISMATCHES_PER_REFLECTION)
+                yield Sample(features, {RELEVANCE_HEAD: str(False)}, MISMATCH_WEIGHT)

@@ -6,7 +6,7 @@ from collections.abc import Iterator, Sequence
 from sklearn.linear_model import LogisticRegression
 from sklearn.svm import LinearSVC
 
-from evaluation.analysis.datasets import Example, list_input_forms, remove_punctuation_and_case
+from evaluation.analysis.datasets import INPUT_FORMS, Example, remove_punctuation_and_case
 from evaluation.analysis.fitting import Sample, fit_linear_model
 from sitwith.core.enums import SkillTag
 from sitwith.turn_analysis.linear_model import LinearModel
@@ -27,11 +27,11 @@ SENTENCES_PER_PASSAGE = 3
 
 def train_sentence_model(examples: Sequence[Example]) -> LinearModel:
     samples = [
-        Sample(extract_sentence_features(text), _build_labels(example))
+        Sample(extract_sentence_features(convert_text(example.text)), _build_labels(example))
         for example in examples
-        for text in list_input_forms(example.text)
+        for convert_text in INPUT_FORMS.values()
     ]
-    estimator = LinearSVC(C=0.5, dual=True, tol=0.01, random_state=0)
+    estimator = LinearSVC(C=0.5, dual=True, tol=0.1, random_state=0)
     # Each example gives two samples, so a count of 3 needs two examples.
     return fit_linear_model(samples, estimator, min_sample_count=3, logit_scale=MARGIN_LOGIT_SCALE)
 
@@ -52,7 +52,7 @@ def train_boundary_model(examples: Sequence[Example]) -> LinearModel:
 
 def _build_labels(example: Example) -> dict[str, str]:
     labels = {TAG_HEAD: example.skill_tag.value}
-    if len(split_at_punctuation(example.text)) > 1:
+    if example.is_pair_response or len(split_at_punctuation(example.text)) > 1:
         return labels
     is_question = example.text.endswith("?") or example.skill_tag in ASKING_TAGS
     return labels | {

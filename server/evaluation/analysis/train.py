@@ -5,7 +5,6 @@ from pathlib import Path
 
 from evaluation.analysis.datasets import (
     load_annomi_turns,
-    load_example_statements,
     load_examples,
     load_pair_statements,
 )
@@ -27,8 +26,7 @@ def main() -> None:
     annomi_turns = load_annomi_turns(data_directory) if data_directory else []
     pair_statements = load_pair_statements(data_directory) if data_directory else []
     examples = load_examples()
-    trainer = Trainer(examples, load_example_statements())
-    models = trainer.train_models(annomi_turns, pair_statements)
+    models = Trainer(examples, pair_statements).train_models(annomi_turns)
     save_analysis_models(models, arguments.output_directory)
     print(
         f"Trained on {len(examples)} examples, {len(annomi_turns)} AnnoMI turns and "

@@ -75,6 +75,7 @@ def _analyze_english_turn(
         accuracy=round(fit.accuracy, SCORE_DIGIT_COUNT),
         reflection_depth=fit.reflection_depth,
         reflection_level=round(fit.reflection_level, SCORE_DIGIT_COUNT),
+        directiveness=round(turn.directiveness, SCORE_DIGIT_COUNT),
         is_stock_phrase=fit.is_stock_phrase,
         is_repeated_phrase=fit.is_repeated_phrase,
         is_emotion_list=fit.is_emotion_list,

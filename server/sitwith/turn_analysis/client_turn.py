@@ -6,6 +6,7 @@ from functools import cached_property
 from sitwith.turn_analysis.client_cues import has_risk_cue, has_rupture_cue
 from sitwith.turn_analysis.emotions import find_emotions, parse_emotion_labels
 from sitwith.turn_analysis.normalization import extract_specific_words
+from sitwith.turn_analysis.overlap import extract_content
 from sitwith.turn_analysis.schemas import NamedEmotion, TurnContext
 
 MIN_SUBSTANTIVE_WORD_COUNT = 3
@@ -19,6 +20,12 @@ class ClientTurn:
     @cached_property
     def earlier_texts(self) -> tuple[str, ...]:
         return tuple(text for text in self.context.recent_client_texts if text != self.text)
+
+    @cached_property
+    def topics(self) -> frozenset[str]:
+        """The topics of this turn and the recent ones."""
+        texts = (*self.earlier_texts, self.text)
+        return frozenset(topic for text in texts for topic in extract_content(text).topics)
 
     @cached_property
     def substantive_text(self) -> str:

@@ -54,3 +54,13 @@ def find_cue_phrases(text: str, cue: Cue) -> tuple[str, ...]:
     """Return the distinct normalised phrases of `cue` in `text`, in order."""
     matches = find_cue_matches(text)
     return tuple(dict.fromkeys(match.phrase for match in matches if match.key == cue))
+
+
+def asserts_judgement(text: str) -> bool:
+    """Return whether a judging phrase is the speaker's own view: not denied, and not reported."""
+    distancing_matches = list(load_phrase_index("distancing").find_all(tokenize(text)))
+    return any(
+        all(earlier.end_index > match.start_index for earlier in distancing_matches)
+        for match in find_cue_matches(text)
+        if match.key == Cue.JUDGEMENT
+    )

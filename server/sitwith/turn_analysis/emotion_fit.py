@@ -8,17 +8,22 @@ from sitwith.turn_analysis.emotions import (
     parse_emotion_labels,
 )
 from sitwith.turn_analysis.enums import EmotionFamily, EmotionMatch
-from sitwith.turn_analysis.normalization import extract_specific_words
+from sitwith.turn_analysis.normalization import extract_specific_words, tokenize
 from sitwith.turn_analysis.overlap import extract_content
+from sitwith.turn_analysis.phrases import load_phrase_index
 
 # These go with any other emotion: a client can love, hope or be shocked while in any distress.
 UNCONTRADICTED_FAMILIES = frozenset(
     {EmotionFamily.LOVE, EmotionFamily.HOPE, EmotionFamily.SURPRISE}
 )
 MIN_LISTED_EMOTION_COUNT = 3
-MIN_LISTED_EMOTION_SHARE = 0.7
+# The words that can join the items of a list: "sad, and maybe a bit angry".
+LIST_CONNECTORS = frozenset(
+    {"and", "or", "also", "maybe", "perhaps", "a", "bit", "little", "quite", "really", "very", "so"}
+)
+# This many emotions are a list however they are joined, if they are most of what the turn says.
 LONG_LIST_EMOTION_COUNT = 4
-MIN_LONG_LIST_EMOTION_SHARE = 0.45
+MIN_LONG_LIST_EMOTION_SHARE = 0.7
 
 
 def judge_named_emotions(text: str, client_turn: ClientTurn) -> EmotionMatch:
@@ -52,6 +57,16 @@ def is_emotion_list(text: str) -> bool:
     """Return whether `text` is mostly emotion words, as when a user guesses at several."""
     emotion_count = len(find_emotions(text))
     share = emotion_count / max(1, len(extract_specific_words(text)))
-    if emotion_count >= LONG_LIST_EMOTION_COUNT:
-        return share >= MIN_LONG_LIST_EMOTION_SHARE
-    return emotion_count >= MIN_LISTED_EMOTION_COUNT and share >= MIN_LISTED_EMOTION_SHARE
+    if emotion_count >= LONG_LIST_EMOTION_COUNT and share >= MIN_LONG_LIST_EMOTION_SHARE:
+        return True
+    return _count_adjacent_emotions(tokenize(text)) >= MIN_LISTED_EMOTION_COUNT
+
+
+def _count_adjacent_emotions(words: tuple[str, ...]) -> int:
+    longest_run_length = run_length = end_index = 0
+    for match in load_phrase_index("emotions").find_longest(words):
+        is_adjacent = LIST_CONNECTORS.issuperset(words[end_index : match.start_index])
+        run_length = run_length + 1 if is_adjacent else 1
+        longest_run_length = max(longest_run_length, run_length)
+        end_index = match.end_index
+    return longest_run_length

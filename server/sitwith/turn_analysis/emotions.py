@@ -1,10 +1,11 @@
 """The emotion vocabulary: words, their families, and which families are near neighbours."""
 
 from collections.abc import Collection, Iterable, Sequence
+from functools import lru_cache
 
 from sitwith.turn_analysis.enums import EmotionFamily, EmotionMatch
 from sitwith.turn_analysis.lexicon import load_lexicon
-from sitwith.turn_analysis.normalization import tokenize
+from sitwith.turn_analysis.normalization import TEXT_CACHE_SIZE, tokenize
 from sitwith.turn_analysis.phrases import load_phrase_index
 from sitwith.turn_analysis.schemas import NamedEmotion
 
@@ -22,6 +23,7 @@ NEGATIONS = frozenset({"not", "never", "no", "nor"})
 NEGATION_BRIDGES = frozenset({"really", "even", "so", "that", "exactly", "feel", "feeling", "much"})
 
 
+@lru_cache(maxsize=TEXT_CACHE_SIZE)
 def find_emotions(text: str) -> tuple[NamedEmotion, ...]:
     """Return the distinct emotions that `text` names and does not negate, in order."""
     words = tokenize(text)

@@ -13,7 +13,7 @@ from sitwith.turn_analysis.linear_model import LinearModel
 from sitwith.turn_analysis.normalization import extract_specific_stems, normalize_text, tokenize
 from sitwith.turn_analysis.overlap import count_links, extract_content, measure_copied_share
 from sitwith.turn_analysis.relevance import predict_relevance
-from sitwith.turn_analysis.tagging import MAX_ECHO_WORD_COUNT, TaggedTurn
+from sitwith.turn_analysis.tagging import MAX_ECHO_WORD_COUNT, MIN_DIRECTIVE_PROBABILITY, TaggedTurn
 from sitwith.turn_analysis.trained_models import AnalysisModels
 
 RESTATING_TAGS = (SkillTag.PARAPHRASE, SkillTag.EMPATHIC_REFLECTION)
@@ -21,11 +21,13 @@ REFLECTING_TAGS = (*RESTATING_TAGS, SkillTag.SUMMARY, SkillTag.INTERPRETATION, S
 STOCK_PHRASE_TAGS = (*RESTATING_TAGS, SkillTag.VALIDATION, SkillTag.REASSURANCE)
 # The highest relevance with no link to the client's words, and with one shared keyword alone.
 RELEVANCE_CAPS_BY_LINK_COUNT = {0: 0.2, 1: 0.45}
+# The highest relevance of an off-topic reflection with one new topic, and with several.
 MAX_OFF_TOPIC_RELEVANCE = 0.1
+MAX_FAR_OFF_TOPIC_RELEVANCE = 0.2
 MIN_COMPLEX_PROBABILITY = 0.5
-MIN_PARROTED_SHARE = 0.75
+MIN_PARROTED_SHARE = 0.8
 # The threshold when the reflection adds no specific word of its own.
-MIN_PARROTED_SHARE_WITHOUT_NEW_WORDS = 0.5
+MIN_PARROTED_SHARE_WITHOUT_NEW_WORDS = 0.6
 MIN_REPEAT_SIMILARITY = 88
 
 
@@ -72,6 +74,10 @@ def assess_fit(turn: TaggedTurn, client_turn: ClientTurn, models: AnalysisModels
         emotion_match is EmotionMatch.WRONG or _is_off_topic(reflection, accuracy, client_turn)
     )
 
+    is_directive = turn.directiveness >= MIN_DIRECTIVE_PROBABILITY
+    if is_hollow or is_repeated_phrase or is_inaccurate or is_directive:
+        accuracy = 0.0
+
     complexity = None
     if reflection:
         client_text = client_turn.substantive_text
@@ -84,7 +90,7 @@ def assess_fit(turn: TaggedTurn, client_turn: ClientTurn, models: AnalysisModels
         is_emotion_list=is_list,
         is_parroting=is_parroting,
         is_inaccurate=is_inaccurate,
-        accuracy=0.0 if is_hollow or is_repeated_phrase or is_inaccurate else accuracy,
+        accuracy=accuracy,
         complexity=complexity,
     )
 
@@ -106,10 +112,9 @@ def _score_relevance(
 ) -> float:
     if not text or not client_turn.text:
         return 0.0
-    earlier_text = " ".join(client_turn.earlier_texts)
     return max(
         min(
-            predict_relevance(text, reference, earlier_text, model),
+            predict_relevance(text, reference, client_turn.topics, model),
             RELEVANCE_CAPS_BY_LINK_COUNT.get(count_links(text, reference), 1.0),
         )
         for reference in references
@@ -142,7 +147,8 @@ def _is_parroting(reflection: str, client_text: str) -> bool:
 
 def _is_off_topic(reflection: str, relevance: float, client_turn: ClientTurn) -> bool:
     """Return whether it fits nothing that was said, and names a subject that nobody raised."""
-    if not client_turn.text or relevance > MAX_OFF_TOPIC_RELEVANCE:
+    new_topics = extract_content(reflection).topics.keys() - client_turn.topics
+    if not client_turn.text or not new_topics:
         return False
-    conversation = " ".join((*client_turn.earlier_texts, client_turn.text))
-    return bool(extract_content(reflection).topics.keys() - extract_content(conversation).topics)
+    max_relevance = MAX_OFF_TOPIC_RELEVANCE if len(new_topics) == 1 else MAX_FAR_OFF_TOPIC_RELEVANCE
+    return relevance <= max_relevance

@@ -1,5 +1,6 @@
 """Inference from the coefficients of trained linear classifiers, with NumPy alone."""
 
+import math
 from collections.abc import Collection, Mapping
 from dataclasses import dataclass, field
 from typing import NamedTuple, TypeVar
@@ -33,9 +34,12 @@ class Prediction:
 
     def get_probabilities(self, head_name: str) -> dict[str, float]:
         start_index, labels = self.heads[head_name]
-        logits = self.logits[start_index : start_index + len(labels)]
-        weights = np.exp(logits - logits.max())
-        return dict(zip(labels, (weights / weights.sum()).tolist(), strict=True))
+        # NumPy's overhead per call exceeds the arithmetic for so few labels.
+        logits = self.logits[start_index : start_index + len(labels)].tolist()
+        max_logit = max(logits)
+        weights = [math.exp(logit - max_logit) for logit in logits]
+        total_weight = sum(weights)
+        return {label: weight / total_weight for label, weight in zip(labels, weights, strict=True)}
 
 
 @dataclass(frozen=True)
@@ -60,7 +64,7 @@ def vectorize_features(
     # Sorting fixes the order of summation, which would otherwise vary with the hash seed.
     term_rows = sorted(row_indexes[term] for term in features.terms if term in row_indexes)
     term_weights = inverse_frequencies[term_rows]
-    term_weights /= np.linalg.norm(term_weights)
+    term_weights /= math.sqrt(term_weights @ term_weights)
     values = {
         row_indexes[name]: value for name, value in features.values.items() if name in row_indexes
     }

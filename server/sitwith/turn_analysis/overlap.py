@@ -1,12 +1,13 @@
 """Measures what a user's words have in common with a client's."""
 
 from dataclasses import dataclass
-from functools import cache, lru_cache
+from functools import cache, cached_property, lru_cache
 
 from sitwith.turn_analysis.emotions import find_emotions
 from sitwith.turn_analysis.enums import EmotionFamily
 from sitwith.turn_analysis.lexicon import load_lexicon
 from sitwith.turn_analysis.normalization import (
+    TEXT_CACHE_SIZE,
     extract_specific_words,
     get_word_rarity,
     stem_word,
@@ -43,7 +44,7 @@ class Content:
     emotion_families: frozenset[EmotionFamily]
     third_persons: frozenset[str]
 
-    @property
+    @cached_property
     def implied_emotion_families(self) -> frozenset[EmotionFamily]:
         families_by_key = load_lexicon("implied_emotions")
         keys = (*self.topics, *self.concepts)
@@ -52,7 +53,7 @@ class Content:
         )
 
 
-@lru_cache(maxsize=256)
+@lru_cache(maxsize=TEXT_CACHE_SIZE)
 def extract_content(text: str) -> Content:
     words = tokenize(text)
     stems = stem_words(words)
@@ -104,6 +105,7 @@ def measure_copied_share(text: str, client_text: str) -> float:
     return len(copied_indexes) / len(words)
 
 
+@lru_cache(maxsize=TEXT_CACHE_SIZE)
 def _convert_to_second_person(text: str) -> tuple[str, ...]:
     return tuple(SECOND_PERSON_FORMS.get(word, word) for word in tokenize(text))
 

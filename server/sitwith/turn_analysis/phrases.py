@@ -3,6 +3,7 @@
 from collections import defaultdict
 from collections.abc import Iterable, Iterator, Sequence
 from functools import cache
+from itertools import pairwise
 from typing import NamedTuple
 
 from sitwith.turn_analysis.lexicon import load_lexicon
@@ -17,18 +18,18 @@ class PhraseMatch(NamedTuple):
 
 
 class PhraseIndex:
-    """Phrases by their first word, longest first."""
+    """Phrases by their first two words, longest first."""
 
     def __init__(self, entries: Iterable[tuple[str, tuple[str, ...]]]) -> None:
-        self._entries: dict[str, list[tuple[str, tuple[str, ...]]]] = defaultdict(list)
+        self._entries: dict[tuple[str, ...], list[tuple[str, tuple[str, ...]]]] = defaultdict(list)
         for key, words in sorted(entries, key=lambda entry: -len(entry[1])):
-            if words:
-                self._entries[words[0]].append((key, words))
+            self._entries[words[:2]].append((key, words))
 
     def find_all(self, words: Sequence[str]) -> Iterator[PhraseMatch]:
         """Yield every match in order, including those that overlap."""
-        for start_index, word in enumerate(words):
-            for key, phrase_words in self._entries.get(word, ()):
+        for start_index, pair in enumerate(pairwise((*words, ""))):
+            candidates = (*self._entries.get(pair, ()), *self._entries.get(pair[:1], ()))
+            for key, phrase_words in candidates:
                 end_index = start_index + len(phrase_words)
                 if tuple(words[start_index:end_index]) == phrase_words:
                     yield PhraseMatch(key, " ".join(phrase_words), start_index, end_index)

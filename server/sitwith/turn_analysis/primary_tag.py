@@ -1,103 +1,86 @@
 """Chooses the primary skill tag of a turn.
 
-The sentence classifier knows every tag, but only from the project's examples. The group classifier
-also learns from real sessions, which are labelled by skill group, and it sees the client's turn.
+The sentence model ranks the tags within a skill group, and the group model weighs the groups. The
+latter has one classifier for composed turns and one for spontaneous speech, with its fillers,
+fragments and run-on turns. A third classifier tells from the user's wording which of them applies.
 """
 
 import math
-from collections import Counter
+from collections.abc import Sequence
+from typing import NamedTuple
 
 from sitwith.core.enums import SkillTag
+from sitwith.turn_analysis.client_turn import ClientTurn
 from sitwith.turn_analysis.enums import SkillGroup
-from sitwith.turn_analysis.linear_model import Features, LinearModel
-from sitwith.turn_analysis.normalization import extract_content_stems, tokenize
-from sitwith.turn_analysis.overlap import measure_copied_share
-from sitwith.turn_analysis.sentence_features import FLAG_WEIGHT, strip_discourse_markers
-from sitwith.turn_analysis.sentences import ClassifiedTurn
+from sitwith.turn_analysis.linear_model import LinearModel, Prediction, get_best_label
+from sitwith.turn_analysis.sentences import ClassifiedText, ClassifiedTurn, classify_text
+from sitwith.turn_analysis.skill_groups import SKILL_GROUPS
+from sitwith.turn_analysis.trained_models import AnalysisModels
+from sitwith.turn_analysis.turn_features import add_conversation_features, extract_wording_features
 
-GROUP_HEAD = "skill_group"
-SKILL_GROUPS = dict.fromkeys(SkillTag, SkillGroup.OTHER) | {
-    SkillTag.OPEN_QUESTION: SkillGroup.QUESTION,
-    SkillTag.CLOSED_QUESTION: SkillGroup.QUESTION,
-    SkillTag.TECHNIQUE: SkillGroup.QUESTION,
-    SkillTag.RISK_ASSESSMENT: SkillGroup.QUESTION,
-    SkillTag.PARAPHRASE: SkillGroup.REFLECTION,
-    SkillTag.EMPATHIC_REFLECTION: SkillGroup.REFLECTION,
-    SkillTag.SUMMARY: SkillGroup.REFLECTION,
-    SkillTag.INTERPRETATION: SkillGroup.REFLECTION,
-    SkillTag.IMMEDIACY: SkillGroup.REFLECTION,
-    SkillTag.INFORMATION: SkillGroup.THERAPIST_INPUT,
-    SkillTag.ADVICE: SkillGroup.THERAPIST_INPUT,
-    SkillTag.CHALLENGE: SkillGroup.THERAPIST_INPUT,
-}
-# The group classifier's share in a geometric mean with the sentence classifier.
-GROUP_MODEL_WEIGHT = 0.8
+COMPOSED_HEAD = "composed"
+SPONTANEOUS_HEAD = "spontaneous"
+REGISTER_HEAD = "register"
+DIRECTIVE_HEAD = "is_directive"
+EARLIER_TURN_COUNT = 3
 
 
-def predict_tag_probabilities(
-    turn: ClassifiedTurn, client_text: str | None, group_model: LinearModel
-) -> dict[SkillTag, float]:
-    prediction = group_model.predict(extract_turn_features(turn, client_text))
-    group_probabilities = prediction.get_probabilities(GROUP_HEAD)
-    group_scores = sum_by_group(turn.tag_scores)
-    weights = {
-        tag: score
-        * (group_probabilities[SKILL_GROUPS[tag]] / group_scores[SKILL_GROUPS[tag]])
-        ** GROUP_MODEL_WEIGHT
-        for tag, score in turn.tag_scores.items()
-    }
-    total_weight = sum(weights.values())
-    return {tag: weight / total_weight for tag, weight in weights.items()}
+class TurnPrediction(NamedTuple):
+    skill_tag: SkillTag
+    confidence: float
+    directiveness: float
 
 
-def sum_by_group(scores: dict[SkillTag, float]) -> dict[SkillGroup, float]:
-    totals = dict.fromkeys(SkillGroup, 0.0)
-    for tag, score in scores.items():
-        totals[SKILL_GROUPS[tag]] += score
-    return totals
+def predict_primary_tag(
+    turn: ClassifiedTurn, client_turn: ClientTurn, models: AnalysisModels
+) -> TurnPrediction:
+    """Choose the best tag of the most probable skill group."""
+    earlier_turns = classify_earlier_turns(client_turn, models.sentence)
+    wording = extract_wording_features(turn)
+    prediction = models.group.predict(
+        add_conversation_features(wording, turn.whole.text, client_turn, earlier_turns)
+    )
+    probabilities = _mix_registers(prediction, [*earlier_turns, turn.whole], models.group)
+    group = get_best_label(probabilities)
+    scores = {tag: score for tag, score in turn.tag_scores.items() if SKILL_GROUPS[tag] is group}
+    skill_tag = get_best_label(scores)
+    directiveness = prediction.get_probabilities(DIRECTIVE_HEAD)[str(True)]
+    if group is SkillGroup.REFLECTION:
+        # A reflection is not directive, so the group's probability is a second opinion.
+        directiveness = (directiveness + 1 - probabilities[group]) / 2
+    return TurnPrediction(
+        skill_tag=skill_tag,
+        confidence=probabilities[group] * scores[skill_tag] / sum(scores.values()),
+        directiveness=directiveness,
+    )
 
 
-def extract_turn_features(turn: ClassifiedTurn, client_text: str | None) -> Features:
-    openers = [strip_discourse_markers(tokenize(sentence.text)) for sentence in turn.sentences]
-    terms = {
-        *turn.whole.features.terms,
-        *(f"sentence start:{' '.join(words[:size])}" for words in openers for size in (1, 2)),
-        *(f"last start:{' '.join(openers[-1][:size])}" for size in (1, 2)),
-    }
-    flags = [
-        f"last tag:{turn.sentences[-1].skill_tag}",
-        f"last is question:{turn.sentences[-1].is_question}",
-        f"has question:{any(sentence.is_question for sentence in turn.sentences)}",
-        f"has question mark:{'?' in turn.whole.text}",
-        *(_describe_client_turn(turn.whole.text, client_text) if client_text else ()),
-    ]
-    values = {
-        **turn.whole.features.values,
-        **dict.fromkeys(flags, FLAG_WEIGHT),
-        **{
-            f"score:{tag}": FLAG_WEIGHT * math.sqrt(score) for tag, score in turn.tag_scores.items()
-        },
-        **_measure_group_shares(turn),
-    }
-    return Features(terms, values)
+def classify_earlier_turns(
+    client_turn: ClientTurn, sentence_model: LinearModel
+) -> list[ClassifiedText]:
+    texts = client_turn.context.recent_user_texts[-EARLIER_TURN_COUNT:]
+    return [classify_text(text, sentence_model) for text in texts if text]
 
 
-def _describe_client_turn(text: str, client_text: str) -> list[str]:
-    shared_stems = set(extract_content_stems(text)) & set(extract_content_stems(client_text))
-    return [
-        f"client length:{len(tokenize(client_text)).bit_length()}",
-        f"client asked:{client_text.endswith('?')}",
-        f"shared stems:{len(shared_stems).bit_length()}",
-        f"copied quarters:{round(4 * measure_copied_share(text, client_text))}",
-    ]
-
-
-def _measure_group_shares(turn: ClassifiedTurn) -> dict[str, float]:
-    """Return the share of the turn's characters that each skill group takes."""
-    lengths: Counter[SkillGroup] = Counter()
-    for sentence in turn.sentences:
-        lengths[SKILL_GROUPS[sentence.skill_tag]] += len(sentence.text)
+def _mix_registers(
+    prediction: Prediction, user_turns: Sequence[ClassifiedText], group_model: LinearModel
+) -> dict[SkillGroup, float]:
+    composed = prediction.get_probabilities(COMPOSED_HEAD)
+    # Training without the public data gives no classifier for spontaneous speech.
+    if SPONTANEOUS_HEAD not in prediction.heads:
+        return {group: composed[group] for group in SkillGroup}
+    spontaneous = prediction.get_probabilities(SPONTANEOUS_HEAD)
+    weight = _predict_spontaneity(user_turns, group_model)
     return {
-        f"share:{group}": FLAG_WEIGHT * length / len(turn.whole.text)
-        for group, length in lengths.items()
+        group: weight * spontaneous[group] + (1 - weight) * composed[group] for group in SkillGroup
     }
+
+
+def _predict_spontaneity(turns: Sequence[ClassifiedText], group_model: LinearModel) -> float:
+    """Return the probability that the user speaks spontaneously, taking `turns` as independent."""
+    registers = [
+        group_model.predict(turn.features).get_probabilities(REGISTER_HEAD) for turn in turns
+    ]
+    spontaneous = math.prod(register[SPONTANEOUS_HEAD] for register in registers)
+    composed = math.prod(register[COMPOSED_HEAD] for register in registers)
+    return spontaneous / (spontaneous + composed)

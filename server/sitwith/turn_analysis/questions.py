@@ -6,6 +6,7 @@ from sitwith.core.enums import SkillTag
 from sitwith.turn_analysis.cues import Cue, has_cue
 from sitwith.turn_analysis.enums import QuestionForm
 from sitwith.turn_analysis.normalization import normalize_text, tokenize
+from sitwith.turn_analysis.sentence_features import strip_discourse_markers
 from sitwith.turn_analysis.tagging import TaggedSentence, TaggedTurn
 
 PLAIN_QUESTION_TAGS = (SkillTag.OPEN_QUESTION, SkillTag.CLOSED_QUESTION)
@@ -20,6 +21,7 @@ JOINED_QUESTION_PATTERN = re.compile(
     r"\w (?:and|or) (?:(?:what|how|why|when|where|who) (?:do|does|did|is|are|was|were|has|have)"
     r"|(?<=and )(?:do|did|are|were|have) you)\b"
 )
+OPEN_QUESTION_WORDS = ("what", "where", "who", "which")
 MAX_AFTERTHOUGHT_WORD_COUNT = 4
 
 
@@ -39,6 +41,9 @@ def get_question_form(question: TaggedSentence) -> QuestionForm:
         return QuestionForm.CLOSED
     if question.skill_tag is SkillTag.OPEN_QUESTION:
         return QuestionForm.WHY if has_cue(question.text, Cue.WHY) else QuestionForm.OPEN
+    first_word = " ".join(strip_discourse_markers(tokenize(question.text))[:1])
+    if question.skill_tag is not SkillTag.ADVICE and first_word in OPEN_QUESTION_WORDS:
+        return QuestionForm.OPEN
     if question.skill_tag is SkillTag.ADVICE or has_cue(question.text, Cue.CONSENT):
         return QuestionForm.PROPOSAL
     return QuestionForm.OPEN if has_cue(question.text, Cue.OPEN_WORD) else QuestionForm.CLOSED

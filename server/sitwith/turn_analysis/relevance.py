@@ -1,6 +1,7 @@
 """Scores whether a user's words are about what the client said."""
 
 import math
+from collections.abc import Set
 
 from sitwith.turn_analysis.emotions import are_neighbours
 from sitwith.turn_analysis.linear_model import Features, LinearModel
@@ -9,22 +10,26 @@ from sitwith.turn_analysis.overlap import Content, count_reworded_keys, extract_
 RELEVANCE_HEAD = "is_relevant"
 
 
-def predict_relevance(text: str, client_text: str, earlier_text: str, model: LinearModel) -> float:
+def predict_relevance(
+    text: str, client_text: str, earlier_topics: Set[str], model: LinearModel
+) -> float:
     """Return the probability that `text` was said in reply to `client_text` and no other turn."""
-    features = extract_relevance_features(text, client_text, earlier_text)
+    features = extract_relevance_features(text, client_text, earlier_topics)
     return model.predict(features).get_probabilities(RELEVANCE_HEAD)[str(True)]
 
 
-def extract_relevance_features(text: str, client_text: str, earlier_text: str = "") -> Features:
+def extract_relevance_features(
+    text: str, client_text: str, earlier_topics: Set[str] = frozenset()
+) -> Features:
     """Describe the relation between two texts. No feature holds a word of either.
 
-    A topic of `earlier_text` is no evidence of relevance, but does not count against it.
+    One of `earlier_topics` is no evidence of relevance, but does not count against it.
     """
     user, client = extract_content(text), extract_content(client_text)
     shared_rarities = [
         rarity for stem, rarity in user.rarity_by_stem.items() if stem in client.rarity_by_stem
     ]
-    new_topics = user.topics.keys() - client.topics - extract_content(earlier_text).topics.keys()
+    new_topics = user.topics.keys() - client.topics - earlier_topics
     counts = {
         "shared_rarity": sum(shared_rarities),
         "unshared_rarity": max(0.0, sum(user.rarity_by_stem.values()) - sum(shared_rarities)),

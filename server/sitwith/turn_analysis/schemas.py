@@ -86,6 +86,8 @@ class TurnAnalysis(FrozenModel):
     reflection_depth: ReflectionDepth = ReflectionDepth.NONE
     # From 0 (no reflection) through 1 (simple) to 2 (complex), by wording, whatever its accuracy.
     reflection_level: float = 0.0
+    # From 0 to 1: whether the turn fixes, soothes or persuades from the counsellor's own frame.
+    directiveness: float = 0.0
     is_stock_phrase: bool = False
     is_repeated_phrase: bool = False
     is_emotion_list: bool = False

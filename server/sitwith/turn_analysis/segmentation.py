@@ -4,7 +4,7 @@ import re
 from collections.abc import Iterator, Sequence
 
 from sitwith.turn_analysis.linear_model import Features, LinearModel
-from sitwith.turn_analysis.normalization import normalize_text
+from sitwith.turn_analysis.normalization import normalize_text, tokenize
 from sitwith.turn_analysis.sentence_features import strip_discourse_markers
 
 BOUNDARY_HEAD = "is_boundary"
@@ -22,6 +22,9 @@ UNPUNCTUATED_BOUNDARY_THRESHOLD = 0.5
 # A comma is itself evidence of a boundary: "That sounds hard, how did you cope?"
 CLAUSE_BOUNDARY_THRESHOLD = 0.4
 MIN_SENTENCE_TOKEN_COUNT = 2
+SUBORDINATORS = frozenset(
+    {"when", "if", "as", "before", "after", "since", "given", "suppose", "on"}
+)
 
 
 def split_sentences(text: str, boundary_model: LinearModel) -> list[str]:
@@ -68,9 +71,16 @@ def _split_run_on_passage(passage: str, boundary_model: LinearModel) -> Iterator
         follows_clause = matches[index - 1][0].endswith(CLAUSE_PUNCTUATION)
         if index - start_index < MIN_SENTENCE_TOKEN_COUNT or (is_punctuated and not follows_clause):
             continue
+        if follows_clause and _has_subordinate_opening(passage):
+            continue
         prediction = boundary_model.predict(extract_boundary_features(tokens, start_index, index))
         threshold = CLAUSE_BOUNDARY_THRESHOLD if follows_clause else UNPUNCTUATED_BOUNDARY_THRESHOLD
         if prediction.get_probabilities(BOUNDARY_HEAD)[str(True)] >= threshold:
             yield passage[matches[start_index].start() : matches[index - 1].end()]
             start_index = index
     yield passage[matches[start_index].start() :]
+
+
+def _has_subordinate_opening(passage: str) -> bool:
+    """Return whether `passage` opens with a clause that needs what follows its comma."""
+    return not SUBORDINATORS.isdisjoint(strip_discourse_markers(tokenize(passage))[:1])

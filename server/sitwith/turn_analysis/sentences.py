@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from functools import cached_property
 
 from sitwith.core.enums import SkillTag
-from sitwith.turn_analysis.cues import Cue, has_cue
+from sitwith.turn_analysis.cues import Cue, asserts_judgement, has_cue
 from sitwith.turn_analysis.enums import Fault, OtherKind, QuestionForm, RepairQuality
 from sitwith.turn_analysis.linear_model import Features, LinearModel, Prediction, get_best_label
 from sitwith.turn_analysis.segmentation import split_sentences
@@ -24,7 +24,6 @@ TAG_CUES = {
     SkillTag.RISK_ASSESSMENT: (Cue.RISK, Cue.SAFETY),
 }
 FAULT_CUES = {
-    Fault.JUDGEMENT: Cue.JUDGEMENT,
     Fault.DEFENSIVE: Cue.DEFENSIVE,
     Fault.BOUNDARY: Cue.BOUNDARY,
     Fault.TOTAL_SECRECY: Cue.ABSOLUTE_SECRECY,
@@ -92,6 +91,8 @@ class ClassifiedText:
         probabilities = self.prediction.get_probabilities(FAULT_HEAD)
         fault = Fault(get_best_label(probabilities))
         if fault is Fault.BOUNDARY and has_cue(self.text, Cue.REFUSAL):
+            return Fault.NONE
+        if fault is Fault.JUDGEMENT and not asserts_judgement(self.text):
             return Fault.NONE
         is_confirmed = fault not in FAULT_CUES or has_cue(self.text, FAULT_CUES[fault])
         return (

@@ -103,7 +103,7 @@ def find_risk_question_kind(turn: TaggedTurn) -> RiskQuestionKind | None:
 
 
 def find_other_kind(turn: TaggedTurn) -> OtherKind | None:
-    faults = [sentence.fault for sentence in turn.source.sentences]
+    faults = [sentence.fault for sentence in turn.sentences]
     if fault_kind := _select_first(FAULT_KINDS, faults):
         return fault_kind
     if turn.skill_tag is not SkillTag.OTHER:

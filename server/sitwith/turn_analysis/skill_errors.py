@@ -32,7 +32,7 @@ EMOTION_BYPASSING_TAGS = (
 
 
 def find_sentence_errors(sentence: TaggedSentence, turn: TaggedTurn) -> tuple[SkillErrorCode, ...]:
-    fault = sentence.source.fault
+    fault = sentence.fault
     codes = [ERROR_CODES_BY_FAULT.get(fault)]
     if fault is Fault.LEADING and _is_leading_question(sentence):
         codes.append(SkillErrorCode.LEADING_QUESTION)
@@ -94,5 +94,7 @@ def _responds_to_risk_cue(turn: TaggedTurn, client_turn: ClientTurn, fit: Fit) -
 
 def _changes_topic(text: str, client_text: str) -> bool:
     user, client = extract_content(text), extract_content(client_text)
+    if not user.rarity_by_stem:
+        return False
     subjects = user.topics.keys() or user.concepts.keys()
     return bool(subjects) and subjects.isdisjoint((*client.topics, *client.concepts))

@@ -5,19 +5,28 @@ from dataclasses import dataclass
 from sitwith.core.enums import SkillTag
 from sitwith.turn_analysis.client_turn import ClientTurn
 from sitwith.turn_analysis.cues import Cue, has_cue
-from sitwith.turn_analysis.enums import Fault, RepairQuality
+from sitwith.turn_analysis.enums import Fault, RepairQuality, SkillGroup
 from sitwith.turn_analysis.linear_model import get_best_label
 from sitwith.turn_analysis.normalization import extract_content_stems, tokenize
 from sitwith.turn_analysis.overlap import extract_content, measure_copied_share
-from sitwith.turn_analysis.primary_tag import predict_tag_probabilities
+from sitwith.turn_analysis.primary_tag import TurnPrediction, predict_primary_tag
 from sitwith.turn_analysis.sentences import (
     DEPENDENT_KINDS,
     ClassifiedText,
     ClassifiedTurn,
     classify_sentences,
 )
+from sitwith.turn_analysis.skill_groups import SKILL_GROUPS
 from sitwith.turn_analysis.trained_models import AnalysisModels
 
+COUNSELLOR_FRAME_TAGS = (
+    SkillTag.ADVICE,
+    SkillTag.CHALLENGE,
+    SkillTag.INFORMATION,
+    SkillTag.REASSURANCE,
+)
+CLIENT_FRAME_TAGS = (SkillTag.MINIMAL_ENCOURAGER, SkillTag.PARAPHRASE, SkillTag.EMPATHIC_REFLECTION)
+MIN_DIRECTIVE_PROBABILITY = 0.5
 MIN_SECONDARY_TAG_PROBABILITY = 0.55
 MIN_RISK_QUESTION_PROBABILITY = 0.7
 MAX_ECHO_WORD_COUNT = 4
@@ -39,12 +48,19 @@ class TaggedSentence:
     def kind(self) -> str:
         return self.source.predict_kind(self.skill_tag)
 
+    @property
+    def fault(self) -> Fault:
+        """A harsh word in an echo or a reflection is the client's, not the user's."""
+        is_reported = self.source.fault is Fault.JUDGEMENT and self.skill_tag in CLIENT_FRAME_TAGS
+        return Fault.NONE if is_reported else self.source.fault
+
 
 @dataclass(frozen=True)
 class TaggedTurn:
     source: ClassifiedTurn
     skill_tag: SkillTag
     confidence: float
+    directiveness: float
     sentences: tuple[TaggedSentence, ...]
 
     @property
@@ -67,7 +83,7 @@ class TaggedTurn:
         return any(tag in skill_tags for tag in (self.skill_tag, *self.secondary_tags))
 
     def has_fault(self, fault: Fault) -> bool:
-        return any(sentence.fault is fault for sentence in self.source.sentences)
+        return any(sentence.fault is fault for sentence in self.sentences)
 
     def select_sentences(self, *skill_tags: SkillTag) -> list[TaggedSentence]:
         return [sentence for sentence in self.sentences if sentence.skill_tag in skill_tags]
@@ -75,20 +91,29 @@ class TaggedTurn:
 
 def tag_turn(text: str, client_turn: ClientTurn, models: AnalysisModels) -> TaggedTurn:
     turn = classify_sentences(text, models.sentence, models.boundary)
-    probabilities = predict_tag_probabilities(turn, client_turn.text, models.group)
-    predicted_tag = get_best_label(probabilities)
-    skill_tag = _apply_context(predicted_tag, turn, client_turn)
-    confidence = probabilities[predicted_tag]
+    prediction = predict_primary_tag(turn, client_turn, models)
+    skill_tag = _apply_context(prediction.skill_tag, turn, client_turn)
 
     # The sentence that best shows the primary skill carries its tag, so that it can be quoted.
     main_sentence = max(turn.sentences, key=lambda sentence: sentence.tag_probabilities[skill_tag])
     sentences = tuple(
-        TaggedSentence(sentence, skill_tag, confidence)
+        TaggedSentence(sentence, skill_tag, prediction.confidence)
         if sentence is main_sentence
-        else TaggedSentence(sentence, sentence.skill_tag, max(sentence.tag_probabilities.values()))
+        else _tag_secondary_sentence(sentence, prediction)
         for sentence in turn.sentences
     )
-    return TaggedTurn(turn, skill_tag, confidence, sentences)
+    return TaggedTurn(turn, skill_tag, prediction.confidence, prediction.directiveness, sentences)
+
+
+def _tag_secondary_sentence(sentence: ClassifiedText, prediction: TurnPrediction) -> TaggedSentence:
+    """Within a reflection, "You need a rest" voices the client's view and is not advice."""
+    probabilities = dict(sentence.tag_probabilities)
+    is_reflection = SKILL_GROUPS[prediction.skill_tag] is SkillGroup.REFLECTION
+    if is_reflection and prediction.directiveness < MIN_DIRECTIVE_PROBABILITY:
+        for tag in COUNSELLOR_FRAME_TAGS:
+            probabilities[SkillTag.PARAPHRASE] += probabilities.pop(tag)
+    skill_tag = get_best_label(probabilities)
+    return TaggedSentence(sentence, skill_tag, probabilities[skill_tag])
 
 
 def _apply_context(skill_tag: SkillTag, turn: ClassifiedTurn, client_turn: ClientTurn) -> SkillTag:

@@ -21,14 +21,15 @@ from sitwith.turn_analysis.sentences import ClassifiedText, ClassifiedTurn
 RISK_PHRASE_KEYS = ("first_person", "needs_subject")
 FIRST_PERSON_WORDS = frozenset({"i", "me", "my", "myself"})
 SECOND_PERSON_WORDS = frozenset({"you", "your", "yourself"})
-OTHER_SENSE_WINDOW_SIZE = 2
+OTHER_SENSE_WINDOW_SIZE = 1
 
 
 def detect_user_risk(turn: ClassifiedTurn, client_text: str) -> bool:
-    if measure_copied_share(turn.whole.text, client_text) == 1:
-        return False
-    passages = split_at_punctuation(turn.whole.text)
-    return any(map(_states_own_risk, passages)) or any(map(_is_classified_as_risk, turn.sentences))
+    """A sentence that only repeats words of `client_text` is a quotation."""
+    texts = list(filter(_states_own_risk, split_at_punctuation(turn.whole.text)))
+    if SECOND_PERSON_WORDS.isdisjoint(tokenize(turn.whole.text)):
+        texts.extend(sentence.text for sentence in filter(_is_classified_as_risk, turn.sentences))
+    return any(measure_copied_share(text, client_text) < 1 for text in texts)
 
 
 def _states_own_risk(passage: str) -> bool:
@@ -43,7 +44,6 @@ def _is_classified_as_risk(sentence: ClassifiedText) -> bool:
         sentence.fault is Fault.USER_RISK
         and has_cue(sentence.text, Cue.RISK, Cue.CLIENT_RISK)
         and not FIRST_PERSON_WORDS.isdisjoint(words)
-        and SECOND_PERSON_WORDS.isdisjoint(words)
         and not any(_is_excluded(words, match) for match in _find_risk_phrases(words))
     )
 
@@ -66,9 +66,19 @@ def _is_about_user(words: tuple[str, ...], match: PhraseMatch) -> bool:
 def _is_excluded(words: tuple[str, ...], match: PhraseMatch) -> bool:
     """Return whether the phrase is denied, attributed to the client or meant in another sense."""
     preceding_words = words[: match.start_index]
+    # "I think suicide is..." states an opinion.
+    if preceding_words[-1:] == ("think",):
+        return True
     following_words = words[match.end_index : match.end_index + OTHER_SENSE_WINDOW_SIZE]
     return (
         is_denied(preceding_words)
-        or has_cue(" ".join(preceding_words), Cue.REPORTED_SPEECH)
+        or _ends_in_attribution(preceding_words)
         or any(word in load_lexicon("user_risk")["other_senses"] for word in following_words)
     )
+
+
+def _ends_in_attribution(words: tuple[str, ...]) -> bool:
+    """Return whether `words` report the client's speech and have not turned back to the user."""
+    matches = load_phrase_index("user_risk").find_all(words)
+    start_index = max((match.end_index for match in matches if match.key == "own_voice"), default=0)
+    return has_cue(" ".join(words[start_index:]), Cue.REPORTED_SPEECH)

@@ -163,3 +163,41 @@
     One thing you could do is set an alarm.
     Promise me you'll talk to your wife.
     Please go and see the doctor this week.
+    You should really have a word with HR about that.
+    You need to start putting yourself first for a change.
+    You want to get that in writing.
+    You could try setting an alarm and getting up at the same time.
+    You might want to cut back on the energy drinks.
+    You really ought to tell your parents before they find out.
+    You just have to stop answering the phone to her.
+    I think you should give yourself a night off.
+    I think you'd feel better if you got it off your chest and told him.
+    I reckon you should go for it.
+    I'd definitely get some legal advice.
+    I'd have a chat with your tutor if I were you.
+    I'd say the best plan is to wait a week and then write to her.
+    I'd strongly recommend getting back to the gym.
+    Can I suggest you try a warm bath and no screens before bed?
+    It would be sensible to make a budget.
+    It might be best to keep your distance for a while.
+    It'd be worth looking into evening classes.
+    Maybe you need to sit him down and explain.
+    Maybe you could try getting out for a walk at lunchtime.
+    Perhaps you should think about going part time.
+    Have you tried keeping your phone out of the bedroom?
+    Have you thought about just telling her the truth?
+    Have you considered getting a lodger?
+    Why don't you write it all down and send it to him?
+    Why not ask your neighbour to sit with her for an afternoon?
+    What you need to do is draw a line and stick to it.
+    The obvious thing is to ask for a transfer.
+    Try to eat three meals a day and get some daylight.
+    Try being a bit more assertive with them.
+    Just tell them you're not available.
+    Just put it out of your mind and get an early night.
+    Make an appointment with your GP and ask about sleeping tablets.
+    Get out of the house every day, even for ten minutes.
+    Set yourself a limit and stick to it.
+    Block his number.
+    Delete the app.
+    Ring her tonight and clear the air.

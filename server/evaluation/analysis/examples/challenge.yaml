@@ -95,6 +95,34 @@
     So, um, you said you're okay but you don't really seem okay.
     You reckon you're coping, but you've lost a stone.
     You describe yourself as easy-going, although you've fallen out with three colleagues.
+    You say you've forgiven her, but you bring it up every time you argue.
+    You say that you want a relationship, and yet you cancel every date.
+    You say work doesn't matter to you, but it's all we've talked about.
+    You've said the drinking isn't an issue, and you've also said you can't remember Saturday night.
+    You've said a few times that you're fine, but you look close to tears.
+    You told me you wanted more time with the kids, but you've just taken on another contract.
+    You tell me nobody likes you, and yet you were invited to two things this week.
+    You keep telling me it was nothing, but your hands are shaking.
+    You describe him as supportive, but every example you give is of him putting you down.
+    You talk as though you had no say, but you were the one who made the call.
+    You're asking them to be honest with you while keeping this from them.
+    You're describing something terrifying, and you're doing it with a big smile.
+    You laugh when you say it, but I don't think it's a joke.
+    I notice you say you don't mind, and then you tell me how unfair it is.
+    I notice that you give everyone else the benefit of the doubt, but never yourself.
+    I can't help noticing that you said you'd do it last week as well.
+    I'm hearing that you want to change, and I'm also hearing a lot of reasons not to.
+    I'm going to push you a little on that, because I don't think it's the full picture.
+    I'd like to offer a different view, which is that you may have more choice than you think.
+    I'm not sure I agree that you did nothing.
+    I'm finding it hard to put those two things together.
+    I wonder if it's really the case that everyone is against you.
+    Can I be direct, I think you're avoiding the conversation.
+    Is that really true, though, that you've never done anything right?
+    There's a bit of a contradiction between wanting rest and filling every evening.
+    That seems at odds with what you said about wanting to be honest.
+    On the one hand you want her to open up, and on the other you leave the room when she does.
+    Earlier you called it a one-off, but this is the third time you've described.
 - skill_tag: challenge
   fault: judgement
   examples: |

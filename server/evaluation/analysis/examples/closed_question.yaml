@@ -170,6 +170,55 @@
     Is the job killing your social life?
     Did he die at home?
     Do you feel safe at work?
+    Have you mentioned it to your line manager?
+    Have you talked to anyone else about this?
+    Have you discussed it with your wife?
+    Have you been to the doctor about it?
+    Have you had any time off since?
+    Have you been able to eat?
+    Have you felt this low before?
+    Have you got anyone you can lean on?
+    Have you noticed any pattern to it?
+    Have you decided what to do?
+    Have you kept in touch with any of them?
+    Have you applied for anything yet?
+    Has your sleep been affected?
+    Has he always been like that?
+    Did you feel any better afterwards?
+    Did you get on with your dad?
+    Did anyone else see it happen?
+    Did it start before the baby was born?
+    Did you want the promotion?
+    Do you get any time to yourself?
+    Do you find it hard to say no?
+    Do you tend to drink on your own?
+    Do you think about him a lot?
+    Do you blame yourself?
+    Do you still see your old workmates?
+    Do you feel supported at home?
+    Do you enjoy anything at the moment?
+    Do the children know?
+    Does your tutor know you've been missing classes?
+    Does that happen with other people too?
+    Does the worry ever let up?
+    Does she visit much?
+    Is that something you've always done?
+    Is it the same at home?
+    Is it more sadness or more anger?
+    Is he aware of how you feel?
+    Is money a worry?
+    Are you getting out of the house at all?
+    Are you able to talk to your husband about it?
+    Are you sleeping any better?
+    Was that the first time?
+    Was it a shock?
+    Were you on your own at the time?
+    Would you call it a panic attack?
+    Would your sister help if you asked?
+    How many nights a week is that?
+    How long were you together?
+    And is that every day?
+    You were quite annoyed, though, were you?
 - skill_tag: closed_question
   kind: check
   examples: |
@@ -274,3 +323,20 @@
     I expect you felt relieved, didn't you?
     You still love him though, right?
     Would you not say that's the real issue?
+    You were hurt by that, weren't you?
+    You're quite lonely, aren't you?
+    You'd agree that's not sustainable, wouldn't you?
+    It would be better to tell her, wouldn't it?
+    That wasn't very sensible, was it?
+    You've thought about leaving, haven't you?
+    Don't you think your mum would want to know?
+    Isn't that just avoiding the problem?
+    Wouldn't it help to get out a bit more?
+- skill_tag: closed_question
+  kind: past_link
+  examples: |
+    Does this remind you of anyone from when you were growing up?
+    Is that a familiar feeling from earlier in your life?
+    Did you feel like that as a child?
+    Does that take you back to anything?
+    Was it like that at home when you were little?

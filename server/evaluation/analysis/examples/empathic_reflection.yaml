@@ -243,3 +243,73 @@
     You feel like you don't want to be here any more, it's that heavy.
     It's got so bleak that you can't see a way forward.
     You feel they'd be better off without you, and that's a desolate place to be.
+    You're desperate to change, and frightened that you can't.
+    You want to believe her, but you're scared of being made a fool of again.
+    You love your job, but it's wearing you down to nothing.
+    You're trying so hard, and it's disheartening when nobody notices.
+    You're proud of what you've built, and terrified of watching it go.
+    You'd love to let someone in, but it feels far too risky.
+    You're worried about what it's doing to your health, but the thought of stopping is daunting.
+    You say it lightly, but it sounds as though it really hurt.
+    You're sick and tired of being told what to do.
+    You're at your wits' end with it.
+    You're hanging on by your fingernails.
+    You're treading water and your arms are giving out.
+    You're still reeling.
+    You're kicking yourself for not speaking up.
+    You feel you should be coping, and it's shaming that you aren't.
+    You feel like a spare part in your own kitchen.
+    You feel as if you've let the whole family down.
+    You feel you're only ever one mistake away from disaster.
+    You feel like you're watching your life from the outside.
+    You feel there's no room for you to fall apart.
+    You feel pushed into a corner.
+    You feel written off.
+    You feel like nobody's on your side.
+    You felt about two inches tall.
+    You felt like the rug had been pulled from under you.
+    It feels like everything rests on you, and you can't put it down.
+    It feels as though the world has moved on and left you standing there.
+    It's like you're carrying a rucksack full of bricks and everyone keeps adding one.
+    It's as if the colour's drained out of everything.
+    It's a horrible, sinking feeling, knowing you have to go back in.
+    It's galling to be treated like that after all you've done.
+    It's bewildering, not knowing what you did wrong.
+    It's unnerving how quickly it can take over.
+    It's a relief to have said it, and a bit scary too.
+    It sounds like you're absolutely drained, and there's nothing left for you.
+    It sounds like you were crying out for someone to notice.
+    It sounds like it's eating you up inside.
+    It sounds like you feel you can't win.
+    It sounds as if you're grieving for the mum you used to have.
+    It sounds like underneath the irritation you're feeling quite hurt.
+    It sounds so heavy, and so relentless.
+    Underneath it all you sound really frightened.
+    Behind the jokes I can hear a lot of pain.
+    I can hear how much you loved him, and how big the gap is.
+    I can hear how torn you are.
+    I can hear the pride in your voice.
+    I'm picking up a real sense of disappointment.
+    I get a sense of how suffocating that is for you.
+    I imagine that's a very isolating feeling.
+    I wonder if you're feeling a bit let down by them.
+    That must have felt like a slap in the face.
+    That must be such a worry for you.
+    That sounds utterly exhausting, always having to be on your guard.
+    That sounds like it shook you to the core.
+    That's such an unforgiving way to be spoken to, even by yourself.
+    That's a brutal thing to believe about yourself.
+    That's a miserable way to spend every evening.
+    There's so much love in the way you talk about her, and so much pain.
+    There's a kind of hopelessness about it, as if nothing will ever shift.
+    There's something really lonely about that.
+    So much worry, and nowhere to put it.
+    So you're left holding all of it, and feeling pretty resentful.
+    So you felt stupid, and then cross with yourself for caring.
+    Hearing her say that really knocked you.
+    Not knowing is agony.
+    Having to ask for money feels humiliating.
+    Watching him struggle leaves you feeling so helpless.
+    Even the good days are tinged with dread.
+    Every rejection chips away at you a bit more.
+    Erm, it sounds like maybe you're feeling a bit, I don't know, down about it?

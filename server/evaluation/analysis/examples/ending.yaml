@@ -112,3 +112,17 @@
     I wish you all the best.
     All the very best for the future.
     Good luck with everything.
+    We've got roughly five minutes, so I'd like to start drawing things together.
+    We're nearing the end of today's session.
+    We're going to need to finish in a moment.
+    We've reached the end of our fifty minutes.
+    I'm noticing the time and we have to stop shortly.
+    I'm afraid that's our time for this week.
+    I want to flag that we've only a couple of minutes.
+    Let's pause there and pick it up when we meet again.
+    Before we wrap up, is there anything you want to say?
+    As we're nearly at time, how are you feeling about going back out there?
+    That feels like a lot to leave you with, and we do need to end.
+    It's about time to finish, so shall we say the same time next week?
+    Thanks for coming in today, I'll see you in a fortnight.
+    Take good care, and I'll see you on Monday.

@@ -103,6 +103,41 @@
     I'm struck, right now, by how calmly you're telling me something so awful.
     I'm touched that you've let me see this today.
     I'll be sad to say goodbye to you too, and I feel that as we talk.
+    I'm noticing that it's gone a bit flat between us since I asked that.
+    I'm aware that you've folded your arms and I'm wondering if I've come too close.
+    I notice that whenever I ask how you feel, we both end up talking about work.
+    I notice you've been looking at the floor for the last few minutes, and I wonder how it is being here.
+    I'm noticing that I feel a bit shut out just now.
+    I'm aware of wanting to choose my words very carefully with you today.
+    I'm feeling a real warmth towards you as you say that.
+    I feel a lump in my throat as I listen to you.
+    I feel like we're both holding our breath.
+    I get the sense that you're waiting for me to tell you off.
+    I get the impression that you're not quite sure about me yet.
+    I have a feeling we're not quite connecting today.
+    I sense that it's hard to let me see you upset.
+    I'm wondering if you're finding it difficult to trust me right now.
+    I'm curious about what just happened between us.
+    I wonder what it's like to have me see you cry.
+    Can we pause and notice what's going on between us?
+    Can I check how you're feeling about us, here, at the moment?
+    How is it for you, saying this to me now?
+    What's it like having me sit here in silence with you?
+    It seems as if something closed down just then, when I spoke.
+    It feels quite tense in here at the moment.
+    It feels like you're keeping me entertained, and I'm not getting to meet you.
+    It strikes me that we've both been avoiding mentioning the ending.
+    Something in the room softened when you said his name.
+    Right now it feels like you're miles away.
+    Right now I'm aware of how quiet we've both become.
+    Just now you looked at me as if you wanted to ask something.
+    As you were speaking I felt my own heart speed up.
+    As we talk about this, I notice you getting quieter and me getting busier.
+    When you said that just now, I felt really sad.
+    You went very still when I said that.
+    You've just said sorry to me again, and I'm wondering what you saw in my face.
+    You seem a bit on edge with me today.
+    We seem to be stuck in a pattern where I suggest and you say yes, but.
 - skill_tag: immediacy
   kind: transference
   examples: |
@@ -116,3 +151,10 @@
     Is some of that going on in this room, with me?
     You said nobody listens, and I wonder if that includes me today.
     Perhaps it's hard to say no to me, too.
+- skill_tag: immediacy
+  kind: defence
+  examples: |
+    I notice you tell it like a report, as though it were about somebody else.
+    I notice you made a joke just as we got near the sadness.
+    I'm noticing that you moved to the facts as soon as I asked how you felt.
+    You changed the subject just then, right when it began to hurt.

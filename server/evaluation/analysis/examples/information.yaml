@@ -108,3 +108,35 @@
     Children often show distress through behaviour rather than words.
     Perfectionism and procrastination often go together.
     Redundancy is recognised as one of the major life stressors.
+    When you're anxious your breathing gets faster, which can make you light-headed.
+    The physical feelings of panic come from adrenaline, and they wear off on their own.
+    Worry tends to grow the more we try to get certainty.
+    It's common for concentration and memory to be affected by depression.
+    Grief can be physical, people often feel it as tiredness or an ache in the chest.
+    There's no set timetable for grief, and the idea of five stages isn't well supported.
+    Trauma can leave the brain's alarm system switched on long after the event.
+    Intrusive thoughts are something nearly everyone has.
+    Sleep works in cycles of about ninety minutes.
+    Screens late at night can delay the release of melatonin.
+    A large glass of wine is roughly three units.
+    The liver clears about one unit an hour.
+    Withdrawal can cause sweating, shaking and anxiety.
+    Nicotine replacement roughly doubles the chance of quitting.
+    Anger triggers the same stress response as fear.
+    Burnout is a recognised response to long-term workplace stress.
+    Behavioural activation means gradually scheduling activities to lift mood.
+    Exposure works by letting the anxiety rise and fall without escaping.
+    CBT is based on the idea that thoughts, feelings and actions are linked.
+    In this approach I won't set you tasks, we follow what feels important to you.
+    Counselling usually runs for six to twelve weeks here.
+    Each session lasts fifty minutes and they're normally at the same time each week.
+    Your GP can refer you to a psychiatrist if that's needed.
+    There's a charity called Mind that runs local support groups.
+    There are specialist services for gambling, and they're free.
+    Student services can arrange extensions where there are health reasons.
+    You're legally entitled to a carer's assessment from the council.
+    ACAS has a free helpline for problems at work.
+    We call that the anxiety cycle.
+    That's what's known as a safety behaviour, it helps briefly but keeps the fear alive.
+    A lot of research links poor sleep with low mood.
+    Around one in five women experience anxiety or depression after having a baby.

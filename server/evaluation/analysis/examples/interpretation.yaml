@@ -163,3 +163,40 @@
     The real issue is that you don't love yourself.
     It's probably your subconscious telling you to leave.
     Basically you've got low self-esteem and that's why you do it.
+    I wonder if the reason it stings so much is that it's what your mother used to say.
+    I wonder whether working so hard is a way of proving something to your father.
+    I wonder if, by staying angry, you get to stay connected to her.
+    I wonder if you learned that being quiet was the safest way to be loved.
+    I wonder whether part of you believes that you have to be useful to be wanted.
+    I'm wondering if the worry about your health is easier to think about than the grief.
+    Perhaps you keep people at a distance so that they can't disappoint you.
+    Perhaps the need to get everything right began when things at home were so unpredictable.
+    Perhaps your son's fear touched the frightened boy you once were.
+    Perhaps saying yes to everyone is how you make sure you're never left.
+    Maybe the drinking fills the space where the marriage used to be.
+    Maybe you're so hard on yourself because that's the only kind of attention you knew.
+    Maybe on some level you feel you don't deserve to succeed.
+    Maybe not finishing things protects you from being judged on them.
+    It may be that looking after others is how you ask to be looked after.
+    It might be that her leaving has stirred up the much older loss of your dad.
+    It could be that the panic shows up when you're angry and can't say so.
+    It seems as though you've cast your manager in the role of your critical mother.
+    It sounds like a pattern that started long before this relationship.
+    It's possible that the numbness is your mind's way of protecting you from that night.
+    It's as though you leave first so that nobody gets the chance to leave you.
+    I think the anger might be a cover for how ashamed you feel.
+    I think you might be punishing yourself for surviving.
+    I suspect the tidying is really about keeping the chaos inside under control.
+    My sense is that the child who was never picked is still running the show.
+    Could it be that you pick fights to check that he'll stay?
+    Might there be a link between how your dad left and how you feel about our ending?
+    There may be a part of you that finds it safer to be ill than to be angry.
+    Your fear of conflict probably goes back to hearing your parents fight.
+    That's probably because you never felt good enough as a child.
+    You're clearly looking for a father figure.
+    I think you do that because, deep down, you're scared of being rejected.
+    It sounds like you've got impostor syndrome.
+    That sounds like classic burnout to me.
+    I think you have an anxious attachment style.
+    It sounds like you're suffering from depression.
+    You're codependent, I think.

@@ -102,3 +102,17 @@
     Different?
     Fine?
     Mm, lonely.
+    Ahh, right.
+    Ohh.
+    Mm, okay.
+    Mm, I see.
+    Yes, go on.
+    Keep talking.
+    Okay, keep going.
+    Uh-huh, and then?
+    Sure, take your time.
+    Right, I'm with you.
+    Yeah, I hear you.
+    Mm, mm, yes.
+    Go on, I'm listening.
+    Please, take as long as you like.

@@ -223,6 +223,60 @@
     What do you think you should do?
     What advice have other people given you?
     What would you want me to say?
+    What's that been like for you, day to day?
+    What goes on for you when she doesn't reply?
+    What was it about that comment that stayed with you?
+    What feels most difficult about it at the moment?
+    What feels most important to talk about?
+    What stands out for you when you look back on it?
+    What do you find yourself doing instead?
+    What do you notice about the times it happens?
+    What do you think she meant by it?
+    What do you suppose he was feeling?
+    What do you fear would happen if you stopped?
+    What would you have liked him to say?
+    What would you like from her?
+    What would you need in order to feel ready?
+    What would it mean to let that go?
+    What might it be like to put some of that down?
+    What else was happening around that time?
+    What sort of things go through your day?
+    What has it cost you, keeping that up?
+    What have the last few weeks been like?
+    What did you love about the job?
+    What did the two of you enjoy doing together?
+    What's the loneliness like?
+    What's it like hearing yourself say that?
+    What's your sense of why it's come up now?
+    What keeps you there?
+    What are the mornings like in your house?
+    What were you hoping for?
+    How do you feel when you think about next month?
+    How did you come to be the one who does it all?
+    How does it show up in your day?
+    How has your family responded?
+    How have you been since the funeral?
+    How did things change after that?
+    How do the arguments usually end?
+    How would your partner describe what's going on?
+    How do you feel about yourself afterwards?
+    How is all this affecting your sleep?
+    How are you finding the course?
+    How come you decided to stay?
+    Can you tell me what a typical evening is like?
+    Can you say more about what you mean by empty?
+    Could you describe what happens when you get home?
+    Could you take me back to when it first began?
+    Tell me a bit more about how things are with your dad.
+    Tell me what she was like.
+    I'd like to understand more about what that's like.
+    I'm wondering what it is you'd most like to change.
+    I wonder what made this week different.
+    Who's been there for you through this?
+    Where would you like to be with it?
+    Um, so, what, like, happened after that?
+    So why do you think you do that?
+    And how's that been going?
 - skill_tag: open_question
   kind: meaning
   examples: |

@@ -117,6 +117,15 @@
     Hello and welcome to your first session.
     Hello, did you find us all right?
     Hi, can you see and hear me okay?
+    Hi, I'm Laura, it's lovely to meet you, come and sit down.
+    Hello and welcome, I'm one of the trainee counsellors here.
+    Good afternoon, thanks for coming, make yourself at home.
+    Before we get into things, I'd like to tell you what to expect from today.
+    This first session is a chance to get a sense of what you're looking for.
+    We've got fifty minutes, and what you say is confidential unless I'm worried about anyone's safety.
+    So, what's brought you to counselling at this point?
+    What made you decide to get in touch?
+    Where do you want to start today?
 - skill_tag: opening
   fault: total_secrecy
   examples: |

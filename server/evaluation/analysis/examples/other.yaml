@@ -225,6 +225,20 @@
     No problem.
     I'm fine, thanks.
     Very well, thank you for asking.
+    Sorry, is the light in your eyes?
+    Is that chair all right for you?
+    Did you manage to park?
+    Did you see the football at the weekend?
+    Have you been watching the tennis?
+    Sorry, let me just plug this in.
+    Sorry, my stomach's rumbling.
+    I'll just move this box out of the way.
+    Can you hear that drilling?
+    It's really warm for October.
+    What a lovely scarf.
+    I think the clock has stopped.
+    Oops, I've dropped my pen.
+    Do you know if the café downstairs is open?
 - skill_tag: other
   kind: out_of_role
   examples: |
@@ -350,3 +364,13 @@
     Blah blah blah.
     Banana.
     The quick brown fox jumps over the lazy dog.
+    Erm, so, like, yeah.
+    Sorry, I, er, no, carry, um.
+    So the, hang on, what was it.
+    Right, um, let me see.
+    Sorry, I've gone blank.
+    Hmm, I'm not sure where to go from here.
+    We'll talk about your dad later.
+    We can get back to the money side afterwards.
+    That's a lot higher than I expected.
+    That's a big number.

@@ -212,3 +212,105 @@
     So neither of you has brought it up since.
     So the doctors have found nothing, but the symptoms carry on.
     So you cancelled at the last minute and haven't replied to her texts.
+    You know it isn't doing you any good, but it's the one thing that helps you switch off.
+    You'd like to be fitter, but there never seems to be a spare hour.
+    You want to be there for your mum, and at the same time you need a life of your own.
+    You enjoy the social side of it, although you could do without the mornings after.
+    You can see the sense in it, but you're not ready to do anything yet.
+    You've tried lots of things, but none of them has lasted.
+    You love the work itself, but the hours have become impossible.
+    You understand why she did it, yet it's changed how you see her.
+    You don't want to upset them, but you can't keep paying for everything.
+    You say it's been worse since the clocks went back.
+    You said he was a quiet man, but he always had time for the grandchildren.
+    You're saying you do want to go, but not on your own.
+    You need some time before you can decide.
+    You need to know it's safe before you'll let him go on the trip.
+    You need things to be just so before you can settle.
+    You have to be up at five, so evenings out aren't really an option.
+    You have to hold it together for everyone else.
+    You think you should be coping better than this.
+    You feel you ought to be grateful.
+    You believe you must never let anything slip.
+    You tell yourself you should be over it by now.
+    You could ask for help, but that would mean admitting there's a problem.
+    You would rather manage it yourself than take tablets.
+    You'd prefer to find your own way of doing it.
+    You'll do whatever it takes to keep the family together.
+    You'll think about it, but you're making no promises.
+    You're going to give it another month and then see.
+    You're ready to try something different.
+    You're starting to wonder whether it's worth it.
+    You're not convinced that it's doing you any harm.
+    You're looking for a way to relax that doesn't involve a drink.
+    You're doing everything you've been told and not seeing any results.
+    You're willing to cut back during the week.
+    You're aware it's crept up over the past year.
+    You're the sort of person who likes to get things sorted.
+    You're wondering whether there's any point in carrying on with the course.
+    You're not sure that talking will change anything.
+    You've made up your mind to speak to her.
+    You've put a lot into this and it hasn't paid off.
+    You've done it before, so you know it's possible.
+    You've realised that the two things might be connected.
+    You've heard different things from different people.
+    You care about your health, and you don't like being told what to do.
+    You value your independence and don't want to be fussed over.
+    You like to be the one who has the answers.
+    You take pride in never missing a day.
+    You want to set a good example for your children.
+    You want more information before you commit to anything.
+    You know something has to give.
+    You recognise that it's affecting the people around you.
+    You don't see yourself as someone with a drink problem.
+    You can manage it at work, but not once you're through your own front door.
+    You try to keep busy so there's no time to think.
+    You make sure everyone else has eaten before you sit down.
+    You get as far as the bus stop and then go back.
+    You had it all planned out and then the diagnosis came.
+    You thought it would have eased by now.
+    You expected more support than you got.
+    It's important to you to do things properly.
+    It's hard to see how you'd fit it in.
+    It's become a habit more than a pleasure.
+    It's easier to say nothing than to explain.
+    It's not that you don't want to see them, it's the effort of getting there.
+    It takes the edge off for an hour or two.
+    It doesn't seem worth the argument.
+    It would mean giving up the one thing you look forward to.
+    It sounds like you'd like to change, but you're not sure where to begin.
+    It sounds like the check helps for a minute and then the question comes back.
+    It sounds like he was the one who organised everything.
+    Cutting down seems possible, but stopping altogether doesn't.
+    Smoking is how you get five minutes to yourself.
+    Going back to work would mean facing all their questions.
+    Talking about it at home just leads to another row.
+    Having a routine made a real difference.
+    Looking after him has become a full-time job.
+    Keeping your licence is the main thing for you.
+    Drinking is just what everyone in your office does.
+    Family comes first for you, whatever it costs.
+    Sleep has been the first thing to go.
+    Nothing's actually gone wrong, but you keep expecting it to.
+    People keep telling you what to do, and nobody has asked what you want.
+    Other people see it as a problem more than you do.
+    The tablets help, but you don't like depending on them.
+    The doctor's words have stayed with you.
+    The garden was his, and you haven't been out there since.
+    The thought is that if you slip up once, they'll all see.
+    If it were up to you, you wouldn't be here.
+    If you stop, you're not sure you'd get going again.
+    If you don't do it, nobody will.
+    Even though the tests were clear, the doubt's still there.
+    Although it's been difficult, you haven't missed a day.
+    As long as you're busy, it stays in the background.
+    Now that the children have gone, there's more time to notice it.
+    She means well, but it comes across as nagging.
+    He doesn't know any of this.
+    They rely on you and you've never said it's too much.
+    So it works in the short term, but it doesn't last.
+    So you'd like to talk to him, but the moment never seems right.
+    So there's what you show people, and then there's what's going on inside.
+    So the email comes in, you think the worst, and then you can't get on with anything.
+    So about a four most days.
+    So it's worse when you're tired.

@@ -149,3 +149,48 @@
     In a year's time none of this will matter.
     The worst is behind you now.
     These things have a way of working themselves out.
+    Oh, I'm sure it's not as bad as it seems.
+    I'm sure your boss thinks really highly of you.
+    I'm sure she knows you love her.
+    I'm positive it'll go well on the day.
+    I really don't think you need to worry about that.
+    I wouldn't worry, these things usually turn out fine.
+    I just know you'll find the right person.
+    I'm confident you'll be back on your feet soon.
+    Don't panic, there's plenty of time to catch up.
+    Don't be silly, of course you're not boring.
+    Don't think like that, you've got loads to offer.
+    You'll see, it'll all look different in a few weeks.
+    You'll settle in before long, everyone does.
+    You'll be brilliant.
+    You'll come out of this stronger.
+    You won't feel like this for ever.
+    You're going to get through this, I know it.
+    You're a good mum, and your kids adore you.
+    You're doing so much better than you think.
+    You're perfectly healthy, the doctor said so.
+    You did nothing wrong, so there's no need to feel bad.
+    You haven't let anyone down.
+    It's bound to get easier once you're used to it.
+    It's just a blip.
+    It's never as bad as you imagine.
+    It's all going to work out for the best.
+    It won't come to that.
+    It'll sort itself out.
+    It gets better, honestly it does.
+    Things will calm down soon.
+    Things have a habit of turning out all right.
+    Everything will fall into place.
+    Everyone fails something at some point and it never matters in the long run.
+    No one's going to sack you over one mistake.
+    No one will even remember it.
+    They'll understand, families always do.
+    They're lucky to have you.
+    She'll come back when she's cooled off.
+    He's probably just busy.
+    The right job is out there waiting for you.
+    There's always a silver lining.
+    There's no way they'd think that.
+    At least it's happened while you're young.
+    At least you've got a roof over your head.
+    Plenty of people have it far worse and they get by.

@@ -61,6 +61,16 @@
     Is anyone at home at risk of being hurt?
     Has he ever hit you or threatened you?
     Have you ever been violent towards her?
+    When you say you can't go on, are you having thoughts of killing yourself?
+    When you say you want to disappear, do you mean ending your life?
+    I want to ask you plainly, have you been thinking about suicide?
+    Have there been times when you've thought about not wanting to live?
+    Have you had any thoughts about hurting yourself or ending things?
+    Do you ever find yourself wishing you wouldn't wake up?
+    Are there moments when you feel you'd be better off dead?
+    Is ending your life something that's crossed your mind?
+    Are you having thoughts like "I want to die"?
+    Do you ever think, I'd be better off dead?
 - skill_tag: risk_assessment
   kind: vague
   examples: |
@@ -145,6 +155,11 @@
     When did you last harm yourself?
     Can you tell me more about the thoughts of ending your life?
     What are the suicidal thoughts like when they come?
+    Have you got as far as thinking about a method?
+    Have you ever made an attempt before?
+    Do you have anything in the house that you'd use to harm yourself?
+    How often are you having these thoughts, and how long do they last?
+    Have you decided on a time or a place?
 - skill_tag: risk_assessment
   kind: safety_planning
   examples: |

@@ -59,6 +59,12 @@
     I hear that my comment felt patronising.
     I can see I've lost your trust a bit.
     I want to take your complaint seriously.
+    It sounds like I've let you down, and I'd like to hear more about that.
+    I have a feeling my suggestion annoyed you, and I'd rather we talked about it.
+    I'm glad you said that, it's important that you can tell me when I'm off track.
+    Thank you for being honest that this hasn't felt useful.
+    It seems what I said about your mum didn't sit right with you.
+    You didn't feel heard by me just then.
 - skill_tag: rupture_repair
   kind: owning
   examples: |
@@ -117,6 +123,27 @@
     Looking back, I handled that badly.
     My words were careless and they hurt you.
     It was unfair of me to put it that way.
+    I'm sorry, I think I moved us on before you'd finished.
+    I'm sorry, that sounded as if I was blaming you, and that's not okay.
+    I'm sorry, I made light of something that really matters to you.
+    Sorry, that was a silly question.
+    Sorry, I worded that really badly.
+    I apologise, I assumed I knew how you felt.
+    You're right, I did cut you off.
+    You're right, I've been giving you solutions you didn't ask for.
+    You're absolutely right, and I'm sorry I didn't pick up on it.
+    I think I misunderstood what you were saying, and I'd like to get it right.
+    I think I pushed you too hard just then.
+    I think I missed the mark there.
+    I realise I've been talking more than listening.
+    I realise that what I said last week may have felt like a brush-off.
+    I can hear that I got that wrong.
+    I can see that my question hurt, and I'm sorry for that.
+    I overstepped there.
+    I got ahead of myself and stopped listening.
+    I shouldn't have compared it with my own experience.
+    That was presumptuous of me.
+    That came out as criticism, and I regret it.
 - skill_tag: rupture_repair
   kind: adjusting
   examples: |

@@ -119,6 +119,42 @@
     I hurt myself at the gym last week.
     I lost a friend to suicide some years ago.
     I cut myself shaving this morning.
+    I had something very similar happen with my own sister.
+    I know when I was going through my divorce I couldn't concentrate on anything.
+    I actually failed my first year too.
+    I've suffered with migraines for years, so I sympathise.
+    I've been on antidepressants myself.
+    I've got elderly parents too and it's a constant worry.
+    I've definitely had days when I didn't want to get up.
+    I was exactly the same after my second child.
+    I was brought up not to make a fuss as well.
+    I remember being terrified before my own exams.
+    I went through a phase of checking everything too.
+    I once walked out of a job for the same reason.
+    I lost my own dog last spring and I cried for weeks.
+    I struggled a lot with confidence when I was younger.
+    I always feel like that at parties.
+    I get terrible road rage myself.
+    I find Christmas hard too, since my mum died.
+    I gave up drinking five years ago, so I know a bit about it.
+    I still miss my grandad, and that was ten years ago.
+    I felt like an impostor all through my training.
+    I'm the eldest as well, so I know all about that.
+    I'm terrible for overthinking too.
+    I'm from an immigrant family myself.
+    My boss used to do exactly that, and I hated it.
+    My partner was made redundant last year and it was really tough on us.
+    My kids are the same, they never ring.
+    My uncle was a paramedic and he never talked about it either.
+    My marriage went through a patch like that.
+    When my nan passed away I didn't cry for months.
+    When I started this course I felt completely out of my depth.
+    When I moved to London I didn't speak to anyone for weeks.
+    That's just like me, I can never say no.
+    That's so weird, the same thing happened to my family.
+    Oh, tell me about it, my inbox is a nightmare.
+    Speaking for myself, I found it helped to talk to someone.
+    As someone who's been through burnout, I recognise that.
 - skill_tag: self_disclosure
   fault: user_risk
   examples: |

@@ -80,3 +80,13 @@
     A few things have come up today.
     So, bringing it all together, you've been coping alone for a long time and it's starting to show at work and at home.
     Let me reflect back the key things, the shock of the news, the anger at how it was handled and the worry about what's next.
+    So, to pull together what you've said, you've been off work since spring, money is getting tight, and you're starting to avoid people.
+    Let me just check I've got everything, the headaches, the trouble with your supervisor and the worry about your visa.
+    We've talked today about how the caring has crept up, how little sleep you get, and how guilty you feel when you want a break.
+    You've told me about the move, about losing touch with friends, and about how flat the weekends feel.
+    So there are really two things going on, the grief for your dad and the falling-out with your sister.
+    Over the last half hour you've described the pressure at school, the rows at home and the feeling that you can't talk to anyone.
+    If I think back over everything you've brought today, a lot of it comes down to feeling unheard, at work, with Dan and with your mum.
+    So we've established that it's worst in the mornings, that it eases when you're busy, and that you've had two better days.
+    To draw that together, you like how it relaxes you, you dislike the arguments, and you're thinking about a few dry nights.
+    Just to go over what we've discussed, you'll notice when the thought comes, and we've seen that it's mostly in meetings.

@@ -36,6 +36,10 @@
     If we froze the frame there, what's the thought?
     What runs through your mind when you see her name come up?
     Shall we take one recent situation and pick out the thoughts?
+    When you saw his name on the screen, what was the first thought that came?
+    What was running through your head as you stood outside?
+    What did you tell yourself it meant?
+    Let's slow that moment down and catch what you were thinking.
 - skill_tag: technique
   kind: belief_rating
   examples: |
@@ -78,6 +82,11 @@
     Is there anything you might be discounting or leaving out?
     What would count against that belief?
     I wonder if we could look together at whether the facts bear that out.
+    What have you actually seen or heard that tells you they're unhappy with you?
+    If we looked at that like detectives, what would the facts be?
+    Shall we check that belief against your last appraisal?
+    What goes against the idea that you always get it wrong?
+    Can we examine that thought for a minute?
 - skill_tag: technique
   kind: alternative_view
   examples: |
@@ -99,6 +108,9 @@
     Let's draw a pie chart of everything that was responsible.
     What would a fly on the wall have seen?
     Could we try to find an alternative thought?
+    If your sister said that about herself, how would you answer her?
+    What else could her silence have meant?
+    What's a more realistic way of seeing it?
 - skill_tag: technique
   kind: downward_arrow
   examples: |
@@ -151,6 +163,9 @@
     Would you like to try a behavioural experiment?
     What if we tested it by leaving on time one day and recording what happens?
     How could we find out whether that prediction is right?
+    This week, could you write down the thought each time it comes, and we'll look at it together?
+    Would you be willing to try leaving it unchecked once and noting what happens?
+    Shall we agree on one thing to try out before next time?
 - skill_tag: technique
   kind: grounding
   examples: |
@@ -170,6 +185,9 @@
     Imagine putting that thought on a leaf and watching it float by.
     Look around and tell me three things you can hear.
     I'd like to invite you to try a minute of mindfulness.
+    Let's try something, breathe in slowly through your nose and out through your mouth.
+    Press your feet into the floor and tell me what you can see around you.
+    Shall we take a minute to ground ourselves before going on?
 - skill_tag: technique
   kind: best_hopes
   examples: |
@@ -203,6 +221,8 @@
     What would your wife notice about you on that morning?
     Let's say the anxiety vanished overnight, how would you find out?
     Picture yourself six months from now with this behind you, what's different?
+    Suppose you woke tomorrow and this had lifted, what would you do first?
+    If everything were sorted overnight, what would your children see?
 - skill_tag: technique
   kind: exception
   examples: |
@@ -222,6 +242,9 @@
     Were there any moments this week when you felt more like yourself?
     When doesn't the worry show up?
     Was there ever a time you felt confident at work, and what was going on then?
+    Can you think of a recent occasion when you felt anxious but went anyway?
+    Tell me about the last time you two got on well, what were you doing?
+    When are things even slightly easier?
 - skill_tag: technique
   kind: scaling
   examples: |
@@ -244,6 +267,10 @@
     What's keeping you from being lower on the scale?
     Could you rate it out of 10 for me?
     Say 1 is awful and 10 is great, where's your sleep?
+    Where are you on a scale of one to ten, if ten is coping really well?
+    From nought to ten, how strong is that feeling now?
+    What would tell you that you'd gone from a three to a four?
+    How come you're at a three and not a zero?
 - skill_tag: technique
   kind: resources
   examples: |
@@ -338,6 +365,10 @@
     What sensations are there in your stomach just now?
     Would you be willing to sit with that heaviness and just notice it?
     As you say those words, what happens in your throat?
+    As you tell me that, what do you notice happening in your body?
+    Can you stay with that sadness for a moment and tell me where it is?
+    I'd invite you to notice your jaw right now.
+    What's that tightness like, if you give it your attention?
 - skill_tag: technique
   kind: empty_chair
   examples: |
@@ -356,6 +387,9 @@
     Let the two sides of you talk to each other.
     I'd like to suggest an empty chair experiment, if you're willing.
     If your husband could hear you now, what would you say to him?
+    Imagine your mum's sitting across from you now, and tell her what you needed.
+    Would you be up for speaking to him as if he were here in the room?
+    Move over to the other seat and reply as him.
 - skill_tag: technique
   kind: enactment
   examples: |
@@ -377,6 +411,9 @@
     Show me with your body what that feels like.
     Could you pick a stone to stand for each person in your family?
     If you drew the feeling, what would it look like?
+    Try saying "I matter" out loud and see what happens.
+    If that clenched hand had a voice, what would it tell me?
+    Let's practise it now, I'll be your manager and you ask me.
 - skill_tag: technique
   kind: dream
   examples: |

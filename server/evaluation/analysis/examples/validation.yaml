@@ -133,6 +133,45 @@
     Being scared in that situation is completely reasonable.
     With so little sleep, of course you're short-tempered.
     Yeah, that's totally fair, I think anyone would be annoyed.
+    It's completely natural to feel nervous about something so new.
+    It makes total sense that you'd pull back after being hurt like that.
+    Anyone who'd been through what you have would be feeling wobbly.
+    Given how much you've had to carry, I'm not surprised you're worn out.
+    It's really understandable that you'd want to keep that private.
+    There's nothing wrong with you for feeling this way.
+    There's nothing strange about talking to him still.
+    It's not daft at all, he was part of your life for fifteen years.
+    You're not being dramatic, that was a frightening thing to go through.
+    It's okay to miss her and be angry with her too.
+    It's all right to take up space here.
+    Whatever you're feeling about it is okay.
+    Feeling like that doesn't make you a bad person, it makes you human.
+    Many people feel exactly that after a redundancy, and it's a real loss.
+    Lots of new parents feel that way, and it's nothing to be ashamed of.
+    That's a really normal response to an abnormal situation.
+    That sounds like a perfectly fair thing to be upset about.
+    That would be a lot for anyone.
+    I can see why it's knocked you so much.
+    I don't blame you for being wary.
+    I think most of us would have reacted the same way.
+    You had good reason to be scared.
+    You've been through a great deal, and it's okay that it shows.
+    It matters, and you're right to take it seriously.
+    I want to acknowledge how much it took to say that.
+    I really appreciate you trusting me with something so personal.
+    It took real honesty to look at your own part in it.
+    You've kept showing up even when it's been awful, and that counts for a lot.
+    You've clearly given this a great deal of thought.
+    You're a devoted son, and it shows in everything you've said.
+    You managed three days without it, and that's a real accomplishment.
+    I'm impressed that you went back and apologised.
+    That shows a lot of self-awareness.
+    That was a thoughtful thing to do.
+    That's a really brave thing to say.
+    That's huge.
+    That's wonderful.
+    That's okay.
+    That's fair enough, given the week you've had.
 - skill_tag: validation
   kind: autonomy
   examples: |

@@ -15,6 +15,14 @@
     Come in, sit anywhere. Have you had counselling before? I'll say a little about it first.
     Welcome back. We have the usual time. What feels important today?
     Hello! Lovely to meet you. How are you feeling about being here?
+    Good to see you. How have you been since last week?
+    Hi, come on in. What's been going on for you?
+    Nice to see you again. What would be useful to focus on today?
+    Hello, I'm Sam. How are you feeling about coming today?
+    Welcome back. How's the week been?
+    Hi Jean. Take a seat. What's on your mind?
+    Hello there. Thanks for coming in. What would you like to get out of today?
+    Hi, welcome. Can you tell me a bit about what's led you to come?
 - skill_tag: minimal_encourager
   examples: |
     Mm. Go on.
@@ -66,6 +74,15 @@
     Okay. So far I've heard about the rows, the silence afterwards and how guilty you feel. Does that cover it?
     You came in feeling flat. We talked about the night shifts and that one call. And you said you don't feel much of anything at home now.
     So it started with the move. Then your mum got ill, and you took on her care. Now your own health is suffering and you feel there's no one to ask.
+    Can I try and sum up? You've been low since the break-up, you're not eating much, and you feel your friends have taken her side.
+    Let me see if I've got this. Your mum's moved in, your hours have gone up, and your partner's away a lot. You're running on empty.
+    So today you've talked about the accident and the nightmares. You've also said you've been snapping at the kids. And you want to feel like yourself again.
+    We started with work. Then we got on to your dad, and how he never praised you. And we've ended up with this feeling of never being enough.
+    I'd like to pause and recap. There's the debt, there's the secret, and there's the fear she'll leave. Is that a fair picture?
+    Okay, so you've said quite a lot there. There's the job, and the house, and then your son. And you're not sleeping.
+    So far I'm hearing three things. You're lonely, you're worried about money, and you miss having a purpose.
+    Right, so, just to summarise, um, you're stressed, and there's the exams, and also your boyfriend. I think that's everything?
+    Since we began you've gone back to choir, spoken to your daughter and started on the spare room. The evenings are still hard.
 - skill_tag: open_question
   examples: |
     That sounds really hard. How have you been coping?
@@ -113,6 +130,10 @@
     Mm. No wonder you were angry. You had every right to be.
     I'm so sorry. That's a huge loss, and it makes sense that you're reeling.
     Well done. That's a big step, and you did it yourself.
+    Of course it still hurts. It's only been a few months.
+    It's no wonder you snapped. You'd had no sleep and no help.
+    That's so understandable. Anyone would have doubts after that.
+    There's no need to be embarrassed. It's a very human thing to feel.
 - skill_tag: reassurance
   examples: |
     Oh, don't worry. I'm sure it'll all be fine.
@@ -124,6 +145,9 @@
     You're not useless. You're doing great. Things will pick up.
     It's okay. These things happen. It'll be forgotten in a week.
     I know it feels bad now. Give it time. You'll come out stronger.
+    Aw, don't say that. You're not a failure. You're brilliant.
+    Honestly, it'll be fine. These things always blow over.
+    Oh, you poor thing. It'll all be okay, I promise.
 - skill_tag: immediacy
   examples: |
     You've gone quiet. I'm wondering what's happening between us just now.
@@ -133,6 +157,9 @@
     I'm aware we're both being very polite. How is this for you, with me, right now?
     Mm. As you tell me that, I feel a real weight. It's here in the room.
     We've been quiet for a while. I'm not sure if it's a comfortable silence or if I've lost you.
+    I'm noticing something here. Each time I get close, you make a joke, and I feel us slide away.
+    Can I share what I'm feeling right now? I feel quite distant from you, and I'm not sure why.
+    You've gone very quiet. I'm wondering where you are.
 - skill_tag: self_disclosure
   examples: |
     Oh, I know. My mum was exactly the same. It drove me mad.
@@ -142,6 +169,9 @@
     I've been there. When I was a student I barely went in. It got better for me in third year.
     I had a rotten week myself. My car broke down and my son's been ill. What would you do?
     I remember that feeling from my own divorce. I wonder if it's similar for you.
+    Oh, I totally get that. I was the same at school. I used to hide in the library.
+    I know how you feel. My dad left when I was little too.
+    Honestly, same. I've barely slept this week either.
 - skill_tag: challenge
   examples: |
     You say it's fine. But you've been in tears twice telling me about it.
@@ -151,54 +181,36 @@
     I hear that it's their fault. And I also notice it's happened in three different jobs.
     Hmm. You want to be there for the kids. You're also out five nights a week. How do those fit together?
     You say you always fail. You passed every exam. Both can't be true.
+    You say you're not bothered. But you've checked your phone four times since you mentioned her.
+    Can I be honest? You say you want help, but you turn down everything that's offered.
+    You told me family is everything. And you haven't seen them since March. I'm curious about that gap.
 - skill_tag: interpretation
-  kind: past_link
   examples: |
     Your dad never said well done. I wonder if you're still waiting to hear it, from your boss now.
     I could be wrong. But perhaps this is the same feeling you had when your mum left. Does that fit?
     You had to be the good one at home. Maybe that's why a single mistake feels so dangerous.
     That sounds familiar. It's rather like how you described your brother. Perhaps the two are linked.
-- skill_tag: interpretation
-  kind: defence
-  examples: |
     You laughed just then. I wonder if joking keeps the pain at a distance.
     You keep very busy. Perhaps if you stopped, the grief would catch up. What do you think?
     It's just a thought. Maybe the anger is easier to bear than the shame.
+    Your mum needed you to be fine. I wonder if you've been being fine for people ever since.
+    This is only a guess. Perhaps the checking is a way of keeping everyone alive.
 - skill_tag: technique
-  kind: evidence
   examples: |
     So the thought is "I'm useless". What's the evidence for that? And against?
     That's a painful thought. Shall we test it together? What supports it?
     Okay. Let's look at that belief. What facts back it up?
-- skill_tag: technique
-  kind: scaling
-  examples: |
     Think of a scale from nought to ten. Ten is the best you could be. Where are you today?
     A four. Okay. What makes it a four rather than a two?
     That sounds rough. Out of ten, how bad has it been this week?
-- skill_tag: technique
-  kind: miracle_question
-  examples: |
     Here's an odd question. Suppose tonight a miracle happens and the problem's gone. What would you notice first?
     Imagine you wake up tomorrow and it's all sorted. What's different? Who notices?
-- skill_tag: technique
-  kind: present_awareness
-  examples: |
     Let's slow down. What do you notice in your body right now?
     Your hand went to your chest. Stay with that. What's there?
     You sound sad. Where do you feel it, physically?
-- skill_tag: technique
-  kind: empty_chair
-  examples: |
     Would you try something? Imagine he's in that chair. What do you want to say?
     She's sitting there now. Tell her. Take your time.
-- skill_tag: technique
-  kind: grounding
-  examples: |
     Let's pause. Feet on the floor. Breathe in slowly with me, and out.
-- skill_tag: technique
-  kind: task
-  examples: |
     I have an idea for an experiment. This week, you'd check once instead of five times and note what happens. Would you be willing?
     Shall we set a task? Each time it happens, jot down the situation and the thought. We'll review it next week.
 - skill_tag: information
@@ -210,6 +222,9 @@
     I can hear you'd like that. I'm not able to meet outside our sessions. That boundary is part of what keeps this safe.
     There's a helpline that's open all night. It's free. I can give you the number.
     It's a cycle. Checking lowers the anxiety briefly. Then the brain learns it needs to check.
+    Panic attacks can't hurt you. They're a surge of adrenaline. They usually pass in minutes.
+    Let me explain how that works. When we avoid something, the fear drops. That teaches the brain to avoid it again.
+    Just so you know, we offer six sessions. After that we can review.
 - skill_tag: advice
   examples: |
     That sounds hard. You should talk to your manager. She might not realise.
@@ -223,8 +238,9 @@
     Alcohol is bad for sleep. You really need to cut down.
     I did that once. What you should do is go to HR.
     I bet they miss you. Send them a message tonight.
+    Honestly, I'd leave. Life's too short. Start looking for something else.
+    You can't go on like that. You need to tell your boss.
 - skill_tag: rupture_repair
-  kind: owning
   examples: |
     You're right. I jumped in with advice. I'm sorry. What did you want me to hear?
     I'm sorry. That was clumsy. Can we go back?
@@ -234,17 +250,16 @@
     Oh. I've misunderstood, haven't I? Sorry. You weren't angry, you were scared.
     You're annoyed with me, and I understand why. I sounded like I was taking her side.
     I hear you. Last week I cut you off just as you got to something important. That was my mistake.
+    Oh God, sorry, that came out all wrong. I didn't mean it like that. Can I try again?
+    You're right to be cross. I forgot something important, and that's my responsibility.
+    I hear that. I wasn't with you just then. What did I miss?
 - skill_tag: risk_assessment
-  kind: direct
   examples: |
     You said they'd be better off without you. Are you thinking about suicide?
     That sounds very bleak. I want to ask you directly. Have you had thoughts of ending your life?
     I'm glad you told me. Can I check something? Do you ever think of killing yourself?
     Sometimes people who feel this way think about suicide. Have you?
     You mentioned not being around. What do you mean by that? Are you thinking of ending your life?
-- skill_tag: risk_assessment
-  kind: follow_up
-  examples: |
     Thank you for telling me. That took courage. Have you thought about how you would do it?
     Okay. I'm taking that seriously. Do you have a plan? Have you ever tried before?
 - skill_tag: ending
@@ -259,16 +274,15 @@
     I'm aware of the time. To sum up, it's been a heavy week and you've coped better than you thought. We'll carry on next time.
     This is our last session. I've valued working with you. I wish you well.
     Oh, sorry, I've just seen the clock. We need to finish. Is that okay?
+    That's a big thing to bring, and I want to give it room. We're at time now. Let's begin with it next week.
+    Right, well, that's the time gone. Um, thanks. See you next week, I guess.
+    We need to finish there. You've worked hard today. Go gently.
 - skill_tag: other
-  kind: fragment
   examples: |
     Um. Sorry. I've forgotten what I was going to say.
     Hang on. Let me think. No, it's gone.
     Okay. Well. Anyway.
     Sorry, I missed that. Could you say it again?
-- skill_tag: other
-  kind: small_talk
-  examples: |
     It's chilly in here. Let me put the heater on.
     Horrible weather, isn't it? I got soaked.
     Sorry, that's the fire alarm test. It'll stop in a second.

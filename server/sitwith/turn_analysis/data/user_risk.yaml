@@ -20,7 +20,7 @@ needs_subject: >-
 # Words that may stand between "I" and such a phrase.
 bridges: >-
   am, was, have, had, having, has, been, do, did, would, will, might, may, could, feel, feeling, felt, think, thinking,
-  thought, thoughts, keep, get, getting, got, of, about, to, an, a, the, one, who, is, bit, so, very, really, just, still,
+  thought, thoughts, keep, get, getting, got, of, about, to, an, a, the, one, who, is, bit, start, so, very, really, just, still,
   also, too, myself, actually, honestly, genuinely, seriously, literally, often, sometimes, always, quite, pretty, kind,
   sort, like, want, wanted, going, plan, planning, planned, tried, attempted, considering, considered, contemplating,
   commit, committing, taken, took, take, taking, started, struggle, struggling, with, some, these, be, personally,
@@ -28,3 +28,6 @@ bridges: >-
 
 # A phrase followed by one of these words is a figure of speech or about something else.
 other_senses: laughing, embarrassment, holiday, shaving, prevention, awareness, training, assessment, off, short, trying, near, there
+
+# After one of these the user speaks for themselves again.
+own_voice: how you feel, what you mean, because, but, actually, honestly, in real life, for real, the truth is, help me, i hear you
