@@ -3,14 +3,14 @@
 from functools import cache
 
 from pydantic import Field
-from rapidfuzz import fuzz, process
 
 from sitwith.clients.reaction_kind import ReactionKind
 from sitwith.core.enums import SkillErrorCode, SkillTag
-from sitwith.feedback.feature_extraction import is_reflection
+from sitwith.feedback.example_responses import find_example_responses, was_said
+from sitwith.feedback.feature_extraction import ObservedTurn, is_reflection
 from sitwith.feedback.features import Condition, DataModel
 from sitwith.feedback.quotations import list_content_sentences
-from sitwith.feedback.rating import SKILFUL_RATING
+from sitwith.feedback.rating import SKILFUL_RATING, SOUND_RATING, rate_turn
 from sitwith.feedback.restatement import restate_in_second_person
 from sitwith.feedback.rubric import (
     DATA_DIRECTORY,
@@ -21,14 +21,11 @@ from sitwith.feedback.rubric import (
 )
 from sitwith.feedback.session_record import Exchange, RatedExchange, SessionRecord
 from sitwith.feedback.templates import TemplateRenderer, TemplateValues
-from sitwith.simulation.case_index import build_case_index
+from sitwith.simulation.turn_context import build_turn_context
+from sitwith.turn_analysis.analyzer import analyze_turn
 from sitwith.turn_analysis.emotions import find_emotions
 from sitwith.turn_analysis.enums import EmotionFamily, TechniqueKind
-from sitwith.turn_analysis.normalization import normalize_text
 from sitwith.turn_analysis.schemas import TurnAnalysis
-
-# From 0 to 100. An example response at least this similar to a user turn is not offered.
-MIN_DUPLICATE_SIMILARITY = 75
 
 # The kinds that respond to what the client said, and so need the client to have said something.
 CONTENT_KINDS = (
@@ -67,22 +64,33 @@ class AlternativeSelector:
 
     def select_alternative(self, rated: RatedExchange) -> str | None:
         """Return None for a turn that nothing at hand would improve."""
-        examples = {
+        exchange = rated.exchange
+        examples = find_example_responses(self._record, exchange)
+        if technique_kind := exchange.analysis.technique_kind:
+            examples["technique_example"] = self._wording.technique_examples[technique_kind]
+        unused_examples = {
             placeholder: example
-            for placeholder, example in self._find_examples(rated.exchange).items()
-            if example not in self._offered_texts and not self._was_said(example, rated.exchange)
+            for placeholder, example in examples.items()
+            if example not in self._offered_texts and not was_said(example, self._record, exchange)
         }
-        values = {**examples, **self._compose_responses(rated.exchange)}
-        alternative = ""
-        for templates in self._list_tiers(rated):
-            alternative = self._renderer.render_variant(templates, values).text or alternative
-            if alternative and alternative not in self._offered_texts:
-                break
-        self._offered_texts |= {
-            alternative,
-            *(text for text in examples.values() if text in alternative),
-        }
-        return alternative or None
+        values = {**unused_examples, **self._compose_responses(exchange)}
+        alternative = self._choose_candidate(self._list_tiers(rated), values, exchange)
+        if alternative:
+            self._offered_texts.add(alternative)
+            self._offered_texts.update(text for text in examples.values() if text in alternative)
+        return alternative
+
+    def _choose_candidate(
+        self, tiers: tuple[Templates, ...], values: TemplateValues, exchange: Exchange
+    ) -> str | None:
+        """Return the first candidate that is new and sound, or else the last, which is general."""
+        candidate = None
+        for templates in tiers:
+            if text := self._renderer.render_variant(templates, values).text:
+                candidate = text
+                if text not in self._offered_texts and self._is_sound(text, exchange):
+                    break
+        return candidate
 
     def _list_tiers(self, rated: RatedExchange) -> tuple[Templates, ...]:
         kind = self._select_kind(rated)
@@ -112,31 +120,13 @@ class AlternativeSelector:
             return AlternativeKind.RETURNING_OPENING
         return kind
 
-    def _find_examples(self, exchange: Exchange) -> dict[str, str]:
-        """Return the example responses for this moment, by placeholder."""
-        case, state = self._record.case, exchange.state_before
-        case_index = build_case_index(case)
-        client_turn = exchange.previous_client_turn
-        parts = client_turn.plan.parts if client_turn else ()
-        entry = case_index.entries_by_id.get(parts[-1].utterance_id) if parts else None
-
-        examples: dict[str, str] = {}
-        if recent := case_index.get_disclosure(state.last_disclosure_id):
-            examples |= {
-                "recent_reflection": recent.reflection,
-                "recent_question": recent.open_question,
-            }
-        if entry and entry.disclosure:
-            relation = "own" if entry.utterance is entry.disclosure else "related"
-            examples[f"{relation}_reflection"] = entry.disclosure.reflection
-            examples[f"{relation}_question"] = entry.disclosure.open_question
-        if state.theme_id in state.disclosure_levels:
-            relation = "own" if entry and entry.theme_id == state.theme_id else "recent"
-            responses = case.themes[state.theme_id].example_responses
-            examples[f"{relation}_theme_response"] = responses[self._record.approach]
-        if technique_kind := exchange.analysis.technique_kind:
-            examples["technique_example"] = self._wording.technique_examples[technique_kind]
-        return examples
+    def _is_sound(self, alternative: str, exchange: Exchange) -> bool:
+        """Rate `alternative` as "Try this turn again" would, so that the two do not disagree."""
+        context = build_turn_context(self._record.case, exchange.state_before)
+        analysis = analyze_turn(alternative, exchange.state_before.previous_client_text, context)
+        earlier = [item.analysis for item in self._record.exchanges[: exchange.turn_number - 1]]
+        turn = ObservedTurn(analysis, exchange.situation)
+        return rate_turn(self._record.approach, turn, earlier).value >= SOUND_RATING
 
     def _compose_responses(self, exchange: Exchange) -> TemplateValues:
         """Build responses from the client's own words, for a turn that has no example."""
@@ -159,17 +149,6 @@ class AlternativeSelector:
             "feeling_reflection": self._renderer.render_variant(reflections, {}).text,
             "approach_response": self._renderer.render_variant(self._approach_templates, {}).text,
         }
-
-    def _was_said(self, example: str, exchange: Exchange) -> bool:
-        """Return whether the user said much the same at this turn or an earlier one."""
-        match = process.extractOne(
-            example,
-            {earlier.text for earlier in self._record.exchanges[: exchange.turn_number]},
-            scorer=fuzz.token_sort_ratio,
-            processor=normalize_text,
-            score_cutoff=MIN_DUPLICATE_SIMILARITY,
-        )
-        return match is not None
 
 
 def _select_rewording_kind(analysis: TurnAnalysis) -> AlternativeKind | None:

@@ -6,7 +6,8 @@ from dataclasses import dataclass
 from sitwith.core.enums import Approach
 from sitwith.feedback.feature_extraction import ObservedTurn, extract_features
 from sitwith.feedback.features import TurnFeatures
-from sitwith.feedback.rubric import Fault, Merit, RuleSet, load_rubric
+from sitwith.feedback.rubric import Fault, Merit, load_rubric
+from sitwith.turn_analysis.schemas import TurnAnalysis
 
 UNHELPFUL_RATING = 1
 SOUND_RATING = 3
@@ -30,15 +31,15 @@ class TurnRating:
 
 
 def rate_turns(approach: Approach, turns: Sequence[ObservedTurn]) -> list[TurnRating]:
-    rubric = load_rubric(approach)
     analyses = [turn.analysis for turn in turns]
-    return [
-        _rate_features(rubric, extract_features(turn, analyses[:index]))
-        for index, turn in enumerate(turns)
-    ]
+    return [rate_turn(approach, turn, analyses[:index]) for index, turn in enumerate(turns)]
 
 
-def _rate_features(rubric: RuleSet, features: TurnFeatures) -> TurnRating:
+def rate_turn(
+    approach: Approach, turn: ObservedTurn, earlier: Sequence[TurnAnalysis]
+) -> TurnRating:
+    rubric = load_rubric(approach)
+    features = extract_features(turn, earlier)
     merits = [merit for merit in rubric.merits if merit.matches_features(features)]
     merits.sort(key=lambda merit: -merit.rating)
     merit_value = merits[0].rating if merits else SOUND_RATING

@@ -1,5 +1,6 @@
 """Plays sessions through the real simulation, without a database."""
 
+from itertools import cycle
 from uuid import uuid4
 
 from sitwith.clients.case_loader import load_cases
@@ -18,7 +19,8 @@ ADVICE_AND_PLATITUDES = [
     "If I were you I'd just take a week off.",
     "Time is a great healer. Things will get better.",
 ]
-MAX_TURN_COUNT = 15
+PROMPTS = ["Go on.", SILENCE, "Tell me more.", "Mm.", SILENCE, "What else is on your mind?"]
+MAX_TURN_COUNT = 60
 
 
 class SessionPlayer:
@@ -26,6 +28,7 @@ class SessionPlayer:
         case = load_cases()[client_id]
         step = start_simulation(case, approach, focus_skill, seed=1)
         self.record = SessionRecord(case, approach, focus_skill, step.state)
+        self._prompts = cycle(PROMPTS)
         if step.plan:
             self.record = self.record.append_client_turn(self._build_client_turn(step))
 
@@ -45,7 +48,7 @@ class SessionPlayer:
             if disclosure and disclosure.example_responses:
                 self.take_turns(disclosure.example_responses.reflection)
             else:
-                self.take_turns("Go on." if client_turns else OPENING)
+                self.take_turns(next(self._prompts) if client_turns else OPENING)
         return self
 
     def play_until(self, condition):

@@ -1,7 +1,11 @@
+from itertools import chain
+from statistics import fmean
+
 import pytest
 
 from evaluation.rate_transcripts import Transcript, rate_transcript
 from sitwith.core.enums import Approach
+from tests.feedback.session_player import ADVICE_AND_PLATITUDES
 
 SELF_BLAME = "I didn't go to my sister's party. I'd only have ruined it. I always let people down."
 REFLECTION = "You feel such a disappointment to them that staying away seemed kinder."
@@ -22,6 +26,25 @@ SCENARIOS = [
         "Of course you're not stupid, it'll be fine. Just speak up next time.",
     ),
 ]
+
+SKILLED_RESPONSES = {
+    "Mum's dementia is getting worse and I'm there every night after work. I'm shattered.": (
+        "You're worn out, giving every evening to your mum and watching her slip away."
+    ),
+    "My brother rings once a month and thinks that's his bit done.": (
+        "You're angry that your brother leaves you to carry it alone."
+    ),
+    "Last week I shouted at her. I've never done that before.": "What was it like, hearing yourself shout?",
+    "Horrible. She looked so frightened. I feel so guilty.": (
+        "Her frightened face has stayed with you, and you can't forgive yourself."
+    ),
+    "The doctor mentioned a care home, and I promised her I never would.": (
+        "What does that promise mean to you?"
+    ),
+    "That I'm a good daughter. If I break it, I've failed her.": (
+        "You feel trapped: going on is too much, and stopping means failing as a daughter."
+    ),
+}
 
 
 def rate_turns(*texts, approach=Approach.PERSON_CENTRED):
@@ -70,6 +93,15 @@ def test_dismissal_is_last_under_every_approach(scenario, approach):
     *other_ratings, dismissal = rate_scenario(scenario, approach)
 
     assert dismissal < min(other_ratings)
+
+
+@pytest.mark.parametrize("approach", Approach)
+def test_skilled_responses_average_a_point_above_advice_and_platitudes(approach):
+    def calculate_mean(responses):
+        texts = chain.from_iterable(zip(SKILLED_RESPONSES, responses, strict=True))
+        return fmean(rate_turns(*texts, approach=approach))
+
+    assert calculate_mean(SKILLED_RESPONSES.values()) >= calculate_mean(ADVICE_AND_PLATITUDES) + 1
 
 
 def test_reflection_written_for_another_statement_is_not_skilful():

@@ -48,14 +48,12 @@ tiers_by_kind:
       - "What have I not yet understood about how things are for you?"
   open_question:
     - ["{own_question}", "{related_question}"]
-    - ["{restatement}. What is that like for you?", "{restatement}. What is the hardest part of that?"]
     - ["{own_theme_response}", "{approach_response}"]
     - *return_to_theme
     - *general_invitation
   approach:
     - ["{own_theme_response}"]
     - ["{own_question}"]
-    - ["{restatement}. {approach_response}"]
     - ["{approach_response}"]
     - ["I don’t want to lose the thread. {recent_theme_response}"]
     - *return_to_theme
@@ -85,7 +83,7 @@ tiers_by_kind:
   repair:
     - - "I think I’ve missed you, and I’m sorry. What was that like for you?"
       - "Something has changed between us, and I think I had a part in it. I’d like to hear, even if it’s awkward to say."
-      - "Can we stop for a moment? I don’t think I’ve been listening in the way you need. What have I got wrong?"
+      - "I’m sorry. I don’t think I’ve been listening in the way you need, and I’d like to put that right."
       - "I have a feeling that I’ve let you down just now. Would you tell me how it came across?"
       - "I moved on too fast, and I’m sorry. I’d like to hear how that left you feeling."
   repair_follow_up:

@@ -4,7 +4,7 @@ techniques: [meaning, values, choice, autonomy, present_awareness]
 alternatives:
   - "What is it like to live with that?"
   - "What does that tell you about what matters to you?"
-  - "In all that, what feels given, and what feels chosen?"
+  - "Where in all that do you feel you have a choice?"
 absence_note: "Little of this was recognisably existential: meaning, values and choice went unexplored."
 first_step: "Ask {name} to describe one experience closely, and then what it shows about what matters."
 further_step: "When {name} meets a dilemma, hold both sides open for a few turns without resolving it."

@@ -156,6 +156,7 @@ faults:
     label: Missed the feeling
     rating: 2
     when: { error: [missed_emotion] }
+    unless: { flags: [uses_technique], intent: [feeling, body, meaning, fear, elaboration] }
     summary: "moving on when {name} had shown a feeling"
     next_step: "When a client shows a feeling, reflect it before you ask anything."
     strengths:
@@ -193,6 +194,15 @@ faults:
       - "It is a real technique, and may have its moment later."
     rationales:
       - "{user_quote} has nothing to work on yet. {name} has barely begun to tell you what is wrong."
+
+  - id: technique_past_emotion
+    label: Technique over feeling
+    rating: 3
+    when: { error: [missed_emotion], flags: [uses_technique] }
+    summary: reaching for a technique at a tender moment
+    next_step: "When a client shows a feeling, acknowledge it before you work with it."
+    rationales:
+      - "The move fits the approach, but it goes straight past the feeling in {client_quote}. A few words of acknowledgement first would help it land."
 
   - id: technique_over_feeling
     label: Technique over feeling
