@@ -84,12 +84,12 @@ class AlternativeSelector:
         self, tiers: tuple[Templates, ...], values: TemplateValues, exchange: Exchange
     ) -> str | None:
         """Return the first candidate that is new and sound, or else the last, which is general."""
+        # Each call renders the least used template, so a tier's calls go through all of them.
+        texts = (self._renderer.render_variant(tier, values).text for tier in tiers for _ in tier)
         candidate = None
-        for templates in tiers:
-            if text := self._renderer.render_variant(templates, values).text:
-                candidate = text
-                if text not in self._offered_texts and self._is_sound(text, exchange):
-                    break
+        for candidate in filter(None, texts):
+            if candidate not in self._offered_texts and self._is_sound(candidate, exchange):
+                break
         return candidate
 
     def _list_tiers(self, rated: RatedExchange) -> tuple[Templates, ...]:

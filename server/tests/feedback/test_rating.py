@@ -34,7 +34,7 @@ SKILLED_RESPONSES = {
     "My brother rings once a month and thinks that's his bit done.": (
         "You're angry that your brother leaves you to carry it alone."
     ),
-    "Last week I shouted at her. I've never done that before.": "What was it like, hearing yourself shout?",
+    "Last week I shouted at her, for the first time.": "What was it like, hearing yourself shout?",
     "Horrible. She looked so frightened. I feel so guilty.": (
         "Her frightened face has stayed with you, and you can't forgive yourself."
     ),

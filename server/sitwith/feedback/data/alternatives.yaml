@@ -132,6 +132,11 @@ by_reaction:
   jargon: *simpler_question
   multiple_questions: *simpler_question
   unintelligible: *simpler_question
+  repeated_question:
+    - "You’re right, you’ve told me that. {recent_reflection}"
+    - "Sorry, you did tell me. What would you like to go on to?"
+  stock_phrase:
+    - "That came out too easily. Let me try again. {recent_reflection}"
   theme_locked:
     - "That’s hard to talk about, and we don’t have to go there today."
     - "I can see that touches something. We can leave it until you’re ready."
