@@ -241,6 +241,45 @@ def upgrade() -> None:
         postgresql_where=sa.text("state IN ('setup', 'live')"),
     )
     op.create_table(
+        "subscription",
+        sa.Column("id", sqlmodel.AutoString(), nullable=False),
+        sa.Column(
+            "store",
+            sa.Enum("app_store", "play_store", name="store", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("purchase_token", sqlmodel.AutoString(), nullable=True),
+        sa.Column(
+            "plan",
+            sa.Enum("free", "standard", "pro", "max", name="plan", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("transaction_hash", sqlmodel.AutoString(), nullable=True),
+        sa.Column("period_end", sqlmodel.UTCDateTime(), nullable=False),
+        sa.Column("is_current", sa.Boolean(), nullable=False),
+        sa.Column("is_replaced", sa.Boolean(), nullable=False),
+        sa.Column("credits_used", sa.Integer(), nullable=False),
+        sa.Column(
+            "renewal_plan",
+            sa.Enum("free", "standard", "pro", "max", name="plan", native_enum=False, length=40),
+            nullable=True,
+        ),
+        sa.Column("checked_at", sqlmodel.UTCDateTime(), nullable=False),
+        sa.Column("next_check_at", sqlmodel.UTCDateTime(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["user_account.id"],
+            name=op.f("fk_subscription_user_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_subscription")),
+    )
+    op.create_index(
+        op.f("ix_subscription_next_check_at"), "subscription", ["next_check_at"], unique=False
+    )
+    op.create_index(op.f("ix_subscription_user_id"), "subscription", ["user_id"], unique=False)
+    op.create_table(
         "credit_ledger_entry",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
@@ -504,6 +543,9 @@ def downgrade() -> None:
         op.f("ix_credit_ledger_entry_user_id_sequence_number"), table_name="credit_ledger_entry"
     )
     op.drop_table("credit_ledger_entry")
+    op.drop_index(op.f("ix_subscription_user_id"), table_name="subscription")
+    op.drop_index(op.f("ix_subscription_next_check_at"), table_name="subscription")
+    op.drop_table("subscription")
     op.drop_index(
         "uq_practice_session_active_user_id",
         table_name="practice_session",
