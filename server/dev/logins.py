@@ -2,20 +2,21 @@
 
 import asyncio
 from dataclasses import replace
-from datetime import datetime, timedelta
+from datetime import timedelta
 from itertools import cycle
 from uuid import uuid4
 
-from dateutil.relativedelta import relativedelta
 from sqlmodel import Session, select
 
 from dev.fake_clock import FakeClock
+from dev.fake_store import FakePurchase, FakeStoreVerifier
 from dev.fake_task_queue import FakeTaskQueue
 from dev.sample_sessions import play_sample_session
 from dev.services import build_dev_services
 from dev.users import create_user
 from sitwith.accounts.models import User
-from sitwith.billing.entitlements import lock_entitlement, start_period
+from sitwith.billing.models import Store
+from sitwith.billing.subscriptions import apply_snapshot
 from sitwith.clients.case_loader import load_cases
 from sitwith.clients.service import synchronize_catalogue
 from sitwith.core.enums import Approach, Plan, SessionMode
@@ -62,15 +63,22 @@ def create_test_logins(settings: Settings) -> None:
 
 def create_max_user(db_session: Session, services: Services, clock: FakeClock) -> None:
     now = clock.get_time()
-    user = create_user(
-        db_session, now - HISTORY_DURATION, Plan.MAX, email=MAX_EMAIL, display_name="Alex"
-    )
+    user = create_user(db_session, now - HISTORY_DURATION, email=MAX_EMAIL, display_name="Alex")
+    store_verifier = FakeStoreVerifier(clock, Store.APP_STORE)
+    purchase_token = FakePurchase(
+        subscription_id=str(user.id),
+        plan=Plan.MAX,
+        renewal_plan=Plan.MAX,
+        purchased_at=user.created_at,
+    ).model_dump_json()
     for age_in_days, client_id, mode, reflection_body in zip(
         SESSION_AGES_IN_DAYS, cycle(load_cases()), cycle(SESSION_MODES), cycle(REFLECTION_BODIES)
     ):
         age = timedelta(days=age_in_days)
         clock.set_time(now - age)
-        renew_if_due(db_session, user, clock.get_time())
+        snapshot = store_verifier.fetch_subscription(purchase_token)
+        apply_snapshot(db_session, snapshot, user.id, clock.get_time())
+        db_session.commit()
         event = StartEvent(
             type="start",
             session_id=uuid4(),
@@ -83,12 +91,3 @@ def create_max_user(db_session: Session, services: Services, clock: FakeClock) -
         if reflection_body:
             request = ReflectionRequest(body=reflection_body)
             save_reflection(db_session, user.id, event.session_id, request, clock.get_time())
-
-
-def renew_if_due(db_session: Session, user: User, now: datetime) -> None:
-    entitlement = lock_entitlement(db_session, user.id, now)
-    period_start = entitlement.period_end
-    if now >= period_start:
-        period_end = period_start + relativedelta(months=1)
-        start_period(db_session, entitlement, entitlement.plan, period_start, period_end, now)
-    db_session.commit()

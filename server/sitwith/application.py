@@ -6,8 +6,10 @@ from contextlib import asynccontextmanager
 import anyio
 from fastapi import FastAPI
 
+from sitwith.account_deletion.router import router as account_deletion_router
 from sitwith.accounts.notices import router as notices_router
 from sitwith.accounts.router import router as accounts_router
+from sitwith.billing.notification_router import router as store_notification_router
 from sitwith.billing.router import router as billing_router
 from sitwith.clients.case_loader import load_cases
 from sitwith.clients.router import router as clients_router
@@ -25,12 +27,15 @@ from sitwith.progress.router import router as progress_router
 from sitwith.reflections.router import router as reflections_router
 from sitwith.services import Services
 from sitwith.sessions.router import router as sessions_router
+from sitwith.simulation.pipeline import warm_up_simulation
 
 ROUTERS = (
     health_router,
     notices_router,
     accounts_router,
+    account_deletion_router,
     billing_router,
+    store_notification_router,
     clients_router,
     sessions_router,
     feedback_router,
@@ -44,7 +49,9 @@ ROUTERS = (
 def create_app(settings: Settings, services: Services) -> FastAPI:
     @asynccontextmanager
     async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
-        await services.database.run_in_session(synchronize_catalogue, load_cases().values())
+        cases = load_cases().values()
+        await services.database.run_in_session(synchronize_catalogue, cases)
+        warm_up_simulation(cases)
         yield
 
     app = FastAPI(

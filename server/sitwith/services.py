@@ -3,6 +3,8 @@
 from dataclasses import dataclass
 
 from sitwith.accounts.mail import Mailer, SmtpMailer
+from sitwith.billing.stores.configuration import build_store_verifiers
+from sitwith.billing.stores.verifier import StoreVerifiers
 from sitwith.core.clock import Clock, SystemClock
 from sitwith.core.database import Database
 from sitwith.core.settings import Settings
@@ -25,6 +27,7 @@ class Services:
     database: Database
     task_queue: TaskQueue
     mailer: Mailer
+    store_verifiers: StoreVerifiers
     reply_generator: ReplyGenerator
     feedback_generator: FeedbackGenerator
     transcriber: Transcriber
@@ -43,12 +46,14 @@ def build_language_model(settings: Settings) -> LanguageModel | None:
 
 
 def build_services(settings: Settings) -> Services:
+    clock = SystemClock()
     language_model = build_language_model(settings)
     return Services(
-        clock=SystemClock(),
+        clock=clock,
         database=Database(str(settings.database_url)),
         task_queue=CeleryTaskQueue(create_celery_app(settings)),
         mailer=SmtpMailer(settings.smtp_url, settings.mail_from),
+        store_verifiers=build_store_verifiers(settings, clock),
         reply_generator=(
             LanguageModelReplyGenerator(language_model)
             if language_model

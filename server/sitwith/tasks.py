@@ -2,7 +2,9 @@
 
 from celery import Celery
 
+from sitwith.account_deletion import tasks as account_deletion_tasks
 from sitwith.accounts import tasks as accounts_tasks
+from sitwith.billing import tasks as billing_tasks
 from sitwith.core.settings import Settings
 from sitwith.core.task_queue import create_celery_app, register_broker_tasks
 from sitwith.feedback import tasks as feedback_tasks
@@ -16,6 +18,8 @@ def create_worker(settings: Settings, services: Services) -> Celery:
     if settings.celery_broker_url is None:
         register_broker_tasks(celery_app, database)
     accounts_tasks.register_tasks(celery_app, database, clock)
+    account_deletion_tasks.register_tasks(celery_app, database, clock)
+    billing_tasks.register_tasks(celery_app, database, clock, task_queue, services.store_verifiers)
     feedback_tasks.register_tasks(
         celery_app, database, clock, task_queue, services.feedback_generator
     )

@@ -42,7 +42,7 @@ def insert_empty_entitlement(db_session: Session, user: User) -> None:
     db_session.exec(insert(Entitlement).values(entitlement.model_dump()).on_conflict_do_nothing())
 
 
-def compute_free_period(anchor: datetime, now: datetime) -> tuple[datetime, datetime]:
+def compute_monthly_period(anchor: datetime, now: datetime) -> tuple[datetime, datetime]:
     """Return the start and end of the month, counted from `anchor`, that contains `now`."""
     age = relativedelta(now, anchor)
     month_count = age.years * 12 + age.months
@@ -53,7 +53,7 @@ def compute_free_period(anchor: datetime, now: datetime) -> tuple[datetime, date
 
 
 def start_free_period(db_session: Session, entitlement: Entitlement, now: datetime) -> None:
-    period_start, period_end = compute_free_period(entitlement.free_period_anchor, now)
+    period_start, period_end = compute_monthly_period(entitlement.free_period_anchor, now)
     start_period(db_session, entitlement, Plan.FREE, period_start, period_end, now)
 
 
@@ -64,19 +64,20 @@ def start_period(
     period_start: datetime,
     period_end: datetime,
     now: datetime,
+    credits_used: int = 0,
 ) -> None:
-    """Give a locked entitlement a new period with the full allowance. Nothing rolls over."""
+    """Give a locked entitlement a new period, and grant the allowance less `credits_used`."""
     entitlement.plan = plan
     entitlement.period_id = uuid4()
     entitlement.period_start = period_start
     entitlement.period_end = period_end
     entitlement.monthly_credits = PLAN_TERMS[plan].monthly_credits
-    entitlement.credits_used = 0
+    entitlement.credits_used = credits_used
     db_session.add(
         CreditLedgerEntry(
             user_id=entitlement.user_id,
             period_id=entitlement.period_id,
-            delta=entitlement.monthly_credits,
+            delta=entitlement.balance,
             reason=LedgerReason.GRANT,
             at=now,
         )

@@ -9,6 +9,11 @@ from sitwith.core.database import build_enum_type
 from sitwith.core.enums import Plan
 
 
+class Store(StrEnum):
+    APP_STORE = auto()
+    PLAY_STORE = auto()
+
+
 class StoreStatus(StrEnum):
     ACTIVE = auto()
     EXPIRED = auto()
@@ -65,3 +70,32 @@ class CreditLedgerEntry(SQLModel, table=True):
     delta: int
     reason: LedgerReason = Field(sa_type=build_enum_type(LedgerReason))
     at: datetime
+
+
+class Subscription(SQLModel, table=True):
+    """A store subscription, and the last paid period for which it granted credits."""
+
+    __tablename__ = "subscription"
+
+    # The SHA-256 of the store and its id for the subscription.
+    id: str = Field(primary_key=True)
+    store: Store = Field(sa_type=build_enum_type(Store))
+    # Account deletion clears these two. The row stays until `period_end`, so that restoring the
+    # purchase on a new account does not refill the credits.
+    user_id: UUID | None = Field(
+        default=None, foreign_key="user_account.id", ondelete="SET NULL", index=True
+    )
+    purchase_token: str | None = None
+
+    plan: Plan = Field(sa_type=build_enum_type(Plan))
+    transaction_hash: str | None = None
+    period_end: datetime
+    # While a subscription is current, the user's entitlement follows it and counts its usage.
+    is_current: bool = False
+    is_replaced: bool = False
+    credits_used: int = 0
+
+    # Null when the subscription will not renew.
+    renewal_plan: Plan | None = Field(default=None, sa_type=build_enum_type(Plan))
+    checked_at: datetime
+    next_check_at: datetime | None = Field(default=None, index=True)

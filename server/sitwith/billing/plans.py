@@ -23,6 +23,13 @@ PLAN_TERMS = {
     Plan.MAX: PlanTerms(120, includes_advanced_clients=True, cap_minutes=EXTENDED_CAP_MINUTES),
 }
 
+# The same in both stores.
+PRODUCT_IDS = {plan: f"app.sitwith.{plan}.monthly" for plan in Plan if plan is not Plan.FREE}
+
 
 def is_client_locked(plan: Plan, difficulty: Difficulty) -> bool:
     return difficulty is Difficulty.ADVANCED and not PLAN_TERMS[plan].includes_advanced_clients
+
+
+def is_upgrade(current_plan: Plan, new_plan: Plan) -> bool:
+    return PLAN_TERMS[new_plan].monthly_credits > PLAN_TERMS[current_plan].monthly_credits

@@ -1,14 +1,18 @@
 from dataclasses import asdict
+from datetime import datetime
 from typing import Annotated
+from uuid import UUID
 
 from fastapi import APIRouter, Query
+from sqlmodel import Session
 
 from sitwith.accounts.dependencies import CurrentUser
-from sitwith.billing import entitlements, ledger
-from sitwith.billing.models import Entitlement
-from sitwith.billing.plans import CREDITS_PER_MINUTE, PLAN_TERMS
+from sitwith.billing import entitlements, ledger, purchases
+from sitwith.billing.plans import CREDITS_PER_MINUTE, PLAN_TERMS, PRODUCT_IDS
 from sitwith.billing.schemas import CreditLedgerEntryResponse, EntitlementResponse, PlanResponse
-from sitwith.core.dependencies import ClockDependency, DbSession
+from sitwith.billing.stores.verifier import StoreVerifiers
+from sitwith.billing.subscriptions import find_current_subscription
+from sitwith.core.dependencies import ClockDependency, DatabaseDependency, DbSession, inject_service
 from sitwith.core.enums import Plan
 from sitwith.core.schemas import Page
 
@@ -19,14 +23,26 @@ router = APIRouter(tags=["billing"])
 
 def build_plan_response(plan: Plan) -> PlanResponse:
     return PlanResponse.model_validate(
-        {"plan": plan, "credits_per_minute": CREDITS_PER_MINUTE, **asdict(PLAN_TERMS[plan])}
+        {
+            **asdict(PLAN_TERMS[plan]),
+            "plan": plan,
+            "product_id": PRODUCT_IDS.get(plan),
+            "credits_per_minute": CREDITS_PER_MINUTE,
+        }
     )
 
 
-def build_entitlement_response(entitlement: Entitlement) -> EntitlementResponse:
-    plan_fields = dict(build_plan_response(entitlement.plan))
+def read_entitlement(db_session: Session, user_id: UUID, now: datetime) -> EntitlementResponse:
+    entitlement = entitlements.get_entitlement(db_session, user_id, now)
+    subscription = find_current_subscription(db_session, user_id)
     return EntitlementResponse.model_validate(
-        {**plan_fields, **entitlement.model_dump(), "balance": entitlement.balance}
+        {
+            **dict(build_plan_response(entitlement.plan)),
+            **entitlement.model_dump(),
+            "balance": entitlement.balance,
+            "store": subscription and subscription.store,
+            "renewal_plan": (subscription and subscription.renewal_plan) or Plan.FREE,
+        }
     )
 
 
@@ -39,8 +55,22 @@ async def list_plans(user: CurrentUser) -> Page[PlanResponse]:
 def get_entitlement(
     user: CurrentUser, db_session: DbSession, clock: ClockDependency
 ) -> EntitlementResponse:
-    entitlement = entitlements.get_entitlement(db_session, user.id, clock.get_time())
-    return build_entitlement_response(entitlement)
+    return read_entitlement(db_session, user.id, clock.get_time())
+
+
+@router.post("/purchases")
+def confirm_purchase(
+    body: PurchaseRequest,
+    user: CurrentUser,
+    verifiers: Annotated[StoreVerifiers, inject_service("store_verifiers")],
+    database: DatabaseDependency,
+    clock: ClockDependency,
+) -> EntitlementResponse:
+    """Ask the store about a new or restored purchase, and apply its answer. Idempotent."""
+    now = clock.get_time()
+    with database.open_session() as db_session:
+        purchases.confirm_purchase(db_session, verifiers, body, user.id, now)
+        return read_entitlement(db_session, user.id, now)
 
 
 @router.get("/me/ledger")

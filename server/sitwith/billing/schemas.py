@@ -1,7 +1,9 @@
 from datetime import datetime
 from uuid import UUID
 
-from sitwith.billing.models import LedgerReason, StoreStatus
+from pydantic import Field
+
+from sitwith.billing.models import LedgerReason, Store, StoreStatus
 from sitwith.core.enums import Plan
 from sitwith.core.schemas import ApiModel
 
@@ -14,6 +16,8 @@ class CountsByMode(ApiModel):
 
 class PlanResponse(ApiModel):
     plan: Plan
+    product_id: str | None
+    """The subscription's id in both stores. Null for Free."""
     monthly_credits: int
     includes_advanced_clients: bool
     cap_minutes: CountsByMode
@@ -27,6 +31,10 @@ class EntitlementResponse(PlanResponse):
     credits_used: int
     balance: int
     store_status: StoreStatus
+    store: Store | None
+    """The store that bills the plan. Null for Free."""
+    renewal_plan: Plan
+    """The plan after `periodEnd`: Free after a cancellation, a lower plan after a downgrade."""
 
 
 class CreditLedgerEntryResponse(ApiModel):
@@ -36,3 +44,9 @@ class CreditLedgerEntryResponse(ApiModel):
     delta: int
     reason: LedgerReason
     at: datetime
+
+
+class PurchaseRequest(ApiModel):
+    store: Store
+    purchase_token: str = Field(min_length=1, max_length=4096)
+    """An App Store transaction id, or a Google Play purchase token."""

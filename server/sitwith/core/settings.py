@@ -6,6 +6,7 @@ from pydantic import (
     AnyHttpUrl,
     AnyUrl,
     DirectoryPath,
+    FilePath,
     NameEmail,
     SecretStr,
     UrlConstraints,
@@ -57,6 +58,14 @@ class Settings(DatabaseSettings):
     speech_synthesis_url: AnyHttpUrl | None = None
     transcription_model_directory: DirectoryPath | None = None
 
+    # The iOS bundle identifier and the Android package name.
+    store_application_id: str = "app.sitwith"
+    app_store_issuer_id: str | None = None
+    app_store_key_id: str | None = None
+    app_store_private_key_file: FilePath | None = None
+    app_store_accept_sandbox: bool = False
+    play_store_service_account_file: FilePath | None = None
+
     @field_validator("jwt_secret")
     @classmethod
     def reject_weak_secret(cls, secret: SecretStr) -> SecretStr:
@@ -71,4 +80,14 @@ class Settings(DatabaseSettings):
     def require_language_model_name(self) -> Self:
         if self.language_model_url and not self.language_model_name:
             raise ValueError("LANGUAGE_MODEL_NAME is required when LANGUAGE_MODEL_URL is set")
+        return self
+
+    @model_validator(mode="after")
+    def require_complete_app_store_credentials(self) -> Self:
+        values = (self.app_store_issuer_id, self.app_store_key_id, self.app_store_private_key_file)
+        if any(values) and not all(values):
+            raise ValueError(
+                "APP_STORE_ISSUER_ID, APP_STORE_KEY_ID and APP_STORE_PRIVATE_KEY_FILE "
+                "must be set together"
+            )
         return self

@@ -6,7 +6,7 @@ from sqlalchemy.exc import IntegrityError
 from sqlmodel import delete
 
 from sitwith.billing import router
-from sitwith.billing.entitlements import compute_free_period
+from sitwith.billing.entitlements import compute_monthly_period
 from sitwith.billing.models import CreditLedgerEntry, Entitlement
 from sitwith.core.enums import Plan
 
@@ -26,7 +26,7 @@ def parse_time(text):
     ],
 )
 def test_free_periods_are_computed_from_the_original_start(now, expected_start, expected_end):
-    period = compute_free_period(parse_time("2027-01-31T10:00"), parse_time(now))
+    period = compute_monthly_period(parse_time("2027-01-31T10:00"), parse_time(now))
 
     assert period == (parse_time(expected_start), parse_time(expected_end))
 

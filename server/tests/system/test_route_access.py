@@ -19,6 +19,8 @@ PUBLIC_OPERATIONS = {
     ("GET", "/notices/privacy"),
     ("GET", "/clients/{client_id}/portrait"),
     ("GET", "/clients/{client_id}/scene"),
+    ("POST", "/store-notifications/app-store"),
+    ("POST", "/store-notifications/play-store"),
 }
 PRIVATE_OPERATIONS = [operation for operation in OPERATIONS if operation not in PUBLIC_OPERATIONS]
 SESSION_OPERATIONS = [(method, path) for method, path in OPERATIONS if "{session_id}" in path]
