@@ -9,7 +9,12 @@ from sqlmodel import Session
 from sitwith.accounts.dependencies import CurrentUser
 from sitwith.billing import entitlements, ledger, purchases
 from sitwith.billing.plans import CREDITS_PER_MINUTE, PLAN_TERMS, PRODUCT_IDS
-from sitwith.billing.schemas import CreditLedgerEntryResponse, EntitlementResponse, PlanResponse
+from sitwith.billing.schemas import (
+    CreditLedgerEntryResponse,
+    EntitlementResponse,
+    PlanResponse,
+    PurchaseRequest,
+)
 from sitwith.billing.stores.verifier import StoreVerifiers
 from sitwith.billing.subscriptions import find_current_subscription
 from sitwith.core.dependencies import ClockDependency, DatabaseDependency, DbSession, inject_service

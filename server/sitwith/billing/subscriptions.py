@@ -145,7 +145,8 @@ def grant_access(
             credits_used=subscription.credits_used,
         )
     subscription.transaction_hash = transaction_hash
-    subscription.period_end = snapshot.expires_at
+    if snapshot.status is SubscriptionStatus.ACTIVE:
+        subscription.period_end = snapshot.expires_at
     if subscription.is_current:
         # A store can extend a period without a payment.
         entitlement.period_end = snapshot.expires_at

@@ -22,7 +22,8 @@ PUBLIC_OPERATIONS = {
     ("POST", "/store-notifications/app-store"),
     ("POST", "/store-notifications/play-store"),
 }
-PRIVATE_OPERATIONS = [operation for operation in OPERATIONS if operation not in PUBLIC_OPERATIONS]
+MEDIA_OPERATIONS = {(method, path) for method, path in OPERATIONS if path.startswith("/media/")}
+PRIVATE_OPERATIONS = sorted(set(OPERATIONS) - PUBLIC_OPERATIONS - MEDIA_OPERATIONS)
 SESSION_OPERATIONS = [(method, path) for method, path in OPERATIONS if "{session_id}" in path]
 LIST_PATHS = [path for method, path in PRIVATE_OPERATIONS if method == "GET" and "{" not in path]
 
@@ -50,6 +51,18 @@ def test_every_private_route_needs_a_token(http_client, path_parameters):
     status_codes = collect_status_codes(http_client.request, PRIVATE_OPERATIONS, path_parameters)
 
     assert status_codes == dict.fromkeys(PRIVATE_OPERATIONS, 401)
+
+
+def test_every_media_route_needs_a_signature(account, path_parameters):
+    parameters = path_parameters | {
+        "clip_index": 0,
+        "initial_expression": "sad",
+        "expression": "sad",
+    }
+
+    status_codes = collect_status_codes(account.send_request, MEDIA_OPERATIONS, parameters)
+
+    assert status_codes == dict.fromkeys(MEDIA_OPERATIONS, 403)
 
 
 def test_every_session_route_hides_another_users_session(create_account, path_parameters):
