@@ -15,7 +15,8 @@ const apiServer = {
 
 const appServer = {
   name: "app",
-  command: `npx expo export dev --platform web && npx expo serve dev --port ${APP_PORT}`,
+  command: `npx expo export --platform web --no-minify && npx expo serve --port ${APP_PORT}`,
+  cwd: "dev",
   env: { EXPO_OFFLINE: "1" },
   url: APP_URL,
   timeout: 600_000,

@@ -8,7 +8,6 @@ export default function createDevConfig(): ExpoConfig {
   return {
     ...createBaseConfig("../assets"),
     platforms: ["ios", "android", "web"],
-    web: { favicon: "../assets/splash-icon.png" },
     extra: { apiUrl: process.env.API_URL },
   }
 }
