@@ -29,6 +29,7 @@ export function buildPlan(plan: Plan): Schemas["PlanResponse"] {
   const capMinutes = plan === "max" ? 15 : 10
   return {
     plan,
+    productId: plan === "free" ? null : `app.sitwith.${plan}.monthly`,
     monthlyCredits: monthlyCreditsByPlan[plan],
     includesAdvancedClients: plan !== "free",
     capMinutes: { text: capMinutes, voice: capMinutes, video: 10 },
@@ -47,6 +48,8 @@ export function buildEntitlement(overrides: Partial<Entitlement> = {}): Entitlem
     creditsUsed: plan.monthlyCredits - balance,
     balance,
     storeStatus: "active",
+    store: plan.productId ? "app_store" : null,
+    renewalPlan: plan.plan,
     ...overrides,
   }
 }
