@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test"
 import { readFile } from "node:fs/promises"
 
-import { API_URL } from "./addresses"
+import { API_PORT } from "./addresses"
 import { endSession, expect, pressButton, sendTurn, startSession, test } from "./fixtures"
 
 const reflectionLines = ["=1+1 “curly” 😢 tŷ", "شعرت بالقلق", "<script>alert(1)</script>"]
@@ -28,6 +28,13 @@ async function openTab(page: Page, name: string): Promise<void> {
 
 async function openReflection(page: Page): Promise<void> {
   await page.getByRole("link", { name: "Open reflection" }).click()
+}
+
+async function disconnectApi(page: Page): Promise<void> {
+  await page.route(
+    (url) => url.port === String(API_PORT),
+    (route) => route.abort(),
+  )
 }
 
 function getSessionRow(page: Page) {
@@ -74,9 +81,10 @@ test("acceptance 8: History follows a reflection's save, edit and deletion", asy
 test("an opened Review is readable after a cold start offline", async ({ libraryPage: page }) => {
   await completeSession(page)
 
-  await page.route(`${API_URL}/**`, (route) => route.abort())
+  await disconnectApi(page)
   await page.reload()
   await openTab(page, "History")
+  await expect(page.getByText("You’re offline. Saved sessions are still here.")).toBeVisible()
   await getSessionRow(page).click()
 
   await expect(page.getByLabel("Feedback on turn 1")).toBeAttached()
@@ -84,7 +92,7 @@ test("an opened Review is readable after a cold start offline", async ({ library
 
 test("an offline edit survives a restart and then syncs", async ({ libraryPage: page }) => {
   await completeSessionWithReflection(page)
-  await page.route(`${API_URL}/**`, (route) => route.abort())
+  await disconnectApi(page)
   await openReflection(page)
   await saveReflection(page, "Written on the train.")
   await expect(page.getByText("Reflection waiting to sync")).toBeVisible()

@@ -24,8 +24,12 @@ const tomItem = buildHistoryItem({ id: "session-2", client: buildClient({ name: 
 let server: FakeReflectionServer
 
 beforeEach(() => {
+  // The list renders further rows on a timer.
+  jest.useFakeTimers()
   server = new FakeReflectionServer()
 })
+
+afterEach(() => jest.useRealTimers())
 
 function renderHistory(items: HistoryItem[] = [buildHistoryItem()], nextCursor?: string) {
   fakeApi.onGet("/sessions").reply(200, buildPage(items, nextCursor))
