@@ -7,6 +7,8 @@ import type { Services } from "@/services/Services"
 
 import { BrowserSharingService } from "./BrowserSharingService"
 import { BrowserTokenStore } from "./BrowserTokenStore"
+import { FakeBillingService } from "./FakeBillingService"
+import { requestDialogChoice } from "./FakeStoreDialog"
 import { browserLiveSessionServices } from "./liveSession/browserLiveSessionServices"
 
 const DEFAULT_API_PORT = "8000"
@@ -29,8 +31,9 @@ function createBrowserStandIns(): Partial<Services> {
 
 export function createDevServices(): Services {
   const isBrowser = Platform.OS === "web"
+  const billing = new FakeBillingService(requestDialogChoice)
   return {
-    ...createDeviceServices(getApiUrl(getLocalApiUrl(isBrowser))),
+    ...createDeviceServices(getApiUrl(getLocalApiUrl(isBrowser)), billing),
     ...(isBrowser && createBrowserStandIns()),
   }
 }

@@ -5,9 +5,15 @@ import { registerRootComponent } from "expo"
 import { App } from "@/App"
 
 import { createDevServices } from "./createDevServices"
+import { FakeStoreDialog } from "./FakeStoreDialog"
 
 const services = createDevServices()
 
 registerRootComponent(function DevApp() {
-  return <App services={services} />
+  return (
+    <>
+      <App services={services} />
+      <FakeStoreDialog />
+    </>
+  )
 })

@@ -50,6 +50,7 @@ export function buildEntitlement(overrides: Partial<Entitlement> = {}): Entitlem
     storeStatus: "active",
     store: plan.productId ? "app_store" : null,
     renewalPlan: plan.plan,
+    configuredStores: ["app_store", "play_store"],
     ...overrides,
   }
 }

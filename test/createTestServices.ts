@@ -2,6 +2,7 @@ import type { Services } from "@/services/Services"
 
 import { API_URL, httpClient } from "./fakeApi"
 import { FakeTokenStore } from "./FakeTokenStore"
+import { FakeBillingService } from "../dev/FakeBillingService"
 import { createFakeLiveSessionServices } from "../dev/liveSession/fakeLiveSessionServices"
 
 /** Services for a signed-in user, whose requests go to `fakeApi`. */
@@ -12,6 +13,7 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     tokenStore: new FakeTokenStore({ token: "test-token", userId: "user-1" }),
     openDeviceSettings: jest.fn().mockResolvedValue(undefined),
     liveSession: createFakeLiveSessionServices(),
+    billing: new FakeBillingService(async () => null),
     sharing: {
       sharePdf: jest.fn(),
       shareCsv: jest.fn(),

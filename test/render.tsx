@@ -39,7 +39,9 @@ const blankScreens: Record<RouteName, ScreenComponent> = {
   Review: BlankScreen,
   Reflection: BlankScreen,
   Plans: BlankScreen,
+  CreditHistory: BlankScreen,
   Settings: BlankScreen,
+  DeleteAccount: BlankScreen,
 }
 
 const Stack = createNativeStackNavigator()

@@ -1,6 +1,9 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack"
 
+import { usePurchaseRecovery } from "@/queries/usePurchaseRecovery"
 import { ClientDetailScreen } from "@/screens/ClientDetail/ClientDetailScreen"
+import { CreditHistoryScreen } from "@/screens/CreditHistory/CreditHistoryScreen"
+import { DeleteAccountScreen } from "@/screens/DeleteAccount/DeleteAccountScreen"
 import { LiveSessionScreen } from "@/screens/LiveSession/LiveSessionScreen"
 import { PlansScreen } from "@/screens/Plans/PlansScreen"
 import { ReflectionScreen } from "@/screens/Reflection/ReflectionScreen"
@@ -14,6 +17,7 @@ import { TabNavigator } from "./TabNavigator"
 const Stack = createNativeStackNavigator<RootStackParams>()
 
 export function RootNavigator() {
+  usePurchaseRecovery()
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
@@ -27,7 +31,9 @@ export function RootNavigator() {
       <Stack.Screen name="Review" component={ReviewScreen} />
       <Stack.Screen name="Reflection" component={ReflectionScreen} />
       <Stack.Screen name="Plans" component={PlansScreen} />
+      <Stack.Screen name="CreditHistory" component={CreditHistoryScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
     </Stack.Navigator>
   )
 }

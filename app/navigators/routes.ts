@@ -36,7 +36,9 @@ export type RootStackParams = {
   Reflection: { sessionId: string }
   /** `clientId` is the locked client to open after a purchase. */
   Plans: { clientId?: string } | undefined
+  CreditHistory: undefined
   Settings: undefined
+  DeleteAccount: undefined
 }
 
 export type SignInScreenProps<Name extends keyof SignInStackParams> = NativeStackScreenProps<

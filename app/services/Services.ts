@@ -1,6 +1,7 @@
 import type { ApisauceInstance } from "apisauce"
 
 import type { TokenStore } from "./auth/tokenStore"
+import type { BillingService } from "./billing/BillingService"
 import type { LiveSessionServices } from "./liveSessionServices"
 import type { SharingService } from "./sharing/SharingService"
 
@@ -11,5 +12,6 @@ export interface Services {
   tokenStore: TokenStore
   openDeviceSettings: () => Promise<void>
   liveSession: LiveSessionServices
+  billing: BillingService
   sharing: SharingService
 }

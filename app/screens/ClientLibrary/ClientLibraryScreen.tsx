@@ -3,6 +3,7 @@ import { useRef, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { ScrollView, StyleSheet, View } from "react-native"
 
+import { BillingIssueBanner } from "@/components/BillingIssueBanner"
 import { EmptyState } from "@/components/EmptyState"
 import { OfflineBanner } from "@/components/OfflineBanner"
 import { QueryState } from "@/components/QueryState"
@@ -75,6 +76,7 @@ export function ClientLibraryScreen({ navigation }: TabScreenProps<"Clients">) {
         refreshControl={refreshControl}
         contentContainerStyle={[styles.cards, styles.list]}
       >
+        <BillingIssueBanner />
         <QueryState query={clientsQuery} skeleton={<LibrarySkeleton />}>
           {renderClients}
         </QueryState>
