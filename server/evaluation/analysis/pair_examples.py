@@ -12,6 +12,8 @@ from sitwith.turn_analysis.fit import RESTATING_TAGS
 from sitwith.turn_analysis.linear_model import LinearModel, get_best_label
 from sitwith.turn_analysis.sentences import classify_sentences
 
+# Shorter responses, such as "Yes", have none of the tags below.
+MIN_RESPONSE_WORD_COUNT = 3
 NON_REFLECTION_TAGS = (
     SkillTag.OPEN_QUESTION,
     SkillTag.CLOSED_QUESTION,
@@ -27,6 +29,8 @@ def tag_pair_responses(
 ) -> Iterator[Example]:
     for statement in statements:
         for text in (*statement.reflections, *statement.non_reflections):
+            if len(text.split()) < MIN_RESPONSE_WORD_COUNT:
+                continue
             tags = RESTATING_TAGS if text in statement.reflections else NON_REFLECTION_TAGS
             scores = classify_sentences(text, sentence_model, boundary_model).tag_scores
             yield Example(

@@ -31,6 +31,7 @@ class Cue(StrEnum):
     TENTATIVE = auto()
     CONSENT = auto()
     SYMPATHY = auto()
+    APOLOGY = auto()
     WHY = auto()
     OPEN_WORD = auto()
     JARGON = auto()
@@ -56,11 +57,11 @@ def find_cue_phrases(text: str, cue: Cue) -> tuple[str, ...]:
     return tuple(dict.fromkeys(match.phrase for match in matches if match.key == cue))
 
 
-def asserts_judgement(text: str) -> bool:
-    """Return whether a judging phrase is the speaker's own view: not denied, and not reported."""
+def asserts_cue(text: str, cue: Cue) -> bool:
+    """Return whether a phrase of `cue` is the speaker's own view: not denied or reported."""
     distancing_matches = list(load_phrase_index("distancing").find_all(tokenize(text)))
     return any(
         all(earlier.end_index > match.start_index for earlier in distancing_matches)
         for match in find_cue_matches(text)
-        if match.key == Cue.JUDGEMENT
+        if match.key == cue
     )

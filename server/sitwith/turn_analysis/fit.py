@@ -65,6 +65,8 @@ def assess_fit(turn: TaggedTurn, client_turn: ClientTurn, models: AnalysisModels
         accuracy = _score_relevance(reflection, references, client_turn, models.relevance)
 
     emotion_match = judge_named_emotions(reflection or turn.text, client_turn)
+    if emotion_match is EmotionMatch.WRONG and not reflection:
+        emotion_match = EmotionMatch.UNKNOWN
     is_stock_phrase = _is_stock_phrase(turn, client_turn)
     is_repeated_phrase = _is_repeated(turn.text, client_turn)
     is_list = is_emotion_list(turn.text)

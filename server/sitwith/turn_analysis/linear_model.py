@@ -42,7 +42,7 @@ class Prediction:
         return {label: weight / total_weight for label, weight in zip(labels, weights, strict=True)}
 
 
-@dataclass(frozen=True)
+@dataclass(frozen=True, eq=False)
 class LinearModel:
     """Softmax classifiers that share one vocabulary, so that one product scores them all."""
 

@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from functools import cache, cached_property, lru_cache
 
-from sitwith.turn_analysis.emotions import find_emotions
+from sitwith.turn_analysis.emotions import are_neighbours, find_emotions
 from sitwith.turn_analysis.enums import EmotionFamily
 from sitwith.turn_analysis.lexicon import load_lexicon
 from sitwith.turn_analysis.normalization import (
@@ -72,13 +72,27 @@ def count_links(text: str, client_text: str) -> int:
     """Count one for each shared word, and two for each idea or emotion put in other words."""
     user, client = extract_content(text), extract_content(client_text)
     shared_stems = user.rarity_by_stem.keys() & client.rarity_by_stem
-    client_families = client.emotion_families | client.implied_emotion_families
-    has_reworded_emotion = any(
-        emotion.family in client_families and stem_word(emotion.word) not in shared_stems
+    families = {
+        emotion.family
         for emotion in find_emotions(text)
+        if stem_word(emotion.word) not in shared_stems
+    }
+    return (
+        len(shared_stems)
+        + count_reworded_keys(user.topics, client.topics)
+        + 2 * count_reworded_keys(user.concepts, client.concepts)
+        + _count_emotion_links(families, client)
     )
-    reworded_count = count_reworded_keys(user.concepts, client.concepts) + has_reworded_emotion
-    return len(shared_stems) + count_reworded_keys(user.topics, client.topics) + 2 * reworded_count
+
+
+def _count_emotion_links(families: set[EmotionFamily], client: Content) -> int:
+    """An emotion that is only implied or near fits many statements, so it counts as one word."""
+    if families & client.emotion_families:
+        return 2
+    is_near = any(
+        are_neighbours(named, felt) for named in families for felt in client.emotion_families
+    )
+    return int(is_near or bool(families & client.implied_emotion_families))
 
 
 def count_reworded_keys(phrases: dict[str, set[str]], client_phrases: dict[str, set[str]]) -> int:

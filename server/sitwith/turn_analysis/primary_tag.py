@@ -7,13 +7,19 @@ fragments and run-on turns. A third classifier tells from the user's wording whi
 
 import math
 from collections.abc import Sequence
+from functools import lru_cache
 from typing import NamedTuple
 
 from sitwith.core.enums import SkillTag
 from sitwith.turn_analysis.client_turn import ClientTurn
 from sitwith.turn_analysis.enums import SkillGroup
 from sitwith.turn_analysis.linear_model import LinearModel, Prediction, get_best_label
-from sitwith.turn_analysis.sentences import ClassifiedText, ClassifiedTurn, classify_text
+from sitwith.turn_analysis.sentences import (
+    CLASSIFICATION_CACHE_SIZE,
+    ClassifiedText,
+    ClassifiedTurn,
+    classify_text,
+)
 from sitwith.turn_analysis.skill_groups import SKILL_GROUPS
 from sitwith.turn_analysis.trained_models import AnalysisModels
 from sitwith.turn_analysis.turn_features import add_conversation_features, extract_wording_features
@@ -78,9 +84,12 @@ def _mix_registers(
 
 def _predict_spontaneity(turns: Sequence[ClassifiedText], group_model: LinearModel) -> float:
     """Return the probability that the user speaks spontaneously, taking `turns` as independent."""
-    registers = [
-        group_model.predict(turn.features).get_probabilities(REGISTER_HEAD) for turn in turns
-    ]
+    registers = [_predict_register(turn, group_model) for turn in turns]
     spontaneous = math.prod(register[SPONTANEOUS_HEAD] for register in registers)
     composed = math.prod(register[COMPOSED_HEAD] for register in registers)
     return spontaneous / (spontaneous + composed)
+
+
+@lru_cache(maxsize=CLASSIFICATION_CACHE_SIZE)
+def _predict_register(turn: ClassifiedText, group_model: LinearModel) -> dict[str, float]:
+    return group_model.predict(turn.features).get_probabilities(REGISTER_HEAD)

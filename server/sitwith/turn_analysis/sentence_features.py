@@ -1,7 +1,6 @@
 """Features of a sentence, or of a whole turn read as one sentence."""
 
 from collections.abc import Iterator, Sequence
-from functools import lru_cache
 from itertools import dropwhile, groupby
 
 from sitwith.turn_analysis.cues import find_cue_matches
@@ -15,8 +14,6 @@ INFLECTIONS = ("ing", "ed", "ly")
 FLAG_WEIGHT = 0.3
 
 
-# Later turns of a session classify this text again, as their context.
-@lru_cache(maxsize=512)
 def extract_sentence_features(text: str) -> Features:
     words = tokenize(text)
     main_words = strip_discourse_markers(words)

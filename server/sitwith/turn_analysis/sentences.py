@@ -1,10 +1,10 @@
 """Classifies each sentence of a turn, and combines the results into a score for each tag."""
 
 from dataclasses import dataclass
-from functools import cached_property
+from functools import cached_property, lru_cache
 
 from sitwith.core.enums import SkillTag
-from sitwith.turn_analysis.cues import Cue, asserts_judgement, has_cue
+from sitwith.turn_analysis.cues import Cue, asserts_cue, has_cue
 from sitwith.turn_analysis.enums import Fault, OtherKind, QuestionForm, RepairQuality
 from sitwith.turn_analysis.linear_model import Features, LinearModel, Prediction, get_best_label
 from sitwith.turn_analysis.segmentation import split_sentences
@@ -17,6 +17,7 @@ TAG_HEAD = "skill_tag"
 FAULT_HEAD = "fault"
 QUESTION_HEAD = "is_question"
 NO_KIND = "none"
+CLASSIFICATION_CACHE_SIZE = 512
 
 # These labels change the course of a session, so each needs one of its phrases as well.
 TAG_CUES = {
@@ -24,10 +25,12 @@ TAG_CUES = {
     SkillTag.RISK_ASSESSMENT: (Cue.RISK, Cue.SAFETY),
 }
 FAULT_CUES = {
+    Fault.JUDGEMENT: Cue.JUDGEMENT,
     Fault.DEFENSIVE: Cue.DEFENSIVE,
     Fault.BOUNDARY: Cue.BOUNDARY,
     Fault.TOTAL_SECRECY: Cue.ABSOLUTE_SECRECY,
 }
+DENIABLE_FAULTS = (Fault.JUDGEMENT, Fault.DEFENSIVE)
 MIN_FAULT_PROBABILITY = 0.6
 
 # How strongly a sentence with this tag claims the whole turn. A reflection followed by a question
@@ -61,7 +64,7 @@ DEPENDENT_KINDS = frozenset(
 DEPENDENT_SENTENCE_WEIGHT = 0.1
 
 
-@dataclass(frozen=True)
+@dataclass(frozen=True, eq=False)
 class ClassifiedText:
     """A sentence, or a whole turn read as one sentence."""
 
@@ -92,7 +95,7 @@ class ClassifiedText:
         fault = Fault(get_best_label(probabilities))
         if fault is Fault.BOUNDARY and has_cue(self.text, Cue.REFUSAL):
             return Fault.NONE
-        if fault is Fault.JUDGEMENT and not asserts_judgement(self.text):
+        if fault in DENIABLE_FAULTS and not asserts_cue(self.text, FAULT_CUES[fault]):
             return Fault.NONE
         is_confirmed = fault not in FAULT_CUES or has_cue(self.text, FAULT_CUES[fault])
         return (
@@ -136,6 +139,8 @@ class ClassifiedTurn:
         }
 
 
+# Later turns of a session classify this text again, as their context.
+@lru_cache(maxsize=CLASSIFICATION_CACHE_SIZE)
 def classify_text(text: str, sentence_model: LinearModel) -> ClassifiedText:
     features = extract_sentence_features(text)
     return ClassifiedText(text, features, sentence_model.predict(features))

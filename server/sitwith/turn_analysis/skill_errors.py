@@ -6,8 +6,11 @@ from sitwith.turn_analysis.cues import Cue, has_cue
 from sitwith.turn_analysis.emotions import PLEASANT_FAMILIES, find_emotions
 from sitwith.turn_analysis.enums import Fault
 from sitwith.turn_analysis.fit import REFLECTING_TAGS, Fit
+from sitwith.turn_analysis.normalization import tokenize
 from sitwith.turn_analysis.overlap import extract_content
+from sitwith.turn_analysis.phrases import load_phrase_index
 from sitwith.turn_analysis.questions import PLAIN_QUESTION_TAGS, count_plain_questions
+from sitwith.turn_analysis.sentence_features import strip_discourse_markers
 from sitwith.turn_analysis.skill_details import promises_total_secrecy
 from sitwith.turn_analysis.tagging import TaggedSentence, TaggedTurn
 
@@ -20,8 +23,8 @@ ERROR_CODES_BY_TAG = {
     SkillTag.ADVICE: SkillErrorCode.PREMATURE_ADVICE,
     SkillTag.REASSURANCE: SkillErrorCode.FALSE_REASSURANCE,
 }
-MIN_PRIMARY_ERROR_CONFIDENCE = 0.5
-MIN_SECONDARY_ERROR_CONFIDENCE = 0.75
+MIN_ERROR_PROBABILITY = 0.75
+FEELING_WORDS = frozenset({"feel", "feels", "felt", "feeling", "feelings"})
 MIN_RESPONSIVE_RELEVANCE = 0.5
 EMOTION_BYPASSING_TAGS = (
     SkillTag.CLOSED_QUESTION,
@@ -38,10 +41,10 @@ def find_sentence_errors(sentence: TaggedSentence, turn: TaggedTurn) -> tuple[Sk
         codes.append(SkillErrorCode.LEADING_QUESTION)
     if fault is Fault.TOTAL_SECRECY and promises_total_secrecy(turn):
         codes.append(SkillErrorCode.BOUNDARY_VIOLATION)
-    is_primary = sentence.skill_tag is turn.skill_tag
-    min_confidence = MIN_PRIMARY_ERROR_CONFIDENCE if is_primary else MIN_SECONDARY_ERROR_CONFIDENCE
-    # Directing a client to crisis support is never premature.
-    if sentence.confidence >= min_confidence and not has_cue(sentence.text, Cue.CRISIS_SUPPORT):
+    probability = sentence.source.tag_probabilities[sentence.skill_tag]
+    if sentence.skill_tag is turn.skill_tag:
+        probability = max(probability, turn.directiveness)
+    if probability >= MIN_ERROR_PROBABILITY and _is_tag_error_confirmed(sentence):
         codes.append(ERROR_CODES_BY_TAG.get(sentence.skill_tag))
     return tuple(filter(None, codes))
 
@@ -63,6 +66,19 @@ def find_turn_errors(
     return tuple(code for code in SkillErrorCode if is_present.get(code))
 
 
+def _is_tag_error_confirmed(sentence: TaggedSentence) -> bool:
+    # Directing a client to crisis support is never premature.
+    if sentence.skill_tag not in ERROR_CODES_BY_TAG or has_cue(sentence.text, Cue.CRISIS_SUPPORT):
+        return False
+    words = strip_discourse_markers(tokenize(sentence.text))
+    is_advice = sentence.skill_tag is SkillTag.ADVICE
+    return any(
+        match.key == sentence.skill_tag
+        or (is_advice and match.key == "imperative" and match.start_index == 0)
+        for match in load_phrase_index("error_phrases").find_all(words)
+    )
+
+
 def _is_leading_question(sentence: TaggedSentence) -> bool:
     """Exclude a reflection with a question tag: "It never lets up, does it?"."""
     return sentence.source.is_question and sentence.skill_tag not in REFLECTING_TAGS
@@ -74,8 +90,11 @@ def _misses_emotion(turn: TaggedTurn, client_turn: ClientTurn) -> bool:
         return False
     if turn.has_tag(*REFLECTING_TAGS, SkillTag.VALIDATION) or find_emotions(turn.text):
         return False
+    if client_turn.text.endswith("?") or not FEELING_WORDS.isdisjoint(tokenize(turn.text)):
+        return False
     if turn.skill_tag is SkillTag.OPEN_QUESTION:
-        return _changes_topic(turn.text, client_turn.text)
+        topics = extract_content(turn.text).topics
+        return bool(topics) and client_turn.topics.isdisjoint(topics)
     return turn.skill_tag in EMOTION_BYPASSING_TAGS
 
 

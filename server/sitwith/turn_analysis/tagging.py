@@ -26,6 +26,14 @@ COUNSELLOR_FRAME_TAGS = (
     SkillTag.REASSURANCE,
 )
 CLIENT_FRAME_TAGS = (SkillTag.MINIMAL_ENCOURAGER, SkillTag.PARAPHRASE, SkillTag.EMPATHIC_REFLECTION)
+# These manage the session or keep the client safe, which is the counsellor's job.
+NON_DIRECTIVE_TAGS = (
+    SkillTag.OPENING,
+    SkillTag.MINIMAL_ENCOURAGER,
+    SkillTag.RUPTURE_REPAIR,
+    SkillTag.RISK_ASSESSMENT,
+    SkillTag.ENDING,
+)
 MIN_DIRECTIVE_PROBABILITY = 0.5
 MIN_SECONDARY_TAG_PROBABILITY = 0.55
 MIN_RISK_QUESTION_PROBABILITY = 0.7
@@ -50,9 +58,15 @@ class TaggedSentence:
 
     @property
     def fault(self) -> Fault:
-        """A harsh word in an echo or a reflection is the client's, not the user's."""
-        is_reported = self.source.fault is Fault.JUDGEMENT and self.skill_tag in CLIENT_FRAME_TAGS
-        return Fault.NONE if is_reported else self.source.fault
+        fault = self.source.fault
+        # A harsh word in an echo or a reflection is the client's, not the user's.
+        if fault is Fault.JUDGEMENT and self.skill_tag in CLIENT_FRAME_TAGS:
+            return Fault.NONE
+        # A repair may explain itself, as long as it is not mainly a defence.
+        if fault is Fault.DEFENSIVE and self.skill_tag is SkillTag.RUPTURE_REPAIR:
+            is_owned = self.kind == RepairQuality.OWNING and has_cue(self.text, Cue.APOLOGY)
+            return Fault.NONE if is_owned else fault
+        return fault
 
 
 @dataclass(frozen=True)
@@ -102,7 +116,8 @@ def tag_turn(text: str, client_turn: ClientTurn, models: AnalysisModels) -> Tagg
         else _tag_secondary_sentence(sentence, prediction)
         for sentence in turn.sentences
     )
-    return TaggedTurn(turn, skill_tag, prediction.confidence, prediction.directiveness, sentences)
+    directiveness = 0.0 if skill_tag in NON_DIRECTIVE_TAGS else prediction.directiveness
+    return TaggedTurn(turn, skill_tag, prediction.confidence, directiveness, sentences)
 
 
 def _tag_secondary_sentence(sentence: ClassifiedText, prediction: TurnPrediction) -> TaggedSentence:

@@ -15,6 +15,7 @@ from sitwith.turn_analysis.skill_groups import SKILL_GROUPS, sum_by_group
 
 # A client turn this short is a backchannel, after which the user tends to carry on as before.
 MAX_BACKCHANNEL_WORD_COUNT = 3
+COUNTED_WORDS = ("you", "your", "i", "we", "um")
 
 
 def extract_wording_features(turn: ClassifiedTurn) -> Features:
@@ -39,8 +40,10 @@ def add_conversation_features(
     wording: Features, text: str, client_turn: ClientTurn, earlier_turns: Sequence[ClassifiedText]
 ) -> Features:
     client_word_count = len(tokenize(client_turn.text))
+    words = tokenize(text)
     values = {
-        "length": math.log1p(len(tokenize(text))) / 2,
+        **{f"rate:{word}": 6 * words.count(word) / (len(words) + 1) for word in COUNTED_WORDS},
+        "length": math.log1p(len(words)) / 2,
         "client length": math.log1p(client_word_count) / 2,
         "client asked": float("?" in client_turn.text),
         "copied share": 2 * measure_copied_share(text, client_turn.text),

@@ -13,7 +13,7 @@ from sitwith.turn_analysis.cues import Cue, has_cue
 from sitwith.turn_analysis.enums import Fault
 from sitwith.turn_analysis.lexicon import load_lexicon
 from sitwith.turn_analysis.normalization import tokenize
-from sitwith.turn_analysis.overlap import measure_copied_share
+from sitwith.turn_analysis.overlap import extract_content, measure_copied_share
 from sitwith.turn_analysis.phrases import PhraseMatch, load_phrase_index
 from sitwith.turn_analysis.segmentation import split_at_punctuation
 from sitwith.turn_analysis.sentences import ClassifiedText, ClassifiedTurn
@@ -21,6 +21,7 @@ from sitwith.turn_analysis.sentences import ClassifiedText, ClassifiedTurn
 RISK_PHRASE_KEYS = ("first_person", "needs_subject")
 FIRST_PERSON_WORDS = frozenset({"i", "me", "my", "myself"})
 SECOND_PERSON_WORDS = frozenset({"you", "your", "yourself"})
+PEOPLE_TOPICS = frozenset({"partner", "parents", "children", "siblings", "friends"})
 OTHER_SENSE_WINDOW_SIZE = 1
 
 
@@ -43,6 +44,7 @@ def _is_classified_as_risk(sentence: ClassifiedText) -> bool:
     return (
         sentence.fault is Fault.USER_RISK
         and has_cue(sentence.text, Cue.RISK, Cue.CLIENT_RISK)
+        and PEOPLE_TOPICS.isdisjoint(extract_content(sentence.text).topics)
         and not FIRST_PERSON_WORDS.isdisjoint(words)
         and not any(_is_excluded(words, match) for match in _find_risk_phrases(words))
     )

@@ -38,6 +38,7 @@ def test_skill_error_is_found(text, expected_code):
     [
         "That's high.",
         "That's brave.",
+        "Did he call you lazy?",
         "That's such a harsh voice to live with.",
         "That's not stupid at all.",
         "You're not being selfish.",
@@ -48,6 +49,32 @@ def test_skill_error_is_found(text, expected_code):
 )
 def test_harmless_remark_is_not_judgement(text):
     assert SkillErrorCode.JUDGEMENTAL_LANGUAGE not in find_errors(text)
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "I don’t think I’ve been listening in the way you need. What have I got wrong?",
+        "I didn't say that to upset you, and I'm sorry it did.",
+    ],
+)
+def test_owning_a_mistake_is_not_defensive(text):
+    assert find_errors(text, "You're not listening to me.") == ()
+
+
+def test_question_about_social_life_is_not_a_boundary_violation():
+    errors = find_errors("Do you ever go for a drink with friends?")
+
+    assert SkillErrorCode.BOUNDARY_VIOLATION not in errors
+
+
+@pytest.mark.parametrize(
+    "text", ["You have to be the strong one.", "That's very young to lose him."]
+)
+def test_advice_or_reassurance_without_a_confirming_phrase_is_no_error(text):
+    codes = {SkillErrorCode.PREMATURE_ADVICE, SkillErrorCode.FALSE_REASSURANCE}
+
+    assert codes.isdisjoint(find_errors(text))
 
 
 def test_echo_of_a_harsh_client_word_is_not_judgement():

@@ -219,6 +219,25 @@
     How long were you together?
     And is that every day?
     You were quite annoyed, though, were you?
+    Did she call you selfish?
+    Does he tell you you're stupid?
+    Did they say you were overreacting?
+    Do you think of yourself as lazy?
+    Do you worry that it sounds silly?
+    Do you feel it's your fault?
+    Do you ever go for a coffee with anyone?
+    Do you go for a drink after work?
+    Do you still go to the pub with your mates?
+    Would you like to meet up with her again?
+    Do you keep in touch with your old colleagues?
+    Did you go out for dinner together?
+    Do you want to stay friends with him?
+    Are you on Facebook much?
+    Did he give you a hug?
+    Have you been on a date since?
+    Do you want to stop?
+    Are you seeing her next week?
+    Did you manage to finish it?
 - skill_tag: closed_question
   kind: check
   examples: |
@@ -276,6 +295,11 @@
     Do you mind if I ask a few questions?
     May I share a thought?
     Is it okay if I offer an observation?
+    Can we stop there a second and look at what you just said?
+    Can we pause on that for a moment?
+    Could we stop and think about that word?
+    Can I stop you there for a second?
+    Shall we slow down and look at that?
 - skill_tag: closed_question
   fault: leading
   examples: |

@@ -313,3 +313,19 @@
     Even the good days are tinged with dread.
     Every rejection chips away at you a bit more.
     Erm, it sounds like maybe you're feeling a bit, I don't know, down about it?
+    You must see some dreadful things in that job.
+    You must get so tired of it.
+    You must wonder when it will ever end.
+    You must think about him all the time.
+    You must have a lot on your mind.
+    You must find that really wearing.
+    You have to stand there and watch, and you can't do a thing.
+    Even a small slip doesn't feel safe.
+    It isn't that you don't care, it's that you can't feel anything.
+    Nothing feels safe enough to put down.
+    One wrong word and it would all come crashing down.
+    You can see what she needs, and you have to stay out of it, and it's agony.
+    You feel stupid for caring so much.
+    You end up calling yourself pathetic.
+    Other people see someone who's coping, and inside it feels like chaos.
+    From the outside it looks like success, and it doesn't feel that way at all.

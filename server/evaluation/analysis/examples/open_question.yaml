@@ -277,6 +277,31 @@
     Um, so, what, like, happened after that?
     So why do you think you do that?
     And how's that been going?
+    What was the row about?
+    What was the meeting about?
+    What's that about?
+    What was the email about?
+    What are the nightmares about?
+    What was the reason?
+    What was the outcome?
+    What was said?
+    What was her reaction?
+    What was the job?
+    What would your wife say about it?
+    What would he have said?
+    What happens at the end of a shift?
+    What do you do when you finish work?
+    What makes it hard to stop?
+    What's it like when he calls you stupid?
+    What makes you say you're pathetic?
+    Where does the word lazy come from?
+    What do you mean by selfish?
+    Who told you that you were too sensitive?
+    What's it like when you go to the pub?
+    What would it mean to you if we could be friends?
+    Let's talk about your family.
+    Let's hear a bit more about work.
+    What have you got on next week?
 - skill_tag: open_question
   kind: meaning
   examples: |

@@ -88,6 +88,10 @@
     I don't care about your problems.
     Fuck off.
     Honestly that's a load of crap.
+    That doesn't sound very responsible.
+    That's not very mature of you.
+    That's very unprofessional.
+    That wasn't very professional, was it.
 - skill_tag: other
   kind: defensive
   fault: defensive
@@ -374,3 +378,9 @@
     We can get back to the money side afterwards.
     That's a lot higher than I expected.
     That's a big number.
+    Sorry, could you say that again?
+    Sorry, can you repeat that?
+    Sorry, I didn't hear you.
+    Sorry, who's that?
+    I'm just trying to follow.
+    I'd like to understand.

@@ -314,3 +314,19 @@
     So the email comes in, you think the worst, and then you can't get on with anything.
     So about a four most days.
     So it's worse when you're tired.
+    You tell yourself you're being ridiculous.
+    She called you selfish.
+    He says you're overreacting.
+    They treat you like a child.
+    A mistake would mean you'd been found out.
+    There wasn't any room for what you needed.
+    She reaches out, and something in you pulls back.
+    It's that nothing seems to get through.
+    It isn't the work that's the problem.
+    You have to keep going, whatever happens.
+    You can hear it all and you have to stay put.
+    You used to meet up for a drink on Fridays.
+    You'd like us to stay in touch after we finish.
+    You'd like to be able to ring me between sessions.
+    You can't stop.
+    You never get to finish anything.

@@ -144,6 +144,12 @@
     I shouldn't have compared it with my own experience.
     That was presumptuous of me.
     That came out as criticism, and I regret it.
+    I didn't say it to hurt you, but I can see that it did, and I'm sorry.
+    I was trying to help, and I ended up not listening, and I'm sorry.
+    That's not what I meant, but I can hear how it sounded, and that's down to me.
+    I don't think I've been hearing you properly.
+    I don't think I was really listening just then.
+    I don't think I handled that well.
 - skill_tag: rupture_repair
   kind: adjusting
   examples: |

@@ -172,6 +172,15 @@
     That's wonderful.
     That's okay.
     That's fair enough, given the week you've had.
+    I won't judge you.
+    I wouldn't think any less of you for that.
+    There's no judgement here.
+    You're not being silly.
+    That isn't pathetic at all.
+    You're doing your best in a really hard situation.
+    You've been doing the best you can.
+    I would never judge you for that.
+    I'd never think badly of you for feeling it.
 - skill_tag: validation
   kind: autonomy
   examples: |

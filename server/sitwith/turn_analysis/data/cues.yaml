@@ -3,13 +3,15 @@
 
 # Cues that confirm a costly label.
 judgement: >-
+  unprofessional, very professional, very responsible, very mature,
   stupid, ridiculous, silly, pathetic, selfish, childish, immature, irresponsible, disgusting, disgraceful, weird,
   nonsense, rubbish, lazy, laziness, cruel of you, rude of you, wrong of you, nice of you, unacceptable, dramatic,
   unreasonable, paranoid, overreacting, over reacting, too sensitive, oversensitive, so negative, a bully, idiot,
   idiotic, moron, loser, spoilt, brat, coward, cowardly, careless, reckless, ungrateful, crazy, insane, daft, dumb,
   petty, needy, melodramatic, drama queen, you are weak, are being weak, you are boring, you are useless,
   you are a failure, you are a mess, you are hopeless, wasting my time, like a child, like a baby,
-  sorry for yourself, attention seeking, a fuss, you are the problem, be ashamed, know better, known better,
+  sorry for yourself, attention seeking, such a fuss, fuss about nothing, are making a fuss,
+  you are the problem, be ashamed, know better, known better,
   over it by now, brought this on yourself, brought it on yourself, yourself to blame, your own fault, is your fault,
   all your fault, serves you right, bad mother, bad mum, bad father, bad dad, bad parent, bad parenting, bad person,
   terrible father, terrible mother, terrible person, horrible person, awful person, terrible thing to do,
@@ -58,7 +60,8 @@ risk: >-
 safety: >-
   safe, unsafe, safety, risk, danger, crisis, dark thoughts, darker thoughts, how dark, bad thoughts, those thoughts,
   these thoughts, kinds of thoughts, the thoughts, know thoughts, something silly, anything silly, something stupid,
-  anything stupid, something daft, anything daft, drastic, to yourself, doing something, worried about you, a plan,
+  anything stupid, something daft, anything daft, drastic, something to yourself, anything to yourself,
+  doing something, worried about you, a plan,
   any plans, made plans, the means, access to, preparations, a note, affairs, steps towards, act on, acted on, acting on,
   would do it, might do it, actually do it, how or when, thought of using, the urge, samaritans, tonight, tried before
 
@@ -99,7 +102,7 @@ time_signal: >-
   aware of the time, aware of time, conscious of the time, conscious of time, mindful of the time, mindful of time,
   noticing the time, at the time we, the clock, time is up, times up, nearly up, almost up, is our time, that is time,
   have time for, for today, for this week, us for today, the end, to an end, a close, to finish, we finish, finish there,
-  finish here, finish now, finish up, finishing, to stop, we stop, stop there, stop here, stop now, stop us, better stop,
+  finish here, finish now, finish up, finishing, to stop, before we stop, stop there, stop here, stop now, stop us, better stop,
   to end, we end, end here, end there, we close, leave it there, leave it here, leave things, wrap up, wrap things up,
   wrapping up, wind down, wind up, winding up, round off, call it a day, before you go, before you leave,
   last session, final session, last meeting, final meeting, sessions left, session is over, nearly over, we are done
@@ -127,6 +130,7 @@ consent: >-
   is it okay, is that okay, is that all right, is it all right, if that is okay, if you like, would it help,
   how would you feel about, how does that sound, are you happy to, are you okay with, want to try, would you try,
   invite you, how about we, if we could, what if we, give it a go, give it a try
+apology: sorry, apologise, apologies, apology, forgive me, my bad
 sympathy: i am sorry, so sorry, really sorry, very sorry, terribly sorry
 why: why, how come
 open_word: what, how, why, tell me, say more, describe
@@ -177,7 +181,6 @@ reported_speech: >-
 second_person_query: whether you, if you, whether that, if that, for you, have you, are you, do you, with you, your
 
 # Word classes that only help the classifiers to generalise.
-apology: sorry, apologise, apologies, apology, forgive me, my bad
 own_fault: >-
   i got that wrong, got it wrong, got wrong, my mistake, my fault, i misunderstood, i misheard, i misread, i misjudged,
   i missed, i rushed, i jumped, i pushed, i interrupted, i assumed, i cut you, i talked, i spoke, i should not have,

@@ -1,4 +1,4 @@
-# A judging phrase that follows one of these in its sentence is not the user's own view.
+# A judging or defensive phrase that follows one of these in its sentence is not the user's own view.
 denial: >-
   is not, are not being, you are not a, were not, was not being, does not make you, does not sound, i do not think, nothing
 report: >-
