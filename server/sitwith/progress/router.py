@@ -4,7 +4,6 @@ from zoneinfo import ZoneInfo
 from fastapi import APIRouter, Query
 
 from sitwith.accounts.dependencies import CurrentUser
-from sitwith.billing.entitlements import get_entitlement
 from sitwith.core.dependencies import ClockDependency, DbSession
 from sitwith.progress import service
 from sitwith.progress.schemas import ProgressResponse, TimeZoneName
@@ -20,5 +19,4 @@ def get_progress(
     time_zone: Annotated[TimeZoneName, Query(alias="timeZone")] = "UTC",
 ) -> ProgressResponse:
     """Summarise the ended sessions. Weeks start on Monday in `timeZone`."""
-    plan = get_entitlement(db_session, user.id, clock.get_time()).plan
-    return service.get_progress(db_session, user.id, plan, ZoneInfo(time_zone))
+    return service.get_progress(db_session, user.id, ZoneInfo(time_zone), clock.get_time())

@@ -1,11 +1,11 @@
 """Totals over a user's ended sessions."""
 
+from datetime import datetime
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from sqlmodel import Session, col, func, select
 
-from sitwith.core.enums import Plan
 from sitwith.feedback.models import SessionSummary
 from sitwith.progress.schemas import MinutesByMode, ProgressResponse, SkillTagCount
 from sitwith.progress.suggestion import suggest_practice
@@ -14,7 +14,7 @@ from sitwith.sessions.models import ACTIVE_STATES, PracticeSession
 
 
 def get_progress(
-    db_session: Session, user_id: UUID, plan: Plan, time_zone: ZoneInfo
+    db_session: Session, user_id: UUID, time_zone: ZoneInfo, now: datetime
 ) -> ProgressResponse:
     mode_totals = db_session.exec(
         select(PracticeSession.mode, func.count(), func.sum(PracticeSession.minutes_billed))
@@ -28,7 +28,7 @@ def get_progress(
         weeks=list_weekly_ratings(db_session, user_id, time_zone),
         minutes_by_mode=MinutesByMode.model_validate(minutes_by_mode),
         sessions_by_skill_tag=count_sessions_by_skill_tag(db_session, user_id),
-        suggestion=suggest_practice(db_session, user_id, plan) if session_count else None,
+        suggestion=suggest_practice(db_session, user_id, now) if session_count else None,
     )
 
 

@@ -1,11 +1,13 @@
 """Chooses the focus skill to practise next, and a client to practise it with."""
 
 from collections.abc import Sequence
+from datetime import datetime
 from statistics import fmean
 from uuid import UUID
 
 from sqlmodel import Session, col, select
 
+from sitwith.billing.models import Entitlement
 from sitwith.billing.plans import is_client_locked
 from sitwith.clients.service import list_active_clients
 from sitwith.core.enums import FocusSkill, Plan, SessionState, SkillTag
@@ -44,7 +46,7 @@ def choose_focus_skill(
     return min(mean_ratings, key=lambda skill: mean_ratings[skill]), SuggestionReason.LOWEST_RATED
 
 
-def suggest_practice(db_session: Session, user_id: UUID, plan: Plan) -> PracticeSuggestion:
+def suggest_practice(db_session: Session, user_id: UUID, now: datetime) -> PracticeSuggestion:
     """Base the suggestion on the latest rated sessions, so that it follows current work."""
     recent_sessions = db_session.exec(
         select(PracticeSession.id, PracticeSession.client_id)
@@ -60,8 +62,15 @@ def suggest_practice(db_session: Session, user_id: UUID, plan: Plan) -> Practice
         )
     ).all()
     focus_skill, reason = choose_focus_skill(turn_ratings)
+    plan = read_current_plan(db_session, user_id, now)
     client_id = choose_client_id(db_session, plan, [client_id for _, client_id in recent_sessions])
     return PracticeSuggestion(focus_skill=focus_skill, reason=reason, client_id=client_id)
+
+
+def read_current_plan(db_session: Session, user_id: UUID, now: datetime) -> Plan:
+    """Read the plan without `get_entitlement`'s lock and commit. An ended period counts as Free."""
+    entitlement = db_session.get(Entitlement, user_id)
+    return entitlement.plan if entitlement and now < entitlement.period_end else Plan.FREE
 
 
 def choose_client_id(db_session: Session, plan: Plan, recent_client_ids: Sequence[str]) -> str:
