@@ -9,10 +9,11 @@ from typing import TypeVar
 from uuid import uuid4
 
 import httpx
+import psutil
 from websockets.asyncio.client import ClientConnection, connect
 
 from dev.databases import create_temporary_database
-from dev.processes import ApiProcess, build_environment, run_api
+from dev.processes import ApiProcess, build_environment, run_api, wait_until
 from dev.settings import DevSettings
 from dev.users import create_user
 from sitwith.accounts.tokens import issue_token
@@ -30,6 +31,7 @@ from sitwith.live.protocol import (
 
 HEARTBEAT_INTERVAL_SECONDS = 4
 REQUEST_TIMEOUT_SECONDS = 60
+IDLE_CPU_PERCENT = 3
 
 Event = TypeVar("Event", bound=ApiModel)
 
@@ -121,7 +123,10 @@ class LiveServer:
 
 @contextmanager
 def run_live_server() -> Iterator[LiveServer]:
+    """Yield a server that has finished its background start-up work."""
     with create_temporary_database() as database_url:
         settings = DevSettings(database_url=database_url)
         with run_api(build_environment(settings)) as api:
+            process = psutil.Process(api.process.pid)
+            wait_until(lambda: process.cpu_percent(interval=1) < IDLE_CPU_PERCENT)
             yield LiveServer(api, settings, Database(database_url))
