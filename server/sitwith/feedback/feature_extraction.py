@@ -6,7 +6,7 @@ from itertools import takewhile
 from typing import TypeVar
 
 from sitwith.clients.utterance_schema import DisclosureLevel
-from sitwith.core.enums import SkillTag
+from sitwith.core.enums import SkillErrorCode, SkillTag
 from sitwith.feedback.features import TurnFeatures, TurnFlag
 from sitwith.feedback.rubric import list_technique_approaches
 from sitwith.simulation.client_state import RiskState, SilenceKind
@@ -150,6 +150,9 @@ def _detect_history_flags(
         TurnFlag.FOLLOWS_REFLECTION: any(map(is_reflection, recent_turns)),
         TurnFlag.FOLLOWS_TECHNIQUE: any(turn.technique_kind for turn in recent_turns),
         TurnFlag.FOLLOWS_CONSENT: any(turn.asks_consent for turn in recent_turns),
+        TurnFlag.FOLLOWS_PARROTING: any(
+            SkillErrorCode.VERBATIM_REPETITION in turn.skill_error_codes for turn in earlier
+        ),
         TurnFlag.FOLLOWS_REPAIR: any(turn.repair_quality for turn in recent_turns),
         TurnFlag.REPEATED_TECHNIQUE: analysis.technique_kind in earlier_techniques,
         TurnFlag.SWITCHES_MODEL: any(

@@ -65,6 +65,7 @@ class TurnFlag(StrEnum):
     FOLLOWS_REFLECTION = auto()
     FOLLOWS_TECHNIQUE = auto()
     FOLLOWS_CONSENT = auto()
+    FOLLOWS_PARROTING = auto()
     FOLLOWS_REPAIR = auto()
     REPEATED_TECHNIQUE = auto()
     SWITCHES_MODEL = auto()

@@ -80,3 +80,17 @@ faults:
     rationales:
       - "{user_quote} is the urge to put things right. An ambivalent client will answer it with ‘yes, but’."
       - "{name} said {client_quote} and had not asked what to do. Advice without permission tends to harden the other side."
+
+  - id: question_answer_trap
+    label: Questioning
+    rating: 2
+    when: { tag: [open_question, closed_question], question: [closed, why], flags: [client_has_spoken] }
+    unless: { any_tag: [risk_assessment, opening, ending], error: [leading_question, multiple_questions], flags: [reflects, follows_reflection, uses_technique, closed_question_run] }
+    summary: falling into question and answer
+    next_step: "Reflect before you ask, and keep the question open."
+    strengths:
+      - "You asked and did not tell."
+      - "It is clear and easy to answer."
+    rationales:
+      - "With no reflection before it, {user_quote} asks {name} to account for {themselves}. That tends to bring out reasons for staying the same."
+      - "{client_quote} went by without a reflection. Question and answer leaves {name} passive and you in charge."

@@ -70,3 +70,17 @@ faults:
     rationales:
       - "{user_quote} is at least the fourth question running. You are leading now, and {name} is following."
       - "{name} keeps answering, most recently with {client_quote}, and has not heard what you understand."
+
+  - id: questioning_before_understanding
+    label: Questioning
+    rating: 2
+    when: { tag: [open_question, closed_question], question: [closed, why], flags: [client_has_spoken] }
+    unless: { any_tag: [risk_assessment, opening, ending], error: [leading_question, multiple_questions, missed_emotion], flags: [reflects, follows_reflection, closed_question_run] }
+    summary: asking for facts and reasons before showing understanding
+    next_step: "When a question comes to mind, reflect instead. The answer often arrives unasked."
+    strengths:
+      - "You wanted to understand {their} situation."
+      - "It is clear and easy to answer."
+    rationales:
+      - "{user_quote} serves your picture of things. {name} has not yet heard that you understand {their} own."
+      - "Asking for a fact or a reason takes {name} out of {client_quote} and into answering you."

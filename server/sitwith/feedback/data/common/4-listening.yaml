@@ -73,6 +73,15 @@ merits:
       - "{name} said {client_quote}, and you showed why that matters. That is more than proof of listening."
       - "A reflection like this lets {them} look at {client_quote} from a slight distance."
 
+  - id: echo
+    label: Echo
+    rating: 3
+    when: { error: [verbatim_repetition] }
+    strengths:
+      - "You heard {their} words exactly, and added no agenda."
+    rationales:
+      - "{user_quote} is almost word for word. Once does no harm, but it shows that you heard and not that you understood."
+
   - id: accurate_paraphrase
     label: Paraphrase
     rating: 3
@@ -185,7 +194,7 @@ faults:
   - id: parroting
     label: Parroting
     rating: 2
-    when: { error: [verbatim_repetition] }
+    when: { error: [verbatim_repetition], flags: [follows_parroting] }
     summary: "repeating {name}’s words back unchanged"
     next_step: "Keep one of the client’s words, and put the rest in your own."
     strengths:
@@ -195,6 +204,15 @@ faults:
       - "{user_quote} is almost word for word. It shows that you heard, but not that you understood."
       - "{name} already knows {they} said {client_quote}. Your own words would show what you made of it."
       - "An echo of one key word can work. A whole sentence, as in {user_quote}, starts to sound mechanical."
+
+  - id: parroting_beside_skill
+    label: Parroting
+    rating: 3
+    when: { error: [verbatim_repetition] }
+    summary: "repeating {name}’s words back unchanged"
+    next_step: "Keep one of the client’s words, and put the rest in your own."
+    rationales:
+      - "{user_quote} only repeats what {name} said. Your own words would have shown what you made of it."
 
   - id: wrong_feeling
     label: Missed the feeling
