@@ -27,6 +27,8 @@ class FakeVideoPlayer extends FakeEmitter {
   playing = false
   readonly duration: number
   private isMuted = false
+  timeUpdateEventInterval = 0
+  private timeUpdateInterval?: ReturnType<typeof setInterval>
   private endTimer?: ReturnType<typeof setTimeout>
 
   constructor(readonly fileName: string) {
@@ -67,10 +69,19 @@ class FakeVideoPlayer extends FakeEmitter {
     unreleasedPlayers.delete(this)
   }
 
+  private startTimeUpdates() {
+    const startedAt = Date.now()
+    this.timeUpdateInterval = setInterval(() => {
+      this.emitEvent("timeUpdate", { currentTime: (Date.now() - startedAt) / 1000 })
+    }, this.timeUpdateEventInterval * 1000)
+  }
+
   private setPlaying(isPlaying: boolean) {
     if (isPlaying === this.playing) return
     this.playing = isPlaying
     recordPlaying(this.fileName, isPlaying, this.isMuted)
+    clearInterval(this.timeUpdateInterval)
+    if (isPlaying && this.timeUpdateEventInterval > 0) this.startTimeUpdates()
     this.emitEvent("playingChange", { isPlaying })
     scheduleCategoryChange()
   }

@@ -119,6 +119,7 @@ export const liveSession = {
       unmute: "Tap to unmute",
       holdHint: "Or tap once to start, and again to send",
     },
+    afterReply: "{{status}} · {{name}} said:",
     openMic: "Open mic",
     voiceOn: "Voice on",
     voiceOff: "Voice off",
@@ -127,7 +128,7 @@ export const liveSession = {
     captionsOnly: "{{name}}’s voice isn’t available just now, so replies are in captions.",
     voiceSettingFailed: "We couldn’t change the voice setting. Please try again.",
     endOfTurn: {
-      title: "Pause that ends your turn",
+      title: "End-of-turn pause",
       seconds_one: "{{count}} second",
       seconds_other: "{{count}} seconds",
       shortSeconds: "{{count}} s",

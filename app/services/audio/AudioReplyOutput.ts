@@ -12,7 +12,7 @@ export class AudioReplyOutput implements ReplyOutput {
 
   constructor(private readonly player: AudioPlayer) {}
 
-  async playReply({ clips, delayMs, onStart }: PlaybackRequest, signal: AbortSignal) {
+  async playReply({ clips, delayMs, onClipStart }: PlaybackRequest, signal: AbortSignal) {
     // A failed preload is not an error: the player requests that clip again when it is due.
     void Promise.allSettled(clips.slice(1).map((clip) => preload(clip.audioUrl)))
     try {
@@ -20,7 +20,7 @@ export class AudioReplyOutput implements ReplyOutput {
         if (signal.aborted) return
         const delay = waitForDuration(clipIndex === 0 ? delayMs : 0, signal)
         await Promise.all([this.loadClip(clip.audioUrl, signal), delay])
-        await this.playLoadedClip(onStart, signal)
+        await this.playLoadedClip(() => onClipStart(clip), signal)
       }
     } finally {
       void clearAllPreloadedSources()

@@ -1,7 +1,7 @@
 import { AudioSession, BUFFER_TIMEOUT_MS } from "./AudioSession"
 import { waitForAbort } from "./waitForEvent"
 
-const REQUEST = { clips: [], delayMs: 0, onStart: jest.fn() }
+const REQUEST = { clips: [], delayMs: 0, onClipStart: jest.fn() }
 
 beforeEach(() => jest.useFakeTimers())
 

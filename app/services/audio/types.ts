@@ -24,6 +24,7 @@ export interface RecordingFiles {
 }
 
 export interface ReplyClip {
+  text: string
   audioUrl: string
   /** Null outside video mode. */
   videoUrl: string | null
@@ -33,8 +34,7 @@ export interface PlaybackRequest {
   clips: readonly ReplyClip[]
   /** The client's pause before the first clip. Loading overlaps it. */
   delayMs: number
-  /** Called as each clip starts. */
-  onStart: () => void
+  onClipStart: (clip: ReplyClip) => void
 }
 
 /** Plays the client's replies: audio in voice mode, video in video mode. */

@@ -70,6 +70,8 @@ export class SessionSocket {
   private handleFrame(frame: string): void {
     this.restartFrameTimer()
     const event = JSON.parse(frame) as ServerEvent
+    // Speech that crossed with `audio_stop` is discarded by the server without a further event.
+    if (event.type === "user_speaking" && !this.audioFormat) return
     if (event.type === "client_turn") this.audioFormat = null
     this.options.onEvent(event)
   }

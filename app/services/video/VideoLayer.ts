@@ -2,9 +2,12 @@ import { createVideoPlayer, type VideoPlayer } from "expo-video"
 
 import { waitForEvent } from "@/services/audio/waitForEvent"
 
-/** A render slower than this falls back to the portrait. */
+/** A clip that takes longer to load, or stalls for longer, falls back to the portrait. */
 export const VIDEO_LOAD_TIMEOUT_MS = 4000
 const STATE_CHANGE_TIMEOUT_MS = 2000
+/** Every clip ends in 160 ms of silence. The next footage starts inside it, so nothing freezes. */
+const OVERLAP_SECONDS = 0.14
+const TIME_UPDATE_SECONDS = 0.04
 const FORWARD_BUFFER_SECONDS = 20
 /** The view must unmount before its player is released. */
 const RELEASE_DELAY_MS = 1000
@@ -60,17 +63,28 @@ export class VideoLayer {
     )
   }
 
-  waitUntilFinished(signal: AbortSignal): Promise<void> {
+  waitUntilSpeechEnds(signal: AbortSignal): Promise<void> {
+    this.player.timeUpdateEventInterval = TIME_UPDATE_SECONDS
     return waitForEvent(
-      ({ resolve }) => {
-        const subscription = this.player.addListener("playToEnd", resolve)
-        return () => subscription.remove()
+      ({ resolve, restartTimeout }) => {
+        let previousTime = 0
+        const subscriptions = [
+          this.player.addListener("playToEnd", resolve),
+          this.player.addListener("timeUpdate", ({ currentTime }) => {
+            if (currentTime === previousTime) return
+            previousTime = currentTime
+            if (currentTime >= this.player.duration - OVERLAP_SECONDS) resolve()
+            else restartTimeout()
+          }),
+        ]
+        return () => subscriptions.forEach((subscription) => subscription.remove())
       },
-      { signal, timeoutMs: this.player.duration * 1000 + VIDEO_LOAD_TIMEOUT_MS },
+      { signal, timeoutMs: VIDEO_LOAD_TIMEOUT_MS },
     )
   }
 
   async releasePlayer(): Promise<void> {
+    this.player.timeUpdateEventInterval = 0
     // A player that never confirms the pause is released all the same.
     await this.setPlaying(false).catch(() => undefined)
     setTimeout(() => this.player.release(), RELEASE_DELAY_MS)

@@ -56,11 +56,11 @@ export class VideoLayerStack {
   async removeLayers(shouldRemove: (layer: VideoLayer) => boolean): Promise<void> {
     const removedLayers = this.entries.map(({ layer }) => layer).filter(shouldRemove)
     if (removedLayers.length === 0) return
-    const wasAnyPlaying = removedLayers.some((layer) => layer.player.playing)
+    const wasAnyShown = this.entries.some(({ layer, zIndex }) => zIndex > 0 && shouldRemove(layer))
     if (this.visibleLayer && removedLayers.includes(this.visibleLayer)) this.visibleLayer = null
     await Promise.all(removedLayers.map((layer) => layer.releasePlayer()))
     this.setEntries(this.entries.filter(({ layer }) => !removedLayers.includes(layer)))
-    if (wasAnyPlaying) await waitForDuration(AUDIO_CATEGORY_DELAY_MS)
+    if (wasAnyShown) await waitForDuration(AUDIO_CATEGORY_DELAY_MS)
   }
 
   private setEntries(entries: readonly StackedLayer[]): void {

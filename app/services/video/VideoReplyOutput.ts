@@ -65,17 +65,17 @@ export class VideoReplyOutput implements ReplyOutput {
     delay: Promise<void>,
     signal: AbortSignal,
   ): Promise<void> {
-    const url = request.clips[clipIndex]?.videoUrl
-    if (!url) throw new Error(`The clip at clipIndex=${clipIndex} has no videoUrl`)
-    const layer = this.stack.preloadLayer("reply", url)
+    const clip = request.clips[clipIndex]
+    if (!clip?.videoUrl) throw new Error(`The clip at clipIndex=${clipIndex} has no videoUrl`)
+    const layer = this.stack.preloadLayer("reply", clip.videoUrl)
     await Promise.all([layer.waitUntilLoaded(signal), delay])
     if (signal.aborted) return
 
     this.preloadFootage(request, clipIndex + 1)
     layer.player.muted = this.isMuted
-    request.onStart()
-    await Promise.all([this.stack.showLayer(layer), layer.waitUntilFinished(signal)])
-    await layer.setPlaying(false)
+    request.onClipStart(clip)
+    await Promise.all([this.stack.showLayer(layer), layer.waitUntilSpeechEnds(signal)])
+    if (signal.aborted) await layer.setPlaying(false)
   }
 
   /** Preloads the clip at `clipIndex` or, past the last clip, the listening footage. */

@@ -40,7 +40,7 @@ export function Waveform({ level, isActive, barCount, height, color, opacity }: 
   // One path for all bars, so that an update changes one native property and causes no layout.
   const width = barCount * BAR_PITCH
   const bars = Array.from({ length: barCount }, (_, index) => {
-    const length = Math.max(0.1, (levels[index] ?? 0) * (height - BAR_WIDTH))
+    const length = Math.max(0.1, (levels[index] ?? 0) ** 2 * (height - BAR_WIDTH))
     return `M${width - (index + 0.5) * BAR_PITCH} ${(height - length) / 2}v${length}`
   })
 

@@ -34,6 +34,8 @@ export function useCaptions(conversation: SpokenConversation) {
     statusText: t(`liveSession.spoken.phase.${statusKey}`, { name: client.name }),
     userCaption: getUserCaption(),
     clientTurn,
+    /** The status no longer names the speaker, so the caption has to. */
+    isReplyFinished: !!clientTurn?.text && playback.stage === "finished",
     isFirstTurn: turns.length === 0 && phase === "ready",
   }
 }

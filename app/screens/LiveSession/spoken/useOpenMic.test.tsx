@@ -101,6 +101,13 @@ it("listens again when submitted speech held no words", async () => {
   expect(fakeDevice.isMicrophoneOpen).toBe(true)
 })
 
+it("ignores speech that is reported after open mic was turned off", async () => {
+  const { emitEvent } = await renderOpenMic()
+  await pressControl("Open mic", "switch")
+  await emitEvent({ type: "user_speaking" })
+  expect(screen.getByRole("button", { name: "Hold to talk" })).toBeEnabled()
+})
+
 it("closes the microphone on mute", async () => {
   await renderOpenMic()
   await pressControl("Tap to mute")

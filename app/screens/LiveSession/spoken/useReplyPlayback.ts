@@ -13,11 +13,18 @@ const READING_MS_PER_CHARACTER = 55
 /** `waiting` covers the client's pause and the loading of the first clip. */
 export type ReplyStage = "waiting" | "speaking" | "finished"
 
+interface ReplyProgress {
+  turnId: string
+  stage: ReplyStage
+  /** The words of the clip that is playing. */
+  clipText?: string
+}
+
 /** Plays each reply once. A reply that a pause cuts short starts again on resume. */
 export function useReplyPlayback(audioSession: AudioSession) {
   const { state, unrequestedEnd } = useLiveSession()
   const resolveUrl = useResolveUrl()
-  const [progress, setProgress] = useState<{ turnId: string; stage: ReplyStage }>()
+  const [progress, setProgress] = useState<ReplyProgress>()
   const [failedTurnId, setFailedTurnId] = useState<string>()
   const { latestReply, status } = state
 
@@ -33,8 +40,8 @@ export function useReplyPlayback(audioSession: AudioSession) {
     const { signal } = controller
 
     async function presentReply({ turnId, text, pauseMs, clips = [] }: ClientTurnEvent) {
-      function enterStage(nextStage: ReplyStage) {
-        if (!signal.aborted) setProgress({ turnId, stage: nextStage })
+      function enterStage(nextStage: ReplyStage, clipText?: string) {
+        if (!signal.aborted) setProgress({ turnId, stage: nextStage, clipText })
       }
 
       async function showCaptions(delayMs: number) {
@@ -45,12 +52,13 @@ export function useReplyPlayback(audioSession: AudioSession) {
 
       async function playClips() {
         const playback = audioSession.startPlayback({
-          clips: clips.map(({ url, audioUrl }) => ({
-            audioUrl: resolveUrl(audioUrl ?? url),
-            videoUrl: audioUrl ? resolveUrl(url) : null,
+          clips: clips.map((clip) => ({
+            text: clip.text,
+            audioUrl: resolveUrl(clip.audioUrl ?? clip.url),
+            videoUrl: clip.audioUrl ? resolveUrl(clip.url) : null,
           })),
           delayMs: pauseMs,
-          onStart: () => enterStage("speaking"),
+          onClipStart: (clip) => enterStage("speaking", clip.text),
         })
         signal.addEventListener("abort", playback.stop)
         try {
@@ -76,5 +84,5 @@ export function useReplyPlayback(audioSession: AudioSession) {
   const isCaptionsOnly =
     !!latestReply &&
     (latestReply.speechStatus === "unavailable" || latestReply.turnId === failedTurnId)
-  return { stage, isCaptionsOnly, interruptReply }
+  return { stage, clipText: progress?.clipText, isCaptionsOnly, interruptReply }
 }

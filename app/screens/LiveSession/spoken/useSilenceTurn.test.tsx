@@ -43,6 +43,7 @@ it.each(["Hold to talk", "End session"])("sends no silence after %s is pressed",
 
 it("sends no silence while the server hears speech", async () => {
   const { getSilences, emitEvent } = await renderAfterReply({ isOpenMic: true })
+  await advanceTime(500)
   await emitEvent({ type: "user_speaking" })
   await advanceTime(10_000)
   expect(getSilences()).toEqual([])
@@ -50,6 +51,7 @@ it("sends no silence while the server hears speech", async () => {
 
 it("counts again after speech turns out to be noise", async () => {
   const { getSilences, emitEvent } = await renderAfterReply({ isOpenMic: true })
+  await advanceTime(500)
   await emitEvent({ type: "user_speaking" })
   await emitEvent({ type: "user_speech_discarded" })
   await advanceTime(8000)

@@ -4,7 +4,7 @@ import type { SharedValue } from "react-native-reanimated"
 
 import { ReportButton } from "@/components/ReportButton"
 import { Text } from "@/components/Text"
-import { createThemedStyles, radius, sizes, spacing } from "@/theme"
+import { createThemedStyles, radius, sizes, spacing, typography } from "@/theme"
 
 import { getCueText } from "../frame/clientTurnText"
 import { useLiveSession } from "../LiveSessionContext"
@@ -33,13 +33,21 @@ export function VideoCaptions({
   const { t } = useTranslation()
   const styles = useStyles()
   const maxHeight = useWindowDimensions().height * MAX_WINDOW_SHARE
-  const { reportReply } = useLiveSession()
-  const { statusText, userCaption, clientTurn, isFirstTurn } = useCaptions(conversation)
-  // The face shows the cue, so it is captioned only for a reply without words.
-  const exchangeText = clientTurn ? clientTurn.text || getCueText(clientTurn) : userCaption
-  const caption = isFirstTurn ? t("liveSession.firstTurnPrompt") : exchangeText
+  const { client, reportReply } = useLiveSession()
+  const { statusText, userCaption, clientTurn, isFirstTurn, isReplyFinished } =
+    useCaptions(conversation)
   const isUserTurn = conversation.phase === "ready" || conversation.phase === "listening"
 
+  function getCaption(): string | null {
+    if (isFirstTurn) return t("liveSession.firstTurnPrompt")
+    if (!clientTurn) return userCaption
+    const { text } = clientTurn
+    if (isReplyFinished) return t("liveSession.clientSaid", { name: client.name, text })
+    // The face shows the cue, so it is captioned only for a reply without words.
+    return conversation.playback.clipText ?? (text || getCueText(clientTurn))
+  }
+
+  const caption = getCaption()
   return (
     <View style={styles.root}>
       <View style={styles.statusRow}>
@@ -81,5 +89,10 @@ const useStyles = createThemedStyles((colors) => ({
   statusRow: { minHeight: sizes.touchTarget, flexDirection: "row", alignItems: "center" },
   status: { flex: 1, opacity: 0.85 },
   reportButton: { marginRight: -spacing.sm },
-  caption: { marginTop: -spacing.xs, marginBottom: spacing.sm },
+  // Two lines, so that the camera preview above does not move with each sentence.
+  caption: {
+    minHeight: 2 * typography.subheading.lineHeight,
+    marginTop: -spacing.xs,
+    marginBottom: spacing.sm,
+  },
 }))

@@ -5,9 +5,10 @@ import PhoneOff from "lucide-react-native/icons/phone-off"
 import Video from "lucide-react-native/icons/video"
 import VideoOff from "lucide-react-native/icons/video-off"
 import { useTranslation } from "react-i18next"
-import { StyleSheet, useWindowDimensions, View } from "react-native"
+import { useWindowDimensions, View } from "react-native"
 
 import { IconButton } from "@/components/IconButton"
+import { createThemedStyles } from "@/theme"
 
 import { useLiveSession } from "../LiveSessionContext"
 import type { SpokenConversationProps } from "../spoken/useSpokenConversation"
@@ -27,6 +28,7 @@ interface VideoControlsProps extends SpokenConversationProps {
 export function VideoControls(props: VideoControlsProps) {
   const { conversation, talkControl, areCaptionsOn, isCameraOn } = props
   const { t } = useTranslation()
+  const styles = useStyles()
   const { requestEnd } = useLiveSession()
   const size = Math.min(MAX_BUTTON_SIZE, useWindowDimensions().width * 0.15)
   const switchProps = { role: "switch", variant: "overlay", size } as const
@@ -49,7 +51,8 @@ export function VideoControls(props: VideoControlsProps) {
       />
       <IconButton
         {...talkControl}
-        variant={conversation.phase === "listening" ? "primary" : "tinted"}
+        variant="primary"
+        style={styles.talkButton}
         size={size * TALK_BUTTON_SCALE}
       />
       <IconButton
@@ -71,6 +74,7 @@ export function VideoControls(props: VideoControlsProps) {
   )
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   root: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
-})
+  talkButton: { borderWidth: 3, borderColor: colors.onOverlay },
+}))

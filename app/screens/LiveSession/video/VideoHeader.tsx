@@ -47,7 +47,7 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: "space-between",
     gap: spacing.xxs,
   },
-  timer: { minWidth: 39 },
+  timer: { minWidth: 36 },
   pill: {
     flexDirection: "row",
     gap: spacing.xxs,

@@ -1,4 +1,3 @@
-import { StatusBar } from "expo-status-bar"
 import VolumeX from "lucide-react-native/icons/volume-x"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
@@ -13,6 +12,7 @@ import { createThemedStyles, spacing } from "@/theme"
 import { SessionEndPanel } from "../frame/SessionEndPanel"
 import { useLiveSession } from "../LiveSessionContext"
 import { CameraPreview } from "./CameraPreview"
+import { StatusBarScrim } from "./StatusBarScrim"
 import { useVideoFeed } from "./useVideoFeed"
 import { VideoCaptions } from "./VideoCaptions"
 import { VideoControls } from "./VideoControls"
@@ -39,19 +39,20 @@ export function VideoSession() {
 
   return (
     <View style={styles.root}>
-      <StatusBar style="light" />
       <VideoFeed layers={layers} />
-      <View style={[styles.statusBarScrim, { height: insets.top }]} />
-      <View style={[styles.overlay, { paddingBottom: insets.bottom + spacing.sm }]}>
+      <StatusBarScrim />
+      <View style={[styles.overlay, { marginTop: insets.top, marginBottom: insets.bottom }]}>
         <VideoHeader />
-        <SpokenNotices conversation={conversation} />
-        {!voice.isVoiceOn && !end && (
-          <Banner
-            icon={VolumeX}
-            message={t("liveSession.spoken.voiceOffNotice")}
-            action={{ label: t("liveSession.spoken.turnVoiceOn"), onPress: voice.toggleVoice }}
-          />
-        )}
+        <View style={styles.notices}>
+          <SpokenNotices conversation={conversation} />
+          {!voice.isVoiceOn && !end && (
+            <Banner
+              icon={VolumeX}
+              message={t("liveSession.spoken.voiceOffNotice")}
+              action={{ label: t("liveSession.spoken.turnVoiceOn"), onPress: voice.toggleVoice }}
+            />
+          )}
+        </View>
         <View style={styles.spacer} />
         {end ? (
           <Card>
@@ -83,7 +84,7 @@ export function VideoSession() {
 
 const useStyles = createThemedStyles((colors) => ({
   root: { flex: 1, backgroundColor: colors.neutralSurface },
-  statusBarScrim: { backgroundColor: colors.scrim, opacity: 0.6 },
-  overlay: { flex: 1, gap: 10, paddingHorizontal: spacing.md, paddingTop: 10 },
+  overlay: { flex: 1, gap: 10, paddingHorizontal: spacing.md, paddingVertical: 10 },
+  notices: { alignItems: "center", gap: spacing.xxs },
   spacer: { flex: 1 },
 }))

@@ -24,7 +24,8 @@ export function CaptionCard({ conversation, minHeight }: CaptionCardProps) {
   const { t } = useTranslation()
   const maxHeight = useWindowDimensions().height * MAX_WINDOW_SHARE
   const { client, reportReply } = useLiveSession()
-  const { statusText, userCaption, clientTurn, isFirstTurn } = useCaptions(conversation)
+  const { statusText, userCaption, clientTurn, isFirstTurn, isReplyFinished } =
+    useCaptions(conversation)
   const cueText = clientTurn && getCueText(clientTurn)
   const hasPicker = conversation.isOpenMic && conversation.phase !== "ended"
 
@@ -38,7 +39,9 @@ export function CaptionCard({ conversation, minHeight }: CaptionCardProps) {
         <View>
           <View style={styles.statusRow}>
             <Text variant="small" weight="semibold" color="accent" style={styles.status}>
-              {statusText}
+              {isReplyFinished
+                ? t("liveSession.spoken.afterReply", { status: statusText, name: client.name })
+                : statusText}
             </Text>
             {clientTurn && (
               <ReportButton style={styles.reportButton} onPress={() => reportReply(clientTurn)} />

@@ -52,7 +52,7 @@ interface LabelledButtonProps extends ComponentProps<typeof IconButton> {
 
 function LabelledButton({ isEmphasised = false, ...buttonProps }: LabelledButtonProps) {
   return (
-    <View style={styles.column}>
+    <View style={[styles.column, isEmphasised && styles.wideColumn]}>
       <View style={styles.buttonArea}>
         <IconButton {...buttonProps} />
       </View>
@@ -73,5 +73,6 @@ function LabelledButton({ isEmphasised = false, ...buttonProps }: LabelledButton
 const styles = StyleSheet.create({
   root: { width: "100%", maxWidth: 330, flexDirection: "row", alignSelf: "center" },
   column: { flex: 1, alignItems: "center", gap: 2 },
+  wideColumn: { flex: 1.3 },
   buttonArea: { flexGrow: 1, justifyContent: "center" },
 })
