@@ -23,6 +23,7 @@ REFLECTION_SAMPLE_MULTIPLIER = 2
 PREFIX_PROBABILITY = 0.4
 SUFFIX_PROBABILITY = 0.25
 NOISE_PROBABILITY = 0.3
+MISSPELLING_PROBABILITY = 0.1
 MAXIMUM_NOISE_LENGTH = 4
 REFLECTION_TAGS = (SkillTag.PARAPHRASE, SkillTag.EMPATHIC_REFLECTION, SkillTag.SUMMARY)
 INTENT_BY_SKILL: dict[tuple[SkillTag, str], str] = {
@@ -60,7 +61,8 @@ def expand_template(template: str, generator: random.Random) -> str:
 
 def _add_noise(sentence: str, generator: random.Random) -> str:
     """Insert or append a few words of a reflection, as a real question has words of its own."""
-    words = sentence.split()
+    is_misspelt = generator.random() < MISSPELLING_PROBABILITY
+    words = (sentence.replace("you're", "your") if is_misspelt else sentence).split()
     for position in (len(words), generator.randrange(len(words) + 1)):
         if generator.random() < NOISE_PROBABILITY:
             noise_words = generator.choice(_load_skill_examples()["reflection"]).split()

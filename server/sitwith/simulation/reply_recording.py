@@ -71,7 +71,12 @@ def _append_distinct(items: tuple[str, ...], new_items: Iterable[str]) -> tuple[
 def _select_theme(case: Case, state: ClientState, entry: Entry) -> str:
     """An entry that belongs to no theme leads into the theme whose cues the exchange holds."""
     text = " ".join((*state.recent_user_texts[-1:], entry.root.utterance.text))
-    return entry.theme_id or build_case_index(case).select_theme(text, state.theme_id, 2)
+    is_about_life = entry.kind is EntryKind.PERSON_ANSWER or entry.intent_id in case.facts
+    margin = 1 if is_about_life or entry.kind is EntryKind.SCENE else 2
+    theme_id = build_case_index(case).select_theme(text, state.theme_id, margin)
+    theme = case.themes[theme_id]
+    is_open = state.is_unlocked(theme.disclosures[0].level) and not theme.follows_risk_disclosure
+    return entry.theme_id or (theme_id if is_open else state.theme_id)
 
 
 def _record_depth(state: ClientState, entry: Entry) -> ClientState:

@@ -18,7 +18,12 @@ from sitwith.turn_analysis.intents.taxonomy import IntentGroup, load_intents
 MINIMUM_ANSWER_SCORE = 0.45
 MINIMUM_INTENT_CONFIDENCE = 0.25
 FALLBACK_INTENT_WEIGHT = 0.6
-UNEXPECTED_INTENT_WEIGHT = 0.35
+TASK_INTENTS = ("experiment", "record_keeping")
+MINIMUM_TASK_CONFIDENCE = 0.8
+BEST_INTENT_BONUS = 0.1
+RUNNER_UP_WEIGHT = 0.85
+DIGRESSION_THEME_WEIGHT = 0.6
+DIGRESSION_ELABORATION_WEIGHT = 0.7
 QUESTION_OVERLAP_WEIGHT = 0.45
 TURN_OVERLAP_WEIGHT = 0.15
 # An entry that shares only words with the question needs about two rare ones.
@@ -84,21 +89,21 @@ def _is_available(context: PlanningContext, entry: Entry) -> bool:
 def _weigh_intents(context: PlanningContext, question: Question) -> dict[str, float]:
     # A fact stands in for another intent only if its subject has just been mentioned.
     cued_ids = find_cued_intents(f"{context.state.previous_client_text or ''} {question.text}")
+    # A proposed task mentions sleep, mood or friends without asking about them.
+    for intent, confidence in question.matches:
+        if intent.id in TASK_INTENTS and confidence >= MINIMUM_TASK_CONFIDENCE:
+            return {intent.id: confidence + BEST_INTENT_BONUS}
     weights: dict[str, float] = {}
     for intent, confidence in question.matches:
         if confidence < MINIMUM_INTENT_CONFIDENCE or intent.group is IntentGroup.RISK:
             continue
-        weight = confidence * (1 if context.is_expected(intent) else UNEXPECTED_INTENT_WEIGHT)
-        weights[intent.id] = max(weights.get(intent.id, 0), weight)
-        for fallback in (load_intents()[key] for key in intent.fallbacks):
-            if (
-                fallback.group is not IntentGroup.FACT
-                or not fallback.cues
-                or fallback.id in cued_ids
-            ):
-                weights[fallback.id] = max(
-                    weights.get(fallback.id, 0), weight * FALLBACK_INTENT_WEIGHT
-                )
+        weights[intent.id] = max(weights.get(intent.id, 0), confidence * RUNNER_UP_WEIGHT)
+        for key in intent.fallbacks:
+            if key in cued_ids or load_intents()[key].group is not IntentGroup.FACT:
+                weights[key] = max(weights.get(key, 0), confidence * FALLBACK_INTENT_WEIGHT)
+    # The best intent is likelier to be right than its margin suggests, since some intent applies.
+    if (best_id := question.matches[0].intent.id) in weights:
+        weights[best_id] = question.matches[0].confidence + BEST_INTENT_BONUS
     return weights
 
 
@@ -111,7 +116,7 @@ def _score_intent_answers(
             yield ScoredEntry(score, entry)
             if entry.utterance.elaboration:
                 elaboration = context.get_entry(entry.utterance.elaboration)
-                is_current = entry is context.current_entry
+                is_current = elaboration is context.current_elaboration
                 weight = REPEATED_ANSWER_WEIGHT if is_current else OLD_ANSWER_WEIGHT
                 yield ScoredEntry(score * weight, elaboration)
 
@@ -121,11 +126,17 @@ def _weigh_subject(context: PlanningContext, question: Question, entry: Entry) -
         case EntryKind.PERSON_ANSWER:
             return 1.15 if entry.person_name == question.person_name else 0
         case EntryKind.THEME_ANSWER:
-            return 1.0 if entry.theme_id == question.theme_id else 0.2
+            if entry.theme_id != question.theme_id:
+                return 0.4
+            return DIGRESSION_THEME_WEIGHT if _is_about_digression(context, question) else 1.0
         case EntryKind.GENERAL_ANSWER:
             return 0.95
         case _:
             return 0
+
+
+def _is_about_digression(context: PlanningContext, question: Question) -> bool:
+    return context.is_digressing and not context.index.count_theme_cues(question.text)
 
 
 def _score_follow_ups(
@@ -150,19 +161,23 @@ def _score_follow_ups(
 def _score_elaboration(
     context: PlanningContext, question: Question, intent_weights: dict[str, float]
 ) -> Iterator[ScoredEntry]:
-    entry = context.current_entry
-    if not (entry and entry.utterance.elaboration) or question.theme_id != context.state.theme_id:
+    entry, elaboration = context.current_entry, context.current_elaboration
+    if not (entry and elaboration) or question.theme_id != context.state.theme_id:
         return
     score = max(
         weight * intent_weights.get(intent_id, 0)
         for intent_id, weight in ELABORATION_WEIGHTS.items()
     )
+    intent, confidence = question.matches[0]
+    if intent.group is IntentGroup.PROBE and _is_about_digression(context, question):
+        is_quoted = context.index.measure_overlap(context.text, entry.utterance.text) > 0
+        score = max(score, confidence * DIGRESSION_ELABORATION_WEIGHT * is_quoted)
     # A disclosure has follow-ups for a question that quotes it. An answer has only this.
     overlap = context.index.measure_overlap(question.text, entry.utterance.text)
     quotation_bonus = (
         0 if entry.utterance is entry.disclosure else QUESTION_OVERLAP_WEIGHT * overlap
     )
-    yield ScoredEntry(score + quotation_bonus, context.get_entry(entry.utterance.elaboration))
+    yield ScoredEntry(score + quotation_bonus, elaboration)
 
 
 def _score_theme_opening(

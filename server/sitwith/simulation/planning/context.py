@@ -6,13 +6,14 @@ from functools import cached_property
 
 from sitwith.clients.case_schema import Case
 from sitwith.clients.utterance_schema import Disclosure, Utterance
-from sitwith.core.enums import SkillErrorCode
+from sitwith.core.enums import FocusSkill, SkillErrorCode
 from sitwith.simulation.case_entries import Entry, EntryKind
 from sitwith.simulation.case_index import CaseIndex, build_case_index
 from sitwith.simulation.client_state import ClientState, RiskState
-from sitwith.turn_analysis.intents.taxonomy import Intent
+from sitwith.turn_analysis.intents.taxonomy import Intent, IntentGroup, load_intents
 from sitwith.turn_analysis.schemas import TurnAnalysis
 
+OPENING_TURN_COUNT = 5
 INTRODUCTION_PATTERN = "i['’]?m|i am|name is|name['’]?s|call me"
 
 
@@ -37,7 +38,15 @@ class PlanningContext:
 
     @cached_property
     def spoken_ids(self) -> frozenset[str]:
-        return frozenset(self.state.spoken_utterance_ids)
+        """What cannot be said again. The client's first words expire if they were passed over."""
+        first_disclosure = next(iter(self.case.themes.values())).disclosures[0]
+        starts_midway = self.state.focus_skill not in (None, FocusSkill.OPENING)
+        expired_ids = [first_disclosure.id] if starts_midway or not self.is_opening else []
+        return frozenset((*self.state.spoken_utterance_ids, *expired_ids))
+
+    @property
+    def is_opening(self) -> bool:
+        return self.state.client_turn_count < OPENING_TURN_COUNT
 
     @cached_property
     def recent_entries(self) -> list[Entry]:
@@ -49,9 +58,35 @@ class PlanningContext:
     def current_entry(self) -> Entry | None:
         return self.recent_entries[0] if self.recent_entries else None
 
+    @cached_property
+    def current_elaboration(self) -> Entry | None:
+        """The elaboration of the client's very last words. Any later, it makes no sense."""
+        entry = self.current_entry
+        if (
+            entry
+            and entry.utterance.elaboration
+            and entry.id == self.state.spoken_utterance_ids[-1]
+        ):
+            return self.get_entry(entry.utterance.elaboration)
+        return None
+
+    @cached_property
+    def is_digressing(self) -> bool:
+        """Whether the client last spoke of a fact or a person outside the current theme."""
+        root = self.current_entry.root if self.current_entry else None
+        if root is None or root.theme_id or root.intent_id is None:
+            return False
+        is_about_life = load_intents()[root.intent_id].group in (
+            IntentGroup.FACT,
+            IntentGroup.PERSON,
+        )
+        return is_about_life and self.state.theme_id not in self.index.count_theme_cues(
+            root.utterance.text
+        )
+
     @property
     def has_story_begun(self) -> bool:
-        return self.state.last_disclosure_id is not None
+        return self.state.last_disclosure_id is not None or not self.is_opening
 
     def has_error(self, code: SkillErrorCode) -> bool:
         return code in self.analysis.skill_error_codes
@@ -74,7 +109,9 @@ class PlanningContext:
         return self.is_pending(entry) and self.is_unlocked(entry)
 
     def is_expected(self, intent: Intent) -> bool:
-        """Return whether the exercise that `intent` continues, if there is one, has begun."""
+        """Return whether `intent` suits this stage of the session and of any exercise."""
+        if intent.is_opening:
+            return self.is_opening
         entries = (entry for key in intent.follows for entry in self.index.get_answers(key))
         return not intent.follows or any(entry.id in self.spoken_ids for entry in entries)
 

@@ -42,24 +42,24 @@ def select_elaboration(context: PlanningContext) -> Entry | None:
 
 
 def changes_subject(context: PlanningContext, entry: Entry | None) -> bool:
-    """Return whether `entry` opens a theme that neither speaker has led up to."""
-    if entry is None or entry.theme_id in (None, context.state.theme_id):
+    """Return whether `entry` turns to a theme that neither speaker has led up to."""
+    if entry is None or entry.theme_id is None or not context.has_story_begun:
         return False
-    return context.has_story_begun and entry.theme_id not in context.index.count_theme_cues(
-        context.text
-    )
+    if context.current_entry and context.current_entry.theme_id == entry.theme_id:
+        return False
+    return entry.theme_id not in context.index.count_theme_cues(context.text)
 
 
 def _list_local_candidates(context: PlanningContext) -> Iterator[tuple[Entry, float]]:
     """An elaboration makes sense only straight after its utterance. A follow-up stands alone."""
     entry = context.current_entry
-    if entry and entry.utterance.elaboration:
+    if entry and context.current_elaboration:
         # A client who is ready for the core belief presses on towards it.
         is_pressing_on = entry.kind is EntryKind.DISCLOSURE and (
             context.state.trust_level >= PRESSING_ON_TRUST
         )
         prior = DEFERRED_ELABORATION_PRIOR if is_pressing_on else ELABORATION_PRIOR
-        yield context.get_entry(entry.utterance.elaboration), prior
+        yield context.current_elaboration, prior
     follow_ups = entry.disclosure.follow_ups if entry and entry.disclosure else {}
     for intent_id in VOLUNTEERED_FOLLOW_UPS:
         if intent_id in follow_ups:

@@ -6,18 +6,20 @@ from sitwith.simulation.planning.context import PlanningContext
 from sitwith.simulation.planning.draft import ReplyDraft
 from sitwith.simulation.planning.sentence_intents import find_questions, find_remarks
 from sitwith.turn_analysis.enums import EndingElement
+from sitwith.turn_analysis.normalization import stem_words, tokenize
 
 
 def draft_ending_reply(context: PlanningContext) -> ReplyDraft | None:
-    if not context.analysis.has_tag(SkillTag.ENDING):
+    was_ending = context.previous_state.is_ending
+    is_parting = was_ending and "thank" in stem_words(tokenize(context.text))
+    if not (context.analysis.has_tag(SkillTag.ENDING) or is_parting):
         return None
-    if any(question.intent_id not in (None, "proposal") for question in find_questions(context)):
+    if any(question.intent_id != "proposal" for question in find_questions(context)):
         return None
-    elements = context.analysis.ending_elements
-    if EndingElement.GOODBYE in elements:
+    if is_parting or EndingElement.GOODBYE in context.analysis.ending_elements:
         return ReplyDraft(ReactionKind.GOODBYE)
     mentions_next_session = any(intent.id == "next_session" for intent in find_remarks(context))
     answer = context.find_answer("next_session") if mentions_next_session else None
-    if context.previous_state.is_ending:
+    if was_ending:
         return ReplyDraft(answer=answer) if answer else ReplyDraft(ReactionKind.GOODBYE)
     return ReplyDraft(ReactionKind.TIME_SIGNAL, answer=answer)

@@ -13,6 +13,7 @@ from sitwith.turn_analysis.enums import QuestionForm
 from sitwith.turn_analysis.intents.question_form import is_yes_no_question, split_options
 from sitwith.turn_analysis.intents.taxonomy import IntentGroup
 
+PROPOSAL_INTENTS = ("proposal", "experiment", "record_keeping", "next_session", "grounding")
 OPTION_MARGIN = 0.2
 OPTION_NAMES = ("the first one", "the second one")
 
@@ -20,7 +21,10 @@ OPTION_NAMES = ("the first one", "the second one")
 def draft_reply_by_form(context: PlanningContext, question: Question) -> ReplyDraft:
     if question.intent_id in ("elaboration", "clarification", "presenting_issue"):
         return ReplyDraft(disclosure=select_elaboration(context) or select_continuation(context))
-    if question.intent_id == "proposal" or context.analysis.question_form is QuestionForm.PROPOSAL:
+    has_proposal_form = context.analysis.question_form is QuestionForm.PROPOSAL
+    if question.intent_id in PROPOSAL_INTENTS or (
+        has_proposal_form and is_yes_no_question(question.text)
+    ):
         is_guarded = context.state.is_guarded and context.has_story_begun
         return ReplyDraft(ReactionKind.HESITATION if is_guarded else ReactionKind.CONSENT)
     if question.intent_id and question.matches[0].intent.group is IntentGroup.FACT:

@@ -21,7 +21,7 @@ REACTION_BY_FAULT = {
     SkillErrorCode.DEFENSIVE_RESPONSE: ReactionKind.DEFENSIVENESS,
 }
 # Turn analysis has already found advice, so its kind needs less evidence than other intents.
-MINIMUM_ADVICE_CONFIDENCE = 0.15
+MINIMUM_ADVICE_CONFIDENCE = 0.25
 # A longer turn usually explains the term that it uses.
 MAXIMUM_UNEXPLAINED_JARGON_WORD_COUNT = 22
 ADVICE_REQUESTS = ("should i", "do i do", "advice", "would you do", "help me with", "can i do")
@@ -72,4 +72,5 @@ def _draft_advice_reply(context: PlanningContext) -> ReplyDraft | None:
         if is_advice and (entry := context.find_answer(intent.id)):
             return ReplyDraft(answer=entry)
     is_task = any(intent.accepts_statements for intent in find_remarks(context))
-    return None if is_task else ReplyDraft(ReactionKind.ADVICE)
+    is_corroborated = context.has_error(SkillErrorCode.PREMATURE_ADVICE)
+    return ReplyDraft(ReactionKind.ADVICE) if is_corroborated and not is_task else None

@@ -28,9 +28,9 @@ REPLY_RULES = (
     draft_non_counselling_reply,
     draft_fault_reply,
     draft_risk_reply,
-    draft_rupture_reply,
     draft_scene_reply,
     draft_ending_reply,
+    draft_rupture_reply,
     draft_misstep_reply,
     draft_question_reply,
 )

@@ -21,9 +21,13 @@ RESPONSE_INTENTS = frozenset(
 )
 # The form of these questions decides the reply, unless an answer matches very well.
 FORM_INTENTS = frozenset({"check", "proposal", "hypothesis", "reflection"})
-FORM_OVERRIDE_SCORE = 0.95
+FORM_OVERRIDE_SCORE = 0.85
 # The factor for each later question in the same turn.
 EARLIER_QUESTION_WEIGHT = 0.75
+ACKNOWLEDGED_REMARKS = frozenset(
+    {"confidentiality", "session_frame", "sympathy", "counsellor_unsure"}
+)
+SUPPORTIVE_REMARKS = frozenset({"normalising", "praise", "congratulation", "offer_of_help"})
 DOWNWARD_ARROW_INTENTS = frozenset({"self_view"})
 
 
@@ -33,10 +37,12 @@ def draft_question_reply(context: PlanningContext) -> ReplyDraft | None:
         return None
     remarks = find_remarks(context)
     only_invites_response = all(question.intent_id in RESPONSE_INTENTS for question in questions)
-    if only_invites_response and (remark_reply := draft_remark_reply(context, remarks)):
+    observations = [intent for intent in remarks if intent.id not in SUPPORTIVE_REMARKS]
+    if only_invites_response and (remark_reply := draft_remark_reply(context, observations)):
         return remark_reply
 
-    lead_in = find_lead_in(context, remarks)
+    # Before an answer, most remarks need no acknowledgement.
+    lead_in = find_lead_in(context, [item for item in remarks if item.id in ACKNOWLEDGED_REMARKS])
     draft = _draft_answer(context, questions)
     if draft is None and lead_in and questions[0].intent_id in ("check", "proposal"):
         return ReplyDraft(lead_in=lead_in)

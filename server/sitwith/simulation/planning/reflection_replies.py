@@ -13,12 +13,18 @@ from sitwith.simulation.planning.continuation import (
 from sitwith.simulation.planning.draft import ReplyDraft
 from sitwith.simulation.state_update import ACCURATE_REFLECTION, PARTLY_ACCURATE_REFLECTION
 from sitwith.turn_analysis.emotions import match_emotions
-from sitwith.turn_analysis.enums import EmotionMatch, ReflectionDepth
+from sitwith.turn_analysis.enums import EmotionFamily, EmotionMatch, ReflectionDepth
 from sitwith.turn_analysis.normalization import stem_word, stem_words, tokenize
 from sitwith.turn_analysis.overlap import count_links
 
 # Emotion words with these endings can be said back on their own: "Exhausting. Yes."
 ECHOED_SUFFIXES = ("ed", "ing", "ful", "less", "ous", "ly", "alone", "sad", "numb", "stuck", "ty")
+ENDURING_FAMILIES = (
+    EmotionFamily.PRIDE,
+    EmotionFamily.LOVE,
+    EmotionFamily.HOPE,
+    EmotionFamily.GRIEF,
+)
 REFLECTION_TAGS = (SkillTag.PARAPHRASE, SkillTag.EMPATHIC_REFLECTION)
 MINIMUM_SUMMARY_WORD_COUNT = 28
 MINIMUM_CONFIRMATION_LINK_COUNT = 2
@@ -29,6 +35,11 @@ def draft_reflection_reply(context: PlanningContext) -> ReplyDraft:
         return correction
     if _follows_core_belief(context) and (elaboration := select_elaboration(context)):
         return ReplyDraft(ReactionKind.PULL_BACK, disclosure=elaboration)
+    if (
+        _select_agreement(context) is ReactionKind.SUMMARY_AGREEMENT
+        and context.analysis.question_text
+    ):
+        return ReplyDraft(ReactionKind.SUMMARY_AGREEMENT)
     disclosure = select_continuation(context)
     if changes_subject(context, disclosure):
         return ReplyDraft(ReactionKind.THEME_CHANGE, disclosure=disclosure)
@@ -46,16 +57,20 @@ def draft_reflection_reply(context: PlanningContext) -> ReplyDraft:
 def draft_correction(context: PlanningContext) -> ReplyDraft | None:
     """Correct a wrongly named feeling: "Not angry, exactly. More frightened." """
     analysis = context.analysis
-    disclosure = context.index.get_disclosure(context.state.last_disclosure_id)
+    disclosure = context.current_entry.disclosure if context.current_entry else None
     is_claim = context.has_error(SkillErrorCode.INACCURATE_REFLECTION) or (
         analysis.question_intent == "hypothesis"
     )
     if disclosure is None or not is_claim or analysis.emotion_match is not EmotionMatch.WRONG:
         return None
+    # "You miss her" and "You take pride in it" are not guesses at how the client feels now.
+    named_word = analysis.emotions[0].word
+    if not named_word.isalpha() or analysis.emotions[0].family in ENDURING_FAMILIES:
+        return None
     return ReplyDraft(
         ReactionKind.EMOTION_CORRECTED,
         disclosure=select_elaboration(context),
-        placeholders={"named": analysis.emotions[0].word, "feeling": disclosure.emotions[0]},
+        placeholders={"named": named_word, "feeling": disclosure.emotions[0]},
     )
 
 
@@ -71,11 +86,11 @@ def _find_confirmation(context: PlanningContext, entry: Entry | None) -> Utteran
 
 
 def _goes_straight_on(context: PlanningContext, entry: Entry | None) -> bool:
-    """People do not say yes to every reflection. Every other time they only enlarge on it."""
+    """People do not say yes to every reflection. Two times in three they only enlarge on it."""
     analysis = context.analysis
     is_plain_reflection = analysis.skill_tag in REFLECTION_TAGS and not analysis.question_text
     is_elaboration = entry is not None and entry.kind is EntryKind.ELABORATION
-    return is_plain_reflection and is_elaboration and context.state.client_turn_count % 2 == 0
+    return is_plain_reflection and is_elaboration and context.state.client_turn_count % 3 != 1
 
 
 def _follows_core_belief(context: PlanningContext) -> bool:

@@ -5,6 +5,7 @@ from sitwith.simulation.case_entries import Entry, EntryKind
 from sitwith.simulation.client_state import RiskState
 from sitwith.simulation.planning.context import PlanningContext
 from sitwith.simulation.planning.draft import ReplyDraft
+from sitwith.turn_analysis.cues import Cue, has_cue
 from sitwith.turn_analysis.enums import RiskQuestionKind
 from sitwith.turn_analysis.intents.classifier import MINIMUM_CONFIDENCE, rank_intents
 from sitwith.turn_analysis.intents.taxonomy import IntentGroup, load_intents
@@ -12,6 +13,7 @@ from sitwith.turn_analysis.intents.taxonomy import IntentGroup, load_intents
 EVASIVE_KINDS = (RiskQuestionKind.VAGUE, RiskQuestionKind.LEADING)
 # These answers do not presuppose thoughts of suicide.
 INDEPENDENT_INTENTS = ("risk_self_harm", "risk_to_others", "risk_from_others")
+CLEAR_INTENT_CONFIDENCE = 0.9
 SUICIDE_CUE_CONFIDENCE = 0.2
 # What an everyday probe asks while risk is under discussion.
 RISK_INTENT_BY_PROBE = {
@@ -46,6 +48,8 @@ def _identify_risk_intent(context: PlanningContext) -> str | None:
     analysis = context.analysis
     text = analysis.question_text or context.text
     matches = rank_intents(text)
+    if _has_another_intent(context, text):
+        return None
     if analysis.risk_question_kind in (RiskQuestionKind.DIRECT, *EVASIVE_KINDS):
         confidences = {intent.id: confidence for intent, confidence in matches}
         names_suicide = confidences.get("risk_suicide", 0) >= SUICIDE_CUE_CONFIDENCE
@@ -61,6 +65,14 @@ def _identify_risk_intent(context: PlanningContext) -> str | None:
     if intent.group is IntentGroup.RISK:
         return intent.id
     return RISK_INTENT_BY_PROBE.get(intent.id) if _is_risk_under_discussion(context) else None
+
+
+def _has_another_intent(context: PlanningContext, text: str) -> bool:
+    """Return whether `text` has no word of risk, and clearly asks something else."""
+    intent, confidence = rank_intents(text)[0]
+    is_clear = confidence >= CLEAR_INTENT_CONFIDENCE and intent.group is IntentGroup.TECHNIQUE
+    mentions_risk = has_cue(context.text, Cue.RISK, Cue.SAFETY, Cue.CRISIS_SUPPORT)
+    return is_clear and not mentions_risk and not _is_risk_under_discussion(context)
 
 
 def _is_risk_under_discussion(context: PlanningContext) -> bool:

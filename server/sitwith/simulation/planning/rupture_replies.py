@@ -1,15 +1,33 @@
 """Replies while the relationship is ruptured, and at each step of its repair."""
 
+from dataclasses import replace
+
 from sitwith.clients.reaction_kind import ReactionKind
 from sitwith.clients.utterance_schema import Disclosure
 from sitwith.simulation.case_entries import Entry
 from sitwith.simulation.client_state import RuptureState
 from sitwith.simulation.planning.context import PlanningContext
-from sitwith.simulation.planning.continuation import select_continuation, select_elaboration
+from sitwith.simulation.planning.continuation import select_elaboration
 from sitwith.simulation.planning.draft import ReplyDraft
 from sitwith.simulation.planning.misstep_replies import draft_misstep_reply
 from sitwith.simulation.planning.question_replies import draft_question_reply
+from sitwith.simulation.planning.sentence_intents import find_questions
 from sitwith.turn_analysis.enums import RepairQuality
+
+REPAIR_INTENTS = frozenset(
+    {
+        None,
+        "check",
+        "proposal",
+        "hypothesis",
+        "reflection",
+        "feeling",
+        "aftermath",
+        "between_us",
+        "present_awareness",
+        "notice_quiet",
+    }
+)
 
 
 def draft_rupture_reply(context: PlanningContext) -> ReplyDraft | None:
@@ -23,15 +41,20 @@ def draft_rupture_reply(context: PlanningContext) -> ReplyDraft | None:
         case RuptureState.ACKNOWLEDGED if has_changed:
             if entry := _find_scene_entry(context, scene.after_naming):
                 return ReplyDraft(disclosure=entry)
-            return ReplyDraft(ReactionKind.RUPTURE_ACKNOWLEDGED)
+            return _add_answer(context, ReactionKind.RUPTURE_ACKNOWLEDGED)
         case RuptureState.REPAIRED if has_changed:
             if entry := _find_scene_entry(context, scene.after_repair):
                 return ReplyDraft(disclosure=entry)
-            return ReplyDraft(
-                ReactionKind.RUPTURE_REPAIRED, disclosure=select_continuation(context)
-            )
+            return _add_answer(context, ReactionKind.RUPTURE_REPAIRED)
         case _:
             return None
+
+
+def _add_answer(context: PlanningContext, reaction_kind: ReactionKind) -> ReplyDraft:
+    """Answer the turn's question too, unless it only asks about the rupture."""
+    moves_on = any(item.intent_id not in REPAIR_INTENTS for item in find_questions(context))
+    draft = draft_question_reply(context) if moves_on else None
+    return replace(draft or ReplyDraft(), reaction_kind=reaction_kind, lead_in=None)
 
 
 def _draft_unrepaired_reply(context: PlanningContext) -> ReplyDraft:

@@ -11,7 +11,8 @@ from sitwith.turn_analysis.intents.taxonomy import Intent, IntentGroup
 from sitwith.turn_analysis.normalization import normalize_text, stem_words, tokenize
 from sitwith.turn_analysis.schemas import SentenceAnalysis
 
-MINIMUM_REMARK_CONFIDENCE = 0.55
+MINIMUM_REMARK_CONFIDENCE = 0.62
+UNEXPECTED_WEIGHT = 0.45
 # Only the end of a very long turn is answered.
 MAXIMUM_SENTENCE_COUNT = 8
 SUBJECT_CHANGE_PATTERN = re.compile(
@@ -62,13 +63,14 @@ def find_remarks(context: PlanningContext) -> list[Intent]:
 
 
 def _is_question(sentence: SentenceAnalysis) -> bool:
-    if sentence.is_question or is_indirect_question(sentence.text):
+    if sentence.is_question or sentence.text.endswith("?") or is_indirect_question(sentence.text):
         return True
     # "I wonder whether that is familiar" asks something. "I wonder whether you are sad" reflects.
     intent, confidence = rank_intents(sentence.text)[0]
     asks_something = intent.group not in (IntentGroup.FORM, IntentGroup.REMARK)
     is_wondering = "wonder" in stem_words(tokenize(sentence.text))
-    return is_wondering and asks_something and confidence >= MINIMUM_CONFIDENCE
+    is_request = intent.id == "presenting_issue" or (is_wondering and asks_something)
+    return is_request and confidence >= MINIMUM_REMARK_CONFIDENCE
 
 
 def _rank_intents(context: PlanningContext, text: str) -> tuple[IntentMatch, ...]:
@@ -76,14 +78,20 @@ def _rank_intents(context: PlanningContext, text: str) -> tuple[IntentMatch, ...
     for name, person in context.case.people.items():
         if person.introduction:
             text = re.sub(rf"\b{re.escape(name)}\b", "him", text, flags=re.IGNORECASE)
-    return rank_intents(text)
+    matches = (
+        IntentMatch(intent, confidence * (1 if context.is_expected(intent) else UNEXPECTED_WEIGHT))
+        for intent, confidence in rank_intents(text)
+    )
+    return tuple(sorted(matches, key=lambda match: -match.confidence))
 
 
 def _select_theme(context: PlanningContext, question_text: str) -> str:
     """One cue in the question changes the theme. Elsewhere in the turn it takes two."""
     names_subject = SUBJECT_CHANGE_PATTERN.search(normalize_text(context.text)) is not None
-    margin = 1 if names_subject else 2
+    margin = 1 if names_subject or context.is_digressing else 2
     turn_theme_id = context.index.select_theme(context.text, context.state.theme_id, margin)
+    # "Why haven't you told him?" is about the theme that this person belongs to.
+    question_text = f"{question_text} {_resolve_person(context, question_text) or ''}"
     theme_id = context.index.select_theme(question_text, turn_theme_id, 1)
     # A cue that the client has just used is a quotation, not a change of subject.
     quoted_cue_counts = context.index.count_theme_cues(context.state.previous_client_text or "")

@@ -3,8 +3,12 @@
 from sitwith.clients.reaction_kind import ReactionKind
 from sitwith.clients.utterance_schema import Utterance
 from sitwith.core.enums import SkillTag
+from sitwith.simulation.case_entries import Entry
 from sitwith.simulation.planning.context import PlanningContext
-from sitwith.simulation.planning.continuation import select_continuation, select_elaboration
+from sitwith.simulation.planning.continuation import (
+    changes_subject,
+    select_continuation,
+)
 from sitwith.simulation.planning.draft import ReplyDraft
 from sitwith.simulation.planning.reflection_replies import draft_reflection_reply
 from sitwith.simulation.planning.sentence_intents import find_remarks
@@ -32,7 +36,7 @@ def draft_statement_reply(context: PlanningContext) -> ReplyDraft:
     if analysis.skill_tag is SkillTag.SILENCE:
         return _draft_silence_reply(context)
     if analysis.skill_tag is SkillTag.MINIMAL_ENCOURAGER:
-        return ReplyDraft(disclosure=select_elaboration(context) or select_continuation(context))
+        return ReplyDraft(disclosure=select_continuation(context))
     if analysis.is_repeated_phrase:
         return ReplyDraft(ReactionKind.STOCK_PHRASE)
     remarks = find_remarks(context)
@@ -51,6 +55,8 @@ def draft_remark_reply(context: PlanningContext, remarks: list[Intent]) -> Reply
 
 def find_lead_in(context: PlanningContext, remarks: list[Intent]) -> Utterance | None:
     """Return the few words that acknowledge a remark. Confidentiality takes precedence."""
+    is_apology = context.analysis.skill_tag is SkillTag.RUPTURE_REPAIR
+    remarks = [intent for intent in remarks if not (is_apology and intent.id == "sympathy")]
     intents = sorted(remarks, key=lambda intent: intent.id != "confidentiality")
     entries = (context.find_answer(intent.id) for intent in intents if intent.is_lead_in)
     return next((entry.utterance for entry in entries if entry), None)
@@ -62,8 +68,8 @@ def _draft_reply_by_tag(context: PlanningContext, remarks: list[Intent]) -> Repl
     lead_in = find_lead_in(context, remarks)
     if lead_in and any(intent.id in CONTRACTING_INTENTS for intent in remarks):
         return ReplyDraft(lead_in=lead_in)
-    if lead_in and not is_reflection:
-        return ReplyDraft(lead_in=lead_in, disclosure=select_continuation(context))
+    if lead_in and (not is_reflection or len(remarks) == len(analysis.sentences)):
+        return ReplyDraft(lead_in=lead_in, disclosure=_select_related_continuation(context))
     if context.state.client_turn_count == 0 and analysis.has_tag(SkillTag.OPENING):
         return ReplyDraft(ReactionKind.GREETING)
     if is_reflection or analysis.confidence < MINIMUM_TAG_CONFIDENCE:
@@ -73,9 +79,14 @@ def _draft_reply_by_tag(context: PlanningContext, remarks: list[Intent]) -> Repl
     if analysis.skill_tag is SkillTag.TECHNIQUE:
         return ReplyDraft(ReactionKind.CONSENT)
     if reaction_kind := REACTION_BY_TAG.get(analysis.skill_tag):
-        disclosure = select_elaboration(context) or select_continuation(context)
-        return ReplyDraft(reaction_kind, disclosure=disclosure)
+        return ReplyDraft(reaction_kind, disclosure=_select_related_continuation(context))
     return draft_reflection_reply(context)
+
+
+def _select_related_continuation(context: PlanningContext) -> Entry | None:
+    """A reaction that can stand alone is better alone than before a change of subject."""
+    entry = select_continuation(context)
+    return None if changes_subject(context, entry) else entry
 
 
 def _draft_silence_reply(context: PlanningContext) -> ReplyDraft:

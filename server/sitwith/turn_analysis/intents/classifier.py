@@ -21,6 +21,9 @@ MINIMUM_CONFIDENCE = 0.5
 MARGIN_RANGE = (-1.0, 0.1)
 # A fact's cue names its subject, which is evidence beyond the wording.
 CUED_FACT_BONUS = 0.1
+# A missing cue rules out an intent of these groups, and only counts against any other.
+CUE_REQUIRED_GROUPS = (IntentGroup.FACT, IntentGroup.REMARK, IntentGroup.ADVICE, IntentGroup.RISK)
+MISSING_CUE_PENALTY = 0.25
 
 
 class IntentMatch(NamedTuple):
@@ -30,7 +33,8 @@ class IntentMatch(NamedTuple):
 
 class _Model(NamedTuple):
     intents: tuple[Intent, ...]
-    fact_indices: Mapping[str, int]
+    intent_indices: Mapping[str, int]
+    missing_cue_adjustments: NDArray[np.float64]
     feature_indices: Mapping[str, int]
     # One row per feature and one column per intent.
     coefficients: NDArray[np.int8]
@@ -47,24 +51,22 @@ def classify_intent(sentence: str) -> str | None:
 def rank_intents(sentence: str, group: IntentGroup | None = None) -> tuple[IntentMatch, ...]:
     """Return the likeliest intents, best first.
 
-    Without `group`, an intent that has cues is ranked only if `sentence` holds one of them.
-    With it, the caller has other evidence for that group, and all its intents are ranked.
+    With `group`, the caller has other evidence for that group: only its intents are ranked, and
+    they need no cue.
     """
     model = _load_model()
     margins = _compute_margins(model, sentence)
-    cued_ids = find_cued_intents(sentence)
-    for intent_id in cued_ids & model.fact_indices.keys():
-        margins[model.fact_indices[intent_id]] += CUED_FACT_BONUS
-    matches: list[IntentMatch] = []
-    for index in np.argsort(-margins):
-        intent = model.intents[index]
-        is_cued = not intent.cues or intent.id in cued_ids
-        if intent.group is group if group else is_cued:
-            confidence = float(np.interp(margins[index], MARGIN_RANGE, (0, 1)))
-            matches.append(IntentMatch(intent, confidence))
-        if len(matches) == RANKED_INTENT_COUNT:
-            break
-    return tuple(matches)
+    if group:
+        margins[[intent.group is not group for intent in model.intents]] = -np.inf
+    else:
+        cue_adjustments = model.missing_cue_adjustments.copy()
+        for intent in map(load_intents().__getitem__, find_cued_intents(sentence)):
+            bonus = CUED_FACT_BONUS if intent.group is IntentGroup.FACT else 0
+            cue_adjustments[model.intent_indices[intent.id]] = bonus
+        margins += cue_adjustments
+    indices = np.argsort(-margins)[:RANKED_INTENT_COUNT]
+    confidences = np.interp(margins[indices], MARGIN_RANGE, (0, 1)).tolist()
+    return tuple(map(IntentMatch, (model.intents[index] for index in indices), confidences))
 
 
 def find_cued_intents(text: str) -> set[str]:
@@ -78,6 +80,12 @@ def _compute_margins(model: _Model, sentence: str) -> NDArray[np.float32]:
     return np.asarray(totals * compute_feature_value(len(features)) + model.intercepts)
 
 
+def _get_missing_cue_adjustment(intent: Intent) -> float:
+    if not intent.cues:
+        return 0.0
+    return -np.inf if intent.group in CUE_REQUIRED_GROUPS else -MISSING_CUE_PENALTY
+
+
 @cache
 def _load_model() -> _Model:
     with np.load(MODEL_PATH) as arrays:
@@ -85,11 +93,8 @@ def _load_model() -> _Model:
         features = arrays["features"].tolist()
         return _Model(
             intents=intents,
-            fact_indices={
-                item.id: index
-                for index, item in enumerate(intents)
-                if item.group is IntentGroup.FACT
-            },
+            intent_indices={intent.id: index for index, intent in enumerate(intents)},
+            missing_cue_adjustments=np.array(list(map(_get_missing_cue_adjustment, intents))),
             feature_indices={feature: index for index, feature in enumerate(features)},
             coefficients=arrays["coefficients"],
             intercepts=arrays["intercepts"],
@@ -100,6 +105,6 @@ def _load_model() -> _Model:
 def _build_cue_index() -> PhraseIndex:
     return PhraseIndex(
         (intent.id, stem_words(tokenize(cue)))
-        for intent in load_intents().values()
+        for intent in _load_model().intents
         for cue in intent.cues
     )

@@ -14,10 +14,11 @@ REQUEST = (
     r"(?:more|about|a bit|a little|what|how|through|back|everything)"
     r"|say (?:a bit |a little |some )?more|help me (?:to )?understand|give me an example"
     r"|(?:i wonder|wondering|curious|interested|like to (?:hear|know|understand))"
-    r"(?: \w+){0,2}? (?:what|how|where|who|whose|why|about)"
+    r"(?: \w+){0,5}? (?:what|how|where|who|whose|why|about)"
 )
 INDIRECT_QUESTION_PATTERN = re.compile(
-    rf"(?<!\byou )(?<!have to )(?<!need to )\b(?:{REQUEST})\b|\b(?:start|begin) wherever\b"
+    rf"(?<!\byou )(?<!have to )(?<!need to )\b(?:{REQUEST})\b"
+    r"|\b(?:start|begin|say)(?: with)? (?:wherever|whatever|anywhere)\b"
 )
 OPEN_QUESTION_PATTERN = re.compile(
     rf"\b(?:what|how|why|who|whose|which|describe|{REQUEST})\b|\b(?:when|where) {AUXILIARY}\b"

@@ -32,7 +32,7 @@ class Intent(BaseModel):
     description: str
     # Templates with `(a|b)` alternatives and `{placeholders}`.
     examples: tuple[str, ...]
-    # If there are any, a sentence must hold one of these words or phrases to have this intent.
+    # Words and phrases that corroborate the intent. A sentence without one is unlikely to have it.
     cues: tuple[str, ...] = ()
     # Intents whose answers will do when this one has none left.
     fallbacks: tuple[str, ...] = ()
@@ -43,6 +43,8 @@ class Intent(BaseModel):
     is_optional: bool = False
     # Every theme answers it too, like a probe.
     is_thematic: bool = False
+    # It is unlikely after the first few turns.
+    is_opening: bool = False
     accepts_statements: bool = False
     # The answer is a few words that can precede another answer or a disclosure.
     is_lead_in: bool = False

@@ -27,6 +27,7 @@ health: Bad back, blood pressure at the top of normal. No psychiatric history. >
 doctor: I've not seen my GP in four years. Occupational health did the basics. >> We make terrible patients. I'd feel a fool in the waiting room.
 energy: On a job I'm completely sharp. Off it, I can't follow a recipe. >> It's like a phone that only does emergency calls. I'm tired to the bone.
 mood: I wouldn't say low. I'd say level. Very, very level. >> I've screened myself for depression. Borderline, depending how honest I was.
+mood_rating: Mood, four out of ten. Every day, no variation. >> I'd almost prefer the odd two, if it came with the odd seven.
 panic: No panic attacks. I'd almost welcome the excitement. >> I get the odd picture in my head that I didn't ask for. Everyone in the job does.
 crying: I haven't cried in about two years. >> I used to, now and then. It's not restraint. It just doesn't come, and that's a bit eerie.
 exercise: I carry people downstairs for a living. I used to play five-a-side on Thursdays. >> They've stopped texting. I was relieved, which isn't a good sign.

@@ -67,9 +67,12 @@ takeaway: That it might be switched off rather than gone. And that it's home I m
 session_feedback: Less painful than advertised. You didn't tell me to have a bath. I said a couple of things I hadn't planned to. >> I'm reserving judgement. But I don't feel worse.
 view_of_ending: It's six sessions. I'd assumed I'd be counting them down. I'm used to handing over and not hearing what happened. >> I don't do goodbyes, as a rule. We just book clear.
 anything_else: Nothing that'll fit in the time. >> That's not a cliffhanger. I've just had enough for one day.
-next_session: I'm down for six, so I'll be here. Shifts permitting. We can go into it then. >> I might even have come anyway. Don't read into that.
+next_session: I'm down for six, so I'll be here. Shifts permitting. >> I might even have come anyway. Don't read into that.
 coping_plan: Treat it like a job. Don't wait to feel ready, just do the first thing. I could tell myself that tired will do. >> It's what I'd tell a student. I'll feel a fool, but nobody will hear.
 learning: If it went all right, I'd have to conclude my prediction was poor. That I'm less of a dead weight than I think. >> I'd want to repeat it before publishing. But I'd be pleased.
+plan_recap: One attempt, as agreed. Record the prediction, record the outcome, report back. >> I'll do it. I don't leave jobs open.
+fear_of_closeness: That it'd all come out, and you'd not be able to hold it, and I'd end up looking after you. Or that there'd be nothing there. >> Either way I'd have to drive home afterwards. It's safer at this distance.
+being_let_down: The service has, comprehensively. Before that, nobody on purpose. People just weren't available when it counted. >> So you stop putting the call in. It saves disappointment.
 
 confidentiality:
   - Same rules as mine, then. As long as occupational health only get attendance.

@@ -27,6 +27,7 @@ health: I'm healthy, apart from headaches. I've never been diagnosed with anythi
 doctor: I saw the GP last month. She checked my heart, said it was fine, and that it sounded like stress. >> She was really kind. I'm to go back in six weeks, and I'm already anxious to have improved.
 energy: I'm running on fumes. I can concentrate in a panicky way, but things fall out of my head. >> By three o'clock I could sleep on the carpet. It worries me.
 mood: I'm more wound up than down. I get teary when I'm tired, but I can still enjoy things if I ever get to them. >> I wouldn't say depressed. Frayed, maybe.
+mood_rating: My mood's about a four out of ten. Less on a Sunday night. >> I'd have said eight, this time last year. That's a bit of a shock.
 panic: I get the racing heart at night, and wobbly before meetings. I've never had a full attack in the day. >> I'm always a bit afraid that I will.
 crying: I cry more than I did. In the shower, mostly, where it doesn't count. >> I never used to at all. It unsettles me.
 exercise: I used to swim three times a week. I haven't been since May. Now it's just walking to the bus. >> My bag's still packed by the door. I feel guilty every time I step over it.

@@ -22,7 +22,7 @@ silence:
     reflection: Take your time.
     open_question: Where did that take you?
   after_waiting:
-    text: (Slowly) It was in the sea, at Whitby. I was floating, and nobody knew where I was, and nobody needed me to be anything. Thank you for not saying anything. >> I don't think I'd have got to that if you had. I miss feeling like that so much.
+    text: (Slowly) It was in the sea, at Whitby. I was floating, and nobody knew where I was, and nobody needed me to be anything. Thank you for not saying anything. >> I could hear my own breathing and nothing else. I miss feeling like that so much.
     level: emotional
     emotions: sad, wistful, relieved
     key_phrase: nobody needed me to be anything

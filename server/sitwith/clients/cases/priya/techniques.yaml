@@ -70,13 +70,16 @@ anything_else: I think that's the main things. It's more than I've told anybody.
 next_session: Yes, I'd like to come back to it next week. I'll put it in my calendar as a meeting. >> It's a relief to know there's somewhere to bring it.
 coping_plan: I could get up and make a tea, and tell myself it's the worry talking and it'll pass. Give it ten minutes. >> I'll hate those ten minutes. But I think I could do it.
 learning: If it went fine, I suppose it would mean it isn't all the worrying that's holding things up. That it's just me. >> I'd want to call it a fluke. I'd need to see it a few times to feel it.
+plan_recap: I'm going to try it the way we said, just the small version, and write down what I expected and what really happened. >> And not turn it into something else to be perfect at.
+fear_of_closeness: That you'd see how much of a mess it is, and be a bit disappointed. And be nice about it. >> As long as nobody's close, I can still be the person they think I am.
+being_let_down: Nobody's let me down, exactly. I've never given anyone the chance. I suppose I wish someone had noticed without being told. >> That feels an unfair thing to be hurt about.
 
 confidentiality:
   - Okay, that makes sense. It's good to know it won't get back to work.
   - Thank you, that's clear. I understand about the exceptions.
 session_frame: Okay. That's helpful, I like knowing how things work.
 no_pressure:
-  - Thank you. I'm not very used to there not being a right answer.
+  - Thank you. I'm not very used to being let off.
   - That's kind. I'll try to believe it.
 take_your_time:
   - (Takes a breath) Thanks. Okay.
@@ -141,7 +144,7 @@ dependence: It's really hard. Needing something feels like being a nuisance, or 
 conditional_worth: (Slowly) Yes. It's as if I'm on probation with everyone, and doing well is how I pay the rent. >> I don't know what it would be like to just be wanted. It makes me ache a bit.
 childhood_burden: (Eyes fill) It was, wasn't it? Sam's class are nearly that age, and they're tiny. I never thought of myself as little. >> I thought I was just being helpful. Nobody ever said it was too much.
 
-advice_talk: (Sits back) I suppose I could say something. Everyone's very busy, though. >> I've thought of it, lots of times. It's the actually doing it that frightens me.
+advice_talk: (Sits back) I suppose I could say something. There never seems to be a good moment, though. >> I've thought of it, lots of times. It's the actually doing it that frightens me.
 advice_rest: I've got the leave. I'd just spend it worrying about what was piling up. >> Stopping is sort of the bit I can't do.
 advice_relaxation: I've got one of those apps. I lay there doing the breathing and drafting emails. >> Then I felt bad for breaking my streak.
 advice_exercise: I know, I should. I used to swim. There just isn't a gap to put it in. >> It's on the list of things I feel guilty about.

@@ -14,8 +14,25 @@ presenting_issue:
     (what's up|what's the matter|what seems to be the problem|why are you here|why have you come|what made you come to counselling|what can I do for you)
     (the time is yours|this is your space|say whatever comes to mind), (so|and) (start|begin) (anywhere|where you like)
     (could you|can you) give me (a sense|an idea|an overview|a picture) of (the main difficulty|what's been going on|the problem|what you'd like help with)
+    I've read the referral, but I'd rather hear it from you.
+    Perhaps you could just start with whatever feels most pressing.
+    Maybe we could begin with what's been happening for you.
+    What feels most present for you as you come in today?
+    Where are you today, and what would you like to bring?
+    So what's been going on for you?
+    What would you like to use today for?
+    Where shall we pick up today?
+    Is there anything in particular you wanted to bring this week?
+    do you want to tell me a bit about why youre here
+    What's with you today?
+    What's uppermost for you at the moment?
+    I'd like to hear how things look from your side.
+    what did you want to talk about
+    Can you tell me what led you to get in touch?
 arrival:
   description: How the client is today
+  fallbacks: present_awareness
+  is_opening: true
   examples: |
     how are you (|today|doing|doing today|feeling today|this morning|keeping|this afternoon)
     (how's it going|how are things|you all right|are you okay|are you all right|how's your day been|how are you arriving today)
@@ -27,6 +44,12 @@ week:
     how (have you|have things|has it) been (since we last met|since last time|this week|lately|since I saw you|recently|)
     what (has happened|has been better|has changed|is new|has it been like) (since last time|this week|since we met|since you booked)
     (did you have a good week|have things improved|are you feeling any better this week|how have you been)
+    How's your week been?
+    How have things been since we last spoke?
+    how have you been getting on
+    How have the last few days been for you?
+    What's the week been like?
+    Has anything been different since last time?
 last_session:
   description: What stayed from the last session or its task. In a first session, that this is the first.
   cues: last, previous, homework, task, agreed
@@ -34,6 +57,10 @@ last_session:
     (what stayed with you from|how did you feel after|any thoughts about|how were you after|is there anything left over from) (last time|our last session|last week's session|the previous session)
     (how did you get on with|did you manage|did you get a chance to do|did you try) (the homework|the task|what we agreed|the diary from last time|what we discussed last week)
     (shall we|do you want to) pick up (from|where we left off) last (time|week)
+    Was there anything from last week that stayed with you?
+    How did you get on with the diary?
+    How were you after our last session?
+    Did you have any thoughts about what we talked about last time?
 referral:
   description: Whose idea counselling was
   cues: refer, referral, referred, sent, suggest, idea, gp, doctor, occupational, recommend, choice, hear, decision, send, they
@@ -44,6 +71,10 @@ referral:
     what (led to|prompted|was behind) the referral
     why (did|have) (they|work|your manager|occupational health) (send|sent|refer|referred|want) you (here|to come|)
     what (are|were) (they|occupational health) (worried|concerned) about
+    so your gp sent you is that right
+    Whose idea was it for you to come?
+    How did you come to be referred?
+    What's your understanding of why you were referred?
 why_now:
   description: What made the client come now
   fallbacks: referral
@@ -66,6 +97,12 @@ view_of_counselling:
     what (is it|was it) like (to be here|being here|coming here|to be sent here|being told to come|being sent)
     (are you|were you) (nervous|anxious|unsure|okay) about (coming|being here|counselling)
     (do you want to be here|do you think counselling can help|what do you think about counselling|what were you expecting from coming here|what did you imagine counselling would be)
+    I gather coming wasn't your idea, and I wonder how that sits with you.
+    What's it like walking in here for the first time?
+    How do you feel about having been sent?
+    is it ok being here
+    Was it hard to come today?
+    What was it like deciding to come?
 hopes:
   description: What the client hopes to get from counselling
   answer_count: 2
@@ -77,6 +114,15 @@ hopes:
     what would (make|need to happen to make) (this|today|this hour|coming here) (worthwhile|useful|worth your time|helpful|less of a waste)
     if (this|counselling|our work) (went well|helped|worked|were useful), what would (be different|change|you notice)
     what (goal|) would you like to work (on|towards)
+    Given that you have to be here, is there anything that would make it worth your while?
+    If these six sessions turned out not to be a waste, what would have changed?
+    By the end of our work, what would you like to be doing that you can't do now?
+    Could we turn that into a concrete goal?
+    What would you like to be different by the time we finish?
+    what do you want to get out of this
+    If this helped, what would be the first thing to change?
+    What would make these sessions worth coming to?
+    What are you hoping I can help with?
 questions:
   description: Whether the client has questions. Ask nothing that needs an answer.
   cues: question, ask, unclear, concerns, know
@@ -85,6 +131,7 @@ questions:
     is there anything you (want|would like) to (ask|know) (|me|first|before we begin)
 preferred_name:
   description: What to call the client
+  is_opening: true
   cues: call, name, pronounce
   examples: |
     what (would you like me to|should I|shall I|do people) call you
@@ -98,6 +145,7 @@ comfort:
     are you (comfortable|warm enough|okay in that chair|sitting comfortably)
 journey:
   description: Small talk about getting here
+  is_opening: true
   cues: find, journey, parking, traffic, weather, getting here, get here, rain, far, cold
   examples: |
     did you (find us|find the place|get here|find parking) (okay|all right|easily)
@@ -189,6 +237,7 @@ mood:
     how (is|has|would you describe) your mood (|been|generally|lately)
     (do you think you're|are you|have you been|would you say you're) (depressed|feeling low|feeling down)
     how (are you|have you been|do you feel) (in yourself|generally)
+    (do you think you're|could you be|do you think you might be) depressed
 panic:
   description: Panic and anxiety symptoms
   cues: panic, anxiety, flashback, attack
@@ -257,6 +306,9 @@ childhood:
     (tell me about|what was|how was|can you describe|I wonder about) your (childhood|upbringing|early life|early years) (like|)
     what (was it|were things|was home|was life|was your family) like (growing up|when you were little|as a child|when you were young)
     (where did you grow up|did you have a happy childhood|what were you like as a child|what kind of child were you)
+    I wonder if you could tell me something about the family you grew up in.
+    What was the atmosphere at home when you were small?
+    Can you take me back to what life was like at that age?
 school:
   description: School and study
   cues: school, university, college, study, uni, degree, course, exams
@@ -279,6 +331,10 @@ support:
     what (support|kind of support|help) (do you have|have you got|is there) (|around you|at the moment|at work)
     (what is|tell me about|do you have) (your|a|a good) support (network|system) (like|)
     (who is|who's) (there for you|in your corner|on your side)
+    Who have you got around you?
+    is there anyone you can talk to
+    Who do you lean on?
+    Have you got much support?
 work:
   description: What the client does or did
   cues: work, job, living, role, career, company, profession, is it you do, says here, you are a
@@ -297,12 +353,13 @@ work_history:
     (what made you|why did you|what drew you to|how did you) (become a nurse|become a paramedic|choose that career|get into that work|go into it|the job|take the job|go for the role)
 work_satisfaction:
   description: What the client likes or liked about the work
-  cues: work, job, role, career, course, like it, enjoy it, love it
+  cues: work, job, role, career, course, like it, enjoy it, love it, being a, what you do
   examples: |
     (do|did) you (still|) (like|enjoy|love) (your job|your work|the job|the work|the role|your course)
     what (do|did) you (like|enjoy|love) (most|) about (your job|the work|the role)
     (how is|how are things at|how are you finding|how's it going at) (work|the job)
     (do you like it|do you enjoy it|did you enjoy it|did you use to love it)
+    (do|did) you (like|enjoy) (being a teacher|being a manager|working there|what you do)
 workload:
   description: Hours and workload
   cues: hours, workload, shift, busy, late, overtime, finish, weekends
@@ -354,6 +411,9 @@ interests:
     what (do|did) you (do for fun|enjoy|enjoy doing|like doing|like to do|use to enjoy|do in your spare time|do in your free time|do outside work|do just for yourself)
     (what|is there anything that) (gives|brings|still gives) you (pleasure|joy)
     (do you|can you|are you able to) still enjoy (things|anything)
+    What did you use to enjoy?
+    what do you like doing
+    Is there anything you still look forward to doing for fun?
 relaxation:
   description: How the client unwinds
   cues: relax, unwind, switch off, wind down, self care, rest, look after yourself, care of yourself, decompress, time for yourself, time to yourself
@@ -367,6 +427,9 @@ typical_day:
   examples: |
     (what does|what is|talk me through|describe|walk me through) (a typical|a normal|an ordinary|an average|your) (day|morning|working day|routine) (look like|like|)
     how do you (spend|fill) your (days|day)
+    What does a normal day look like at the moment?
+    How do you spend your days?
+    what do you do all day
 evenings:
   description: Evenings
   cues: evening, get home, after work, before bed, after a shift, come home, get in
@@ -376,11 +439,12 @@ evenings:
     (what does|talk me through) a (typical|normal) evening (look like|)
 weekends:
   description: Weekends
-  cues: weekend, saturday, sunday, days off
+  cues: weekend, saturday, sunday, days off, day off
   examples: |
     what (do you do|are you doing|happens) (at weekends|at the weekend|on your days off|on Sundays)
     (what are|how are|what about|how was) (weekends|your weekend|your days off) (like|)
     (any|do you have) plans for the weekend
+    (talk me through|what do you do on|what's|describe) (a typical|a|your) day off (like|)
 pets:
   description: Pets
   cues: pet, dog, cat, animal
@@ -405,3 +469,10 @@ future:
     (how do you see|what do you want for|how do you feel about|what do you see in) (the|your) future
     where (do you see yourself|would you like to be) in (five years|a year|ten years)
     (is there anything you're|what are you) looking forward to
+mood_rating:
+  description: Mood lately, out of ten, where ten is good
+  cues: mood
+  fallbacks: mood, scale
+  examples: |
+    (how would you rate|can you rate|what number would you give|where would you put) your mood (this week|today|over the last two weeks|lately|) (out of ten|from 0 to 10|on a scale of one to ten|)
+    (on a scale of|from) (0 to 10|one to ten), (how is|how has|where is) your mood (been|)

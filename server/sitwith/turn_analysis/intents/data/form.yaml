@@ -18,6 +18,53 @@ reflection:
     (let me see if I've got this|to sum up|so far you've told me that|we've talked about {topic} and how|just to recap), {clause}
     (every day|all on your own|four in the morning|years of it|all that time|just gone|never enough|that's high|nothing at all|over and over)
     (mm|right|okay|I see|yes|oh|wow|gosh|of course|good|great|that's helpful|that's useful to know|I understand|fair enough|that's nice|oh right)
+    So even the good things can't get in.
+    There's nowhere you get to put it down.
+    You've been holding all of this by yourself for months.
+    Something meant as a gift feels more like an accusation.
+    Part of you wants him to keep asking, and part of you dreads it.
+    And yet a man who didn't care wouldn't be so troubled by it.
+    You know it in your head, and it doesn't reach the rest of you.
+    It matters to you what kind of father you are.
+    You don't know who you'd be without it.
+    You're asking yourself how long you can go on.
+    That's what you tell yourself, and then you do it all again.
+    You needed someone to notice, and nobody did.
+    You're afraid of what would happen if you stopped.
+    None taken.
+    That makes sense.
+    (ten minutes|an hour|forty minutes|nine hours) (on your own|in the car|in the stairwell|just sitting there)
+    if you can explain it you don't have to feel it
+    You've been so careful for so long.
+    And that's the bit that hurts.
+    So the days just run into each other.
+    It's the small things that ambush you.
+    You say you're managing, and the evenings are another story.
+    It was your whole world, and it went in ten minutes.
+    One glass is a full stop at the end of the day.
+    You agree, and then you disappear a bit.
+    It goes from nought to a hundred before you know it.
+    You're between two worlds and at home in neither.
+    No sooner is one worry settled than the next arrives.
+    You didn't want to be any trouble.
+    That sounds like a lonely place.
+    He was the one you told things to.
+    You can't see a way back in.
+    It's not that you don't care.
+    You'd like to, and you can't.
+    So it's relief, and then guilt about the relief.
+    that must be really hard
+    oh that sounds awful
+    You want me to know that this wasn't your choice.
+    There's a lot riding on it.
+    You did everything right and it still happened.
+    It's as if the ground has gone.
+    Something in you has gone very quiet.
+    You're tired of being the strong one.
+    You don't know what you'd say.
+    You keep asking yourself why.
+    You tell yourself it's nothing.
+    You wish someone would just ask.
 hypothesis:
   description: A reflection or a guess about the client's experience, put as a yes-or-no question
   examples: |
@@ -29,6 +76,17 @@ hypothesis:
     (is|was) (that|it|{topic}) (hard|difficult|stressful|lonely|upsetting|tiring|frightening|painful|important|a worry) (for you|)
     does (that|it|{topic}) (bother|worry|upset|frighten|hurt|annoy|get to|matter to) you
     (is that|was that) (why|because|what) {clause}
+    do you (think|feel|reckon) {person} (is right|has a point|might be right)
+    (do you agree|would you agree|is that true|is there any truth in that) (with {person}|)
+    I wonder if that (disturbed|hurt|frightened|surprised) you (more than {topic} did|)
+    Is it a bit like being on trial?
+    Does it feel as though nobody sees you?
+    do you feel guilty about it
+    Is there a part of you that's relieved?
+    Was that frightening?
+    is that hard
+    Could it be that you're grieving?
+    Do you think you're being fair to yourself?
 check:
   description: Asks whether the counsellor has understood or been understood
   examples: |
@@ -40,6 +98,11 @@ check:
     (tell me|correct me|do say) if (I'm wrong|I've got that wrong|that doesn't fit)
     how does that (fit|land|sit) (with you|for you|with your experience|)
     (do you|can you) (see|recognise) (that|what I mean|that pattern)
+    Is that right?
+    Have I understood?
+    Does that sound about right?
+    Does that ring true at all?
+    does that make sense
 proposal:
   description: Asks for consent to do something
   examples: |
@@ -61,6 +124,15 @@ elaboration:
     (what about|how about|how is|how are things with|what's going on with|what's happening with) {topic}
     (help me understand|can you describe|can you expand on|could you unpack|can you elaborate on) (that|it|{topic})
     what (were you going to say|were you about to say|is the rest of that sentence|was the other thing)
+    I'd like to hear about that, if you're willing.
+    Would you like to say a bit about it?
+    Do you want to tell me about it?
+    Can you take me into that a little?
+    Can you say a bit more?
+    tell me more about that
+    Go on.
+    Would you like to tell me about that?
+    I'd like to hear more about that night.
 clarification:
   description: Asks what the client meant by a word
   examples: |
@@ -70,6 +142,18 @@ clarification:
     what (kind|sort|type) of (things|thing|{emotion}|stuff|mistakes|problems|trouble)
     what does ({emotion}|fine|managing|coping|that word|normal|good enough|properly) (mean|look like|involve) (|for you|exactly)
     (can you|could you) (explain|clarify|be more specific about) (that|what you mean)
+    What does "fine" cover, when you say it?
+    Tired in what sense?
+    Can you say what you mean by that word?
+    (how would you put it|what would your word be|what word would you use|what would you call it)
+    (what's|what is|what was) the ("yes, but"|other column|hard time|other thing|rest of it)
+    (by whom|taken by whom|of what|about what|from what|for what|like who|with what|which part)
+    What do you mean by that?
+    sorry what do you mean
+    When you say flat, what's that like exactly?
+    Funny how?
+    In what way different?
+    What does managing look like?
 detail:
   description: Asks for a particular that only a follow-up can supply
   examples: |
@@ -83,6 +167,8 @@ detail:
     (do|did) you (have|own|keep|use|drive|watch|read|buy|bring) (a car|a garden|one|it|the news|a list|them)
     (have you|did you) (ever|) (been|go|gone|reply|open it|answer|ring|finish it|see it) (there|abroad|back|)
     (is|was) (it|that|there) (a big place|far|nearby|at home|in the morning|anyone else there|a large company)
+    how old (was|is|were) (the son|the boy|the girl|the patient|he|she|the man|you then)
+    (who|and who) (would be|was) (waiting|there|with you) (when you got home|then)
 greeting:
   description: A welcome, or the counsellor's introduction
   examples: |

@@ -8,6 +8,15 @@ description:
     (how would you describe|can you describe|what kind of person is|what sort of man was) {person}
     what (does|did) {person} do (for work|for a living)
     what about {person}
+    Can you give me a picture of him?
+    You mentioned your father. What sort of man is he?
+    I notice we haven't heard about your mother.
+    What was he like?
+    tell me about him
+    Can you tell me a bit about your mum?
+    Who's that?
+    I'd love to get a sense of her.
+    What sort of person is she?
 relationship:
   description: How the two of them get on, and for how long
   fallbacks: description, colleagues, family, friends
@@ -20,6 +29,13 @@ relationship:
     (is|was) {person} (supportive|understanding|kind|approachable|nice|strict|there for you|easy to talk to)
     (do you|do you two) (argue|row|see each other|see them|speak) (a lot|often|much)
     (have you heard from {person}|has {person} been in touch|how would you describe your marriage)
+    do you (get to|) (spend much time with|see much of) {person}
+    Are you two close?
+    do you get on with her
+    What's your relationship like with your dad?
+    How are things between you?
+    How did you two meet?
+    is he supportive
 has_told:
   description: What the person knows
   is_thematic: true
@@ -32,6 +48,14 @@ has_told:
     is {person} aware (of it|of {topic}|)
     (who knows|does anybody know) about (this|any of this|{topic})
     (do you ever|do you|can you|are you able to) talk (about it|to {person} about it|to {person})
+    Have you been able to say any of this to anyone?
+    How much of this does he see?
+    Have you talked to anyone about this?
+    does he know
+    Do your parents know?
+    Have you said that to her?
+    Is there anyone who knows how bad it's been?
+    Have you ever told anyone that?
 person_response:
   description: What the person does and says about the client's trouble
   fallbacks: others_view, aftermath
@@ -40,6 +64,13 @@ person_response:
     what (was|is) (his|her|their) (reaction|response|answer)
     how (has|is) {person} (been|being) (about it|with you|about {topic})
     (did|does) {person} (say|do) anything
+    And how did she take it?
+    What does he do when you say that?
+    What did he say?
+    How did she react?
+    What does she do when you go quiet?
+    And what was his response?
+    how did they take it
 say_to:
   description: What the client would like to say to the person
   requires_trust: true
@@ -50,6 +81,10 @@ say_to:
     what do you (wish|want) {person} (knew|understood|to know|to understand|could see)
     if {person} (were|was) here (now|), what would you (say|tell them|want to say)
     what (has gone|was left|is still) unsaid
+    What would you want to say to him?
+    If she could hear you now, what would you tell her?
+    What do you wish you'd said?
+    What would you like them to understand?
 feeling_towards:
   description: What the client feels towards the person
   fallbacks: relationship, feeling

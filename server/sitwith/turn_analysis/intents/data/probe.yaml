@@ -21,6 +21,30 @@ feeling:
     (I wonder|I'm wondering) what (it's like|it is like|it was like|it does to you) (to|when|for you to) (hear that|carry it alone|live like that|be in that position|{clause})
     (which|what) (emotion|feeling) (was|is) (strongest|the main one|that|it)
     where (does|did) (the|all that|all the|your) (grief|sadness|feeling|fear|hurt) go
+    What emotion came with that thought?
+    What's the feeling that goes with it?
+    I wonder what it's like to be the one nobody worries about.
+    What did it stir in you to hear that?
+    How did that land with you?
+    What was it like for you in that house?
+    If you had to put one word to it, what would it be?
+    How did that leave you?
+    and how do you feel about that
+    What was that like, hearing her say it?
+    What's it like to sit there with that?
+    What did you feel when you saw it?
+    How does it feel to be on your own with that?
+    What's that like, never being able to stop?
+    How was that for you?
+    And emotionally, what came up?
+    What's it been like living with that?
+    I wonder how that was for you.
+    What feelings go with that thought?
+    How did you feel in that moment?
+    What does it do to you when he says that?
+    What's it like when the house is quiet?
+    how does that feel
+    What's there, under the anger?
 thought:
   description: What goes through the client's mind
   answer_count: 2
@@ -43,6 +67,23 @@ thought:
     what (is|was) the (story|sentence|message) (you tell yourself|in your head|that goes with it)
     what do you find yourself (thinking|going over|dwelling on|worrying about)
     what (comes|springs) to mind (about|when you think about|when you picture) {topic}
+    What was the very first thing that popped into your head?
+    What's the thought that won't let you stop?
+    What were you saying to yourself as you sat there?
+    Was there an image or a picture that went with it?
+    What's your mind doing while you lie there?
+    What were you thinking at that point?
+    What goes through your head when you wake?
+    What did you say to yourself afterwards?
+    What thoughts come with that feeling?
+    What's the worry, in words?
+    What sort of things do you lie there thinking?
+    What was the thought just before you poured it?
+    When you saw her face, what did you think?
+    What do you tell yourself when you can't get there in time?
+    what do you worry about
+    What's the commentary in your head?
+    What ran through your mind as you read it?
 body:
   description: Where and how it shows in the body
   cues: body, physical, physically, sensation, bodily, chest, stomach, where, heart, breathing, throat, shoulders, symptoms
@@ -57,6 +98,15 @@ body:
     what (happens|is happening) in your (throat|shoulders|breathing|gut)
     (does|do you feel) it (show up|anywhere|) in your body
     what (do|did) you notice in yourself (physically|)
+    And what was going on in your body at that point?
+    Where does that sick feeling sit?
+    Any physical signs, like tension or a racing heart?
+    What did you notice in your body?
+    Do you feel that anywhere physically?
+    What does the anxiety feel like, physically?
+    Whereabouts do you feel it?
+    What are the first physical signs that it's building?
+    Does your body give you any warning?
 example:
   description: One recent occasion, told concretely
   examples: |
@@ -69,6 +119,19 @@ example:
     (can I ask|can you tell me|do you want to tell me|would you tell me) what happened (|that day|then|with {topic})
     (can we|could we|let's|shall we) (take|pick|look at|zoom in on|use) (a|one) (recent|specific|particular|concrete) (time|example|moment|evening|shift|situation)
     (is there|has there been) (one|a job|a day|a moment) that (sticks|has stayed|stands out) (with you|)
+    Could we put one of those moments under the microscope?
+    When did that last happen?
+    Take me to last night.
+    Can you think of a moment in the past few days when it really hit you?
+    It would help to have a concrete example.
+    Can you tell me about a time that happened?
+    Could you walk me through the most recent one?
+    What happened the last time?
+    Is there a particular day that comes to mind?
+    can you give me an example
+    Let's look at one occasion in detail.
+    Was there a moment this week when you noticed it?
+    Talk me through what happened, step by step.
 meaning:
   description: What it means to the client, or the hardest part of it
   fallbacks: self_view, cause
@@ -85,6 +148,21 @@ meaning:
     (I'm wondering|I wonder) what's been (hardest|the worst of it)
     what (is|was) (so|particularly) (bad|awful|hard|upsetting) about (that|it|{topic})
     (how do you see it|what's your take on it|what do you think|what do you take from that|what does that tell you)
+    What is it about that one that stays with you?
+    Which part of that weighs heaviest?
+    What do you make of that, hearing it now?
+    Why do you think that one got through?
+    What's the significance of that for you?
+    What's the hardest part of that?
+    What did it mean to you that he said that?
+    whats the worst bit
+    What is it about that which hurts so much?
+    Why does that matter so much to you?
+    What does that stand for, do you think?
+    What gets to you most about it?
+    What was it about that moment?
+    What did you take it to mean?
+    What makes that so difficult?
 self_view:
   description: What it says about the client, one step short of the core belief
   requires_trust: true
@@ -98,6 +176,16 @@ self_view:
     what (would|might) (they|people|someone) (find|find out|see|discover) (about you|if they really looked|underneath)
     (finish|complete) the sentence I am
     what did you (learn|decide|come to believe) about yourself
+    And if that were true, what would it mean about you as a person?
+    What does a thought like that say about who you are?
+    What do you fear it shows about you?
+    What conclusion do you draw about yourself?
+    What would that say about you?
+    And what does that make you?
+    If that's true, what does it mean about you?
+    How does that leave you feeling about yourself?
+    What do you think it says about you as a mother?
+    What kind of person does that make you, in your own eyes?
 onset:
   description: When it began and what was happening then
   examples: |
@@ -112,6 +200,17 @@ onset:
     (did|has) (something|anything) (happen|change|changed) (around then|to start it|recently)
     how did (that|it|this) (come about|start|begin)
     (has it been|is it) (going on long|getting worse|a long time)
+    When did you first notice the change?
+    Can you remember when it started to shift?
+    Was there a point when it became different?
+    How long has it been like this?
+    when did it start
+    When did you first start feeling this way?
+    Has it always been like that or is it recent?
+    Was there something that set it all off?
+    How long have you been doing that?
+    When did things change?
+    What was happening in your life when it began?
 frequency:
   description: How often it happens and how long it lasts
   examples: |
@@ -120,6 +219,14 @@ frequency:
     (is it|is that|does it happen|does that happen|do you do that|do you feel like that|do you get that) (every day|every night|a lot|often|all the time|most days|much|constant)
     how long does (it|that|the feeling) (last|go on for|take|usually last)
     how much (time|of the day|of your day) (does it take|do you spend on it|goes on that)
+    Roughly how many times would you go over it?
+    In a typical week, how many nights is that?
+    How often is that happening?
+    does that happen a lot
+    Is that most nights?
+    How many days a week would you say?
+    How much of the time do you feel like that?
+    How long does it go on for when it comes?
 trigger:
   description: What sets it off and when it is worst
   fallbacks: example
@@ -131,6 +238,14 @@ trigger:
     what (makes it worse|happens just before|was happening just before|led up to it)
     (when|in what situations) (does|do) (that|it|you) (tend to happen|usually happen|come up|notice it most|show up)
     is it (worse|mostly|mainly|only) (at night|at work|in the mornings|at certain times|when you're alone)
+    Are there times of day when it's worse?
+    What tends to be happening when it flares up?
+    What usually sets it off?
+    Is there anything that makes it worse?
+    When is it at its worst?
+    Are there certain situations where it comes up?
+    What was going on right before?
+    What times of day are hardest?
 impact:
   description: What it costs the client
   examples: |
@@ -140,6 +255,17 @@ impact:
     what (are|is) the (downsides|cost|costs|price|not so good things|less good things|drawbacks|disadvantages) (|of that|about {topic})
     what (does it stop you doing|have you had to give up|have you stopped doing|are you missing out on|have you lost|does that do to you)
     (is|does) (it|that) (affecting|affect|getting in the way of|spill into|interfere with) (your life|other things|your work|home)
+    What has all this been costing you?
+    What's been squeezed out of your life by it?
+    How is it showing up outside work?
+    What's the knock-on effect the next day?
+    How is it affecting you day to day?
+    What effect is it having on your relationship?
+    is it affecting your work
+    What has it stopped you doing?
+    What's it costing you to keep that up?
+    How has life changed because of it?
+    What are the less good things about it?
 behaviour:
   description: What the client does when it happens
   fallbacks: coping, aftermath
@@ -152,6 +278,18 @@ behaviour:
     what would I see you doing
     what do you do (when you feel like that|once you've noticed it|when {clause}|after that|with it|while you're there)
     what (are|were) you (actually|) doing (in those hours|all that time|then|while that's going on)
+    And what did you do then?
+    When that feeling hits, what do you find yourself doing?
+    What do you do to stop that from happening?
+    How did you handle it in the moment?
+    What did you do?
+    So what do you do when that thought comes?
+    How do you react when that happens?
+    what did you say
+    What do you do with all that?
+    And then what do you do?
+    What did you say back to her?
+    How do you respond when he asks?
 coping:
   description: How the client gets through it, and what has been tried
   fallbacks: behaviour, strengths
@@ -162,6 +300,12 @@ coping:
     what do you do to (cope|calm down|manage it|get through|feel better|settle yourself|get back to sleep)
     (do you have|what are your) (any|) (coping strategies|ways of coping|strategies)
     is there anything (you do|that you do|you've found) that (helps|eases it|takes the edge off)
+    How have you been coping?
+    What gets you through?
+    does anything help
+    What have you tried so far?
+    How do you manage on the bad days?
+    Is there anything that makes it a bit easier?
 aftermath:
   description: What happens afterwards, at once and later
   fallbacks: impact
@@ -174,6 +318,18 @@ aftermath:
     how long does the relief last
     what happens when you (try|try to stop|do)
     (how does|what does) (that|{topic}) (affect|do to) the (anxiety|feeling|worry|belief) in the (short|long) term
+    When you've done that, what happens to the anxiety?
+    Does the relief last?
+    And where does that leave you by the morning?
+    What happened in the end?
+    What happened then?
+    and then what
+    How do you feel afterwards?
+    Does that help at all?
+    How long does the reassurance last?
+    How did it turn out?
+    What's it like the next morning?
+    What happened after you said that?
 fear:
   description: What the client fears would happen otherwise, at worst (the second going further)
   answer_count: 2
@@ -191,6 +347,23 @@ fear:
     how would it be to (tell {person}|stop|let someone in|say that to {person})
     what (would be|is) so (bad|terrible|dangerous|frightening|risky) about (that|stopping|being seen|needing someone|feeling it)
     what (might|would) you (have to feel|be left with|have to face) if you (stopped|slowed down|didn't)
+    What do you imagine would happen if you let it show?
+    What's the catastrophe you're guarding against?
+    Suppose that did happen, what would be the worst of it?
+    What do you think you'd feel if the numbness lifted?
+    I wonder what you fear would happen if you stopped.
+    What would be at stake if you told him?
+    What are you afraid might happen?
+    What's the worst that could happen?
+    What would happen if you didn't?
+    what are you scared of
+    What do you think would happen if you said no?
+    And if that happened, what then?
+    What's the fear underneath that?
+    What do you imagine they'd do?
+    What would it be like to tell her?
+    What might happen if you let yourself cry?
+    What feels risky about that?
 cause:
   description: The client's own idea of why
   fallbacks: meaning, function
@@ -202,6 +375,19 @@ cause:
     (how come|why|any idea why|do you know why|what's that about|what do you put it down to|what changed)
     what do you think (is going on|that's about|happened|has changed|keeps you {emotion})
     what happened to (that|the part of you that cared|him|that person)
+    What do you think that's about?
+    What's your own theory?
+    Why that, do you think?
+    What do you suppose drives it?
+    what do you think the (problem|trouble|matter) is
+    Why do you think that is?
+    why is that
+    What do you think is behind it?
+    Do you have a sense of why?
+    What makes you say that?
+    how come
+    Why do you think you reacted like that?
+    What do you think changed?
 function:
   description: What the habit gives the client or spares them
   fallbacks: cause
@@ -211,6 +397,15 @@ function:
     what do you (get out of|like about|get from|gain from) (it|that|drinking|doing that)
     (what purpose|what function|what need) (does|might) (it|that|{topic}) (serve|meet|have)
     how (does|has) (that|it|{topic}) (serve|served|protect|protected|help) you
+    What does sitting there give you?
+    In the short term, what does it do for you?
+    Is there any way in which it's been useful?
+    What does it give you?
+    What do you get from it?
+    What's good about it, for you?
+    How does that help you?
+    What does it let you avoid?
+    What would you lose if you stopped?
 barrier:
   description: What stops the client from doing or saying otherwise
   fallbacks: fear
@@ -222,6 +417,16 @@ barrier:
     why (not|haven't you|don't you feel able to|can't you|didn't you|couldn't you) (|told {person}|say anything|stop|go)
     what (keeps|is keeping) you (sitting there|there|from going in|silent|at it)
     what is it that (makes it so hard|you can't say|won't let you)
+    What makes it so hard to let him see?
+    What holds you back from saying it?
+    What happens in you that stops the words?
+    What stops you?
+    why havent you told her
+    What makes it hard to say that to him?
+    What gets in the way of going?
+    What keeps you from picking up the phone?
+    Is there a reason you haven't?
+    What's in the way of asking for help?
 exception:
   description: A time when it is absent or lighter, and what is different then
   examples: |
@@ -234,6 +439,15 @@ exception:
     how did you (do|manage) that
     (what were you doing differently on the good days|have there been any exceptions|what's already working|when do bits of that already happen)
     tell me about a time when you (expected it and it didn't happen|managed it|handled it well)
+    Is there anywhere you get a break from it?
+    Has there been any moment lately when it was even slightly different?
+    Is there anyone you don't have to do that with?
+    Are there any times it's not so bad?
+    Is there ever a day when it lifts?
+    When did you last feel like yourself?
+    When is it a little easier?
+    Have there been any better moments this week?
+    Was there a time you felt it coming and didn't act on it?
 origin:
   description: Where the client knows it from, earlier in life
   requires_trust: true
@@ -253,6 +467,20 @@ origin:
     how old do you feel (when that happens|in those moments|when {clause})
     (where|when) (else|) have you (felt|known|met) (that|this|that feeling)
     I wonder (where|when|how early) (you learned that|that began|that comes from|you first felt that)
+    I wonder where you learned that you had to manage alone.
+    Does that take you back anywhere?
+    Is that a role you know from earlier on?
+    I wonder if there was a time before this when you had to be the one who coped.
+    Has there been anyone else in your life whose face you had to watch like that?
+    How long have you been the one who holds it together?
+    Where do you think that comes from?
+    Does that remind you of anything?
+    Is that a familiar feeling?
+    Have you felt like that before in your life?
+    Where did you learn that?
+    I wonder how far back that goes.
+    Who taught you that you mustn't make a fuss?
+    Was it like that when you were growing up?
 others_view:
   description: What other people see, think or say about it
   examples: |
@@ -264,6 +492,16 @@ others_view:
     how (is it|has it been|do you think it is) for {person}
     what do your (friends|family|colleagues) (say|think|make of it)
     who (is it that|do) you (picture|imagine) (being disappointed|watching|judging you)
+    What do you think she sees when she looks at you?
+    How do you imagine he experiences it?
+    What might your team say if I asked them?
+    What do your family think?
+    Has anyone else noticed?
+    What do you think they'd say if they knew?
+    How do you think it looks to her?
+    What changes do you think he has noticed?
+    What do you imagine they think of you?
+    what does your wife think about it
 wish:
   description: What the client would like instead
   fallbacks: needs, hopes
@@ -276,12 +514,22 @@ wish:
     (do you want|would you like) (that|it|things) to (change|be different)
     (in an ideal world|ideally), what would (happen|it look like)
     what (did|do) you (need|want|long for) from {person} (in that moment|then|)
+    What would you have liked to happen instead?
+    What do you find yourself longing for?
+    How would you like the evenings to be?
+    What would you like instead?
+    What do you wish could be different?
+    How would you like it to be?
+    What do you want?
+    What would you have wanted her to say?
+    What do you miss most?
 scale:
   description: How strong it is, out of ten, usually and at worst
   cues: scale, ten, 10, hundred, 100, rate, number, intense, strong, bad, score, percent, severe
   examples: |
     (on a scale of|from) (0 to 10|one to ten|1 to 10|zero to ten|0 to 100|nought to ten), how (bad|strong|intense|{emotion}|distressing|severe) (is it|was it|do you feel|were you|is {topic}|does it get)
     how (bad|strong|intense|severe) (is|was|does) (it|that|the feeling|{topic}) (|get|out of ten|out of 100|at its worst)
-    (how would you rate|can you rate|what number would you give|can you put a number on|what score would you give) (it|that|the feeling|{topic}|your mood|the anxiety)
+    (how would you rate|can you rate|what number would you give|can you put a number on|what score would you give) (it|that|the feeling|{topic}|the anxiety)
     (if|where) (ten|10) is the (worst|most intense) (it's ever been|imaginable|), where (is it|are you|would you put it)
     how {emotion} (were you|are you|did you feel|do you get), (out of ten|0 to 100|from one to ten)
+    How intense was the anxiety, nought to a hundred?

@@ -10,8 +10,17 @@ confidentiality:
     I (won't|don't|will not) (tell|report to|share anything with|send notes to) (your employer|your GP|anyone|your family|occupational health) (|without your consent)
     nothing (goes back|is reported|gets passed) to (work|your manager|your doctor)
     I (discuss my work with a supervisor|keep brief notes|want to explain confidentiality)
+    Occupational health only hear whether you attended, not what you say.
+    Nothing goes to your employer or your GP without your say-so.
+    If I ever had to break that, I'd try to talk to you first.
+    They only get told whether you attended, not what you say.
+    No, they don't get a report of what you say.
+    It's confidential.
+    I do talk to my supervisor, but without your name.
+    No one at work will be told.
 session_frame:
   description: Reply to how long the session is and how counselling works
+  is_opening: true
   is_lead_in: true
   cues: minutes, hour, sessions, work, listen, counselling, cbt, approach, role, job, questions
   examples: |
@@ -19,6 +28,8 @@ session_frame:
     (my role|my job|the way I work|what I do) is (to listen|mostly to listen and understand|to help you explore things|quite practical|collaborative)
     (in CBT|in counselling|in this approach|in these sessions) we (look at|explore|work on|try to understand) (things together|what keeps it going|what matters to you)
     (today|first) I'll ask (some|a few) questions (to get a picture|and we'll make a plan)
+    I won't be telling you what to do, mostly I'll listen and try to understand.
+    CBT is fairly structured, and we'll work as a team.
 no_pressure:
   description: Reply to being told that there is no right way and the choice is theirs
   answer_count: 2
@@ -31,6 +42,16 @@ no_pressure:
     (it's|that's) (entirely|completely|) up to you
     (I'm not going to|I won't|nobody can|I'm not here to) (push you|force you|make you talk|make you change)
     we can (go at your pace|leave that for now if you need to)
+    You can't get this wrong.
+    You don't need to have it neatly worked out.
+    We only go where you want to go.
+    That's fine, we don't have to go there.
+    I won't push, and it's there if you want to come back to it.
+    you don't have to (do the face|pretend|be fine|hold it together|put on a front) (here|with me)
+    We can go as slowly as you like, it's up to you.
+    You don't have to talk about it.
+    There's no pressure to say anything.
+    thats fine you dont have to
 take_your_time:
   description: A few words on being given time. The client then goes on.
   answer_count: 2
@@ -48,6 +69,9 @@ permission_to_feel:
     it's (okay|all right|fine) to (cry|be upset|feel that|feel {emotion}|not know|be nervous|not be okay) (here|)
     (you're allowed to|you are allowed to) (feel that|be angry|struggle|be tired|grieve)
     (it doesn't sound|that's not|it isn't|I don't think it's) (silly|stupid) (at all|to me|)
+    You don't need to tidy it up for me.
+    The tears are welcome here.
+    It didn't sound dramatic to me.
 normalising:
   description: Reply to hearing that it is common or understandable
   answer_count: 2
@@ -57,6 +81,11 @@ normalising:
     (a lot of|many|lots of|most) people (feel that way|go through this|feel like that|find that|struggle with this|experience that) (|in your position|at first)
     (it makes sense|no wonder|it's no wonder|it makes complete sense) (that|) (you feel that way|you're {emotion}|{clause})
     anyone (would|in your position would) (feel that|struggle|find that hard)
+    Given all that, it would be strange if you weren't exhausted.
+    That's really understandable.
+    Lots of people feel that after a loss.
+    It makes sense that you'd feel that way.
+    its totally normal to feel like that
 praise:
   description: Reply to being called brave, strong or caring
   answer_count: 2
@@ -97,6 +126,8 @@ presence:
     I'm (here|right here|listening|here with you|here to listen|not going anywhere|not here to judge|not judging you)
     (I feel|I notice I feel|I find myself feeling|I'm) (moved|sad|touched|a heaviness|protective|tender) (as you say that|hearing that|listening to you|as I listen)
     you (don't have to be|are not) (alone|on your own) with (it|this) here
+    I feel really moved hearing that.
+    I'm still here, and I don't think any less of you.
 counsellor_unsure:
   description: Reply to a counsellor who is nervous or has lost the thread
   answer_count: 2
@@ -114,6 +145,7 @@ no_answers:
     I (can't|don't think I can|am not going to|won't) (tell you what to do|give you the answer|promise that|fix it|decide for you|give you advice|tell you it will be fine)
     I (don't have|wish I had) (a magic wand|the answer|a quick fix|an easy answer)
     (you're right|it's true|), I (haven't done your job|don't know what it's like|have never been through that|can't know how it feels|won't pretend to know)
+    You're right, talking won't fix the system.
 offer_of_help:
   description: Reply to "we can work on this together"
   cues: together, we, help
@@ -123,12 +155,15 @@ offer_of_help:
     (counselling|talking|therapy) (can be really helpful|can help|gives you a space to talk about things)
 cycle:
   description: Recognising a vicious circle that the counsellor lays out
-  cues: cycle, circle, loop, feeds, keeps, maintains, spiral, reinforces, short term, never get
+  cues: cycle, circle, loop, feeds, keeps, maintains, spiral, reinforces, short term, never get, the more, briefly, drives, round
   examples: |
     (it sounds like|there's|that's|I can see|this looks like|so we have) a (vicious circle|vicious cycle|cycle|loop|spiral) (here|where {clause}|)
     (the thought|the worry|the checking|avoiding it) (feeds|keeps|maintains|reinforces) (the anxiety|itself|the fear|the belief) (going|alive|)
     it (helps|brings relief|works) in the short term but (keeps it going|makes it worse|costs you) (in the long run|)
     so you never get (to find out|the chance to learn) (what would happen|that it would be okay)
+    So the thought triggers the anxiety, the anxiety drives the checking, and the checking means the thought never gets tested.
+    The more you pull back, the worse you feel, and the worse you feel, the more you pull back.
+    So it brings the anxiety down briefly but stops you learning that it would have been fine.
 psychoeducation:
   description: Reply to an explanation of how stress, mood or grief works
   cues: body, brain, adrenaline, nervous system, fight, thoughts, response, alarm, hormones, mind
@@ -136,6 +171,7 @@ psychoeducation:
     (that's|it's|this is) (your body's|the brain's|the nervous system's|the) (fight or flight response|alarm system|threat response|stress response|way of protecting you)
     when (we're|people are) (anxious|stressed|under threat|low|grieving|overloaded), (the body|the brain|our mind) (releases adrenaline|goes on alert|shuts down|looks for danger)
     (our|your) thoughts(, feelings and behaviour are linked| affect how we feel| aren't facts| and feelings feed each other)
+    Anxiety works like an oversensitive smoke alarm, and your body reacts as if there's real danger.
 label:
   description: Reply to a name for the problem, such as burnout or perfectionism. Do not repeat the name.
   cues: syndrome, burnout, burnt out, depression, anxiety, perfectionism, perfectionist, ptsd, trauma, called, call, thinking, fatigue, ocd
@@ -154,10 +190,17 @@ link_to_past:
     (as if|it's as though|perhaps) {person} (has become|stands in for|is a bit like|takes the place of) your (father|mother|dad|mum)
     (that little girl|that boy|the child you were) is still (there|waiting|trying|with you)
     (do you see|is there|could there be) a (link|connection|parallel) (with|between this and) (your father|your childhood|your mum|back then|the past)
+    I'm thinking of the girl on the stairs, and the woman awake at four, both listening for trouble.
+    It seems you became the one who copes very young, and you've been doing it ever since.
+    Perhaps your manager's praise lands in the same place as your father's pride.
+    It sounds a little like how things were with your mother.
+    I wonder if that's the same boy who had to keep quiet at home.
+    Perhaps that's an old job, one you took on as a child.
+    You learned very young that being good kept everyone safe.
 link_to_counsellor:
   description: Reply to the idea that the same thing happens here, with the counsellor
+  cues: me, us, here, room, client, i will, i might, i am, i too, i never, i become, i have become, i should, i know, i see you, i can, my
   answer_count: 2
-  cues: me, us, here, i, room
   examples: |
     I wonder (if|whether) (that happens|something similar is happening|you feel that|some of that is|it's the same) (here|with me|between us|in this room) (too|as well|now|)
     (perhaps|maybe|I wonder if|it may be that) you (feel you have to|need to|are trying to|want to) (get it right|be a good client|look after|please|impress|protect|perform|keep it together) (here too|with me|for me|me)
@@ -167,21 +210,40 @@ link_to_counsellor:
     (even here|here too|even with me), (you're checking|you apologise|you're on guard|you keep me at a distance|you're testing me)
     (perhaps|maybe|I wonder if) it (feels|is) (risky|important|hard|dangerous|safer) (to need anything from me|that I know you don't need me|to let me see it|to let me help|that I see you as coping)
     (perhaps|I wonder if) you're (showing|telling) me (the capable version|what you think I want|that I can't help either)
+    I wonder if I've become another person you have to give the good news to.
+    Perhaps you're letting me know that I shouldn't expect to get very far either.
+    It may be that you're watching my face too.
+    I wonder whether you're sparing me, the way you spare them.
+    I wonder if you feel you have to be a good client too, so that I never have to worry about you.
+    you don't (need|have) to (take care of|look after|protect|worry about) me
+    I wonder if you're doing that with me now.
+    Perhaps it's hard to disagree with me, too.
+    Maybe you expect me to tell you off as well.
+    I wonder whether you worry I'll find it too much.
 protection:
   description: Reply to the idea that a habit protects the client from a feeling
   answer_count: 2
-  cues: protect, safe, safer, defence, shield, armour, bay, distance, avoid, easier, away, way of, wall, guard
+  cues: protect, safe, safer, defence, shield, armour, bay, distance, avoid, easier, away, way of, wall, guard, too much, as long as, in order to, to survive, had to
   examples: |
     (I wonder if|perhaps|maybe|it may be that|it's as if) ({topic}|keeping busy|the joking|staying in control|the numbness|the anger) (protects you|keeps you safe|is a way of not feeling|shields you|is a kind of armour|is a defence|keeps something at bay) (|from something|from the pain)
     (perhaps|maybe|I wonder if) it's (easier|safer) to (stay busy|talk about facts|be angry|explain it|think|look after others|feel nothing) than to (feel it|be sad|need anything|be seen)
     (it keeps|that keeps|you keep) (the feelings|people|the grief|it all) (at a distance|at bay|at arm's length|away)
+    Perhaps as long as it's a problem with the system, it doesn't have to be something that happened to you.
+    I wonder if the checking is a way of keeping a much bigger fear under control.
+    Maybe the numbness arrived because something was too much to feel.
+    I wonder if you've had to (stop feeling|go numb|shut down|stay busy) (in order to keep going|to survive|to get through it)
+    Perhaps the anger is easier than the hurt.
+    Maybe keeping busy keeps the grief away.
+    I wonder if agreeing keeps you safe.
+    It may be that thinking about it protects you from feeling it.
 pattern:
   description: Reply to the idea that the same thing recurs across relationships
-  cues: pattern, same, theme, again, thread, both, everywhere, similar
+  cues: pattern, same, theme, again, thread, both, everywhere, similar, wherever
   examples: |
     (I notice|there seems to be|I wonder if there's|do you see|is there|I'm hearing) a (pattern|theme|common thread) (here|in this|across these|where {clause})
     (the same thing|something similar) (happens|seems to happen|comes up|shows up) (with {person}|at home and at work|again and again|everywhere)
     does (that|the same thing) (happen|show up|come up) (in other relationships|elsewhere|with other people|in other parts of your life)
+    It seems that wherever you are, you end up being the one who is fine.
 inner_critic:
   description: Reply to "you are hard on yourself"
   answer_count: 2
@@ -199,20 +261,26 @@ hidden_anger:
     I wonder (if|whether) (there's|there might be|you feel|part of you feels) (some|a bit of|) (anger|resentment|angry|rage) (underneath|there too|towards {person}|as well)
     (where does|what happens to|what do you do with) (the|your) (anger|resentment) (go|)
     (do you ever|did you ever|are you allowed to) (get|feel) (angry|cross|resentful) (|with {person}|about it)
+    I notice there's no room for you to be cross with them.
+    Perhaps there's some resentment there that's hard to own.
+    where does (the|all that|your) (rage|fury|anger) go
 self_neglect:
   description: Reply to "who looks after you?"
-  cues: after, care, everyone, everybody, others, holds, in all
+  cues: after, care, everyone, everybody, others, holds, in all, worries about you
   examples: |
     (who|and who) (looks after|takes care of|cares for|is there to look after|holds) you
     you (look after|take care of|are there for|carry|hold) (everyone|everybody|others) (else|) (but nobody looks after you|except yourself|and put yourself last)
     (what about you|where are you|where do you come), in all (this|that)
+    I find myself wondering who worries about you.
+    Everyone gets looked after except you.
 notice_smile:
   description: Reply to a remark on smiling or joking about something painful
-  cues: smile, laugh, joke, humour, light, grin, lightly
+  cues: smile, laugh, joke, humour, light, grin, lightly, funny
   examples: |
     (I notice|I noticed|I'm aware|I see) (that|) you (smile|smiled|laugh|laughed|made a joke|are smiling|make light of it) (as you say that|when you said that|just then|when it gets painful|)
     you (laugh|smile|joke|say it lightly)(, but it sounds painful|, and yet it isn't funny| about it)
     what (is|was) (the|that|behind the) (smile|laugh|joke) (about|saying|)
+    You make it funny, and I notice I nearly missed how painful it is.
 notice_tears:
   description: Reply to a remark on visible emotion
   requires_trust: true
@@ -232,12 +300,14 @@ notice_body:
 notice_minimising:
   description: Reply to a remark that the client plays it down, takes it back or apologises
   answer_count: 2
-  cues: notice, noticed, struck, keep, brush, dismiss, play, minimise, quick, quickly, times, twice
+  cues: notice, noticed, struck, keep, brush, dismiss, play, minimise, quick, quickly, times, twice, call it, apologised
   examples: |
     (I notice|I noticed|I'm struck that|it strikes me) you (keep saying it's fine|say it's nothing|call it silly|apologise a lot|keep apologising|play it down|said just|took it back|dismiss it|say sorry)
     you (brush it off|dismiss it|play it down|minimise it|take it back|are quick to dismiss it|brush it aside) (|as soon as you've said it|very quickly)
     you've (said|used the word) (fine|sorry|silly|only|should) (a few|several|three) times
     I'm struck by how (quickly|often|readily) you (apologise|dismiss it|take it back|say it's fine|tidy it away)
+    You call it stupid, just as you get close to it.
+    You apologised just then, as if your feelings were an imposition.
 notice_avoidance:
   description: Reply to a remark that the client moves away from feelings
   answer_count: 2
@@ -249,6 +319,8 @@ notice_avoidance:
     (you|I notice you) (pass over|skip past|hurry past|move past|slid over) (that|it) (very|rather|) quickly
     I'm struck by how (calmly|flatly|matter-of-factly|precisely) (you're telling me|you say|you describe) (something so awful|that|it)
     I notice you (tell me|describe it|report it) (the way you'd give a handover|like case notes|without any feeling)
+    You give me the mechanism, and I notice we've lost you in it.
+    You said "you" there, rather than "I".
 notice_quiet:
   description: Reply to a remark that the client has gone quiet
   cues: quiet, silent, silence, go, went, paused, stopped, away, trailed, drifted, lost you
@@ -290,7 +362,7 @@ conditional_worth:
     (as if|perhaps you feel) you're only (acceptable|lovable|worth something|allowed to be here) (if|when|as long as) you're (useful|perfect|no trouble|strong|pleasing people)
 childhood_burden:
   description: Reply to "that was a lot for a child"
-  cues: child, young, little, boy, girl, year old, age, grow up
+  cues: child, young, little, boy, girl, year old, age, grow up, only
   requires_trust: true
   fallbacks: link_to_past
   examples: |
@@ -298,3 +370,4 @@ childhood_burden:
     you (were only|were just|were still) (a child|ten years old|a boy|a little girl|so young)
     you had to (grow up very fast|be the grown-up so young|stop being a child)
     (nobody|no one) (asked|noticed|came to see|comforted|looked after) (that little girl|that boy|how that child was)
+    (that's|that is|you were) (very|so|terribly) young to (lose him|go through that|take that on)

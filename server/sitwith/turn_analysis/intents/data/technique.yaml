@@ -6,8 +6,11 @@ agenda:
     (shall we|can we|let's) (set|agree) (an agenda|a focus|a plan for today)
     (what|which) (feels|is) (most pressing|most urgent|the priority|the biggest problem|the main thing|top of the list)
     (can we|let's|could we) (narrow it down to|pick|choose) one (specific|) (goal|problem|thing) (to work on|)
+    Of everything you've described, which would make the biggest difference if it shifted?
+    Where do you think we'd get the most traction?
 belief_rating:
   description: How far the client believes the main troubling thought, as a percentage. Do not quote the thought.
+  fallbacks: belief_rerating
   cues: believe, true, convinced, convincing, belief, certain, percentage
   examples: |
     how (much|strongly|far) (do|did) you believe (that|it|that thought|that {clause}) (|out of 100|from 0 to 100|as a percentage|in that moment|out of ten)
@@ -37,6 +40,12 @@ evidence_for:
     (shall we|let's|could we) (look at the evidence|examine that belief|put that thought on trial|see whether the facts bear that out)
     is that a fact or (an opinion|a feeling)
     (has anyone|has {person}) (actually|ever) (said|told you) (that|so)
+    If we put that thought in the dock, what would the prosecution say?
+    What are you basing that on?
+    What's the evidence for that?
+    What makes you believe that's true?
+    What have you got to go on?
+    Has anyone actually told you that?
 evidence_against:
   description: What does not fit the thought
   is_thematic: true
@@ -48,6 +57,15 @@ evidence_against:
     (has|have) (that|it|the thing you fear|your predictions) ever (actually|) (happened|come true)
     (what|have you had any) (positive|good) feedback (have you had|)
     what (has gone|have you done|are you doing) (well|right)
+    And what would the defence say?
+    Is there anything, however small, that doesn't fit?
+    How many times has the feared thing actually happened?
+    What facts might you be leaving out?
+    how (often|many times) has (it|that|a late email|the thing you fear) actually (been an emergency|gone wrong|turned out badly|happened)
+    Is there anything that points the other way?
+    What doesn't fit with that?
+    Can you think of any evidence that it isn't true?
+    Has there been a time when that turned out to be wrong?
 alternative_view:
   description: A fairer way to put it, half believed
   is_thematic: true
@@ -57,6 +75,14 @@ alternative_view:
     (putting|taking|looking at) (both sides|all that|the evidence) (together|), what (would be a balanced thought|could you say instead|do you conclude|would be fairer)
     how (could|might|would) you (reframe|rephrase|rewrite|reword) (that|that thought)
     (what would a kinder voice say|can we come up with a fairer way of putting it|what would a fly on the wall have seen|what would a good friend say to you about it)
+    Taking both columns into account, how could you put it more fairly?
+    What other explanations could there be for that?
+    Could there be any other reason he did that?
+    What would be a more accurate statement?
+    Is there another way of seeing it?
+    What might a more balanced thought be?
+    What else could it have meant?
+    How could you say that more fairly?
 friend_perspective:
   description: What the client would tell a friend in the same position
   is_thematic: true
@@ -65,6 +91,8 @@ friend_perspective:
     what would you (say to|tell|advise|think of) (a friend|someone you love|a colleague|your best friend|someone else|a mate|one of your team) (|in the same position|who said that|who felt like this|in your shoes)
     if (a friend|a colleague|someone you cared about|someone else|one of your team) (said that|were in your position|told you this|did the same|made that mistake|came to you with this), what would you (say|think|tell them)
     would you (judge|say that to|think that of|blame|expect that of) (a friend|anyone else|someone else|a colleague)
+    If a junior colleague told you the same story, what would you conclude about them?
+    Would you think that about anyone else who did it?
 double_standard:
   description: Why the rule is different for the client
   examples: |
@@ -108,6 +136,9 @@ experiment:
     (would you be up for|how about|what about|I'd like to suggest) (an experiment|a small test) (where you|like|) (send it after one read|go straight in|leave it once|do it differently) (this week|)
     how could we (find out|check) whether (that prediction is right|that's true)
     (would you be willing to|could you|how would you feel about trying to|what if you were to) (send one email without checking|go in after ten minutes|stop at ten|say one thing to {person}|do one small activity|leave it for an hour) (this week|once this week|tomorrow|before next session)
+    What if we treated it as a hypothesis and collected some data?
+    I wonder if we could design a small test of that for this week.
+    Would you be prepared to try it just twice, and see what actually happens?
 prediction:
   description: What the client predicts if they try it
   is_thematic: true
@@ -125,6 +156,8 @@ record_keeping:
     (would you be willing to|could you|I'd like you to|how would you feel about trying to|can I ask you to) (keep|fill in|start) (a thought record|a diary|a log|a note of it|a sleep diary|a worksheet) (this week|between sessions|)
     (this week|over the next week|before next time|each time it happens), (could you|I'd like you to|try to|just) (write down|jot down|note|track|record|notice) (the thought|when it happens|what you were doing|what goes well|the situation and the feeling)
     (can I|I'd like to) (set|give you|suggest) (some|a bit of) homework
+    Could you jot down what you predicted and what actually happened?
+    Would you note the situation, the thought and the feeling each time, and bring it next week?
 plan_details:
   description: When and where the client could try a small step
   follows: experiment, record_keeping, next_step, one_point_higher, prediction, confidence
@@ -133,6 +166,9 @@ plan_details:
     which (one|day|situation|task|evening|email) (would|could|will) you (pick|choose|start with|try it with)
     how will you (remember|remind yourself|make sure you do it|go about it)
     when would be (a good|the best|the easiest) time (to try|to start|to do it)
+    Which day would be realistic for that?
+    Let's make it specific: when and where?
+    what time would you (like to|aim to) (stop|close the laptop|do it|go)
 obstacles:
   description: What might get in the way of a plan, and what would help
   follows: experiment, record_keeping, next_step, one_point_higher, prediction, confidence
@@ -141,6 +177,7 @@ obstacles:
     what (might|could|would) (get in the way|stop you|make it hard|make that difficult|trip you up) (|of doing it|this week)
     (can you see|are there|do you foresee) any (obstacles|barriers)
     what (would|might|could) (help you|make it easier to) (do it|stick to it|follow through|manage that)
+    What's most likely to derail it?
 grounding:
   description: Taking part in a breathing or grounding exercise now
   accepts_statements: true
@@ -219,6 +256,14 @@ next_step:
     is there (one|a small|any) thing you could (do|try|change)
     what do you think you (should|could|might) do
     which (bit|part) of that feels (doable|possible|manageable)
+    What's the smallest version of that you could manage?
+    What would be one way to test it?
+    Is there something you'd be willing to do differently this week?
+    What's one thing you could try this week?
+    what do you think you could do about it
+    Where might you start?
+    What would a first step be?
+    What's something small you used to enjoy that you could do?
 strengths:
   description: What keeps the client going, and what they are good at
   examples: |
@@ -295,6 +340,11 @@ needs:
     how can I (best|) (support|help) you (with this|right now|)
     (what about|where are) your (own|) needs
     what would help
+    What does that tired part of you need?
+    What would you need from me for this to feel okay?
+    What do you need right now?
+    What would help, here, now?
+    What do you need from me?
 dream:
   description: A dream
   cues: dream, nightmare, dreamt
@@ -330,6 +380,9 @@ family_emotions:
     (was there room for|were you allowed|did your family talk about) (feelings|to be upset|to be angry|to cry) (at home|as a child|growing up)
     (and|) who was there for you (then|at that age|back then|)
     (did anyone|was there anyone who) (notice|ask|asked|noticed|look after you|comforted you) (how you were|back then|at the time)
+    Where did you take your own worries, as a child?
+    Who noticed how you were, in all that, when you were young?
+    What happened to your own feelings at that age?
 family_expectations:
   description: What was expected in childhood, and what happened after a mistake or a success
   cues: family, house, home, child, little, growing, young, younger, small, boy, girl, parents, kid, school
@@ -347,6 +400,9 @@ younger_self:
     what (would you say to|would you like to tell|do you feel towards) (your younger self|that little girl|that boy|that child|the younger you|that ten year old)
     what did (that child|that little girl|that boy|the younger you|that nine year old) (need|want|feel|need to hear|long for)
     what did you need (back then|as a child) (that you didn't get|)
+    How do you feel towards that girl now?
+    I find myself wondering what that boy was feeling.
+    What would that child have wanted someone to say?
 whose_voice:
   description: Whose voice the self-criticism is
   requires_trust: true
@@ -364,6 +420,11 @@ between_us:
     how (are things|is it|does it feel|do you feel things are) between us (|right now|today)
     how (are we doing|do you feel about me|do you feel towards me|are you experiencing me)
     do you (trust me|feel safe with me|feel able to talk to me|feel understood by me)
+    I wonder what it's like to be telling me this.
+    How is it to have me see that?
+    How is it, talking about this with me?
+    How are we doing, you and I?
+    What's it like to say that to me?
 counsellor_view:
   description: What the client imagines the counsellor thinks
   cues: i, me, my
@@ -380,6 +441,15 @@ present_awareness:
     what (is|just) (happening|going on|coming up|happened|came up|stirring) (for you|inside|in you|in your body) (right now|just now|now|as you say that|as we talk|as you tell me)
     how (are you feeling|do you feel|are you doing|are you) (right now|now|in this moment|just now|as we talk about this)
     what (is it like|do you notice|happens) (right now|here|in you) (as you|when you|to) (let it drop|hear me say that|remember it|tell me this)
+    What's here now?
+    What are you in touch with as you say that?
+    Something seemed to shift just then. What happened?
+    What's happening for you right now?
+    What are you feeling as you tell me?
+    how are you feeling now
+    What do you notice as you say that?
+    What just came up?
+    are you ok
 saying_aloud:
   description: What it is like to have said it
   answer_count: 2
@@ -389,6 +459,7 @@ saying_aloud:
     (what is it|what was it|how is it|how does it feel|how was it) (like|) (to say|saying|to hear yourself say|hearing yourself say|to have said|to admit) (that|it|this|those words) (out loud|aloud|here|now|)
     (how does it feel|what's it like) (to put|putting) (that|it) into words
     (is this|is that) the first time you've said (it|that) (aloud|out loud|)
+    How is it to hear yourself say that?
 stay_with_feeling:
   description: Staying with a feeling when invited to
   answer_count: 2
@@ -399,6 +470,8 @@ stay_with_feeling:
   examples: |
     (can you|could we|let's|shall we|see if you can|would it be okay to|I'd like to|maybe we can|just) (stay|sit) with (that|it|that feeling|the sadness|this|that sensation) (for a moment|a little longer|a bit|)
     (can you|let's|see if you can|just) (make room for it|let it be there|give it some space|bring your attention to it|slow down here|pause there)
+    We don't have to do anything with it, we can just let it be here.
+    I'd like to slow down and not rush past that.
 give_voice:
   description: What the feeling or the body would say
   requires_trust: true
@@ -449,6 +522,7 @@ takeaway:
     what (will you|are you going to|would you like to|do you think you'll|are you) (take|taking) (away|with you|home) (from today|from this session|)
     what (has stood out|stands out|has been most useful|was most helpful|will stay with you|have you learnt|has struck you) (today|from today|from our conversation|from our work|)
     (how would you|can you) (sum up|summarise) (today|what we've covered|what you're taking)
+    What's the main thing you're leaving with?
 session_feedback:
   description: How the session has been
   cues: today, session, conversation, finish, end, leave, leaving, so far, stop, talking
@@ -457,6 +531,9 @@ session_feedback:
     how (are you feeling|do you feel|are you) (as we finish|as we come to the end|about leaving it there|before we stop|about today)
     (has|was) (this|today|the session|talking) (been|) (helpful|useful|okay|any help) (today|so far|)
     was there anything (unhelpful|that didn't fit|I could do differently) today
+    Before we stop, how has this been compared with what you expected?
+    Any feedback for me on today?
+    how are you (leaving|going away) today
 view_of_ending:
   description: How the client feels about counselling coming to an end one day
   cues: ending, end, last session, finish, final, goodbye, finishing
@@ -493,3 +570,26 @@ learning:
   examples: |
     (and|) if (nothing bad happened|it went fine|your prediction turned out wrong|nobody noticed|it went better than you expect), what (would|might) (that tell you|you learn|that mean|you conclude)
     how (would|will|could) (we|you) (know|measure|tell) (whether|if) (the prediction came true|it had worked|you were right)
+plan_recap:
+  description: Confirming the task for the week, without naming it
+  cues: agreed, plan, going to, task, homework
+  fallbacks: next_step
+  follows: experiment, record_keeping, next_step, plan_details
+  examples: |
+    (can you|could you|just) (tell me|remind me|recap|say back) (in your own words|) what (you're going to try|we've agreed|the plan is|you'll be doing) (this week|)
+    (what's|what is|so what was) (the|your) (experiment|plan|task|homework) (we agreed on|for this week)
+fear_of_closeness:
+  description: What the client fears if the counsellor, or anyone, came closer
+  cues: i, me, someone, anyone, people
+  fallbacks: fear
+  examples: |
+    what (are you afraid|do you fear|do you imagine|do you think) (would|might) happen if (I|someone|anyone) (got near|got close|did get near|really saw you|saw that side of you|came closer)
+    what (would it be like|would it mean|is the risk|is it like) (to let|if you let|in letting) (me|someone|people) (in|get close|see the real you|help you|see the mess)
+    what (might|would) I (do|think) if (you weren't fine|you let go here|I saw it)
+being_let_down:
+  description: Who has let the client down
+  cues: let you down, let down, disappointed you, failed you, trust, not there
+  examples: |
+    (who|who else|I wonder who) (has|) (let you down|failed you|disappointed you|wasn't there) (when you needed them|before|)
+    (have you been|were you ever|I wonder if you've been) let down (before|by someone|in the past)
+    (is it|has it always been|do you find it) (hard|difficult) to trust (people|anyone)

@@ -42,3 +42,4 @@ stop: stop, prevent
 learn: learn, learnt, taught
 if: if, whether
 very: very, really, quite, awfully, incredibly
+occupation: paramedic, teacher, nurse, postman, solicitor, secretary, dispenser, technician, architect, student

@@ -24,7 +24,7 @@ disclosures:
       cause: Because talking doesn't put an ambulance on the road. The problem's out there, and I'm in here. >> I'd be delighted to be proved wrong. I'm not expecting it.
       Why did they send you? What led to the referral? What are they concerned about? referral: There was a complaint, and my team leader thinks I've "changed". That's the clinical term, apparently. >> Two data points and he's drawn a line through them. It's annoying.
       What happens at the review? What happens after the six sessions?: They decide if I stay on the road. All they get from you is that I turned up. I checked. >> So I'll turn up. I don't like having it hanging over me.
-  - text: There was a complaint. Elderly faller, nine hours on the floor before we got there. The daughter had a go at me, and I said there were sicker people than her mother. >> Which was accurate. Clinically the job was faultless. It's the first complaint I've had in my life, and it's for stating a fact.
+  - text: There was a complaint. Elderly faller, nine hours on the floor before we got there. The daughter had a go at me, and I said there were sicker people than her mother. >> What I said was accurate, and clinically the job was faultless. It's the first complaint I've had in my life, and it's for stating a fact.
     emotions: annoyed, defensive, uneasy
     key_phrase: sicker people than her mother
     reflection: You took the blame for a wait that you hadn't caused, and one sentence has been held against you.
