@@ -14,7 +14,7 @@ from dev.fake_task_queue import FakeTaskQueue
 from dev.sample_sessions import play_sample_session
 from dev.services import build_dev_services
 from dev.users import create_user
-from sitwith.accounts.models import User
+from sitwith.accounts.models import AuthToken, User
 from sitwith.billing.models import Store
 from sitwith.billing.subscriptions import apply_snapshot
 from sitwith.clients.case_loader import load_cases
@@ -64,6 +64,8 @@ def create_test_logins(settings: Settings) -> None:
 def create_max_user(db_session: Session, services: Services, clock: FakeClock) -> None:
     now = clock.get_time()
     user = create_user(db_session, now - HISTORY_DURATION, email=MAX_EMAIL, display_name="Alex")
+    token = AuthToken(user_id=user.id, expires_at=now)
+    db_session.add(token)
     store_verifier = FakeStoreVerifier(clock, Store.APP_STORE)
     purchase_token = FakePurchase(
         subscription_id=str(user.id),
@@ -87,7 +89,7 @@ def create_max_user(db_session: Session, services: Services, clock: FakeClock) -
             mode=mode,
         )
         skill_level = 0.95 - 0.5 * (age / HISTORY_DURATION)
-        asyncio.run(play_sample_session(services, clock, user.id, event, skill_level))
+        asyncio.run(play_sample_session(services, clock, token, event, skill_level))
         if reflection_body:
             request = ReflectionRequest(body=reflection_body)
             save_reflection(db_session, user.id, event.session_id, request, clock.get_time())

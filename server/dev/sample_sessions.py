@@ -1,9 +1,10 @@
 """Plays a sample session through the real engine, billing and feedback request."""
 
 from random import Random
-from uuid import UUID, uuid4
+from uuid import uuid4
 
 from dev.fake_clock import FakeClock
+from sitwith.accounts.models import AuthToken
 from sitwith.live.conversation import Conversation
 from sitwith.live.protocol import StartEvent, UserTurnEvent
 from sitwith.live.session_store import SessionStore
@@ -32,16 +33,16 @@ NOVICE_TEXTS = (
 
 
 async def play_sample_session(
-    services: Services, clock: FakeClock, user_id: UUID, event: StartEvent, skill_level: float
+    services: Services, clock: FakeClock, token: AuthToken, event: StartEvent, skill_level: float
 ) -> None:
     """Play 7 to 12 turns. `skill_level` is the probability that a turn is a skilful one."""
     database, task_queue = services.database, services.task_queue
     opened_session = await database.run_in_session(
-        start_session, task_queue, user_id, event, clock.get_time()
+        start_session, task_queue, token.user_id, event, clock.get_time()
     )
     assert isinstance(opened_session, OpenedSession)
     practice_session = opened_session.practice_session
-    store = SessionStore(database, clock, task_queue, practice_session)
+    store = SessionStore(database, clock, task_queue, practice_session, token.id)
     conversation = Conversation(practice_session, [], services.reply_generator, store.save_turns)
     random = Random(event.session_id.int)
 

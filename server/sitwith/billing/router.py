@@ -23,6 +23,8 @@ from sitwith.core.schemas import Page
 
 LEDGER_PAGE_SIZE = 200
 
+VerifiersDependency = Annotated[StoreVerifiers, inject_service("store_verifiers")]
+
 router = APIRouter(tags=["billing"])
 
 
@@ -37,7 +39,9 @@ def build_plan_response(plan: Plan) -> PlanResponse:
     )
 
 
-def read_entitlement(db_session: Session, user_id: UUID, now: datetime) -> EntitlementResponse:
+def read_entitlement(
+    db_session: Session, verifiers: StoreVerifiers, user_id: UUID, now: datetime
+) -> EntitlementResponse:
     entitlement = entitlements.get_entitlement(db_session, user_id, now)
     subscription = find_current_subscription(db_session, user_id)
     return EntitlementResponse.model_validate(
@@ -45,6 +49,7 @@ def read_entitlement(db_session: Session, user_id: UUID, now: datetime) -> Entit
             **dict(build_plan_response(entitlement.plan)),
             **entitlement.model_dump(),
             "balance": entitlement.balance,
+            "configured_stores": list(verifiers),
             "store": subscription and subscription.store,
             "renewal_plan": (subscription and subscription.renewal_plan) or Plan.FREE,
         }
@@ -58,16 +63,16 @@ async def list_plans(user: CurrentUser) -> Page[PlanResponse]:
 
 @router.get("/me/entitlement")
 def get_entitlement(
-    user: CurrentUser, db_session: DbSession, clock: ClockDependency
+    user: CurrentUser, verifiers: VerifiersDependency, db_session: DbSession, clock: ClockDependency
 ) -> EntitlementResponse:
-    return read_entitlement(db_session, user.id, clock.get_time())
+    return read_entitlement(db_session, verifiers, user.id, clock.get_time())
 
 
 @router.post("/purchases")
 def confirm_purchase(
     body: PurchaseRequest,
     user: CurrentUser,
-    verifiers: Annotated[StoreVerifiers, inject_service("store_verifiers")],
+    verifiers: VerifiersDependency,
     database: DatabaseDependency,
     clock: ClockDependency,
 ) -> EntitlementResponse:
@@ -75,7 +80,7 @@ def confirm_purchase(
     now = clock.get_time()
     with database.open_session() as db_session:
         purchases.confirm_purchase(db_session, verifiers, body, user.id, now)
-        return read_entitlement(db_session, user.id, now)
+        return read_entitlement(db_session, verifiers, user.id, now)
 
 
 @router.get("/me/ledger")

@@ -33,6 +33,8 @@ class EntitlementResponse(PlanResponse):
     store_status: StoreStatus
     store: Store | None
     """The store that bills the plan. Null for Free."""
+    configured_stores: list[Store]
+    """The stores whose purchases this server can verify. The app offers no other."""
     renewal_plan: Plan
     """The plan after `periodEnd`: Free after a cancellation, a lower plan after a downgrade."""
 

@@ -104,7 +104,11 @@ class Connection:
         socket, services = self._socket, self._services
         session_id = opened_session.practice_session.id
         store = SessionStore(
-            services.database, services.clock, services.task_queue, opened_session.practice_session
+            services.database,
+            services.clock,
+            services.task_queue,
+            opened_session.practice_session,
+            self._token_id,
         )
         try:
             await SessionLoop(socket, services, store, opened_session, self._verify_token).run()

@@ -22,17 +22,22 @@ def start_clock(practice_session: PracticeSession, now: datetime) -> None:
     practice_session.started_at = now
 
 
+def is_rule_due(practice_session: PracticeSession, now: datetime) -> bool:
+    is_live = practice_session.state is SessionState.LIVE
+    is_minute_unpaid = is_live and timing.get_remaining_paid_ms(practice_session) <= 0
+    return is_minute_unpaid or timing.is_idle(practice_session, now)
+
+
 def apply_time_rules(
     db_session: Session, practice_session: PracticeSession, now: datetime, *, has_pending_turn: bool
 ) -> list[ServerEvent]:
     """Apply, in order, the idle timeout, the cap, the balance and the charge for a new minute."""
+    if not is_rule_due(practice_session, now):
+        return []
     if timing.is_idle(practice_session, now):
         return [
             end_session(db_session, practice_session, now, EndReason.USER, EndDetail.IDLE_TIMEOUT)
         ]
-    is_minute_paid = timing.get_remaining_paid_ms(practice_session) > 0
-    if practice_session.state is SessionState.SETUP or is_minute_paid:
-        return []
 
     # Every transaction locks the session row before the entitlement row.
     db_session.flush()

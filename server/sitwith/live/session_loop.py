@@ -138,7 +138,6 @@ class SessionLoop:
             await self._microphone.submit_and_close()
 
     async def _record_frame(self, *, is_user_input: bool) -> None:
-        await self._verify_token()
         has_pending_turn = self._pending_turn_count > 0 or self._microphone.is_user_speaking
         events = await self._store.record_frame(
             is_user_input=is_user_input, has_pending_turn=has_pending_turn

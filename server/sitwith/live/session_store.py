@@ -2,14 +2,17 @@
 
 from collections.abc import Callable, Sequence
 from datetime import datetime
+from uuid import UUID
 
 import anyio
 from psycopg.errors import UniqueViolation
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm.attributes import flag_modified
 from sqlalchemy.orm.exc import StaleDataError
-from sqlmodel import Session, select
+from sqlmodel import Session, and_, bindparam, col, exists, select, update
 
+from sitwith.accounts.models import AuthToken
+from sitwith.accounts.tokens import get_token_user
 from sitwith.core.clock import Clock
 from sitwith.core.database import Database
 from sitwith.core.enums import EndDetail, EndReason, SessionState
@@ -19,7 +22,15 @@ from sitwith.live.errors import ConnectionDroppedError, TurnIdConflictError
 from sitwith.live.protocol import EndedEvent, ServerEvent
 from sitwith.sessions.models import PracticeSession, Turn
 
-SessionChange = Callable[[Session, datetime], list[ServerEvent]]
+IS_OWN_SESSION = and_(
+    col(PracticeSession.id) == bindparam("session_id"),
+    col(PracticeSession.connection_generation) == bindparam("generation"),
+)
+LOCK_SESSION_STATEMENT = select(PracticeSession).where(IS_OWN_SESSION).with_for_update()
+# Most frames change only the clock. This costs a fraction of the CPU of an ORM transaction.
+SAVE_CLOCK_STATEMENT = update(PracticeSession).where(
+    IS_OWN_SESSION, exists().where(col(AuthToken.id) == bindparam("token_id"))
+)
 
 
 class SessionStore:
@@ -34,40 +45,55 @@ class SessionStore:
         clock: Clock,
         task_queue: TaskQueue,
         practice_session: PracticeSession,
+        token_id: UUID,
     ) -> None:
         self._database = database
         self._clock = clock
         self._task_queue = task_queue
         self._practice_session = practice_session
+        self._token_id = token_id
         # A failed write expires the row's attributes, and the error paths still need these two.
         self._session_id = practice_session.id
-        self._connection_generation = practice_session.connection_generation
-        self._lock = anyio.Lock()
+        self._row_key = {
+            "session_id": practice_session.id,
+            "generation": practice_session.connection_generation,
+        }
+        self._lock = anyio.Lock(fast_acquire=True)
 
     async def record_frame(
         self, *, is_user_input: bool, has_pending_turn: bool
     ) -> list[ServerEvent]:
         """Advance the clock to this frame, and return the charge, warning or end that is due."""
         practice_session = self._practice_session
-
-        def apply_frame(db_session: Session, now: datetime) -> list[ServerEvent]:
+        async with self._lock:
+            if not practice_session.is_active:
+                return []
+            now = self._advance_clock()
             if is_user_input:
                 practice_session.last_input_at = now
             if has_pending_turn and practice_session.state is SessionState.SETUP:
                 metering.start_clock(practice_session, now)
-            return metering.apply_time_rules(
-                db_session, practice_session, now, has_pending_turn=has_pending_turn
-            )
 
-        return await self._advance_and_commit(apply_frame)
+            if not metering.is_rule_due(practice_session, now) and await self._save_clock():
+                return []
+            return await self._commit_change(
+                lambda db_session: metering.apply_time_rules(
+                    db_session, practice_session, now, has_pending_turn=has_pending_turn
+                )
+            )
 
     async def end_by_user(self) -> list[ServerEvent]:
         """End the session without charging a minute that begins at this frame."""
-        return await self._advance_and_commit(
-            lambda db_session, now: [
-                ending.end_session(db_session, self._practice_session, now, EndReason.USER)
-            ]
-        )
+        practice_session = self._practice_session
+        async with self._lock:
+            if not practice_session.is_active:
+                return []
+            now = self._advance_clock()
+            return await self._commit_change(
+                lambda db_session: [
+                    ending.end_session(db_session, practice_session, now, EndReason.USER)
+                ]
+            )
 
     @property
     def is_past_limit(self) -> bool:
@@ -127,32 +153,40 @@ class SessionStore:
             return EndedEvent(reason=EndReason.USER, is_discarded=True)
         return ending.build_ended_event(practice_session)
 
-    async def _advance_and_commit(self, apply_change: SessionChange) -> list[ServerEvent]:
-        practice_session = self._practice_session
+    def _advance_clock(self) -> datetime:
+        now = self._clock.get_time()
+        if now > timing.get_drop_time(self._practice_session):
+            raise ConnectionDroppedError
+        timing.advance_clock(self._practice_session, now)
+        return now
 
-        def run_transaction(db_session: Session, now: datetime) -> list[ServerEvent]:
+    async def _save_clock(self) -> bool:
+        """Return False if the token or the generation is stale. `_commit_change` raises which."""
+        parameters = {
+            **self._row_key,
+            "token_id": self._token_id,
+            "elapsed_ms": self._practice_session.elapsed_ms,
+            "last_activity_at": self._practice_session.last_activity_at,
+            "last_input_at": self._practice_session.last_input_at,
+        }
+        return await self._database.execute_update(SAVE_CLOCK_STATEMENT, parameters) == 1
+
+    async def _commit_change(
+        self, apply_change: Callable[[Session], list[ServerEvent]]
+    ) -> list[ServerEvent]:
+        practice_session = self._practice_session
+        now = practice_session.last_activity_at
+
+        def run_transaction(db_session: Session) -> list[ServerEvent]:
+            get_token_user(db_session, self._token_id, now)
             db_session.add(practice_session)
-            timing.advance_clock(practice_session, now)
             # The UPDATE checks the generation, so it is sent even when the time is unchanged.
             flag_modified(practice_session, "last_activity_at")
-            events = apply_change(db_session, now)
+            events = apply_change(db_session)
             ending.commit_session(db_session, self._task_queue, practice_session, now)
             return events
 
-        async with self._lock:
-            if not practice_session.is_active:
-                return []
-            now = self._clock.get_time()
-            if now > timing.get_drop_time(practice_session):
-                raise ConnectionDroppedError
-            return await self._database.run_in_session(run_transaction, now)
+        return await self._database.run_in_session(run_transaction)
 
     def _lock_own_session(self, db_session: Session) -> PracticeSession | None:
-        return db_session.exec(
-            select(PracticeSession)
-            .where(
-                PracticeSession.id == self._session_id,
-                PracticeSession.connection_generation == self._connection_generation,
-            )
-            .with_for_update()
-        ).first()
+        return db_session.exec(LOCK_SESSION_STATEMENT, params=self._row_key).first()

@@ -205,9 +205,10 @@ class FakePlayStore(FakeStore):
         if record.renewal_plan not in (None, record.plan):
             line_items.append({"productId": build_product_id(record.renewal_plan)})
             line_items[0]["deferredItemReplacement"] = line_items[1]
+        state = states.get(record.state, record.state.upper())
         acknowledgement = "ACKNOWLEDGED" if record.token in self.acknowledged_tokens else "PENDING"
         return {
-            "subscriptionState": f"SUBSCRIPTION_STATE_{states.get(record.state, record.state.upper())}",
+            "subscriptionState": f"SUBSCRIPTION_STATE_{state}",
             "acknowledgementState": f"ACKNOWLEDGEMENT_STATE_{acknowledgement}",
             "linkedPurchaseToken": self.linked_tokens.get(record.token),
             "externalAccountIdentifiers": {"obfuscatedExternalAccountId": record.account_token},
