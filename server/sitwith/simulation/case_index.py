@@ -8,7 +8,12 @@ from functools import cache, lru_cache
 from sitwith.clients.case_schema import Case
 from sitwith.clients.utterance_schema import Disclosure
 from sitwith.simulation.case_entries import Entry, build_entries
-from sitwith.turn_analysis.normalization import extract_specific_stems, stem_words, tokenize
+from sitwith.turn_analysis.normalization import (
+    TEXT_CACHE_SIZE,
+    extract_specific_stems,
+    stem_words,
+    tokenize,
+)
 from sitwith.turn_analysis.phrases import PhraseIndex
 
 # The summed weight of shared stems at which overlap is one half: about one rare word.
@@ -69,8 +74,7 @@ class CaseIndex:
         return {entry: _saturate(weight) for entry, weight in weights.items()}
 
     def count_theme_cues(self, text: str) -> Counter[str]:
-        matches = self._theme_cues.find_all(stem_words(tokenize(text)))
-        distinct_cues = dict.fromkeys((match.key, match.phrase) for match in matches)
+        distinct_cues = dict.fromkeys(_find_cues(self._theme_cues, text))
         return Counter(theme_id for theme_id, _ in distinct_cues)
 
     def select_theme(self, text: str, current_theme_id: str, minimum_margin: int) -> str:
@@ -83,7 +87,7 @@ class CaseIndex:
 
     def find_people(self, text: str) -> list[str]:
         """Return the people whom `text` mentions by name or by relation, in order."""
-        return [match.key for match in self._person_cues.find_longest(stem_words(tokenize(text)))]
+        return list(_find_people(self._person_cues, text))
 
 
 @cache
@@ -94,6 +98,17 @@ def build_case_index(case: Case) -> CaseIndex:
 @lru_cache(maxsize=20_000)
 def get_stem_set(text: str) -> frozenset[str]:
     return frozenset(extract_specific_stems(text))
+
+
+@lru_cache(maxsize=TEXT_CACHE_SIZE)
+def _find_cues(cue_index: PhraseIndex, text: str) -> tuple[tuple[str, str], ...]:
+    matches = cue_index.find_all(stem_words(tokenize(text)))
+    return tuple((match.key, match.phrase) for match in matches)
+
+
+@lru_cache(maxsize=TEXT_CACHE_SIZE)
+def _find_people(cue_index: PhraseIndex, text: str) -> tuple[str, ...]:
+    return tuple(match.key for match in cue_index.find_longest(stem_words(tokenize(text))))
 
 
 def _saturate(weight: float) -> float:

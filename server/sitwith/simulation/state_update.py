@@ -21,6 +21,8 @@ EMPATHY_GAIN = 0.08
 ACCURACY_GAIN = 0.06
 SKILL_GAIN = 0.045
 SMALL_GAIN = 0.025
+# A turn of so few words that is not accurate only shares a keyword.
+KEYWORD_COUNT = 4
 # The trust that can be earned by turns that would suit any client.
 GOODWILL_LIMIT = 0.55
 # Above this, gains are halved.
@@ -118,7 +120,12 @@ def _compute_reflection_gain(state: ClientState, analysis: TurnAnalysis) -> floa
     if analysis.accuracy >= PARTLY_ACCURATE_REFLECTION:
         return SKILL_GAIN
     # Accuracy cannot be seen in a metaphor. The benefit of the doubt never unlocks a core belief.
-    is_attempt = analysis.skill_tag in REFLECTING_TAGS and not analysis.is_emotion_list
+    is_reflection = analysis.skill_tag in REFLECTING_TAGS or (
+        analysis.relevance >= ACCURATE_REFLECTION and not analysis.question_text
+    )
+    is_attempt = (
+        is_reflection and not analysis.is_emotion_list and analysis.word_count > KEYWORD_COUNT
+    )
     has_errors = bool(analysis.skill_error_codes)
     return SMALL_GAIN if is_attempt and not has_errors and state.trust_level < GOODWILL_LIMIT else 0
 

@@ -118,9 +118,7 @@ def _select_agreement(context: PlanningContext) -> ReactionKind:
     if analysis.skill_tag is SkillTag.SUMMARY and analysis.word_count >= MINIMUM_SUMMARY_WORD_COUNT:
         return ReactionKind.SUMMARY_AGREEMENT
     if analysis.skill_tag is SkillTag.INTERPRETATION:
-        if context.state.is_guarded:
-            return ReactionKind.INTERPRETATION_RESISTED
-        return ReactionKind.INTERPRETATION_CONSIDERED
+        return _select_interpretation_reaction(context)
     if analysis.is_stock_phrase:
         return ReactionKind.GUARDED_AGREEMENT
     is_guess = (
@@ -135,3 +133,11 @@ def _select_agreement(context: PlanningContext) -> ReactionKind:
     if is_complex and is_trusted and analysis.accuracy >= ACCURATE_REFLECTION:
         return ReactionKind.STRONG_AGREEMENT
     return ReactionKind.AGREEMENT
+
+
+def _select_interpretation_reaction(context: PlanningContext) -> ReactionKind:
+    """A guarded client resists a link to the past or to a defence, but not a tentative guess."""
+    if not context.state.is_guarded:
+        return ReactionKind.INTERPRETATION_CONSIDERED
+    is_deep = context.analysis.technique_kind is not None
+    return ReactionKind.INTERPRETATION_RESISTED if is_deep else ReactionKind.PARTIAL_AGREEMENT

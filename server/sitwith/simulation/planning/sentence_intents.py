@@ -5,7 +5,11 @@ from dataclasses import dataclass
 
 from sitwith.core.enums import SkillTag
 from sitwith.simulation.planning.context import PlanningContext
-from sitwith.turn_analysis.intents.classifier import MINIMUM_CONFIDENCE, IntentMatch, rank_intents
+from sitwith.turn_analysis.intents.classifier import (
+    MINIMUM_CONFIDENCE,
+    IntentMatch,
+    rank_intents,
+)
 from sitwith.turn_analysis.intents.question_form import is_indirect_question
 from sitwith.turn_analysis.intents.taxonomy import Intent, IntentGroup
 from sitwith.turn_analysis.normalization import normalize_text, stem_words, tokenize
@@ -38,14 +42,7 @@ def find_questions(context: PlanningContext) -> list[Question]:
     """Return the turn's questions, last first."""
     sentences = context.analysis.sentences[-MAXIMUM_SENTENCE_COUNT:]
     return [
-        Question(
-            text=sentence.text,
-            matches=_rank_intents(context, sentence.text),
-            theme_id=_select_theme(context, sentence.text),
-            person_name=_resolve_person(context, sentence.text),
-        )
-        for sentence in reversed(sentences)
-        if _is_question(sentence)
+        _parse_question(context, item.text) for item in reversed(sentences) if _is_question(item)
     ]
 
 
@@ -60,6 +57,16 @@ def find_remarks(context: PlanningContext) -> list[Intent]:
     # "We have five minutes left" has the wording of the session's frame, but ends the session.
     is_ending = context.analysis.has_tag(SkillTag.ENDING)
     return [intent for intent in remarks if not (is_ending and intent.id == "session_frame")]
+
+
+def _parse_question(context: PlanningContext, text: str) -> Question:
+    matches = _rank_intents(context, text)
+    person_name = _resolve_person(context, text)
+    # "Why haven't you told him?" is about the theme that this person belongs to.
+    theme_id = _select_theme(
+        context, f"{text} {person_name}" if person_name else text, matches[0].intent
+    )
+    return Question(text, matches, theme_id, person_name)
 
 
 def _is_question(sentence: SentenceAnalysis) -> bool:
@@ -85,13 +92,11 @@ def _rank_intents(context: PlanningContext, text: str) -> tuple[IntentMatch, ...
     return tuple(sorted(matches, key=lambda match: -match.confidence))
 
 
-def _select_theme(context: PlanningContext, question_text: str) -> str:
+def _select_theme(context: PlanningContext, question_text: str, intent: Intent) -> str:
     """One cue in the question changes the theme. Elsewhere in the turn it takes two."""
     names_subject = SUBJECT_CHANGE_PATTERN.search(normalize_text(context.text)) is not None
     margin = 1 if names_subject or context.is_digressing else 2
     turn_theme_id = context.index.select_theme(context.text, context.state.theme_id, margin)
-    # "Why haven't you told him?" is about the theme that this person belongs to.
-    question_text = f"{question_text} {_resolve_person(context, question_text) or ''}"
     theme_id = context.index.select_theme(question_text, turn_theme_id, 1)
     # A cue that the client has just used is a quotation, not a change of subject.
     quoted_cue_counts = context.index.count_theme_cues(context.state.previous_client_text or "")
@@ -99,17 +104,17 @@ def _select_theme(context: PlanningContext, question_text: str) -> str:
         quoted_cue_counts[theme_id] >= context.index.count_theme_cues(question_text)[theme_id]
     )
     has_theme = context.current_entry is not None and context.current_entry.theme_id is not None
-    return turn_theme_id if is_quotation and has_theme else theme_id
+    takes_up_hint = intent.id in ("elaboration", "example", "onset")
+    return turn_theme_id if is_quotation and has_theme and not takes_up_hint else theme_id
 
 
 def _resolve_person(context: PlanningContext, question_text: str) -> str | None:
     if named_people := context.index.find_people(question_text):
         return named_people[0]
-    pronouns = {PRONOUNS.get(word) for word in tokenize(question_text)}
-    recent_text = " ".join((*context.state.recent_client_texts[-3:], context.text))
-    for name in reversed(
-        (*context.state.mentioned_people[-1:], *context.index.find_people(recent_text))
-    ):
+    pronouns = {PRONOUNS[word] for word in tokenize(question_text) if word in PRONOUNS}
+    recent_texts = (*context.state.recent_client_texts[-3:], context.text) if pronouns else ()
+    recent_names = [name for text in recent_texts for name in context.index.find_people(text)]
+    for name in reversed((*context.state.mentioned_people[-1:], *recent_names)):
         if name in context.case.people and context.case.people[name].pronouns in pronouns:
             return name
     return None
