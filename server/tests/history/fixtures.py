@@ -1,7 +1,7 @@
 import pytest
 
-from benchmarks.session_records import SessionRecord, store_sessions
-from benchmarks.statement_log import record_statements
+from dev.session_records import SessionRecord, store_sessions
+from dev.statement_log import record_statements
 
 
 @pytest.fixture

@@ -2,7 +2,7 @@ from datetime import UTC, datetime, timedelta
 
 import pytest
 
-from benchmarks.session_records import SessionRecord, store_sessions
+from dev.session_records import SessionRecord, store_sessions
 from sitwith.core.enums import Plan, SessionMode, SessionState, SkillTag
 from sitwith.progress.suggestion import RECENT_SESSION_COUNT
 

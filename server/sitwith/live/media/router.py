@@ -28,10 +28,10 @@ async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
 
 async def verify_media_url(
     request: Request,
-    expires: int,
-    signature: str,
     settings: SettingsDependency,
     clock: ClockDependency,
+    expires: int = 0,
+    signature: str = "",
 ) -> None:
     path = request.scope["path"].removeprefix(request.scope.get("root_path", ""))
     urls.verify_signature(settings.jwt_secret, path, expires, signature, clock.get_time())
