@@ -1,4 +1,4 @@
-"""Trains all five models, on the project's examples and any part of the public data."""
+"""Trains all six models, on the project's examples and any part of the public data."""
 
 from collections.abc import Sequence
 
@@ -12,6 +12,7 @@ from evaluation.analysis.group_training import (
 from evaluation.analysis.pair_examples import tag_pair_responses
 from evaluation.analysis.reflection_training import train_depth_model, train_relevance_model
 from evaluation.analysis.sentence_training import train_boundary_model, train_sentence_model
+from evaluation.analysis.stance_training import train_stance_model
 from sitwith.turn_analysis.trained_models import AnalysisModels
 
 
@@ -23,6 +24,7 @@ class Trainer:
     ) -> None:
         self._boundary = train_boundary_model(examples)
         self._sentence = train_sentence_model(examples)
+        self._stance = train_stance_model(examples, pair_statements)
         if pair_statements:
             pair_examples = tag_pair_responses(pair_statements, self._sentence, self._boundary)
             examples = [*examples, *pair_examples]
@@ -46,4 +48,5 @@ class Trainer:
             group=train_group_model(samples),
             depth=self._depth,
             relevance=self._relevance,
+            stance=self._stance,
         )

@@ -35,6 +35,7 @@ class CardWording(DataModel):
     no_strength: Templates
     default_strengths: Templates
     default_rationales: Templates
+    context_notes: Templates
     uncertainty_notes: Templates
     keep_suggestion: str
     outcomes: dict[Outcome, Templates]
@@ -52,11 +53,16 @@ class CardWriter:
         self._wording = load_card_wording()
         self._renderer = TemplateRenderer(record.case.profile, record.final_state.seed)
         self._alternative_selector = AlternativeSelector(record, self._renderer)
+        self._written_texts: set[tuple[str, str]] = set()
 
     def write_card(self, rated: RatedExchange) -> FeedbackCard:
         exchange = rated.exchange
         strength = self._write_strength(rated)
         rationale = self._write_rationale(rated)
+        is_duplicate = (strength.text, rationale.text) in self._written_texts
+        self._written_texts.add((strength.text, rationale.text))
+        if is_duplicate or not (strength.quotations or rationale.quotations):
+            rationale = join_texts(self._render(self._wording.context_notes, exchange), rationale)
         alternative = self._alternative_selector.select_alternative(rated)
         return FeedbackCard(
             turn_id=exchange.turn_id,

@@ -87,6 +87,7 @@ def is_reflection(analysis: TurnAnalysis) -> bool:
 
 def _detect_wording_flags(analysis: TurnAnalysis) -> dict[TurnFlag, bool]:
     is_accurate = analysis.accuracy >= MIN_ACCURACY
+    reflection_margin = analysis.reflection_probability - analysis.directiveness
     is_corroborated = is_accurate or analysis.technique_kind or analysis.risk_question_kind
     return {
         TurnFlag.UNCERTAIN: analysis.confidence < MIN_CONFIDENCE and not is_corroborated,
@@ -95,6 +96,9 @@ def _detect_wording_flags(analysis: TurnAnalysis) -> dict[TurnFlag, bool]:
         TurnFlag.COMPLEX: analysis.reflection_depth is ReflectionDepth.COMPLEX,
         TurnFlag.RELEVANT: analysis.relevance >= MIN_RELEVANCE,
         TurnFlag.DIRECTIVE: analysis.directiveness >= MIN_DIRECTIVENESS,
+        TurnFlag.READS_AS_REFLECTION: reflection_margin > 0
+        and analysis.reflection_probability > MIN_CONFIDENCE,
+        TurnFlag.READS_AS_OPINION: reflection_margin < 0,
         TurnFlag.CONCISE: analysis.word_count <= MAX_CONCISE_WORD_COUNT,
         TurnFlag.LENGTHY: analysis.word_count >= MIN_LENGTHY_WORD_COUNT,
         TurnFlag.TENTATIVE: analysis.is_tentative,

@@ -32,6 +32,8 @@ class TurnFlag(StrEnum):
     COMPLEX = auto()
     RELEVANT = auto()
     DIRECTIVE = auto()
+    READS_AS_REFLECTION = auto()
+    READS_AS_OPINION = auto()
     CONCISE = auto()
     LENGTHY = auto()
     TENTATIVE = auto()

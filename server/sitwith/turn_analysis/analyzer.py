@@ -12,6 +12,7 @@ from sitwith.turn_analysis.intents.classifier import classify_intent
 from sitwith.turn_analysis.questions import find_last_question, get_question_form
 from sitwith.turn_analysis.schemas import SentenceAnalysis, TurnAnalysis, TurnContext
 from sitwith.turn_analysis.skill_errors import find_sentence_errors, find_turn_errors
+from sitwith.turn_analysis.stance import predict_reflection_probability
 from sitwith.turn_analysis.tagging import TaggedSentence, TaggedTurn, tag_turn
 from sitwith.turn_analysis.themes import match_theme
 from sitwith.turn_analysis.trained_models import AnalysisModels, load_analysis_models
@@ -55,6 +56,7 @@ def _analyze_english_turn(
     turn = tag_turn(text, client_turn, models)
     fit = assess_fit(turn, client_turn, models)
     question = find_last_question(turn)
+    reflection_probability = predict_reflection_probability(text, models.stance)
     theme = match_theme(text, client_turn.context)
     return TurnAnalysis(
         skill_tag=turn.skill_tag,
@@ -75,6 +77,7 @@ def _analyze_english_turn(
         accuracy=round(fit.accuracy, SCORE_DIGIT_COUNT),
         reflection_depth=fit.reflection_depth,
         reflection_level=round(fit.reflection_level, SCORE_DIGIT_COUNT),
+        reflection_probability=round(reflection_probability, SCORE_DIGIT_COUNT),
         directiveness=round(turn.directiveness, SCORE_DIGIT_COUNT),
         is_stock_phrase=fit.is_stock_phrase,
         is_repeated_phrase=fit.is_repeated_phrase,

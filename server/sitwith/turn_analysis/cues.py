@@ -33,6 +33,7 @@ class Cue(StrEnum):
     SYMPATHY = auto()
     APOLOGY = auto()
     WHY = auto()
+    RHETORICAL = auto()
     OPEN_WORD = auto()
     JARGON = auto()
     CLIENT_RISK = auto()

@@ -24,6 +24,8 @@ RELEVANCE_CAPS_BY_LINK_COUNT = {0: 0.2, 1: 0.45}
 # The highest relevance of an off-topic reflection with one new topic, and with several.
 MAX_OFF_TOPIC_RELEVANCE = 0.1
 MAX_FAR_OFF_TOPIC_RELEVANCE = 0.2
+EMOTION_CONFIRMED_ACCURACY = 0.5
+MIN_UNLINKED_STEM_COUNT = 2
 MIN_COMPLEX_PROBABILITY = 0.5
 MIN_PARROTED_SHARE = 0.8
 # The threshold when the reflection adds no specific word of its own.
@@ -79,6 +81,8 @@ def assess_fit(turn: TaggedTurn, client_turn: ClientTurn, models: AnalysisModels
     is_directive = turn.directiveness >= MIN_DIRECTIVE_PROBABILITY
     if is_hollow or is_repeated_phrase or is_inaccurate or is_directive:
         accuracy = 0.0
+    elif _is_confirmed_by_emotion(reflection, accuracy, emotion_match, client_turn):
+        accuracy = max(accuracy, EMOTION_CONFIRMED_ACCURACY)
 
     complexity = None
     if reflection:
@@ -120,6 +124,21 @@ def _score_relevance(
             RELEVANCE_CAPS_BY_LINK_COUNT.get(count_links(text, reference), 1.0),
         )
         for reference in references
+    )
+
+
+def _is_confirmed_by_emotion(
+    reflection: str, accuracy: float, emotion_match: EmotionMatch, client_turn: ClientTurn
+) -> bool:
+    """Return whether naming the case's feeling makes up for sharing few of the client's words."""
+    if not client_turn.context.client_emotions:
+        return False
+    if accuracy >= RELEVANCE_CAPS_BY_LINK_COUNT[1]:
+        return emotion_match in (EmotionMatch.EXACT, EmotionMatch.NEAR)
+    return (
+        accuracy >= RELEVANCE_CAPS_BY_LINK_COUNT[0]
+        and emotion_match is EmotionMatch.EXACT
+        and len(extract_specific_stems(reflection)) >= MIN_UNLINKED_STEM_COUNT
     )
 
 

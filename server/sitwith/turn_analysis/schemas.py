@@ -88,6 +88,8 @@ class TurnAnalysis(FrozenModel):
     reflection_level: float = 0.0
     # From 0 to 1: whether the turn fixes, soothes or persuades from the counsellor's own frame.
     directiveness: float = 0.0
+    # A second opinion on whether the turn is a reflection, independent of `skill_tag`.
+    reflection_probability: float = 0.5
     is_stock_phrase: bool = False
     is_repeated_phrase: bool = False
     is_emotion_list: bool = False

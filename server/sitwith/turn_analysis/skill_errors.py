@@ -37,7 +37,8 @@ EMOTION_BYPASSING_TAGS = (
 def find_sentence_errors(sentence: TaggedSentence, turn: TaggedTurn) -> tuple[SkillErrorCode, ...]:
     fault = sentence.fault
     codes = [ERROR_CODES_BY_FAULT.get(fault)]
-    if fault is Fault.LEADING and _is_leading_question(sentence):
+    is_loaded = fault is Fault.LEADING or has_cue(sentence.text, Cue.RHETORICAL)
+    if is_loaded and _is_leading_question(sentence):
         codes.append(SkillErrorCode.LEADING_QUESTION)
     if fault is Fault.TOTAL_SECRECY and promises_total_secrecy(turn):
         codes.append(SkillErrorCode.BOUNDARY_VIOLATION)

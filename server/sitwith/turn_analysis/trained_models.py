@@ -22,6 +22,7 @@ class AnalysisModels:
     group: LinearModel
     depth: LinearModel
     relevance: LinearModel
+    stance: LinearModel
 
 
 @cache

@@ -93,7 +93,8 @@ def test_advice_is_offered_the_reflection_written_for_the_client_turn():
 def test_suggestion_depends_on_approach():
     suggestions = {
         SessionPlayer(approach=approach)
-        .take_turns(OPENING, "Where do you live?", "What do you do at weekends?")
+        .take_skilled_turns(2)
+        .take_turns("What else has been going on?")
         .write_last_card()
         .suggestion
         for approach in Approach

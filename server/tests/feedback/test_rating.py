@@ -152,6 +152,12 @@ def test_why_question_is_marked_down_under_gestalt():
     assert rate_response(*texts, Approach.GESTALT) < rate_response(*texts, Approach.CBT)
 
 
+def test_rhetorical_question_is_marked_down():
+    assert (
+        rate_response("I forgot her birthday.", "What did you expect?", Approach.INTEGRATIVE) <= 2
+    )
+
+
 def test_length_earns_nothing():
     padded_reflection = " ".join([REFLECTION] * 8)
 

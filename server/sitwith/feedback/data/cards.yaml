@@ -15,6 +15,11 @@ default_rationales:
   - "A response that starts from {client_quote} would take {name} further."
   - "Ask yourself what you wanted this turn to do for {name}."
 
+# Ties a card to its moment when it would otherwise quote nothing, or repeat another card.
+context_notes:
+  - "{name} had just said {client_quote}."
+  - "This came after {client_quote}."
+
 uncertainty_notes:
   - "This turn was hard to classify, so trust your own reading if it differs."
   - "The automatic reading of this turn is uncertain."

@@ -85,7 +85,8 @@ intervention:
       opportunity: *material
       conditions:
         - when: { flags: [uses_technique, follows_reflection] }
-        - when: { scene_event: [intervention_material], flags: [reflects] }
+        - when: { scene_event: [intervention_material], flags: [relevant] }
+          unless: { flags: [directive], question: [open, closed, why, proposal] }
       advice: "Reflect what you heard before you do anything with it."
     - label: Asked or offered, and did not impose
       opportunity: *material

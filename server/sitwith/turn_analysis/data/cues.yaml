@@ -252,3 +252,8 @@ exercise: >-
   magic wand, suppose, imagine, picture, evidence, supports, experiment, exercise, diary, record, log, chair, your body,
   breath, breaths, breathe, through your mind, through your head, a friend who, pros, cons, downside, downsides,
   best hopes, small step, role play, stay with, that thought, that belief, a time when, times when
+rhetorical: >-
+  what is the big deal, how can you possibly, how could you possibly,
+  how would you like it, how would you feel if someone, what did you expect,
+  what on earth, why on earth, how on earth, what good does that do, what good will that do,
+  how is that going to help, how does that help anyone, says who

@@ -1,5 +1,16 @@
 # Advice, reassurance, information and interpretation.
 merits:
+  - id: possible_reflection
+    label: Reflection
+    rating: 3
+    when: { tag: [advice, information, challenge, reassurance], flags: [reads_as_reflection, client_has_spoken] }
+    unless: { question: [open, closed, why, check, proposal], flags: [risk_cue_open, rupture_active, client_asked_question, repeated_phrase] }
+    overrides_minor_faults: true
+    strengths:
+      - "{user_quote} may have been your way of saying back {their} view."
+    rationales:
+      - "This can be read as a reflection or as your own opinion, and the automatic reading could not decide. ‘It sounds as though…’ would leave {name} in no doubt."
+
   - id: information_with_consent
     label: Information
     rating: 3

@@ -224,3 +224,15 @@ faults:
       - "A good question, but at least the fifth in a row. Say back what you took from {client_quote} before you ask for more."
       - "{name} has answered a string of questions without hearing what you make of the answers. It is starting to feel like a procedure."
       - "Pause the questions here. A short summary would let {them} see what {client_quote} adds up to."
+
+  - id: premature_planning
+    label: Solving too soon
+    rating: 2
+    when: { tag: [open_question, technique], intent: [plan_details, next_step, obstacles], flags: [early, client_has_spoken] }
+    unless: { flags: [reflects, follows_reflection, follows_technique], any_tag: [ending] }
+    summary: planning before the problem had been heard
+    next_step: "Before you ask what a client will do, make sure that they want to, and that they feel understood."
+    strengths:
+      - "You asked for {their} ideas and did not supply your own."
+    rationales:
+      - "{user_quote} assumes that {name} is ready to act. {They} had only got as far as {client_quote}."

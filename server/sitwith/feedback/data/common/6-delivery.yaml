@@ -74,7 +74,8 @@ faults:
       - "It is hard to see how {user_quote} responds to {client_quote}, or what {name} could do with it."
       - "{user_quote} leaves {name} to guess what you meant."
 
-  - id: steering
+  - &steering
+    id: steering
     label: Steering
     rating: 2
     when: { flags: [directive, client_has_spoken] }
@@ -88,3 +89,8 @@ faults:
       - "{user_quote} reads as coming from your view of the problem, and nudges {name} towards it."
       - "{name} said {client_quote}. This seems to move {them} on from there before showing that you understood it."
       - "There appears to be an agenda in {user_quote}. Clients who feel steered tend to agree politely or dig in."
+
+  - <<: *steering
+    id: opinion_as_reflection
+    when: { tag: [paraphrase, empathic_reflection, summary, validation, advice, information, challenge, reassurance], flags: [reads_as_opinion, client_has_spoken] }
+    unless: { emotion_match: [exact, near], flags: [risk_disclosed, rupture_active, asks_consent], any_tag: [risk_assessment, opening, ending, rupture_repair] }
