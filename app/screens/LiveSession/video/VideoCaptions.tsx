@@ -67,7 +67,7 @@ export function VideoCaptions({
       </View>
       {areCaptionsOn && !!caption && (
         <ScrollView key={clientTurn?.id} style={[styles.caption, { maxHeight }]}>
-          <Text variant="subheading" weight="medium" color="onOverlay">
+          <Text variant={isReplyFinished ? "body" : "subheading"} weight="medium" color="onOverlay">
             {caption}
           </Text>
         </ScrollView>

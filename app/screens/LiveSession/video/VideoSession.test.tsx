@@ -187,6 +187,14 @@ describe("no player starts, stops, loops or changes mute while the microphone is
     },
   )
 
+  it("when push-to-talk interrupts a reply whose expression is unchanged", async () => {
+    await renderVideo({ replies: [{ ...REPLY, emotion: "neutral" }] })
+    await holdToTalk()
+    await advanceTime(1000)
+    await holdToTalk()
+    expectNoChangeDuringCapture()
+  })
+
   it("through an open-mic turn and a silence", async () => {
     await renderOpenMicReply()
     await advanceTime(20_000, 100)
