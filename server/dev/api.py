@@ -1,7 +1,6 @@
 """The development API: `python -m dev.api`."""
 
 from http import HTTPStatus
-from threading import Thread
 
 import uvicorn
 from fastapi import FastAPI, HTTPException, Request
@@ -11,8 +10,7 @@ from pydantic import AnyUrl
 from dev.services import build_dev_services
 from dev.settings import DevSettings
 from dev.smtp_receiver import SmtpReceiver, run_smtp_receiver
-from sitwith.application import create_app
-from sitwith.avatars.portraits import prerender_stills
+from sitwith.application import create_app, warm_up_process
 
 
 def create_dev_app(settings: DevSettings, smtp_receiver: SmtpReceiver) -> FastAPI:
@@ -41,7 +39,7 @@ def create_dev_app(settings: DevSettings, smtp_receiver: SmtpReceiver) -> FastAP
 
 def main() -> None:
     settings = DevSettings.load_from_environment()
-    Thread(target=prerender_stills, daemon=True).start()
+    warm_up_process()
     with run_smtp_receiver() as smtp_receiver:
         # Every interface, so that a phone on the same network can connect.
         uvicorn.run(

@@ -1,7 +1,9 @@
 """Assembles the FastAPI application from each package's routers."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
+from threading import Thread
 
 import anyio
 from fastapi import FastAPI
@@ -9,6 +11,7 @@ from fastapi import FastAPI
 from sitwith.account_deletion.router import router as account_deletion_router
 from sitwith.accounts.notices import router as notices_router
 from sitwith.accounts.router import router as accounts_router
+from sitwith.avatars.portraits import prerender_stills
 from sitwith.billing.notification_router import router as store_notification_router
 from sitwith.billing.router import router as billing_router
 from sitwith.clients.case_loader import load_cases
@@ -49,9 +52,7 @@ ROUTERS = (
 def create_app(settings: Settings, services: Services) -> FastAPI:
     @asynccontextmanager
     async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
-        cases = load_cases().values()
-        await services.database.run_in_session(synchronize_catalogue, cases)
-        warm_up_simulation(cases)
+        await services.database.run_in_session(synchronize_catalogue, load_cases().values())
         yield
 
     app = FastAPI(
@@ -71,3 +72,12 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     for router in ROUTERS:
         app.include_router(router)
     return app
+
+
+def warm_up_process() -> None:
+    """Fill the caches that a first user would otherwise wait for. Call this once per process."""
+    warm_up_simulation(load_cases().values())
+    # Collecting the cases and models again and again would pause every socket.
+    gc.collect()
+    gc.freeze()
+    Thread(target=prerender_stills, daemon=True).start()

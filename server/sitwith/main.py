@@ -1,9 +1,6 @@
 """The production API: `uvicorn sitwith.main:app`."""
 
-from threading import Thread
-
-from sitwith.application import create_app
-from sitwith.avatars.portraits import prerender_stills
+from sitwith.application import create_app, warm_up_process
 from sitwith.core.logs import configure_logging
 from sitwith.core.settings import Settings
 from sitwith.services import build_services
@@ -11,4 +8,4 @@ from sitwith.services import build_services
 configure_logging()
 settings = Settings.load_from_environment()
 app = create_app(settings, build_services(settings))
-Thread(target=prerender_stills, daemon=True).start()
+warm_up_process()
