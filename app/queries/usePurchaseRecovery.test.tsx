@@ -1,5 +1,5 @@
 import { focusManager } from "@tanstack/react-query"
-import { act, render, screen, waitFor } from "@testing-library/react-native"
+import { act, renderAsync, screen, waitFor } from "@testing-library/react-native"
 
 import { App } from "@/App"
 import {
@@ -15,7 +15,7 @@ import { pressButton } from "@test/press"
 async function launchWithUnfinishedPurchase() {
   const billing = createFakeBilling("success")
   await billing.purchase(standardPurchaseOptions)
-  render(<App services={createTestServices({ billing })} />)
+  await renderAsync(<App services={createTestServices({ billing })} />)
 }
 
 async function failConfirmationAtLaunch() {
@@ -55,7 +55,7 @@ it("completes an interrupted purchase on return to the foreground", async () => 
 it("shows success when a pending purchase is approved while Plans is open", async () => {
   acceptPurchases()
   const billing = createFakeBilling("pending", "activate")
-  render(<App services={createTestServices({ billing })} />)
+  await renderAsync(<App services={createTestServices({ billing })} />)
   await pressButton("10 credits")
   await screen.findByText("£9.99")
   await pressButton("Choose Standard")

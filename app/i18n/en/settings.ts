@@ -2,7 +2,6 @@ export const settings = {
   title: "Settings",
   offline: "You’re offline. Connect to change your settings.",
   saveFailed: "That change wasn’t saved. {{reason}}",
-  version: "Sitwith {{version}}",
   framing: "A training tool, not therapy. Every client is simulated.",
   group: {
     practice: "Practice",

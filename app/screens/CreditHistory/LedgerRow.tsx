@@ -43,7 +43,7 @@ export function LedgerRow({ entry, session, isFirst, isLast }: LedgerRowProps) {
         <IconRow
           icon={icon}
           title={title}
-          description={isCharge ? t("plans.creditHistory.minuteDetail", { time }) : time}
+          description={t(`plans.creditHistory.detail.${entry.reason}`, { time })}
         />
       </View>
       <Text variant="subheading" color={isCharge ? "text" : "success"}>

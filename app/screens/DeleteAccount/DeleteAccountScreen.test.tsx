@@ -1,4 +1,4 @@
-import { fireEventAsync, render, screen } from "@testing-library/react-native"
+import { fireEventAsync, renderAsync, screen } from "@testing-library/react-native"
 
 import { App } from "@/App"
 import { UserStorage } from "@/services/storage/UserStorage"
@@ -12,7 +12,7 @@ import { confirmationSchema } from "./confirmationSchema"
 
 async function openDeleteAccount() {
   const services = createTestServices()
-  render(<App services={services} />)
+  await renderAsync(<App services={services} />)
   await screen.findByText(/^\d+ credits$/)
   await pressButton("Settings")
   await pressButton("Delete account and data")

@@ -27,25 +27,7 @@ export function DeleteAccountScreen() {
   })
 
   return (
-    <Screen
-      keyboardBehavior="scroll"
-      header={<Header title={t("settings.deletion.title")} />}
-      footer={
-        <>
-          <OfflineBanner message={t("settings.deletion.offline")} />
-          {isOnline && deleteAccount.error && (
-            <Banner tone="error" message={getErrorMessage(deleteAccount.error)} />
-          )}
-          <Button
-            label={t("settings.deletion.submit")}
-            variant="destructive"
-            disabled={!isOnline}
-            isLoading={deleteAccount.isPending}
-            onPress={handleSubmit(() => deleteAccount.mutate())}
-          />
-        </>
-      }
-    >
+    <Screen keyboardBehavior="scroll" header={<Header title={t("settings.deletion.title")} />}>
       <View>
         <Text variant="subheading">{t("settings.deletion.warning")}</Text>
         <Text color="textSecondary">{t("settings.deletion.introduction")}</Text>
@@ -60,6 +42,17 @@ export function DeleteAccountScreen() {
         autoComplete="off"
         autoCorrect={false}
         enterKeyHint="done"
+      />
+      <OfflineBanner message={t("settings.deletion.offline")} />
+      {isOnline && deleteAccount.error && (
+        <Banner tone="error" message={getErrorMessage(deleteAccount.error)} />
+      )}
+      <Button
+        label={t("settings.deletion.submit")}
+        variant="destructive"
+        disabled={!isOnline}
+        isLoading={deleteAccount.isPending}
+        onPress={handleSubmit(() => deleteAccount.mutate())}
       />
     </Screen>
   )

@@ -18,22 +18,25 @@ interface CheckoutFooterProps {
   checkout: Checkout
   entitlement: Entitlement
   selectedTerms: PlanTerms
-  isPurchasable: boolean
+  /** The store's price for `selectedTerms`. Undefined while the plan cannot be bought. */
+  price: string | undefined
 }
 
 export function CheckoutFooter({
   checkout,
   entitlement,
   selectedTerms,
-  isPurchasable,
+  price,
 }: CheckoutFooterProps) {
   const { t } = useTranslation()
   const management = useSubscriptionManagement()
   const { plan, productId, monthlyCredits } = selectedTerms
   const action = getPlanAction(entitlement, selectedTerms, management.isBilledByOtherStore)
   const actionType = planActionTypes[action]
+  const isHintVisible = !checkout.status && (actionType !== "purchase" || !!price)
   const labelValues = {
     plan: t(`plan.${plan}`),
+    price: price ?? "",
     credits: monthlyCredits,
     date: formatPeriodEnd(entitlement),
     storeName: management.storeName,
@@ -56,16 +59,15 @@ export function CheckoutFooter({
     if (actionType === "management") {
       return <Button label={label} variant="secondary" onPress={management.openManagement} />
     }
-    const isDisabled = actionType === "none" || !isPurchasable || checkout.status === "pending"
+    const isDisabled = actionType === "none" || !price || checkout.status === "pending"
     return <Button label={label} disabled={isDisabled} onPress={purchasePlan} />
   }
 
   return (
     <>
       {!!management.errorMessage && <Banner tone="error" message={management.errorMessage} />}
-      {checkout.status ? (
-        <CheckoutBanner status={checkout.status} />
-      ) : (
+      {checkout.status && <CheckoutBanner status={checkout.status} />}
+      {isHintVisible && (
         <Text variant="small" color="textSecondary" align="center">
           {t(`plans.actionHint.${action}`, labelValues)}
         </Text>

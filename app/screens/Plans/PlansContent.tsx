@@ -9,6 +9,7 @@ import { Button } from "@/components/Button"
 import { Header } from "@/components/Header"
 import { OfflineBanner } from "@/components/OfflineBanner"
 import { Screen } from "@/components/Screen"
+import { useEntitlement } from "@/queries/entitlement"
 import { useStorePlans } from "@/queries/storePlans"
 import type { Client, Entitlement } from "@/services/api/types"
 import { useIsOnline } from "@/services/network"
@@ -36,6 +37,7 @@ export function PlansContent({ plans, entitlement, client }: PlansContentProps) 
   const navigation = useNavigation()
   const isOnline = useIsOnline()
   const { billing } = useServices()
+  const { refetch: refetchEntitlement } = useEntitlement()
   const checkout = useCheckout(entitlement)
   const storePlansQuery = useStorePlans(plans.flatMap(({ productId }) => productId ?? []))
   const [selectedTerms, setSelectedTerms] = useState(() => getSuggestedPlan(plans, entitlement))
@@ -46,6 +48,11 @@ export function PlansContent({ plans, entitlement, client }: PlansContentProps) 
   function findPrice({ productId }: PlanTerms): string | undefined {
     return storePlansQuery.data?.find((storePlan) => storePlan.productId === productId)
       ?.displayPrice
+  }
+
+  function recheckStore() {
+    void storePlansQuery.refetch()
+    void refetchEntitlement()
   }
 
   function selectPlan(terms: PlanTerms) {
@@ -76,7 +83,7 @@ export function PlansContent({ plans, entitlement, client }: PlansContentProps) 
           checkout={checkout}
           entitlement={entitlement}
           selectedTerms={selectedTerms}
-          isPurchasable={isOnline && isStoreAvailable && !!findPrice(selectedTerms)}
+          price={isOnline && isStoreAvailable ? findPrice(selectedTerms) : undefined}
         />
       }
     >
@@ -86,7 +93,7 @@ export function PlansContent({ plans, entitlement, client }: PlansContentProps) 
         <Banner
           tone="warning"
           message={t("plans.storeUnavailable", { storeName: t(`plans.store.${billing.store}`) })}
-          action={{ label: t("common.retry"), onPress: () => void storePlansQuery.refetch() }}
+          action={{ label: t("common.retry"), onPress: recheckStore }}
         />
       )}
       {client?.locked && <LockedClientCard client={client} />}

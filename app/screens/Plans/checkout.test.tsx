@@ -96,6 +96,19 @@ describe("purchase", () => {
     },
   )
 
+  it("says when a downgrade starts", async () => {
+    const billing = createFakeBilling("success", "success")
+    await billing.purchase({ ...standardPurchaseOptions, productId: "app.sitwith.pro.monthly" })
+    serveEntitlement({ plan: "pro" })
+    await openPlans(billing)
+
+    await pressControl("radio", /^Standard/)
+    await pressButton("Switch to Standard")
+
+    expect(await screen.findByText("Your change is arranged")).toBeOnTheScreen()
+    expect(screen.getByText(/Pro lasts until 3 February.*Standard/)).toBeOnTheScreen()
+  })
+
   it("retries a failed confirmation without a second purchase", async () => {
     fakeApi.onPost("/purchases").timeout()
     const billing = createFakeBilling("success")

@@ -105,7 +105,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<"Settings">) {
       </SettingsGroup>
       <View style={styles.about}>
         <Text variant="small" weight="semibold" color="textSecondary" align="center">
-          {t("settings.version", { version: Constants.expoConfig?.version })}
+          {t("common.appName")} {Constants.expoConfig?.version}
         </Text>
         <Text variant="caption" color="textSecondary" align="center">
           {t("settings.framing")}
