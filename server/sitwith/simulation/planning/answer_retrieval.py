@@ -16,8 +16,11 @@ from sitwith.turn_analysis.intents.classifier import find_cued_intents
 from sitwith.turn_analysis.intents.taxonomy import IntentGroup, load_intents
 
 MINIMUM_ANSWER_SCORE = 0.45
-MINIMUM_INTENT_CONFIDENCE = 0.25
+# The wrong probe is still about the subject. The wrong fact or technique is a non sequitur.
+MINIMUM_PROBE_CONFIDENCE = 0.25
+MINIMUM_INTENT_CONFIDENCE = 0.48
 FALLBACK_INTENT_WEIGHT = 0.6
+INVITATION_INTENTS = ("presenting_issue", "agenda", "free_association")
 TASK_INTENTS = ("experiment", "record_keeping")
 MINIMUM_TASK_CONFIDENCE = 0.8
 BEST_INTENT_BONUS = 0.1
@@ -95,7 +98,9 @@ def _weigh_intents(context: PlanningContext, question: Question) -> dict[str, fl
             return {intent.id: confidence + BEST_INTENT_BONUS}
     weights: dict[str, float] = {}
     for intent, confidence in question.matches:
-        if confidence < MINIMUM_INTENT_CONFIDENCE or intent.group is IntentGroup.RISK:
+        is_topical = intent.group in (IntentGroup.FORM, IntentGroup.PROBE, IntentGroup.PERSON)
+        minimum_confidence = MINIMUM_PROBE_CONFIDENCE if is_topical else MINIMUM_INTENT_CONFIDENCE
+        if confidence < minimum_confidence or intent.group is IntentGroup.RISK:
             continue
         weights[intent.id] = max(weights.get(intent.id, 0), confidence * RUNNER_UP_WEIGHT)
         for key in intent.fallbacks:
@@ -173,7 +178,7 @@ def _score_elaboration(
         is_quoted = context.index.measure_overlap(context.text, entry.utterance.text) > 0
         score = max(score, confidence * DIGRESSION_ELABORATION_WEIGHT * is_quoted)
     # A disclosure has follow-ups for a question that quotes it. An answer has only this.
-    overlap = context.index.measure_overlap(question.text, entry.utterance.text)
+    overlap = context.index.measure_overlap(context.text, entry.utterance.text)
     quotation_bonus = (
         0 if entry.utterance is entry.disclosure else QUESTION_OVERLAP_WEIGHT * overlap
     )
@@ -187,9 +192,7 @@ def _score_theme_opening(
     is_new_subject = question.theme_id != context.state.theme_id
     score = intent_weights.get("elaboration", 0) * (1.1 if is_new_subject else 0.75)
     if not context.has_story_begun:
-        invitation_weight = max(
-            intent_weights.get(key, 0) for key in ("presenting_issue", "agenda")
-        )
+        invitation_weight = max(intent_weights.get(key, 0) for key in INVITATION_INTENTS)
         score = max(score, 1.8 * invitation_weight)
     if entry := context.find_next_disclosure(question.theme_id):
         yield ScoredEntry(score, entry)

@@ -14,6 +14,7 @@ from sitwith.turn_analysis.intents.taxonomy import Intent, IntentGroup, load_int
 from sitwith.turn_analysis.schemas import TurnAnalysis
 
 OPENING_TURN_COUNT = 5
+EARLIEST_CLOSING_TURN = 9
 INTRODUCTION_PATTERN = "i['’]?m|i am|name is|name['’]?s|call me"
 
 
@@ -112,6 +113,9 @@ class PlanningContext:
         """Return whether `intent` suits this stage of the session and of any exercise."""
         if intent.is_opening:
             return self.is_opening
+        if intent.is_closing:
+            is_late = self.state.client_turn_count >= EARLIEST_CLOSING_TURN
+            return is_late or self.state.is_ending or self.state.focus_skill is FocusSkill.ENDING
         entries = (entry for key in intent.follows for entry in self.index.get_answers(key))
         return not intent.follows or any(entry.id in self.spoken_ids for entry in entries)
 

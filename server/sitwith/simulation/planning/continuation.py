@@ -4,9 +4,11 @@ from collections.abc import Iterator
 
 from sitwith.simulation.case_entries import Entry, EntryKind
 from sitwith.simulation.planning.context import PlanningContext
+from sitwith.turn_analysis.overlap import count_links
 
 OVERLAP_WEIGHT = 0.5
 # What the client would say next if the user's words gave no direction.
+RAISED_THEME_PRIOR = 1.0
 ELABORATION_PRIOR = 0.8
 NEXT_DISCLOSURE_PRIOR = 0.6
 DEFERRED_ELABORATION_PRIOR = 0.45
@@ -23,8 +25,14 @@ VOLUNTEERED_INTENTS = ("impact", "example", "meaning", "thought", "wish", "other
 def select_continuation(context: PlanningContext) -> Entry | None:
     """Return the unlocked utterance that follows best from the talk so far and the user's words."""
     if not context.has_story_begun:
-        presenting_theme_id = next(iter(context.case.themes))
-        return select_elaboration(context) or context.find_next_disclosure(presenting_theme_id)
+        raised_theme_id = _find_raised_theme(context)
+        first_words = context.find_next_disclosure(
+            raised_theme_id or next(iter(context.case.themes))
+        )
+        elaboration = select_elaboration(context) if _takes_up_last_words(context) else None
+        return elaboration or (
+            first_words if first_words and context.is_unlocked(first_words) else None
+        )
     overlaps = context.index.search(context.text)
     candidates = (*_list_local_candidates(context), *_list_theme_candidates(context))
     scores = {
@@ -69,9 +77,12 @@ def _list_local_candidates(context: PlanningContext) -> Iterator[tuple[Entry, fl
 def _list_theme_candidates(context: PlanningContext) -> Iterator[tuple[Entry, float]]:
     cue_counts = context.index.count_theme_cues(context.text)
     current_theme_id = context.index.select_theme(context.text, context.state.theme_id, 2)
+    raised_theme_id = _find_raised_theme(context)
     for theme_id in context.case.themes:
         other_prior = OTHER_THEME_PRIOR + THEME_CUE_BONUS * min(cue_counts[theme_id], 2)
         prior = NEXT_DISCLOSURE_PRIOR if theme_id == current_theme_id else other_prior
+        if theme_id == raised_theme_id:
+            prior = RAISED_THEME_PRIOR
         if next_disclosure := context.find_next_disclosure(theme_id):
             yield next_disclosure, prior
 
@@ -81,3 +92,14 @@ def _list_theme_candidates(context: PlanningContext) -> Iterator[tuple[Entry, fl
     spoken_count = sum(entry.id in context.spoken_ids for entry in entries)
     for entry in entries:
         yield entry, THEME_ANSWER_PRIOR - 0.03 * spoken_count
+
+
+def _takes_up_last_words(context: PlanningContext) -> bool:
+    return count_links(context.text, context.state.previous_client_text or "") > 0
+
+
+def _find_raised_theme(context: PlanningContext) -> str | None:
+    """Return the theme that the user has turned to, leaving the client's last words aside."""
+    theme_id = context.index.select_theme(context.text, context.state.theme_id, 1)
+    is_new = theme_id != context.state.theme_id and not _takes_up_last_words(context)
+    return theme_id if is_new else None

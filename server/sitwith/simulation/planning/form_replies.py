@@ -6,6 +6,7 @@ from sitwith.simulation.case_index import get_stem_set
 from sitwith.simulation.planning.context import PlanningContext
 from sitwith.simulation.planning.continuation import select_continuation, select_elaboration
 from sitwith.simulation.planning.draft import ReplyDraft
+from sitwith.simulation.planning.question_echo import echo_question
 from sitwith.simulation.planning.reflection_replies import draft_reflection_reply
 from sitwith.simulation.planning.sentence_intents import Question
 from sitwith.turn_analysis.emotions import find_emotions, get_emotion_family
@@ -33,13 +34,18 @@ def draft_reply_by_form(context: PlanningContext, question: Question) -> ReplyDr
         return _draft_choice(context, options)
     if question.intent_id in ("check", "reflection") or is_yes_no_question(question.text):
         return _draft_yes_or_no(context, question)
-    if _is_about_unknown_subject(context, question) and context.has_story_begun:
+    return _draft_uncertain_reply(context, question)
+
+
+def _draft_uncertain_reply(context: PlanningContext, question: Question) -> ReplyDraft:
+    disclosure = select_elaboration(context) or select_continuation(context)
+    if not context.has_story_begun:
+        return ReplyDraft(disclosure=disclosure)
+    echo = echo_question(question.text)
+    if echo is None and _is_about_unknown_subject(context, question):
         label = context.case.themes[question.theme_id].label
         return ReplyDraft(ReactionKind.ASK_BACK, placeholders={"subject": label})
-    disclosure = select_elaboration(context) or select_continuation(context)
-    return ReplyDraft(
-        ReactionKind.UNSURE if context.has_story_begun else None, disclosure=disclosure
-    )
+    return ReplyDraft(ReactionKind.UNSURE, echo=echo, disclosure=disclosure)
 
 
 def _draft_yes_or_no(context: PlanningContext, question: Question) -> ReplyDraft:

@@ -54,7 +54,7 @@ def build_plan(context: PlanningContext, draft: ReplyDraft) -> ReplyPlan:
         *(entry and entry.utterance for entry in (draft.answer, draft.disclosure)),
     ]
     texts = [utterance.text if utterance else "" for utterance in utterances]
-    texts[0] = _fill_placeholders(texts[0], draft.placeholders)
+    texts[0] = f"{draft.echo or ''} {_fill_placeholders(texts[0], draft.placeholders)}".strip()
     preceding_disclosure = context.find_preceding_disclosure(draft.disclosure)
     if preceding_disclosure and preceding_disclosure.transition:
         texts[2] = f"{preceding_disclosure.transition.text} {texts[2]}"

@@ -23,7 +23,7 @@ MARGIN_RANGE = (-1.0, 0.1)
 CUED_FACT_BONUS = 0.1
 # A missing cue rules out an intent of these groups, and only counts against any other.
 CUE_REQUIRED_GROUPS = (IntentGroup.FACT, IntentGroup.REMARK, IntentGroup.ADVICE, IntentGroup.RISK)
-MISSING_CUE_PENALTY = 0.25
+MISSING_CUE_PENALTY = 0.35
 
 
 class IntentMatch(NamedTuple):

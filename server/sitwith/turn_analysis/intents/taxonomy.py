@@ -43,8 +43,9 @@ class Intent(BaseModel):
     is_optional: bool = False
     # Every theme answers it too, like a probe.
     is_thematic: bool = False
-    # It is unlikely after the first few turns.
+    # It is unlikely except near the start, or the end, of a session.
     is_opening: bool = False
+    is_closing: bool = False
     accepts_statements: bool = False
     # The answer is a few words that can precede another answer or a disclosure.
     is_lead_in: bool = False

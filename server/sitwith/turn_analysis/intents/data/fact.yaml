@@ -29,6 +29,7 @@ presenting_issue:
     I'd like to hear how things look from your side.
     what did you want to talk about
     Can you tell me what led you to get in touch?
+    (I'm interested in|I'd like to hear|we can go with|feel free to bring|you can talk about) (whatever|anything) (you bring|you'd like|is around for you|feels important)
 arrival:
   description: How the client is today
   fallbacks: present_awareness
@@ -123,6 +124,7 @@ hopes:
     If this helped, what would be the first thing to change?
     What would make these sessions worth coming to?
     What are you hoping I can help with?
+    is there anything (you yourself would like|you'd want) (to be different|to get from this|to change)
 questions:
   description: Whether the client has questions. Ask nothing that needs an answer.
   cues: question, ask, unclear, concerns, know
@@ -177,6 +179,7 @@ sleep:
     (what are|tell me about) (your nights|the nights|your sleep) (like|)
     is (it|that|this) (affecting your sleep|keeping you awake)
     (any trouble sleeping|how many hours are you getting|has your sleep been affected)
+    (so|) (the form says|it says|I gather|your GP says) you're not sleeping (is that right|)
 appetite:
   description: Eating
   cues: eat, appetite, food, meal, weight, lunch, breakfast, dinner, diet, cook
@@ -301,7 +304,7 @@ siblings:
 childhood:
   description: Growing up
   answer_count: 2
-  cues: childhood, grow, grew, child, young, younger, little, kid, upbringing, early, boy, girl
+  cues: childhood, grow, grew, child, young, younger, little, kid, upbringing, early, boy, girl, back then, was home, were things
   examples: |
     (tell me about|what was|how was|can you describe|I wonder about) your (childhood|upbringing|early life|early years) (like|)
     what (was it|were things|was home|was life|was your family) like (growing up|when you were little|as a child|when you were young)
@@ -309,6 +312,8 @@ childhood:
     I wonder if you could tell me something about the family you grew up in.
     What was the atmosphere at home when you were small?
     Can you take me back to what life was like at that age?
+    What were things like at home back then?
+    What was home like?
 school:
   description: School and study
   cues: school, university, college, study, uni, degree, course, exams
@@ -405,7 +410,7 @@ culture:
     (where are you from originally|are there cultural expectations|have you experienced racism)
 interests:
   description: What the client enjoys, or used to
-  cues: hobby, hobbies, fun, enjoy, interests, spare, free time, pleasure, joy, outside, like doing, like to do, for yourself
+  cues: hobby, hobbies, fun, enjoy, interests, spare, free time, pleasure, joy, outside, like doing, like to do, for yourself, used to, use to
   examples: |
     (do you have|have you got|what are your|any) (any|) (hobbies|interests) (|outside work)
     what (do|did) you (do for fun|enjoy|enjoy doing|like doing|like to do|use to enjoy|do in your spare time|do in your free time|do outside work|do just for yourself)
@@ -414,6 +419,9 @@ interests:
     What did you use to enjoy?
     what do you like doing
     Is there anything you still look forward to doing for fun?
+    Have you pulled back from things you used to do?
+    What did you use to do that you've stopped?
+    Are there things you used to love that have dropped away?
 relaxation:
   description: How the client unwinds
   cues: relax, unwind, switch off, wind down, self care, rest, look after yourself, care of yourself, decompress, time for yourself, time to yourself

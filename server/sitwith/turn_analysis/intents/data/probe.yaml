@@ -266,6 +266,7 @@ impact:
     What's it costing you to keep that up?
     How has life changed because of it?
     What are the less good things about it?
+    how does (that|it|{topic}) show up (day to day|in your life|in practice)
 behaviour:
   description: What the client does when it happens
   fallbacks: coping, aftermath
@@ -364,6 +365,8 @@ fear:
     What would it be like to tell her?
     What might happen if you let yourself cry?
     What feels risky about that?
+    I wonder what would have become of everyone if you had stopped.
+    What would have happened if you hadn't coped?
 cause:
   description: The client's own idea of why
   fallbacks: meaning, function

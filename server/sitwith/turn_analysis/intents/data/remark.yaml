@@ -30,6 +30,7 @@ session_frame:
     (today|first) I'll ask (some|a few) questions (to get a picture|and we'll make a plan)
     I won't be telling you what to do, mostly I'll listen and try to understand.
     CBT is fairly structured, and we'll work as a team.
+    I don't have (a set of|a list of|any set) questions
 no_pressure:
   description: Reply to being told that there is no right way and the choice is theirs
   answer_count: 2

@@ -142,12 +142,15 @@ experiment:
 prediction:
   description: What the client predicts if they try it
   is_thematic: true
-  cues: predict, prediction, expect
+  cues: predict, prediction, expect, try it
   fallbacks: fear
   examples: |
     what (do|would) you (predict|expect) (|will happen|would happen if you tried it)
     what (is|would be) your prediction
     what does (the anxiety|your mind|the worry) predict
+    If you did it this week, what do you expect it'd be like?
+    What do you think will happen when you try it?
+    How much do you expect to enjoy it?
 record_keeping:
   description: Reply to being asked to keep notes or notice something during the week
   accepts_statements: true
@@ -312,8 +315,8 @@ life_meaning:
     what (is it all for|would a meaningful life look like|makes life worth it|makes you feel alive)
 identity:
   description: Who the client is without the role
+  cues: who are you, who would you be, real you, who you are
   requires_trust: true
-  cues: who
   examples: |
     who (are you|would you be) (without|apart from|outside|beyond|if not for|underneath) (it|the job|that role|{topic}|all that|the uniform)
     who (is the real you|are you really|are you when nobody needs anything|are you now)
@@ -392,6 +395,9 @@ family_expectations:
     (were your parents|was your family) (strict|demanding|critical|proud of you|pushy)
     (did you feel|was there) (pressure|a lot of pressure) (from your parents|growing up|as a child)
     how (did you get|was) (praise|approval|attention) (as a child|given in your family)
+    What were things like at home when you brought back a good mark?
+    How did your parents react when you did well?
+    What happened at home if you got a bad mark?
 younger_self:
   description: What the client felt and needed as a child, or would tell that child
   requires_trust: true
@@ -412,6 +418,7 @@ whose_voice:
     whose (voice|words|rule|standard|expectations) (is that|are those|does that sound like|might that be)
     (does that voice|does it) (sound like|belong to) (anyone|someone you know)
     who (used to say that|first said that to you|told you that|does that voice sound like)
+    who (might|would|could) (the examiner|the judge|the critic|that be who's marking you) be
 between_us:
   description: How it is to talk to the counsellor
   cues: me, us, we
@@ -518,6 +525,7 @@ chair_reply:
     (now|) (swap|switch) (chairs|seats|places) and (answer|be|reply as) {person}
 takeaway:
   description: What the client takes from today
+  is_closing: true
   examples: |
     what (will you|are you going to|would you like to|do you think you'll|are you) (take|taking) (away|with you|home) (from today|from this session|)
     what (has stood out|stands out|has been most useful|was most helpful|will stay with you|have you learnt|has struck you) (today|from today|from our conversation|from our work|)
@@ -525,6 +533,7 @@ takeaway:
     What's the main thing you're leaving with?
 session_feedback:
   description: How the session has been
+  is_closing: true
   cues: today, session, conversation, finish, end, leave, leaving, so far, stop, talking
   examples: |
     how (has|was|did you find|have you found) (today|this session|the session|our conversation|talking today|this so far) (been|felt|) (for you|)
@@ -543,6 +552,7 @@ view_of_ending:
     (what are|how have) (endings|goodbyes) (like|been) for you
 anything_else:
   description: Whether there is anything more, near the end
+  is_closing: true
   cues: else, anything, more
   examples: |
     is there (anything|something) (else|more) (you'd like to say|you want to add|you want me to know|on your mind|we haven't covered|) (before we finish|today|before we stop|)
