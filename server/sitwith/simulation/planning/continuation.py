@@ -29,7 +29,7 @@ def select_continuation(context: PlanningContext) -> Entry | None:
         first_words = context.find_next_disclosure(
             raised_theme_id or next(iter(context.case.themes))
         )
-        elaboration = select_elaboration(context) if _takes_up_last_words(context) else None
+        elaboration = select_elaboration(context) if _count_links_to_last_words(context) else None
         return elaboration or (
             first_words if first_words and context.is_unlocked(first_words) else None
         )
@@ -76,7 +76,7 @@ def _list_local_candidates(context: PlanningContext) -> Iterator[tuple[Entry, fl
 
 def _list_theme_candidates(context: PlanningContext) -> Iterator[tuple[Entry, float]]:
     cue_counts = context.index.count_theme_cues(context.text)
-    current_theme_id = context.index.select_theme(context.text, context.state.theme_id, 2)
+    current_theme_id = context.state.theme_id
     raised_theme_id = _find_raised_theme(context)
     for theme_id in context.case.themes:
         other_prior = OTHER_THEME_PRIOR + THEME_CUE_BONUS * min(cue_counts[theme_id], 2)
@@ -94,12 +94,19 @@ def _list_theme_candidates(context: PlanningContext) -> Iterator[tuple[Entry, fl
         yield entry, THEME_ANSWER_PRIOR - 0.03 * spoken_count
 
 
-def _takes_up_last_words(context: PlanningContext) -> bool:
-    return count_links(context.text, context.state.previous_client_text or "") > 0
+def _count_links_to_last_words(context: PlanningContext) -> int:
+    disclosure = context.current_entry.disclosure if context.current_entry else None
+    texts = (
+        *context.state.recent_client_texts[-2:],
+        *((disclosure.reflection,) if disclosure else ()),
+    )
+    return max((count_links(context.text, text) for text in texts), default=0)
 
 
 def _find_raised_theme(context: PlanningContext) -> str | None:
-    """Return the theme that the user has turned to, leaving the client's last words aside."""
+    """Return a new theme that has more cues in the turn than the client's last words have links."""
     theme_id = context.index.select_theme(context.text, context.state.theme_id, 1)
-    is_new = theme_id != context.state.theme_id and not _takes_up_last_words(context)
-    return theme_id if is_new else None
+    if theme_id == context.state.theme_id:
+        return None
+    cue_count = context.index.count_theme_cues(context.text)[theme_id]
+    return theme_id if cue_count > _count_links_to_last_words(context) else None
