@@ -19,8 +19,9 @@ from sitwith.feedback.rubric import (
     load_approach_rules,
     load_data_file,
 )
-from sitwith.feedback.session_record import Exchange, RatedExchange, SessionRecord
+from sitwith.feedback.session_record import ClientTurn, Exchange, RatedExchange, SessionRecord
 from sitwith.feedback.templates import TemplateRenderer, TemplateValues
+from sitwith.simulation.reply_plan import SceneEvent
 from sitwith.simulation.turn_context import build_turn_context
 from sitwith.turn_analysis.analyzer import analyze_turn
 from sitwith.turn_analysis.emotions import find_emotions
@@ -97,7 +98,7 @@ class AlternativeSelector:
         tiers = self._wording.tiers_by_kind[kind] if kind else ()
         if kind not in CONTENT_KINDS:
             return tiers
-        if not any(turn.plan.disclosure for turn in rated.exchange.earlier_client_turns):
+        if not any(map(_tells_story, rated.exchange.earlier_client_turns)):
             tiers = self._wording.tiers_by_kind[AlternativeKind.INVITATION]
         reaction_kind = _find_reaction_to_address(self._record, rated.exchange)
         return (
@@ -149,6 +150,11 @@ class AlternativeSelector:
             "feeling_reflection": self._renderer.render_variant(reflections, {}).text,
             "approach_response": self._renderer.render_variant(self._approach_templates, {}).text,
         }
+
+
+def _tells_story(client_turn: ClientTurn) -> bool:
+    is_contracting = client_turn.plan.scene_event is SceneEvent.CONFIDENTIALITY_QUESTION
+    return client_turn.is_new_disclosure and not is_contracting
 
 
 def _select_rewording_kind(analysis: TurnAnalysis) -> AlternativeKind | None:

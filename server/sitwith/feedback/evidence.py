@@ -16,6 +16,7 @@ from sitwith.turn_analysis.analyzer import analyze_turn
 
 # An analysis holds these for the whole turn only.
 TURN_LEVEL_FIELDS = {"opening", "ending", "repair", "risk_question", "technique"}
+MAX_REANALYZED_SENTENCE_COUNT = 8
 
 
 def find_evidence(exchange: Exchange, rule: Rule | None) -> str:
@@ -32,7 +33,7 @@ def _iterate_candidates(exchange: Exchange, pattern: TurnFeatures) -> Iterator[s
 
     if details := pattern.model_dump(include=TURN_LEVEL_FIELDS, exclude_unset=True):
         condition = Condition(when=TurnFeatures(**details))
-        for item in sentences:
+        for item in sentences[:MAX_REANALYZED_SENTENCE_COUNT]:
             if condition.matches_features(
                 _extract_sentence_features(item.text, exchange.situation)
             ):

@@ -1,6 +1,6 @@
 """Selects the turns that most deserve a second look."""
 
-from sitwith.feedback.rating import SKILFUL_RATING, SOUND_RATING
+from sitwith.feedback.rating import SKILFUL_RATING
 from sitwith.feedback.rubric import Fault
 from sitwith.feedback.schemas import KeyMoment, KeyMomentKind
 from sitwith.feedback.session_record import RatedExchange, SessionRecord
@@ -35,7 +35,7 @@ def rank_best_exchanges(record: SessionRecord) -> list[RatedExchange]:
 def select_key_moments(record: SessionRecord, safety_moment: KeyMoment | None) -> list[KeyMoment]:
     """Take the safety fault, the best turn and the worst, then the runners-up, one per label."""
     worst_exchanges = sorted(
-        (rated for rated in record.rated_exchanges if rated.rating.value < SOUND_RATING),
+        (rated for rated in record.rated_exchanges if rated.rating.has_clear_fault),
         key=lambda rated: (rated.rating.value, rated.exchange.trust_change),
     )
     faults = [

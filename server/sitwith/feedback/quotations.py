@@ -22,6 +22,7 @@ CLAUSE_BOUNDARY_PATTERN = re.compile(
 LEAD_IN_PATTERN = re.compile(
     r"^(?:(?:and|but|so|because|then|oh)[\s,]+|(?:well|okay|ok|right), +)+", re.IGNORECASE
 )
+SUBORDINATOR_PATTERN = re.compile(r"(?:if|when|though|although|as|which|even)\b", re.IGNORECASE)
 LEADING_WORDS_PATTERN = re.compile(rf"(?:\S+\s*){{1,{MAX_EXCERPT_WORD_COUNT}}}")
 
 
@@ -59,7 +60,11 @@ def list_content_sentences(turn: ClientTurn) -> list[str]:
 
 def split_clauses(sentence: str) -> list[str]:
     clauses = map(_trim_clause, CLAUSE_BOUNDARY_PATTERN.split(sentence))
-    return list(filter(_can_stand_alone, clauses))
+    return [
+        clause
+        for clause in clauses
+        if _can_stand_alone(clause) and not SUBORDINATOR_PATTERN.match(clause)
+    ]
 
 
 def score_excerpt(text: str) -> tuple[bool, bool, int]:

@@ -8,6 +8,7 @@ from uuid import UUID
 
 from sitwith.clients.case_loader import load_cases
 from sitwith.clients.case_schema import Case
+from sitwith.clients.service import ClientNotFoundError
 from sitwith.clients.utterance_schema import DisclosureLevel
 from sitwith.core.enums import Approach, FocusSkill, Speaker
 from sitwith.feedback.feature_extraction import ObservedTurn, Situation
@@ -126,8 +127,11 @@ class SessionRecord:
 
 def build_session_record(practice_session: PracticeSession, turns: Sequence[Turn]) -> SessionRecord:
     """Parse `turns`, in which a reply follows every user turn."""
+    case = load_cases().get(practice_session.client_id)
+    if case is None:
+        raise ClientNotFoundError(practice_session.client_id)
     record = SessionRecord(
-        case=load_cases()[practice_session.client_id],
+        case=case,
         approach=practice_session.approach,
         focus_skill=practice_session.focus_skill,
         final_state=ClientState.model_validate(practice_session.initial_client_state),

@@ -132,7 +132,7 @@ class SummaryWriter:
         """Return a note on the fault that cost the most, and its next step's template."""
         groups = defaultdict(list)
         for rated in self._record.rated_exchanges:
-            if rated.rating.value < SOUND_RATING:
+            if rated.rating.has_clear_fault:
                 groups[rated.rating.faults[0].id].append(rated)
         if not groups:
             return "", ""

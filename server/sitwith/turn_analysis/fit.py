@@ -136,7 +136,7 @@ def _is_confirmed_by_emotion(
     if accuracy >= RELEVANCE_CAPS_BY_LINK_COUNT[1]:
         return emotion_match in (EmotionMatch.EXACT, EmotionMatch.NEAR)
     return (
-        accuracy >= RELEVANCE_CAPS_BY_LINK_COUNT[0]
+        accuracy > MAX_OFF_TOPIC_RELEVANCE
         and emotion_match is EmotionMatch.EXACT
         and len(extract_specific_stems(reflection)) >= MIN_UNLINKED_STEM_COUNT
     )

@@ -27,7 +27,7 @@ merits:
       - "You stayed where {name} was and went one step down: {user_quote}."
     rationales:
       - "{salient_quote} had more behind it, and this leaves {name} to find the words."
-      - "You had shown understanding first, so the question comes as interest and not as probing."
+      - "You had offered a reflection first, so the question comes as interest and not as probing."
 
   - id: invitation_to_elaborate
     label: Open question

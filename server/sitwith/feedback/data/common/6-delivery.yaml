@@ -74,8 +74,7 @@ faults:
       - "It is hard to see how {user_quote} responds to {client_quote}, or what {name} could do with it."
       - "{user_quote} leaves {name} to guess what you meant."
 
-  - &steering
-    id: steering
+  - id: steering
     label: Steering
     rating: 2
     when: { flags: [directive, client_has_spoken] }
@@ -90,7 +89,16 @@ faults:
       - "{name} said {client_quote}. This seems to move {them} on from there before showing that you understood it."
       - "There appears to be an agenda in {user_quote}. Clients who feel steered tend to agree politely or dig in."
 
-  - <<: *steering
-    id: opinion_as_reflection
+  - id: opinion_as_reflection
+    label: Sounded like your view
+    rating: 2
     when: { tag: [paraphrase, empathic_reflection, summary, validation, advice, information, challenge, reassurance], flags: [reads_as_opinion, client_has_spoken] }
     unless: { emotion_match: [exact, near], flags: [risk_disclosed, rupture_active, asks_consent], any_tag: [risk_assessment, opening, ending, rupture_repair] }
+    summary: statements that could be heard as your own opinion
+    next_step: "Keep the client in the sentence: ‘For you…’ or ‘You feel…’."
+    strengths:
+      - "You offered a statement and did not question {them}."
+      - "You were engaged with what {name} was telling you."
+    rationales:
+      - "{user_quote} could be heard as your own view. If you meant it as {name}’s, ‘for you…’ or ‘it feels as though…’ would make that plain."
+      - "This reads more as a comment on {client_quote} than as your understanding of it."
