@@ -1,5 +1,7 @@
+import { countCodePoints } from "@/utils/countCodePoints"
+
 import type { ConflictOutcome, RecoveryReason, ReflectionEdit } from "./reflectionState"
-import { countCodePoints, MAX_REFLECTION_LENGTH, mergeBodies } from "./reflectionText"
+import { MAX_REFLECTION_LENGTH, mergeBodies } from "./reflectionText"
 import type { ApiClient } from "../api/ApiClient"
 import { ApiError } from "../api/ApiError"
 import type { Schemas } from "../api/types"

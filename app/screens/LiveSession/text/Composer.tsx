@@ -11,6 +11,7 @@ import { TextField } from "@/components/TextField"
 import { MAX_TURN_LENGTH, SILENCE_TURN_MS } from "@/services/sessionSocket/protocol"
 import { canSendTurn, hasSessionBegun } from "@/services/sessionSocket/sessionState"
 import { spacing } from "@/theme"
+import { countCodePoints } from "@/utils/countCodePoints"
 
 import { useLiveSession } from "../LiveSessionContext"
 
@@ -27,7 +28,7 @@ export function Composer({ draft, isClientPausing, onChangeDraft }: ComposerProp
   const { state, turnSender } = useLiveSession()
   const text = draft.trim()
   // `maxLength` would cut pasted text short, and counts UTF-16 units rather than code points.
-  const length = Array.from(text).length
+  const length = countCodePoints(text)
   const isTooLong = length > MAX_TURN_LENGTH
 
   function handleChangeText(nextDraft: string) {
