@@ -60,9 +60,9 @@ class Conversation:
         first_emotion, *_, last_emotion = self.disclosure.emotions * 2
         responses = (
             self.disclosure.reflection,
-            f'"{self.disclosure.key_phrase}", and that leaves you {first_emotion}.',
+            f'You sound so {first_emotion} when you say "{self.disclosure.key_phrase}".',
             self.disclosure.open_question,
-            f"And {last_emotion} too, when you put it like that.",
+            f"And you feel {last_emotion} about {self.case.themes[self.state.theme_id].label}.",
         )
         return self.say(next((text for text in responses if text not in self.user_texts), "Mm."))
 

@@ -124,6 +124,11 @@ class PlanningContext:
         entries = [self.get_entry(item) for item in self.case.themes[theme_id].disclosures]
         return next(filter(self.is_pending, reversed(entries)), None)
 
+    def find_core_belief(self, theme_id: str) -> Entry | None:
+        """Return the theme's core belief if it is unlocked and untold, whatever precedes it."""
+        entry = self.get_entry(self.case.themes[theme_id].disclosures[-1])
+        return entry if self.is_unlocked(entry) and entry.id not in self.spoken_ids else None
+
     def find_preceding_disclosure(self, entry: Entry | None) -> Disclosure | None:
         """Return the disclosure under discussion, if `entry` is the next one in its theme."""
         if not (entry and entry.kind is EntryKind.DISCLOSURE and entry.previous):

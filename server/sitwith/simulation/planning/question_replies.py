@@ -3,7 +3,7 @@
 from dataclasses import replace
 
 from sitwith.clients.reaction_kind import ReactionKind
-from sitwith.clients.utterance_schema import DisclosureLevel, Utterance
+from sitwith.clients.utterance_schema import Utterance
 from sitwith.core.enums import SkillErrorCode
 from sitwith.simulation.case_entries import Entry, EntryKind
 from sitwith.simulation.planning.answer_retrieval import retrieve_answer
@@ -28,7 +28,6 @@ ACKNOWLEDGED_REMARKS = frozenset(
     {"confidentiality", "session_frame", "sympathy", "counsellor_unsure"}
 )
 SUPPORTIVE_REMARKS = frozenset({"normalising", "praise", "congratulation", "offer_of_help"})
-DOWNWARD_ARROW_INTENTS = frozenset({"self_view"})
 
 
 def draft_question_reply(context: PlanningContext) -> ReplyDraft | None:
@@ -65,27 +64,15 @@ def _draft_answer(context: PlanningContext, questions: list[Question]) -> ReplyD
     if not candidates:
         return None
     _, question, entry = max(candidates, key=lambda candidate: candidate[0])
-    entry = _find_core_belief(context, question) or entry
+    if question.intent_id == "self_view":
+        # A trusted counsellor who asks what it says about the client is told the core belief.
+        entry = context.find_core_belief(question.theme_id) or entry
     if not context.is_unlocked(entry):
         return ReplyDraft(ReactionKind.THEME_LOCKED)
     if entry.kind is EntryKind.DISCLOSURE:
         return ReplyDraft(disclosure=entry)
     is_repeated = _is_asked_again(context, question, entry)
     return ReplyDraft(ReactionKind.REPEATED_QUESTION if is_repeated else None, answer=entry)
-
-
-def _find_core_belief(context: PlanningContext, question: Question) -> Entry | None:
-    """A trusted counsellor who asks what it says about the client is told the core belief."""
-    if question.intent_id not in DOWNWARD_ARROW_INTENTS:
-        return None
-    for disclosure in context.case.themes[question.theme_id].disclosures:
-        entry = context.get_entry(disclosure)
-        is_untold = (
-            entry.level is DisclosureLevel.CORE_BELIEF and entry.id not in context.spoken_ids
-        )
-        if is_untold and context.is_unlocked(entry):
-            return entry
-    return None
 
 
 def _is_asked_again(context: PlanningContext, question: Question, entry: Entry) -> bool:

@@ -26,6 +26,7 @@ ENDURING_FAMILIES = (
     EmotionFamily.GRIEF,
 )
 REFLECTION_TAGS = (SkillTag.PARAPHRASE, SkillTag.EMPATHIC_REFLECTION)
+EARNED_CORE_BELIEF_TURN = 9
 MINIMUM_SUMMARY_WORD_COUNT = 28
 MINIMUM_CONFIRMATION_LINK_COUNT = 2
 
@@ -40,7 +41,7 @@ def draft_reflection_reply(context: PlanningContext) -> ReplyDraft:
         and context.analysis.question_text
     ):
         return ReplyDraft(ReactionKind.SUMMARY_AGREEMENT)
-    disclosure = select_continuation(context)
+    disclosure = _find_earned_core_belief(context) or select_continuation(context)
     if changes_subject(context, disclosure):
         return ReplyDraft(ReactionKind.THEME_CHANGE, disclosure=disclosure)
     if confirmation := _find_confirmation(context, disclosure):
@@ -72,6 +73,18 @@ def draft_correction(context: PlanningContext) -> ReplyDraft | None:
         disclosure=select_elaboration(context),
         placeholders={"named": named_word, "feeling": disclosure.emotions[0]},
     )
+
+
+def _find_earned_core_belief(context: PlanningContext) -> Entry | None:
+    """Sustained accurate empathy reaches the first core belief even if the story is unfinished."""
+    state, entry = context.state, context.current_entry
+    is_earned = (
+        state.client_turn_count >= EARNED_CORE_BELIEF_TURN
+        and context.analysis.accuracy >= ACCURATE_REFLECTION
+        and DisclosureLevel.CORE_BELIEF not in state.disclosure_levels.values()
+    )
+    is_in_thread = entry is not None and entry.disclosure is not None and entry.theme_id is not None
+    return context.find_core_belief(state.theme_id) if is_earned and is_in_thread else None
 
 
 def _find_confirmation(context: PlanningContext, entry: Entry | None) -> Utterance | None:
