@@ -28,6 +28,9 @@ silence:
     key_phrase: kept all my drawings
     reflection: There's no hurry.
     open_question: What are you seeing?
+    follow_ups:
+      feeling: Full. Right up to the brim, so I daren't move. >> I had no idea she'd saved anything of mine.
+      thought: I'm thinking about her handwriting. It's very small and upright. >> I could look at it for hours, not reading it.
   after_waiting:
     text: (At last) She'd written on them. I held my phone over it. It's what I'd said each one was, in my own words. She took dictation. Thank you for waiting. >> So it isn't all gone, what I said then. She's had it in a tin.
     level: emotional
@@ -45,6 +48,9 @@ silence:
     key_phrase: Whatever's next
     reflection: This quiet seems different, as though you've moved further off.
     open_question: What happened just then, between us?
+    follow_ups:
+      feeling: Not a great deal. Sort of switched off at the wall. >> It's what comes after being embarrassed.
+      thought: I was thinking it's too long a story. >> I felt tired before I'd begun it.
   still_disengaged:
     - (Counting tiles) Hm? No, carry on.
     - (Politely, from a long way off) I'm listening, more or less.
@@ -54,6 +60,9 @@ silence:
     key_phrase: I need fetching from
     reflection: That silence was a lonely one, and you needed me to come and find you.
     open_question: How can I tell, next time?
+    follow_ups:
+      feeling: Relieved, and a bit sheepish at being found. >> It's cold, where I go.
+      thought: I thought, nobody will notice, they never do. >> I'm not used to being wrong about that.
 rupture:
   opener:
     text: I haven't prepared anything this week. I thought I might keep to practical matters. Time management, perhaps. >> I came away last time feeling a bit flat.
@@ -79,6 +88,10 @@ rupture:
     key_phrase: then I was a Chinese family
     reflection: Just as you were about to trust me, I stopped seeing you. That was my assumption, and you were left to carry it.
     open_question: What did my assumption take from you?
+    follow_ups:
+      feeling: Disappointed. I'd started to like it here. >> It hurts more from someone whose job is listening.
+      thought: I thought, you've stopped looking at me, you're looking it up. >> So I put away what I'd brought.
+      What were you going to tell me? What had you been about to say?: It was about my grandmother. It had taken me the whole week to get ready. >> I felt foolish, carrying it home again.
   after_repair:
     text: You didn't tell me what you'd really meant. Everyone does that. I've never said "that hurt" about race and had it just be allowed to stand. >> I'm shaking slightly. I think I'd like to tell you about them now.
     level: emotional
@@ -86,6 +99,9 @@ rupture:
     key_phrase: allowed to stand
     reflection: For once your hurt had room, and you didn't have to look after the person who caused it.
     open_question: What would you like me to know about them?
+    follow_ups:
+      feeling: Unsteady, and taller. >> I keep waiting for the bill.
+      thought: I'm thinking, so it can be said, and the room stays up. >> I wish I'd known that sooner.
 intervention:
   opener:
     text: An old man stopped me at Piccadilly on Friday, lost, and asked me something in Cantonese. I said, "Sorry, no," and walked off fast. >> He'd picked me out of the whole station. He looked so relieved to see me.
@@ -103,48 +119,74 @@ intervention:
       key_phrase: where a picture's been
       reflection: You can feel the exact outline of something that's gone.
       open_question: Would you like to stay by that mark for a while?
+      follow_ups:
+        feeling: It's a bare, faded feeling. Closer to missing someone than to being sorry. >> I think it might be me that I miss.
+        thought: I think, something used to hang there. >> I'm sad that I can't remember taking it down.
     cbt:
       text: It's always the same order. Someone speaks, I think "you're a disgrace", I go hot, I leave. Then I avoid that place. I'm running out of Manchester. >> It takes about two seconds, start to finish.
       emotions: ashamed, anxious
       key_phrase: you're a disgrace
       reflection: One harsh thought, then the heat, then the escape, and your world gets smaller.
       open_question: Could we look at that thought together, and see how well it stands up?
+      follow_ups:
+        feeling: Scalded. It's shame, and it's very quick. >> I'm out of the door before it's finished arriving.
+        thought: After "disgrace" comes "and everyone saw". >> I never check whether they did. I'm too mortified.
+        Which places do you avoid? Where can't you go?: Two bakeries, the big Chinese supermarket, and now the main concourse at Piccadilly. >> I go in by the taxi rank, feeling absurd.
     psychodynamic:
       text: The man at the station had a carrier bag folded just like my grandmother's. Walking away from him, I had the oddest feeling I'd done it before. >> My legs seemed to know the way.
       emotions: unsettled, guilty
       key_phrase: I'd done it before
       reflection: Leaving him seemed to touch a much older leaving.
       open_question: Where does that feeling take you?
+      follow_ups:
+        feeling: Queasy. Like finding my own handwriting somewhere I don't remember being. >> It was far too much guilt for a stranger.
+        thought: I thought, don't look round, he'll still be standing there. >> I dreaded seeing him be patient about it.
     integrative:
       text: I can't tell if I need a phrase book or a good cry. I keep starting one to get out of the other. >> I end up doing neither, and feel stuck.
       emotions: torn, sad
       key_phrase: a phrase book or a good cry
       reflection: There's something to learn and something to mourn.
       open_question: There's room for both. Which feels nearer today?
+      follow_ups:
+        feeling: Pulled about. One half's brisk and the other's on the floor. >> They don't think much of each other.
+        thought: I think, if you'd only learn it, there'd be nothing to cry about. >> I suspect I'd be sad even fluent.
     solution_focused:
       text: I did manage something on Sunday. I said thank you in Cantonese at the bakery. It slipped out, and the woman just gave me my change. >> As if I were anyone. I was happy for an hour.
       emotions: surprised, pleased
       key_phrase: It slipped out
       reflection: For a moment it came by itself, and you were simply a customer.
       open_question: What was different on Sunday that let it slip out?
+      follow_ups:
+        feeling: Delighted, privately. I ate the bun in the street. >> I felt I'd been let on without a ticket.
+        thought: I wasn't thinking at all. I was looking for my purse. >> Perhaps that's the knack, which is a bit galling.
     motivational_interviewing:
       text: There's a Cantonese class for people like me, who lost it. I've had the page open for weeks. I want it, and I can't face being bad at it. >> Enrolment shuts on Friday. I feel ill either way.
       emotions: torn, afraid
       key_phrase: I want it
       reflection: Being a beginner would hurt, and you've kept that page open because you want it.
       open_question: What would it give you, if you went?
+      follow_ups:
+        feeling: Longing and dread, about level. >> I hover over the button until the screen dims.
+        thought: I think, they'll all have kept more of it than you. >> Being bottom of that class would really shame me.
+        When is the class? What is the class like?: Saturday mornings, in a church hall in Ardwick. It says "no one will laugh" on the poster. >> That line made me cry, rather.
     gestalt:
       text: (Fingers resting across her lips) It's odd, I feel there's something I want to say now, and it's being kept in. >> My mouth's gone quite stiff.
       emotions: tense, stuck
       key_phrase: being kept in
       reflection: As you say that, your fingers are lying across your lips.
       open_question: Would you be willing to let that hand speak? What does it say?
+      follow_ups:
+        feeling: Tight. Like a drawer with too much in it. >> I'm nervous of what's jamming it.
+        thought: One part's saying "go on" and one's saying "not in front of people". >> The second one's older, and frightened.
     existential:
       text: Nobody's ever going to come and tell me what I am. There's no office for it. I'd have to just decide, and have no one to check with. >> It gives me vertigo.
       emotions: frightened, alone, uncertain
       key_phrase: I'd have to just decide
       reflection: No one can grant it to you, which is both lonely and open.
       open_question: If it is yours to decide, what would you want to claim?
+      follow_ups:
+        feeling: Frightened, with a thin edge of excitement. >> It's like being handed an empty site.
+        thought: I think, who are you to say? And then, well, who else is? >> It's lonely, being the only authority.
 ending:
   opener:
     text: We must be near the end. I've said more than in both the other weeks together. My jaw aches. >> I feel tired, and a bit unwrapped.
