@@ -18,6 +18,7 @@ from sitwith.clients.case_loader import load_cases
 from sitwith.clients.router import router as clients_router
 from sitwith.clients.service import synchronize_catalogue
 from sitwith.core.body_limit import BodyLimitMiddleware
+from sitwith.core.cache_control import DefaultNoStoreMiddleware
 from sitwith.core.dependencies import MAX_REQUEST_DB_SESSIONS
 from sitwith.core.error_handlers import add_error_handlers
 from sitwith.core.router import router as health_router
@@ -68,6 +69,7 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     app.state.services = services
     app.state.db_session_semaphore = anyio.Semaphore(MAX_REQUEST_DB_SESSIONS)
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(DefaultNoStoreMiddleware)
     add_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)
