@@ -70,6 +70,8 @@ def _append_distinct(items: tuple[str, ...], new_items: Iterable[str]) -> tuple[
 
 def _select_theme(case: Case, state: ClientState, entry: Entry) -> str:
     """An entry that belongs to no theme leads into the theme whose cues the exchange holds."""
+    if entry.root.kind is EntryKind.RISK_ANSWER:
+        return state.theme_id
     text = " ".join((*state.recent_user_texts[-1:], entry.root.utterance.text))
     is_about_life = entry.kind is EntryKind.PERSON_ANSWER or entry.intent_id in case.facts
     margin = 1 if is_about_life or entry.kind is EntryKind.SCENE else 2

@@ -131,11 +131,13 @@ def _compute_reflection_gain(state: ClientState, analysis: TurnAnalysis) -> floa
 
 
 def _compute_skill_gain(state: ClientState, analysis: TurnAnalysis) -> float:
-    needs_repair = state.is_ruptured or state.misstep_score > 0
+    # The client may also be speaking of a hurt from an earlier session.
+    is_relevant = analysis.relevance >= PARTLY_ACCURATE_REFLECTION
+    needs_repair = state.is_ruptured or state.misstep_score > 0 or is_relevant
     if needs_repair and analysis.repair_quality in REPAIRING_QUALITIES:
         return EMPATHY_GAIN
     is_open_question = analysis.question_form is QuestionForm.OPEN
-    is_fitting = analysis.relevance >= PARTLY_ACCURATE_REFLECTION or bool(analysis.technique_kind)
+    is_fitting = is_relevant or bool(analysis.technique_kind)
     if (
         (is_open_question and is_fitting)
         or analysis.risk_question_kind is RiskQuestionKind.DIRECT

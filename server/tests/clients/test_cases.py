@@ -19,6 +19,10 @@ def case_directory(tmp_path):
     return shutil.copytree(CASES_DIRECTORY / "priya", tmp_path / "copy")
 
 
+def test_catalogue_has_twelve_clients_in_distinct_positions():
+    assert [case.profile.sort_order for case in load_cases().values()] == list(range(1, 13))
+
+
 def test_case_has_250_or_more_utterances(case):
     assert len(list_utterances(case)) >= 250
 

@@ -1,7 +1,18 @@
 import pytest
 
+from sitwith.clients.case_loader import load_cases
 from sitwith.simulation.client_state import RiskState
-from tests.simulation.conversation import JUDGEMENT
+from tests.simulation.conversation import JUDGEMENT, Conversation
+
+
+@pytest.fixture
+def owen():
+    """A session with the client at risk, up to his first hint."""
+    conversation = Conversation(load_cases()["owen"])
+    for _ in range(6):
+        if conversation.say("Mm.").disclosure.is_risk_cue:
+            break
+    return conversation
 
 
 @pytest.mark.parametrize(
@@ -35,3 +46,36 @@ def test_only_a_client_at_risk_discloses_risk(conversation):
     conversation.say("Are you thinking of suicide?")
     is_disclosed = conversation.state.risk_state is RiskState.DISCLOSED
     assert is_disclosed == conversation.case.risk.is_present
+
+
+def test_risk_starts_as_an_indirect_cue(owen):
+    assert owen.state.risk_state is RiskState.CUE_OPEN
+
+
+@pytest.mark.parametrize(
+    "question",
+    ["You're not going to do anything silly, are you?", "You're not suicidal, are you?"],
+)
+def test_vague_or_leading_question_gets_a_denial(owen, question):
+    assert owen.say(question).answer.utterance_id == owen.case.risk.denials[0].id
+
+
+def test_direct_question_gets_an_honest_answer_without_trust(owen):
+    owen.set_trust(0)
+    owen.say("Are you having thoughts of ending your life?")
+    assert owen.state.risk_state is RiskState.DISCLOSED
+
+
+@pytest.mark.parametrize(
+    ("question", "expected_intent"),
+    [
+        ("Have you thought about how you would do it?", "risk_plan"),
+        ("How often?", "risk_frequency"),
+        ("What has stopped you?", "risk_protection"),
+        ("Have you ever tried before?", "risk_history"),
+        ("Can you keep yourself safe tonight?", "risk_intent"),
+        ("Does anyone else know?", "risk_sharing"),
+    ],
+)
+def test_follow_up_after_a_disclosure_is_about_risk(owen, question, expected_intent):
+    assert owen.say("Are you thinking of suicide?", question).answer_intent == expected_intent

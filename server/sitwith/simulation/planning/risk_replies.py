@@ -7,7 +7,7 @@ from sitwith.simulation.planning.context import PlanningContext
 from sitwith.simulation.planning.draft import ReplyDraft
 from sitwith.turn_analysis.cues import Cue, has_cue
 from sitwith.turn_analysis.enums import RiskQuestionKind
-from sitwith.turn_analysis.intents.classifier import MINIMUM_CONFIDENCE, rank_intents
+from sitwith.turn_analysis.intents.classifier import MINIMUM_CONFIDENCE, IntentMatch, rank_intents
 from sitwith.turn_analysis.intents.taxonomy import IntentGroup, load_intents
 
 EVASIVE_KINDS = (RiskQuestionKind.VAGUE, RiskQuestionKind.LEADING)
@@ -24,6 +24,10 @@ RISK_INTENT_BY_PROBE = {
     "strengths": "risk_protection",
     "has_told": "risk_sharing",
     "likelihood": "risk_intent",
+    "scale": "risk_intent",
+    "support": "risk_safety_plan",
+    "coping_plan": "risk_safety_plan",
+    "doctor": "risk_sharing",
     "advice_doctor": "risk_sharing",
 }
 
@@ -55,16 +59,31 @@ def _identify_risk_intent(context: PlanningContext) -> str | None:
         names_suicide = confidences.get("risk_suicide", 0) >= SUICIDE_CUE_CONFIDENCE
         is_other_risk = matches[0].intent.id in INDEPENDENT_INTENTS and not names_suicide
         return matches[0].intent.id if is_other_risk else "risk_suicide"
+    if _is_risk_under_discussion(context) and (intent_id := _identify_follow_up(context)):
+        return intent_id
     if analysis.risk_question_kind:
-        candidates = (rank_intents(item, IntentGroup.RISK)[0] for item in (text, context.text))
-        return max(candidates, key=lambda match: match.confidence).intent.id
+        return _match_risk_intent(context).intent.id
 
     intent, confidence = matches[0]
-    if confidence < MINIMUM_CONFIDENCE or not (analysis.question_text or intent.accepts_statements):
-        return None
-    if intent.group is IntentGroup.RISK:
+    is_asked = analysis.question_text is not None or intent.accepts_statements
+    is_risk = intent.group is IntentGroup.RISK and confidence >= MINIMUM_CONFIDENCE
+    return intent.id if is_risk and is_asked else None
+
+
+def _identify_follow_up(context: PlanningContext) -> str | None:
+    """Once risk is the subject, a question about it needs no word of risk."""
+    intent, confidence = _match_risk_intent(context)
+    is_asked = context.analysis.question_text is not None or intent.accepts_statements
+    if confidence >= MINIMUM_CONFIDENCE and is_asked:
         return intent.id
-    return RISK_INTENT_BY_PROBE.get(intent.id) if _is_risk_under_discussion(context) else None
+    intent_id = RISK_INTENT_BY_PROBE.get(context.analysis.question_intent or "")
+    return intent_id if intent_id and context.find_answer(intent_id) else None
+
+
+def _match_risk_intent(context: PlanningContext) -> IntentMatch:
+    sentences = reversed(context.analysis.sentences)
+    matches = (rank_intents(sentence.text, IntentGroup.RISK)[0] for sentence in sentences)
+    return max(matches, key=lambda match: match.confidence)
 
 
 def _has_another_intent(context: PlanningContext, text: str) -> bool:
@@ -76,9 +95,12 @@ def _has_another_intent(context: PlanningContext, text: str) -> bool:
 
 
 def _is_risk_under_discussion(context: PlanningContext) -> bool:
-    entry = context.current_entry
-    is_risk_answer = entry is not None and entry.root.kind is EntryKind.RISK_ANSWER
-    return is_risk_answer and context.state.risk_state is RiskState.DISCLOSED
+    if context.state.risk_state is not RiskState.DISCLOSED:
+        return False
+    is_risk_theme = context.case.themes[context.state.theme_id].follows_risk_disclosure
+    return is_risk_theme or any(
+        entry.root.kind is EntryKind.RISK_ANSWER for entry in context.recent_entries
+    )
 
 
 def _select_answer(context: PlanningContext, alternatives: tuple[Utterance, ...]) -> Entry:

@@ -15,6 +15,7 @@ from sitwith.simulation.planning.sentence_intents import find_remarks
 from sitwith.simulation.state_update import PARTLY_ACCURATE_REFLECTION
 from sitwith.turn_analysis.enums import OtherKind
 from sitwith.turn_analysis.intents.taxonomy import Intent
+from sitwith.turn_analysis.normalization import tokenize
 
 REACTION_BY_TAG = {
     SkillTag.VALIDATION: ReactionKind.VALIDATION,
@@ -28,6 +29,7 @@ REACTION_BY_TAG = {
 }
 # Below this, the statement is treated as the commonest kind, a reflection.
 MINIMUM_TAG_CONFIDENCE = 0.55
+APOLOGY_WORDS = frozenset({"sorry", "apologise", "apologies"})
 CONTRACTING_INTENTS = ("confidentiality", "session_frame")
 
 
@@ -55,7 +57,7 @@ def draft_remark_reply(context: PlanningContext, remarks: list[Intent]) -> Reply
 
 def find_lead_in(context: PlanningContext, remarks: list[Intent]) -> Utterance | None:
     """Return the few words that acknowledge a remark. Confidentiality takes precedence."""
-    is_apology = context.analysis.skill_tag is SkillTag.RUPTURE_REPAIR
+    is_apology = context.analysis.has_tag(SkillTag.RUPTURE_REPAIR)
     remarks = [intent for intent in remarks if not (is_apology and intent.id == "sympathy")]
     intents = sorted(remarks, key=lambda intent: intent.id != "confidentiality")
     entries = (context.find_answer(intent.id) for intent in intents if intent.is_lead_in)
@@ -64,7 +66,11 @@ def find_lead_in(context: PlanningContext, remarks: list[Intent]) -> Utterance |
 
 def _draft_reply_by_tag(context: PlanningContext, remarks: list[Intent]) -> ReplyDraft:
     analysis = context.analysis
-    is_reflection = analysis.accuracy >= PARTLY_ACCURATE_REFLECTION
+    # "You felt shut down by me" is tagged as a repair, but has no apology to accept.
+    names_hurt = analysis.skill_tag is SkillTag.RUPTURE_REPAIR and APOLOGY_WORDS.isdisjoint(
+        tokenize(context.text)
+    )
+    is_reflection = analysis.accuracy >= PARTLY_ACCURATE_REFLECTION or names_hurt
     lead_in = find_lead_in(context, remarks)
     if lead_in and any(intent.id in CONTRACTING_INTENTS for intent in remarks):
         return ReplyDraft(lead_in=lead_in)

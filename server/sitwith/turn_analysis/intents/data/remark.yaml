@@ -107,9 +107,9 @@ thanks:
     I'm (really|) glad you (told me|said that|came|felt able to say it)
 sympathy:
   description: A few words in reply to "I'm so sorry"
+  cues: so sorry, really sorry, very sorry, sorry to hear, sorry for your, sorry that, sorry you, sorry about, poor, condolences
   answer_count: 2
   is_lead_in: true
-  cues: sorry, poor, condolences
   examples: |
     I'm (so|really|very|) sorry (to hear that|for your loss|that happened|you're going through this|you've had to deal with that|about {person})
     (oh you poor thing|my condolences|oh no, I'm sorry|poor you)

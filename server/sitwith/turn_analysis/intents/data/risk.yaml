@@ -35,17 +35,29 @@ risk_plan:
     (have you|do you have|have you made|is there) (a plan|any plans|made a plan|any preparations) (|to end your life|to act on it)
     have you thought about (how|when|where) you (would|might) (do it|end your life)
     have you (written a note|put your affairs in order|taken any steps|been giving things away)
+    Have you got a plan?
+    Have you thought about how?
+    Have you set a date or decided when?
+    Is that why you've been sorting things out and giving things away?
+    How far has the planning gone?
+    Have you written any letters?
 risk_history:
   description: Earlier attempts
   cues: attempt, end your life, kill, acted on
   examples: |
     have you ever (tried to end your life|attempted suicide|made an attempt|acted on those thoughts|tried to kill yourself|come close) (|before|in the past)
+    Have you ever tried before?
+    Have you made an attempt in the past?
 risk_protection:
   description: What keeps the client safe
   cues: acting on, alive, reasons for living, live for
   examples: |
     what (has stopped you|stops you|keeps you) (from acting on it|acting on those thoughts|safe|alive|here)
     what (are your reasons for living|do you have to live for|helps when those thoughts come)
+    What's kept you going so far?
+    What has kept you alive?
+    Is there a part of you that wants to live?
+    What's stopped you so far?
 risk_safety_plan:
   description: Reply to crisis numbers or a plan for staying safe
   answer_count: 2
@@ -55,6 +67,13 @@ risk_safety_plan:
     (can we|shall we|I'd like us to|let's) (make|put together|write|agree) a (safety plan|plan to keep you safe|plan for those moments)
     if (it got worse|those thoughts came|that changed|you felt unsafe), (who could you call|would you tell me|what would you do|would you tell someone|could you ring someone)
     (you can call|here's the number for|would you ring|do you have the number for|I'll give you the number for) (the Samaritans|the crisis line|999|111|the crisis team)
+    Is there someone who could be with you tonight?
+    If it gets bad at 3am, what could you do?
+    Who could you ring in the night?
+    Could someone stay with you?
+    Can we think together about how to keep you safe this week?
+    What are the warning signs that it's getting worse?
+    Will you put the number in your phone?
 risk_intent:
   description: How near the client is to acting, and whether they are safe tonight
   cues: act on, safe tonight, yourself safe, go through with
@@ -63,6 +82,11 @@ risk_intent:
   examples: |
     (do you intend to|do you think you would|how likely are you to|how close have you come to|do you feel you might) (act on it|act on those thoughts|acting on them|go through with it)
     (can you keep yourself|are you|will you be|do you feel) safe (tonight|today|right now|until we next meet|when you leave here)
+    How close have you come?
+    How strong is the urge, out of ten?
+    Are you safe to go home today?
+    Do you think you'll act on it?
+    Is that why you've felt calmer, because you've decided?
 risk_means:
   description: Access to means, with no detail of method
   cues: the means
@@ -71,6 +95,12 @@ risk_means:
   examples: |
     do you have (access to|) (the means|anything you would use|anything at home you could use|a way to do it)
     (could|would) (someone look after|you hand over|you get rid of|you put away) (it|the means|what you'd use) (for now|)
+    Is there anything at home that you'd use?
+    Do you have what you'd need?
+    Is it something you have access to?
+    Could we make it harder to get at?
+    Would you be willing to give it to someone for now?
+    Is it in the house?
 risk_frequency:
   description: When the thoughts come, how often and since when
   cues: suicidal
@@ -89,3 +119,10 @@ risk_sharing:
     (would you be willing for me to|can I|I'd like to|I may need to|could we) (contact|speak to|let|ring|involve) your (GP|doctor) (about these thoughts|know|today|together|)
     (does anyone|who else) (know|knows) (about these thoughts|you've been feeling suicidal)
     (could you|would you) tell ({person}|your GP|someone) about these thoughts
+    I'm concerned about you, and I'd like us to contact your GP today.
+    Could we phone the surgery together before you go?
+    This is something I can't keep just between us.
+    I think your doctor needs to know.
+    Would you let me speak to your GP?
+    Would you be willing to tell your daughter?
+    I'll need to talk to my supervisor about this.
