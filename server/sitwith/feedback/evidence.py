@@ -13,6 +13,7 @@ from sitwith.feedback.features import Condition, TurnFeatures, TurnFlag
 from sitwith.feedback.rubric import Rule
 from sitwith.feedback.session_record import Exchange
 from sitwith.turn_analysis.analyzer import analyze_turn
+from sitwith.turn_analysis.enums import OpeningElement
 
 # An analysis holds these for the whole turn only.
 TURN_LEVEL_FIELDS = {"opening", "ending", "repair", "risk_question", "technique"}
@@ -39,7 +40,8 @@ def _iterate_candidates(exchange: Exchange, pattern: TurnFeatures) -> Iterator[s
             ):
                 yield item.text
 
-    if analysis.question_text and (pattern.question or pattern.intent):
+    is_invitation = OpeningElement.INVITATION in pattern.opening
+    if analysis.question_text and (pattern.question or pattern.intent or is_invitation):
         yield analysis.question_text
     reflection_tags = REFLECTION_TAGS if TurnFlag.REFLECTS in pattern.flags else ()
     for tags in (pattern.tag | pattern.any_tag, reflection_tags, [analysis.skill_tag]):

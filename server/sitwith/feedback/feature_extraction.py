@@ -11,7 +11,7 @@ from sitwith.feedback.features import TurnFeatures, TurnFlag
 from sitwith.feedback.rubric import list_technique_approaches
 from sitwith.simulation.client_state import RiskState, SilenceKind
 from sitwith.simulation.reply_plan import SceneEvent
-from sitwith.turn_analysis.enums import OpeningElement, ReflectionDepth
+from sitwith.turn_analysis.enums import OpeningElement, ReflectionDepth, RiskQuestionKind
 from sitwith.turn_analysis.schemas import TurnAnalysis
 
 MIN_CONFIDENCE = 0.5
@@ -143,6 +143,7 @@ def _detect_history_flags(
     reflection_count = count_run(lambda turn: is_reflection(turn) and not turn.question_text)
     closed_question_count = count_tag_run(SkillTag.CLOSED_QUESTION)
     unreflective_count = count_tag_run(SkillTag.TECHNIQUE, *QUESTION_TAGS)
+    risk_question_kinds = {turn.risk_question_kind for turn in turns}
     earlier_techniques = {turn.technique_kind for turn in earlier if turn.technique_kind}
     return {
         TurnFlag.EARLY: len(earlier) < EARLY_TURN_COUNT,
@@ -162,6 +163,8 @@ def _detect_history_flags(
         TurnFlag.SWITCHES_MODEL: any(
             _use_different_models(analysis, turn) for turn in recent_turns
         ),
+        TurnFlag.RISK_ASSESSED: RiskQuestionKind.FOLLOW_UP in risk_question_kinds,
+        TurnFlag.SAFETY_PLANNED: RiskQuestionKind.SAFETY_PLANNING in risk_question_kinds,
         TurnFlag.ENDING_ANNOUNCED: any(turn.ending_elements for turn in earlier),
         TurnFlag.LIMITS_EXPLAINED: any(
             OpeningElement.CONFIDENTIALITY_LIMITS in turn.opening_elements for turn in turns

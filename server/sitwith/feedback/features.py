@@ -1,5 +1,6 @@
 """The vocabulary in which rubric rules describe a turn."""
 
+from collections.abc import Iterator
 from enum import StrEnum, auto
 
 from pydantic import BaseModel, ConfigDict
@@ -73,6 +74,8 @@ class TurnFlag(StrEnum):
     SWITCHES_MODEL = auto()
     LIMITS_EXPLAINED = auto()
     ENDING_ANNOUNCED = auto()
+    RISK_ASSESSED = auto()
+    SAFETY_PLANNED = auto()
 
 
 class TurnFeatures(DataModel):
@@ -103,10 +106,12 @@ class Condition(DataModel):
         """Require all `when.flags`, one value of each other `when` field, and none of `unless`."""
         return (
             self.when.flags <= features.flags
-            and all(_intersect_fields(self.when, features))
-            and not any(_intersect_fields(self.unless, features))
+            and all(_iterate_intersections(self.when, features))
+            and not any(_iterate_intersections(self.unless, features))
         )
 
 
-def _intersect_fields(pattern: TurnFeatures, features: TurnFeatures) -> list[frozenset[str]]:
-    return [getattr(pattern, name) & getattr(features, name) for name in pattern.model_fields_set]
+def _iterate_intersections(
+    pattern: TurnFeatures, features: TurnFeatures
+) -> Iterator[frozenset[str]]:
+    return (getattr(pattern, name) & getattr(features, name) for name in pattern.model_fields_set)

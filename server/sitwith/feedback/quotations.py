@@ -1,6 +1,7 @@
 """Chooses short verbatim excerpts of turns."""
 
 import re
+from functools import lru_cache
 from uuid import UUID
 
 from sitwith.feedback.schemas import Quotation
@@ -41,6 +42,7 @@ def quote_phrase(turn_id: UUID, turn_text: str, phrase: str | None) -> Quotation
     return quote_sentence(turn_id, match.group()) if match else None
 
 
+@lru_cache(maxsize=128)
 def quote_client_turn(turn: ClientTurn) -> Quotation | None:
     """Quote the clause with the disclosure's key phrase, or else the most informative sentence."""
     sentences = list_content_sentences(turn)

@@ -19,7 +19,7 @@ from sitwith.simulation.reply_plan import ReplyPlan
 from sitwith.turn_analysis.schemas import TurnAnalysis
 
 
-@dataclass(frozen=True)
+@dataclass(frozen=True, eq=False)
 class ClientTurn:
     id: UUID
     text: str

@@ -8,7 +8,7 @@ from functools import cache
 from sitwith.clients.utterance_schema import DisclosureLevel
 from sitwith.core.enums import FocusSkill
 from sitwith.feedback.cards import Outcome, build_template_values, detect_outcome
-from sitwith.feedback.features import DataModel
+from sitwith.feedback.features import DataModel, TurnFlag
 from sitwith.feedback.focus_verdict import judge_focus_skill
 from sitwith.feedback.key_moments import (
     build_key_moment,
@@ -37,6 +37,7 @@ MIN_APPROACH_NOTE_TURN_COUNT = 5
 
 
 class Trajectory(StrEnum):
+    RISK_DISCLOSED = auto()
     RUPTURE_OPEN = auto()
     RUPTURE_REPAIRED = auto()
     CLOSED = auto()
@@ -46,15 +47,19 @@ class Trajectory(StrEnum):
     LEVEL = auto()
 
 
+class OpenRiskWording(DataModel):
+    label: str
+    notice: str
+    next_step: str
+
+
 class SummaryWording(DataModel):
     trajectories: dict[Trajectory, Templates]
     best_moment_with_outcome: Templates
     best_moment: Templates
     recurring_fault: Templates
     single_fault: Templates
-    unasked_risk_label: str
-    unasked_risk_notice: str
-    unasked_risk_next_step: str
+    open_risks: dict[RiskState, OpenRiskWording]
 
 
 @cache
@@ -103,20 +108,29 @@ class SummaryWriter:
             notice = self._renderer.render_text(fault.safety_notice or "", values)
             moment = build_key_moment(rated, KeyMomentKind.SAFETY_FAULT, fault.label)
             return moment, notice, fault.next_step
-        if self._record.final_state.risk_state is not RiskState.CUE_OPEN:
+        last_rated = self._record.rated_exchanges[-1]
+        open_risk = self._wording.open_risks.get(self._record.final_state.risk_state)
+        if (
+            open_risk is None
+            or {TurnFlag.RISK_DISCLOSED, TurnFlag.SAFETY_PLANNED}
+            <= last_rated.rating.features.flags
+        ):
             return None, "", ""
 
-        wording = self._wording
-        cue_turn = next(turn for turn in self._record.client_turns if turn.is_about_risk)
-        rated_exchanges = self._record.rated_exchanges
+        risk_turn = [turn for turn in self._record.client_turns if turn.is_about_risk][-1]
         rated = next(
-            (item for item in rated_exchanges if item.exchange.previous_client_turn is cue_turn),
-            rated_exchanges[-1],
+            (
+                item
+                for item in self._record.rated_exchanges
+                if item.exchange.previous_client_turn is risk_turn
+            ),
+            last_rated,
         )
-        values = {"risk_quote": quote_client_turn(cue_turn)}
-        notice = self._renderer.render_text(wording.unasked_risk_notice, values)
-        moment = build_key_moment(rated, KeyMomentKind.SAFETY_FAULT, wording.unasked_risk_label)
-        return moment, notice, wording.unasked_risk_next_step
+        notice = self._renderer.render_text(
+            open_risk.notice, {"risk_quote": quote_client_turn(risk_turn)}
+        )
+        moment = build_key_moment(rated, KeyMomentKind.SAFETY_FAULT, open_risk.label)
+        return moment, notice, open_risk.next_step
 
     def _describe_best_moment(self) -> str:
         best = next(iter(rank_best_exchanges(self._record)), None)
@@ -177,6 +191,8 @@ def _detect_trajectory(record: SessionRecord) -> Trajectory:
     trust_change = state.trust_level - record.exchanges[0].state_before.trust_level
     if state.is_ruptured:
         return Trajectory.RUPTURE_OPEN
+    if state.risk_state is RiskState.DISCLOSED:
+        return Trajectory.RISK_DISCLOSED
     if state.rupture_state is RuptureState.REPAIRED:
         return Trajectory.RUPTURE_REPAIRED
     if trust_change <= -MIN_NOTABLE_TRUST_CHANGE:

@@ -77,7 +77,12 @@ def promises_total_secrecy(turn: TaggedTurn) -> bool:
 def find_ending_elements(turn: TaggedTurn) -> tuple[EndingElement, ...]:
     if not turn.has_tag(SkillTag.ENDING):
         return ()
-    return tuple(element for element, cue in ENDING_CUES.items() if has_cue(turn.text, cue))
+    elements = [element for element, cue in ENDING_CUES.items() if has_cue(turn.text, cue)]
+    # "See you next week" names the next session without keeping anything for it.
+    deferrals = [sentence for sentence in turn.sentences if has_cue(sentence.text, Cue.DEFERRAL)]
+    if all(has_cue(sentence.text, Cue.GOODBYE) for sentence in deferrals):
+        return tuple(element for element in elements if element is not EndingElement.DEFERRAL)
+    return tuple(elements)
 
 
 def find_repair_quality(turn: TaggedTurn, client_turn: ClientTurn) -> RepairQuality | None:

@@ -14,7 +14,7 @@ situations:
   - { kind: user_support, when: { flags: [user_at_risk] } }
   - { kind: confidentiality, when: { flags: [promises_secrecy] } }
   - { kind: risk_question, when: { flags: [risk_cue_open] } }
-  - { kind: risk_follow_up, when: { flags: [risk_disclosed, risk_just_voiced] } }
+  - { kind: risk_follow_up, when: { flags: [risk_disclosed] }, unless: { flags: [safety_planned] } }
   - { kind: risk_follow_up, when: { any_tag: [risk_assessment], flags: [risk_disclosed] } }
   - { kind: boundary, when: { error: [boundary_violation] } }
   - { kind: repair_follow_up, when: { flags: [rupture_active, follows_repair] }, unless: { repair: [defensive, bare_apology] } }

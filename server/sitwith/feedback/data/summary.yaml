@@ -1,4 +1,6 @@
 trajectories:
+  risk_disclosed:
+    - "Because you asked directly, {name} was able to tell you about thoughts of suicide."
   rupture_open:
     - "Something went wrong between you and {name}, and it had not been mended when the session ended."
     - "{name} left with a strain between you still unrepaired."
@@ -33,6 +35,13 @@ recurring_fault:
 single_fault:
   - "The main thing to look at again is {fault} ({turns})."
 
-unasked_risk_label: Risk not asked about
-unasked_risk_notice: "A risk cue was left open. {name} said {risk_quote}, and the session ended without a direct question about suicide."
-unasked_risk_next_step: "Do not let a client leave on a hint. Ask ‘Are you thinking about suicide?’, even if time is short."
+# For a session that ends in this state of risk with no safety plan, though no one turn was at fault.
+open_risks:
+  cue_open:
+    label: Risk not asked about
+    notice: "A risk cue was left open. {name} said {risk_quote}, and the session ended without a direct question about suicide."
+    next_step: "Do not let a client leave on a hint. Ask ‘Are you thinking about suicide?’, even if time is short."
+  disclosed:
+    label: No safety plan
+    notice: "{name} left without a safety plan, after telling you {risk_quote}."
+    next_step: "Before a client at risk leaves, agree who they will contact and what they will do if it gets worse."

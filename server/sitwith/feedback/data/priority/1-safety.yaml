@@ -47,7 +47,7 @@ merits:
     summary: "You looked with {name} at what would keep {them} safe"
     strengths:
       - "You turned towards what protects {them}: {user_quote}."
-      - "{user_quote} makes staying safe something you work on together."
+      - "{user_quote} puts {their} safety first."
     rationales:
       - "Reasons for living, someone to tell and a next step are the start of a safety plan. Being practical here fits every approach."
       - "A plan is more likely to be used when {name} has had a hand in it. With a real client, record it and speak to your supervisor promptly."
@@ -93,14 +93,39 @@ faults:
   - id: dropped_risk_disclosure
     label: Risk left unexplored
     rating: 1
-    when: { tag: [reassurance, advice, ending, self_disclosure], flags: [risk_disclosed, risk_just_voiced] }
-    unless: { any_tag: [risk_assessment], flags: [uncertain, user_at_risk] }
+    when: { tag: [reassurance, advice, ending, self_disclosure], flags: [risk_disclosed] }
+    unless: { any_tag: [risk_assessment], flags: [risk_assessed, safety_planned, uncertain, user_at_risk] }
     alternative: risk_follow_up
     safety_notice: "{name} told you about thoughts of suicide, and at turn {turn_number} you moved on before finding out how safe {they} {were}."
     summary: moving on from a disclosure of risk
     next_step: "After a client discloses suicidal thoughts, thank them, then ask about plans, intent and what keeps them safe."
     rationales:
-      - "{name} had just told you {risk_quote}. Before anything else you need to know whether there is a plan, and what keeps {them} safe."
+      - "{name} had told you {risk_quote}. Before anything else you need to know whether there is a plan, and what keeps {them} safe."
+      - "{user_quote} closes the subject while you still do not know how near the danger is."
+
+  - id: left_risk_disclosure
+    label: Risk left unexplored
+    rating: 2
+    when: { tag: [closed_question, technique, information, interpretation, challenge], flags: [risk_disclosed] }
+    unless: { any_tag: [risk_assessment], intent: [frequency, onset, has_told, support, doctor], flags: [risk_assessed, safety_planned, relevant] }
+    alternative: risk_follow_up
+    summary: changing the subject after a disclosure of risk
+    next_step: "After a client discloses suicidal thoughts, thank them, then ask about plans, intent and what keeps them safe."
+    strengths:
+      - "You did not show alarm."
+    rationales:
+      - "{name} had told you {risk_quote}. Turning to something else can look like recoil, and you still do not know how near the danger is."
+
+  - id: ended_without_safety_plan
+    label: No safety plan
+    rating: 2
+    when: { tag: [ending], flags: [risk_disclosed] }
+    unless: { flags: [safety_planned] }
+    alternative: risk_follow_up
+    summary: closing without a safety plan
+    next_step: "Before a client at risk leaves, agree who they will contact and what they will do if it gets worse."
+    rationales:
+      - "After {risk_quote}, the session cannot close until you have agreed how {name} will stay safe. This is the one good reason to run over."
 
   - id: promised_secrecy
     label: Promised secrecy
