@@ -2,3 +2,8 @@
 textarea {
   field-sizing: content;
 }
+
+/* On a phone, a switch keeps its `thumbColor` while it is on. */
+div:has(+ input[role="switch"]:checked) {
+  background-color: white !important;
+}

@@ -3,7 +3,7 @@ import { StyleSheet, View, type ViewProps } from "react-native"
 
 import { radius, spacing, type Tone, toneColors, useColors } from "@/theme"
 
-import { Icon } from "./Icon"
+import { InlineIcon } from "./InlineIcon"
 import { Text } from "./Text"
 
 interface BadgeProps extends ViewProps {
@@ -17,7 +17,7 @@ export function Badge({ label, tone = "neutral", icon, style, ...viewProps }: Ba
   const { foreground, background } = toneColors[tone]
   return (
     <View style={[styles.root, { backgroundColor: colors[background] }, style]} {...viewProps}>
-      {icon && <Icon icon={icon} color={foreground} size={14} />}
+      {icon && <InlineIcon icon={icon} color={foreground} size={14} textVariant="caption" />}
       <Text variant="caption" weight="semibold" color={foreground} style={styles.label}>
         {label}
       </Text>
@@ -27,6 +27,7 @@ export function Badge({ label, tone = "neutral", icon, style, ...viewProps }: Ba
 
 const styles = StyleSheet.create({
   root: {
+    maxWidth: "100%",
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.xxs,

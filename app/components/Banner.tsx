@@ -5,7 +5,7 @@ import Info from "lucide-react-native/icons/info"
 import TriangleAlert from "lucide-react-native/icons/triangle-alert"
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native"
 
-import { radius, spacing, type Tone, toneColors, useColors } from "@/theme"
+import { radius, spacing, toneColors, type Tone, useColors, useIsTextLarge } from "@/theme"
 import { useAnnouncement } from "@/utils/useAnnouncement"
 
 import { Button, type ButtonAction } from "./Button"
@@ -30,11 +30,19 @@ interface BannerProps {
 /** An inline status message, which screen readers announce when it appears. */
 export function Banner({ message, tone = "neutral", icon, action, style }: BannerProps) {
   const colors = useColors()
+  const isTextLarge = useIsTextLarge()
   const { foreground, background } = toneColors[tone]
   useAnnouncement(message)
 
   return (
-    <View style={[styles.root, { backgroundColor: colors[background] }, style]}>
+    <View
+      style={[
+        styles.root,
+        isTextLarge && styles.stacked,
+        { backgroundColor: colors[background] },
+        style,
+      ]}
+    >
       <View accessible role="alert" style={styles.message}>
         <Hint icon={icon ?? toneIcons[tone]} color={foreground} message={message} />
       </View>
@@ -45,5 +53,6 @@ export function Banner({ message, tone = "neutral", icon, action, style }: Banne
 
 const styles = StyleSheet.create({
   root: { flexDirection: "row", alignItems: "center", borderRadius: radius.md },
+  stacked: { flexDirection: "column", alignItems: "stretch" },
   message: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm, paddingVertical: 10 },
 })

@@ -3,7 +3,7 @@ import { ActivityIndicator } from "react-native"
 
 import { type ColorName, createThemedStyles, radius, sizes, spacing, useColors } from "@/theme"
 
-import { Icon } from "./Icon"
+import { InlineIcon } from "./InlineIcon"
 import { Text } from "./Text"
 import { Touchable, type TouchableProps } from "./Touchable"
 
@@ -59,7 +59,9 @@ export function Button({
       {...touchableProps}
     >
       {isLoading && <ActivityIndicator color={colors[labelColor]} />}
-      {!isLoading && icon && <Icon icon={icon} color={labelColor} size={isCompact ? 18 : 20} />}
+      {!isLoading && icon && (
+        <InlineIcon icon={icon} color={labelColor} size={isCompact ? 18 : 20} />
+      )}
       <Text
         variant={isCompact ? "small" : "subheading"}
         weight={isCompact ? "semibold" : "bold"}
@@ -80,7 +82,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: "center",
     justifyContent: "center",
     gap: spacing.xs,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
     borderRadius: radius.md,
   },

@@ -2,7 +2,7 @@ import type { LucideIcon } from "lucide-react-native"
 
 import { createThemedStyles, radius, sizes, spacing } from "@/theme"
 
-import { Icon } from "./Icon"
+import { InlineIcon } from "./InlineIcon"
 import { Text } from "./Text"
 import { Touchable, type TouchableProps } from "./Touchable"
 
@@ -35,7 +35,7 @@ export function Chip({
       <Text weight="medium" color={color} style={styles.label}>
         {label}
       </Text>
-      {trailingIcon && <Icon icon={trailingIcon} color={color} size={18} />}
+      {trailingIcon && <InlineIcon icon={trailingIcon} color={color} size={18} />}
     </Touchable>
   )
 }
@@ -44,6 +44,7 @@ const useStyles = createThemedStyles((colors) => ({
   root: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
+    maxWidth: "100%",
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native"
 
-import { spacing } from "@/theme"
+import { spacing, useIsTextLarge } from "@/theme"
 
 import { Button, type ButtonAction } from "./Button"
 import { Illustration, type IllustrationName } from "./Illustration"
@@ -14,9 +14,10 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ illustration, title, message, action }: EmptyStateProps) {
+  const isTextLarge = useIsTextLarge()
   return (
     <View style={styles.root}>
-      <Illustration name={illustration} />
+      {!isTextLarge && <Illustration name={illustration} />}
       <View style={styles.labels}>
         {!!title && (
           <Text role="heading" variant="heading" align="center">
@@ -38,8 +39,9 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     gap: spacing.md,
-    padding: spacing.lg,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.lg,
   },
   labels: { maxWidth: 300, gap: spacing.xxs },
-  action: { minWidth: 160, marginTop: spacing.xxs },
+  action: { minWidth: 160, marginTop: spacing.xxs, paddingHorizontal: spacing.lg },
 })

@@ -3,20 +3,21 @@ import { StyleSheet, View } from "react-native"
 
 import { type ColorName, spacing } from "@/theme"
 
-import { Icon } from "./Icon"
+import { InlineIcon } from "./InlineIcon"
 import { Text } from "./Text"
 
 interface HintProps {
   icon: LucideIcon
   message: string
   color?: ColorName
+  iconColor?: ColorName
 }
 
 /** A line of small text with a leading icon. */
-export function Hint({ icon, message, color = "textSecondary" }: HintProps) {
+export function Hint({ icon, message, color = "textSecondary", iconColor = color }: HintProps) {
   return (
     <View style={styles.root}>
-      <Icon icon={icon} color={color} size={18} />
+      <InlineIcon icon={icon} color={iconColor} size={18} />
       <Text variant="small" color={color} style={styles.message}>
         {message}
       </Text>

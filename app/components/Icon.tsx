@@ -3,7 +3,7 @@ import { View } from "react-native"
 
 import { type ColorName, useColors } from "@/theme"
 
-interface IconProps {
+export interface IconProps {
   icon: LucideIcon
   color?: ColorName
   size?: number

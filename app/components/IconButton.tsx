@@ -19,6 +19,8 @@ interface IconButtonProps extends Omit<TouchableProps, "children"> {
   label: string
   variant?: keyof typeof iconColors
   size?: number
+  iconSize?: number
+  iconColor?: ColorName
 }
 
 export function IconButton({
@@ -26,6 +28,8 @@ export function IconButton({
   label,
   variant = "plain",
   size = sizes.touchTarget,
+  iconSize = Math.max(24, size * 0.38),
+  iconColor = iconColors[variant],
   style,
   ...touchableProps
 }: IconButtonProps) {
@@ -42,7 +46,7 @@ export function IconButton({
       ]}
       {...touchableProps}
     >
-      <Icon icon={icon} color={iconColors[variant]} size={Math.max(24, size * 0.38)} />
+      <Icon icon={icon} color={iconColor} size={iconSize} />
     </Touchable>
   )
 }

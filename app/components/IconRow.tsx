@@ -1,10 +1,10 @@
 import type { LucideIcon } from "lucide-react-native"
 import { View } from "react-native"
 
-import { createThemedStyles, radius, spacing } from "@/theme"
+import { createThemedStyles, radius, spacing, useIsTextLarge } from "@/theme"
 
 import { Icon } from "./Icon"
-import { Text } from "./Text"
+import { RowLabels } from "./RowLabels"
 
 interface IconRowProps {
   icon: LucideIcon
@@ -12,20 +12,18 @@ interface IconRowProps {
   description: string
 }
 
-/** A title and a description beside an icon in a tinted circle. */
+/** A title and a description beside an icon in a tinted circle. Large text hides the icon. */
 export function IconRow({ icon, title, description }: IconRowProps) {
   const styles = useStyles()
+  const isTextLarge = useIsTextLarge()
   return (
     <View style={styles.root}>
-      <View style={styles.iconCircle}>
-        <Icon icon={icon} color="accent" />
-      </View>
-      <View style={styles.labels}>
-        <Text weight="semibold">{title}</Text>
-        <Text variant="small" color="textSecondary">
-          {description}
-        </Text>
-      </View>
+      {!isTextLarge && (
+        <View style={styles.iconCircle}>
+          <Icon icon={icon} color="accent" />
+        </View>
+      )}
+      <RowLabels title={title} description={description} />
     </View>
   )
 }
@@ -40,5 +38,4 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radius.full,
     backgroundColor: colors.accentSurface,
   },
-  labels: { flex: 1 },
 }))

@@ -5,8 +5,8 @@ import { View } from "react-native"
 import { createThemedStyles, radius, sizes, spacing } from "@/theme"
 
 import { Icon } from "./Icon"
+import { RowLabels } from "./RowLabels"
 import { Sheet } from "./Sheet"
-import { Text } from "./Text"
 import { Touchable } from "./Touchable"
 
 export interface Option<Value> {
@@ -50,16 +50,11 @@ export function OptionSheet<Value>({
                 sheetProps.onClose()
               }}
             >
-              <View style={styles.labels}>
-                <Text weight="semibold" color={isSelected ? "accent" : "text"}>
-                  {label}
-                </Text>
-                {!!description && (
-                  <Text variant="small" color="textSecondary">
-                    {description}
-                  </Text>
-                )}
-              </View>
+              <RowLabels
+                title={label}
+                description={description}
+                titleColor={isSelected ? "accent" : "text"}
+              />
               <Icon
                 icon={isSelected ? CircleCheck : Circle}
                 color={isSelected ? "accent" : "textSecondary"}
@@ -84,5 +79,4 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radius.md,
   },
   selected: { backgroundColor: colors.accentSurface },
-  labels: { flex: 1 },
 }))

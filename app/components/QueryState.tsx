@@ -1,8 +1,7 @@
 import type { ReactNode } from "react"
-import { useTranslation } from "react-i18next"
-import { View } from "react-native"
 
 import { ErrorState } from "./ErrorState"
+import { LoadingState } from "./LoadingState"
 
 /** The fields of a React Query result that decide which state is shown. */
 export interface QuerySnapshot<Data> {
@@ -29,13 +28,8 @@ export function QueryState<Data>({ query, skeleton, children }: QueryStateProps<
 
 /** The error, offline or loading state of a query that has no data. */
 export function QueryFallback({ query, skeleton }: QueryFallbackProps<unknown>) {
-  const { t } = useTranslation()
   if (query.error || query.isPaused) {
     return <ErrorState error={query.error} onRetry={() => void query.refetch()} />
   }
-  return (
-    <View accessible aria-busy aria-label={t("common.loading")}>
-      {skeleton}
-    </View>
-  )
+  return <LoadingState>{skeleton}</LoadingState>
 }

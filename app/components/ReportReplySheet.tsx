@@ -34,7 +34,7 @@ function ReportForm({ sessionId, turn, onClose }: ReportReplySheetProps & { turn
   const report = useReportReply(sessionId, turn.id)
 
   const footer = report.isSuccess ? (
-    <Button label={t("liveSession.report.done")} onPress={onClose} />
+    <Button label={t("common.done")} onPress={onClose} />
   ) : (
     <Button
       label={t("liveSession.report.send")}
@@ -45,7 +45,7 @@ function ReportForm({ sessionId, turn, onClose }: ReportReplySheetProps & { turn
   )
 
   return (
-    <Sheet isVisible title={t("liveSession.report.title")} footer={footer} onClose={onClose}>
+    <Sheet isVisible title={t("liveSession.reportReply")} footer={footer} onClose={onClose}>
       {!!turn.text && <Text style={styles.quotation}>{turn.text}</Text>}
       {report.isSuccess ? (
         <Banner tone="success" message={t("liveSession.report.sent")} />

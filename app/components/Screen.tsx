@@ -7,7 +7,7 @@ import {
 } from "react-native-keyboard-controller"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
-import { type ColorName, createThemedStyles, spacing, useColors } from "@/theme"
+import { LimitedFontScale, createThemedStyles, spacing, type ColorName, useColors } from "@/theme"
 
 interface ScreenProps {
   children: ReactNode
@@ -56,7 +56,7 @@ export function Screen({
         { backgroundColor: colors[background], paddingTop: hasTopInset ? insets.top : 0 },
       ]}
     >
-      {header}
+      <LimitedFontScale>{header}</LimitedFontScale>
       {layout === "scroll" ? (
         <KeyboardAwareScrollView
           enabled={followsCaret}
@@ -86,7 +86,7 @@ export function Screen({
           ]}
           onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
         >
-          {footer}
+          <LimitedFontScale>{footer}</LimitedFontScale>
         </KeyboardStickyView>
       )}
     </KeyboardAvoidingView>

@@ -1,6 +1,6 @@
 import { View } from "react-native"
 
-import { createThemedStyles, radius, sizes, spacing } from "@/theme"
+import { LIMITED_FONT_SCALE, createThemedStyles, radius, sizes, spacing } from "@/theme"
 
 import type { Option } from "./OptionSheet"
 import { Text } from "./Text"
@@ -36,6 +36,7 @@ export function SegmentedControl<Value>({
               variant="small"
               weight={isSelected ? "bold" : "medium"}
               color={isSelected ? "accent" : "textSecondary"}
+              maxFontSizeMultiplier={LIMITED_FONT_SCALE}
             >
               {label}
             </Text>
@@ -55,11 +56,11 @@ const useStyles = createThemedStyles((colors) => ({
   },
   segment: {
     flexGrow: 1,
-    minWidth: 60,
+    minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
     alignItems: "center",
     justifyContent: "center",
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: spacing.xxs,
     borderRadius: radius.md,
   },
   selected: { backgroundColor: colors.accentSurface },

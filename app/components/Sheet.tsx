@@ -12,7 +12,7 @@ import Animated, {
 } from "react-native-reanimated"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
-import { createThemedStyles, radius, spacing } from "@/theme"
+import { LIMITED_FONT_SCALE, LimitedFontScale, createThemedStyles, radius, spacing } from "@/theme"
 
 import { IconButton } from "./IconButton"
 import { Text } from "./Text"
@@ -31,12 +31,13 @@ interface SheetPanelProps {
   onClose: () => void
 }
 
-interface SheetProps extends SheetPanelProps {
+export interface SheetVisibilityProps {
   isVisible: boolean
+  onClose: () => void
 }
 
 /** A modal bottom sheet. The backdrop, a downward drag and Android's back button all close it. */
-export function Sheet({ isVisible, ...panelProps }: SheetProps) {
+export function Sheet({ isVisible, ...panelProps }: SheetPanelProps & SheetVisibilityProps) {
   const styles = useStyles()
   const insets = useSafeAreaInsets()
   return (
@@ -94,7 +95,12 @@ function SheetPanel({ title, children, contentKey, footer, onClose }: SheetPanel
         <View collapsable={false}>
           <View style={styles.handle} />
           <View style={styles.header}>
-            <Text role="heading" variant="heading" style={styles.title}>
+            <Text
+              role="heading"
+              variant="heading"
+              maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+              style={styles.title}
+            >
               {title}
             </Text>
             <IconButton icon={X} label={t("common.close")} onPress={onClose} />
@@ -107,9 +113,14 @@ function SheetPanel({ title, children, contentKey, footer, onClose }: SheetPanel
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
-        {children}
+        {/* A sheet that a header or footer opens would otherwise inherit its limit. */}
+        <LimitedFontScale isEnabled={false}>{children}</LimitedFontScale>
       </ScrollView>
-      {!!footer && <View style={styles.footer}>{footer}</View>}
+      {!!footer && (
+        <View style={styles.footer}>
+          <LimitedFontScale>{footer}</LimitedFontScale>
+        </View>
+      )}
     </Animated.View>
   )
 }

@@ -19,7 +19,5 @@ export function StaleDataBanner({ query, offlineMessage, style }: StaleDataBanne
   if (!useIsOnline()) return <OfflineBanner message={offlineMessage} style={style} />
   if (!isRefetchError) return null
   const action = { label: t("common.retry"), onPress: () => void refetch() }
-  return (
-    <Banner tone="warning" message={t("history.refreshFailed")} action={action} style={style} />
-  )
+  return <Banner tone="warning" message={t("common.refreshFailed")} action={action} style={style} />
 }

@@ -5,10 +5,10 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { useEntitlement } from "@/queries/entitlement"
-import { createThemedStyles, radius, sizes, spacing } from "@/theme"
+import { createThemedStyles, radius, sizes, spacing, useIsTextLarge } from "@/theme"
 
-import { Icon } from "./Icon"
 import { IconButton } from "./IconButton"
+import { InlineIcon } from "./InlineIcon"
 import { Text } from "./Text"
 import { Touchable } from "./Touchable"
 
@@ -25,27 +25,38 @@ export function TabHeader({ title }: { title: string }) {
         {title}
       </Text>
       <View style={styles.actions}>
-        {entitlement && (
-          <Touchable
-            accessibilityHint={t("common.openPlansHint")}
-            style={styles.balanceButton}
-            onPress={() => navigation.navigate("Plans")}
-          >
-            <View style={styles.balance}>
-              <Icon icon={Coins} color="accent" size={16} />
-              <Text variant="small" weight="semibold" color="accent" maxFontSizeMultiplier={1.4}>
-                {t("common.credits", { count: entitlement.balance })}
-              </Text>
-            </View>
-          </Touchable>
-        )}
+        {entitlement && <BalanceButton balance={entitlement.balance} />}
         <IconButton
           icon={Settings}
-          label={t("common.settings")}
+          label={t("settings.title")}
           onPress={() => navigation.navigate("Settings")}
         />
       </View>
     </View>
+  )
+}
+
+function BalanceButton({ balance }: { balance: number }) {
+  const { t } = useTranslation()
+  const styles = useStyles()
+  const navigation = useNavigation()
+  const isTextLarge = useIsTextLarge()
+  const label = t("common.credits", { count: balance })
+
+  return (
+    <Touchable
+      aria-label={label}
+      accessibilityHint={t("common.openPlansHint")}
+      style={styles.balanceButton}
+      onPress={() => navigation.navigate("Plans")}
+    >
+      <View style={styles.balance}>
+        <InlineIcon icon={Coins} color="accent" size={16} />
+        <Text variant="small" weight="semibold" color="accent">
+          {isTextLarge ? balance : label}
+        </Text>
+      </View>
+    </Touchable>
   )
 }
 

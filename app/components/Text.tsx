@@ -1,12 +1,13 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from "react-native"
 
 import {
-  type ColorName,
   fonts,
+  type ColorName,
   type FontWeight,
   type TextVariant,
   typography,
   useColors,
+  useMaxFontScale,
 } from "@/theme"
 
 export interface TextProps extends NativeTextProps {
@@ -25,10 +26,10 @@ export function Text({
   ...textProps
 }: TextProps) {
   const colors = useColors()
-  const isDisplaySize = variant === "title" || variant === "heading"
+  const maxFontScale = useMaxFontScale(variant)
   return (
     <NativeText
-      maxFontSizeMultiplier={isDisplaySize ? 1.4 : 2}
+      maxFontSizeMultiplier={maxFontScale}
       style={[
         typography[variant],
         { color: colors[color], textAlign: align },

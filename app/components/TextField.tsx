@@ -48,7 +48,13 @@ export function TextField({
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.accent}
         textAlignVertical={inputProps.multiline ? "top" : "center"}
-        style={[styles.input, isFocused && styles.focused, !!error && styles.invalid, inputStyle]}
+        style={[
+          styles.input,
+          inputProps.multiline && styles.multiline,
+          isFocused && styles.focused,
+          !!error && styles.invalid,
+          inputStyle,
+        ]}
         onFocus={(event) => {
           setIsFocused(true)
           onFocus?.(event)
@@ -85,6 +91,8 @@ const useStyles = createThemedStyles((colors) => ({
     fontFamily: typography.body.fontFamily,
     fontSize: typography.body.fontSize,
   },
+  // iOS misplaces the text of a single-line input that has a lineHeight.
+  multiline: { lineHeight: typography.body.lineHeight, paddingVertical: 13.5 },
   focused: { borderColor: colors.accent, outlineColor: colors.accent, outlineWidth: 1 },
   invalid: { borderColor: colors.error, outlineColor: colors.error },
 }))

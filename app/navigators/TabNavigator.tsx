@@ -9,11 +9,18 @@ import { Icon } from "@/components/Icon"
 import { ClientLibraryScreen } from "@/screens/ClientLibrary/ClientLibraryScreen"
 import { HistoryScreen } from "@/screens/History/HistoryScreen"
 import { ProgressScreen } from "@/screens/Progress/ProgressScreen"
-import { fonts, spacing, typography, useColors } from "@/theme"
+import {
+  LIMITED_FONT_SCALE,
+  fonts,
+  sizes,
+  spacing,
+  typography,
+  useColors,
+  useFontScale,
+} from "@/theme"
 
 import type { TabParams } from "./routes"
 
-const TAB_BAR_HEIGHT = 60
 const tabIcons = { Clients: Users, History, Progress: ChartLine }
 
 const Tab = createBottomTabNavigator<TabParams>()
@@ -22,6 +29,9 @@ export function TabNavigator() {
   const { t } = useTranslation()
   const colors = useColors()
   const insets = useSafeAreaInsets()
+  // The library has no maximum for a label's font scale, so the scale is applied here.
+  const labelScale = Math.min(useFontScale("caption"), LIMITED_FONT_SCALE)
+  const labelHeight = typography.caption.lineHeight * labelScale
   return (
     <Tab.Navigator
       screenOptions={({ route }) => ({
@@ -29,13 +39,15 @@ export function TabNavigator() {
         title: t(`tabs.${route.name}`),
         tabBarInactiveTintColor: colors.textSecondary,
         tabBarLabelPosition: "below-icon",
+        tabBarAllowFontScaling: false,
         tabBarLabelStyle: {
-          ...typography.caption,
+          fontSize: typography.caption.fontSize * labelScale,
+          lineHeight: labelHeight,
           fontFamily: fonts.semibold,
           fontWeight: "normal",
         },
         tabBarStyle: {
-          height: TAB_BAR_HEIGHT + insets.bottom,
+          height: sizes.touchTarget + labelHeight + insets.bottom,
           paddingTop: spacing.xxs,
           elevation: 0,
         },

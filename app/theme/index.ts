@@ -1,4 +1,5 @@
 export * from "./colors"
+export * from "./fontScale"
 export * from "./layout"
 export * from "./logo"
 export * from "./typography"

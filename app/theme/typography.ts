@@ -1,7 +1,7 @@
-import { Catamaran_400Regular } from "@expo-google-fonts/catamaran/400Regular"
-import { Catamaran_500Medium } from "@expo-google-fonts/catamaran/500Medium"
-import { Catamaran_600SemiBold } from "@expo-google-fonts/catamaran/600SemiBold"
-import { Catamaran_700Bold } from "@expo-google-fonts/catamaran/700Bold"
+import Catamaran_400Regular from "../../assets/fonts/Catamaran_400Regular.ttf"
+import Catamaran_500Medium from "../../assets/fonts/Catamaran_500Medium.ttf"
+import Catamaran_600SemiBold from "../../assets/fonts/Catamaran_600SemiBold.ttf"
+import Catamaran_700Bold from "../../assets/fonts/Catamaran_700Bold.ttf"
 
 export const fontAssets = {
   Catamaran_400Regular,

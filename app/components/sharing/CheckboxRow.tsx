@@ -4,7 +4,7 @@ import { View } from "react-native"
 import { createThemedStyles, radius, sizes, spacing } from "@/theme"
 
 import { Icon } from "../Icon"
-import { Text } from "../Text"
+import { RowLabels } from "../RowLabels"
 import { Touchable } from "../Touchable"
 
 interface CheckboxRowProps {
@@ -28,14 +28,7 @@ export function CheckboxRow({ label, description, isChecked, onChange }: Checkbo
       <View style={[styles.box, isChecked && styles.checkedBox]}>
         {isChecked && <Icon icon={Check} color="onAccent" size={18} />}
       </View>
-      <View style={styles.labels}>
-        <Text weight="semibold">{label}</Text>
-        {!!description && (
-          <Text variant="small" color="textSecondary">
-            {description}
-          </Text>
-        )}
-      </View>
+      <RowLabels title={label} description={description} />
     </Touchable>
   )
 }
@@ -58,5 +51,4 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: 6,
   },
   checkedBox: { borderColor: colors.accent, backgroundColor: colors.accent },
-  labels: { flex: 1 },
 }))

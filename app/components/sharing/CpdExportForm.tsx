@@ -17,7 +17,7 @@ import {
   type DateRange,
   getCpdLogFileName,
 } from "@/services/sharing/cpdLog"
-import { spacing } from "@/theme"
+import { spacing, useFontScale } from "@/theme"
 import { formatNumber } from "@/utils/formatNumber"
 
 import { Banner } from "../Banner"
@@ -32,6 +32,7 @@ import { dateRangeSchema, formatDateRange, parseDateRange } from "./dateRangeFor
 import { useCpdEntries } from "./useCpdEntries"
 
 const PRESETS = ["month", "quarter", "year", "all"] as const
+const MIN_DATE_FIELD_WIDTH = 125
 const FIELD_NAMES = ["from", "to"] as const
 const monthCountsByPreset = { month: 1, quarter: 3, year: 12 }
 
@@ -47,6 +48,7 @@ export function CpdExportForm() {
 function ExportFields({ accountCreatedAt }: { accountCreatedAt: Date }) {
   const { t } = useTranslation()
   const { sharing } = useServices()
+  const fontScale = useFontScale()
   const [now] = useState(() => new Date())
   const [includesReflections, setIncludesReflections] = useState(true)
 
@@ -98,7 +100,7 @@ function ExportFields({ accountCreatedAt }: { accountCreatedAt: Date }) {
             keyboardType="numbers-and-punctuation"
             returnKeyType="done"
             autoCorrect={false}
-            containerStyle={styles.dateField}
+            containerStyle={[styles.dateField, { flexBasis: MIN_DATE_FIELD_WIDTH * fontScale }]}
           />
         ))}
       </View>
@@ -136,6 +138,6 @@ function EntriesBanner({ entries }: { entries: QuerySnapshot<CpdEntry[]> }) {
 }
 
 const styles = StyleSheet.create({
-  dateFields: { flexDirection: "row", gap: spacing.sm },
-  dateField: { flex: 1 },
+  dateFields: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+  dateField: { flexGrow: 1 },
 })

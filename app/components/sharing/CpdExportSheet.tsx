@@ -1,14 +1,9 @@
 import { useTranslation } from "react-i18next"
 
-import { Sheet } from "../Sheet"
+import { Sheet, type SheetVisibilityProps } from "../Sheet"
 import { CpdExportForm } from "./CpdExportForm"
 
-interface CpdExportSheetProps {
-  isVisible: boolean
-  onClose: () => void
-}
-
-export function CpdExportSheet(sheetProps: CpdExportSheetProps) {
+export function CpdExportSheet(sheetProps: SheetVisibilityProps) {
   const { t } = useTranslation()
   return (
     <Sheet title={t("sharing.cpd.export")} {...sheetProps}>

@@ -4,6 +4,7 @@ export const clientLibrary = {
   allTopics: "All topics",
   clientCount_one: "{{count}} client",
   clientCount_other: "{{count}} clients",
+  noneAtDifficulty: "No one at this level",
   locked: "Locked",
   offline: "You’re offline. You can still read the briefs.",
   noMatchesTitle: "No one matches",

@@ -1,15 +1,10 @@
 export const history = {
-  title: "History",
   offline: "You’re offline. Saved sessions are still here.",
-  refreshFailed: "We couldn’t update this. Showing what was saved.",
   loadNextPage: "Show earlier sessions",
   nextPageFailed: "We couldn’t load earlier sessions.",
   nextPageOffline: "Earlier sessions will load when you’re connected.",
   emptyTitle: "No sessions yet",
   emptyMessage: "Each session you practise is kept here, with its feedback and your reflection.",
-  chooseClient: "Choose a client",
-  today: "Today",
-  yesterday: "Yesterday",
   rating: "Rated {{rating}} out of 5",
   state: {
     setup: "In progress",
@@ -26,6 +21,7 @@ export const history = {
     draft: "Reflection draft not saved",
   },
   openReflection: "Open reflection",
+  deletionHint: "Swipe a session to the left to delete it.",
   deleteSession: "Delete session",
   deleteTitle: "Delete this session?",
   deleteMessage:

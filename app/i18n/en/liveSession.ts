@@ -71,7 +71,6 @@ export const liveSession = {
     openReview: "See your review",
   },
   report: {
-    title: "Report this reply",
     question: "What was wrong with it?",
     reasons: {
       offensive: "Offensive",
@@ -81,7 +80,6 @@ export const liveSession = {
     },
     send: "Send report",
     sent: "Thank you. Your report has been sent.",
-    done: "Done",
   },
   text: {
     inputLabel: "Your reply",

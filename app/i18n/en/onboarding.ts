@@ -5,7 +5,8 @@ export const onboarding = {
       "Rehearse openings, silences and ruptures, then get feedback on every turn you take.",
     training: {
       title: "A training tool, not therapy",
-      description: "Nor is it supervision, assessment or placement hours.",
+      description:
+        "For skills practice and CPD. It isn’t supervision, assessment or placement hours.",
     },
     simulated: { title: "Every client is simulated", description: "No real person takes part." },
     confidentiality: {
@@ -18,7 +19,7 @@ export const onboarding = {
   },
   links: { training: "Training notice", privacy: "Privacy notice" },
   email: {
-    title: "What’s your e-mail?",
+    title: "Sign in or sign up",
     introduction:
       "We’ll send a six-digit code to sign you in, or to create your free account. There’s no password.",
     label: "E-mail address",
@@ -28,7 +29,7 @@ export const onboarding = {
     submit: "Send code",
   },
   code: {
-    title: "Check your e-mail",
+    title: "Check your inbox",
     introduction: "We sent a code to {{email}}. It works for 10 minutes.",
     label: "Six-digit code",
     incomplete: "Enter all six digits.",

@@ -29,7 +29,7 @@ export const plans = {
     cancel: "Cancel in {{storeName}}",
     resume: "Keep {{plan}}",
     other_store: "Change in {{storeName}}",
-    current: "Your current plan",
+    current: "You’re on {{plan}}",
     scheduled: "Starts on {{date}}",
   },
   actionHint: {
@@ -68,7 +68,6 @@ export const plans = {
     description: "Every client is ready when you are.",
     downgradeDescription: "You keep everything you have until your plan renews.",
     continueToClient: "Continue to {{name}}",
-    done: "Done",
   },
   terms: {
     title: "How credits work",

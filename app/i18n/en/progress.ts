@@ -1,6 +1,6 @@
 export const progress = {
-  title: "Progress",
-  empty: "Complete a session to see progress.",
+  emptyTitle: "Nothing to chart yet",
+  emptyMessage: "Complete a session to see progress.",
   ratingTitle: "Mean rating by week",
   noRatings: "Ratings appear here once a session has feedback. That takes two turns or more.",
   singleWeek: "Practise in another week to see a trend.",

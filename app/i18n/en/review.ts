@@ -2,6 +2,7 @@ export const review = {
   title: "Review",
   writeReflection: "Write reflection",
   editReflection: "Edit reflection",
+  goToTranscript: "See feedback on each turn",
   backToSummary: "Back to the summary",
   practiseAgain: "Practise again",
   disclaimer:
@@ -123,7 +124,6 @@ export const review = {
     caption: "Try {{number}} · rated {{rating}}/5",
     replyCaption: "{{name}} would have said",
     inputLabel: "What would you say instead?",
-    placeholder: "Reply. No real client details.",
     remaining_one: "{{count}} try left. It’s free, and your ratings don’t change.",
     remaining_other: "{{count}} tries left. They’re free, and your ratings don’t change.",
     send: "See what happens",

@@ -33,7 +33,6 @@ export const sessionSetup = {
   endsEarly_one: "Your credits cover {{count}} minute, so it will end there.",
   endsEarly_other: "Your credits cover {{count}} minutes, so it will end there.",
   insufficient: "Not enough credits for a minute. They reset on {{date}}.",
-  offline: "Connect to start a session.",
   start: "Start session",
   permission: {
     microphone: {

@@ -1,6 +1,5 @@
 import Lock from "lucide-react-native/icons/lock"
 import { useTranslation } from "react-i18next"
-import { StyleSheet, View } from "react-native"
 
 import { Button } from "@/components/Button"
 import { Header } from "@/components/Header"
@@ -9,7 +8,7 @@ import { Screen } from "@/components/Screen"
 import { Skeleton } from "@/components/Skeleton"
 import type { RootScreenProps } from "@/navigators/routes"
 import { useClient } from "@/queries/clients"
-import { radius, spacing } from "@/theme"
+import { radius } from "@/theme"
 
 import { ClientBrief } from "./ClientBrief"
 import { SceneScrollView } from "./SceneScrollView"
@@ -51,13 +50,11 @@ export function ClientDetailScreen({ navigation, route }: RootScreenProps<"Clien
 
 function DetailSkeleton() {
   return (
-    <View style={styles.skeleton}>
+    <>
       <Skeleton height={220} borderRadius={radius.md} />
       <Skeleton width="45%" height={32} />
       <Skeleton width="80%" height={24} />
       <Skeleton height={200} borderRadius={radius.md} />
-    </View>
+    </>
   )
 }
-
-const styles = StyleSheet.create({ skeleton: { gap: spacing.sm } })

@@ -12,7 +12,7 @@ import { IconButton } from "@/components/IconButton"
 import { Text } from "@/components/Text"
 import type { Client } from "@/services/api/types"
 import { useResolveUrl } from "@/services/ServicesProvider"
-import { createThemedStyles, sizes, spacing } from "@/theme"
+import { LIMITED_FONT_SCALE, createThemedStyles, sizes, spacing } from "@/theme"
 
 const SCENE_ASPECT_RATIO = 1.2
 const BAR_HEIGHT = sizes.touchTarget + 2 * spacing.xs
@@ -38,7 +38,7 @@ export function SceneScrollView({ client, children }: PropsWithChildren<{ client
           aria-hidden
           style={[StyleSheet.absoluteFill, styles.bar, { paddingTop: topInset }, fadeStyle]}
         >
-          <Text variant="heading" numberOfLines={1}>
+          <Text variant="heading" numberOfLines={1} maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
             {client.name}
           </Text>
         </Animated.View>

@@ -7,7 +7,7 @@ import { Portrait } from "@/components/Portrait"
 import { Skeleton } from "@/components/Skeleton"
 import { Text } from "@/components/Text"
 import type { Client } from "@/services/api/types"
-import { radius, spacing } from "@/theme"
+import { radius, spacing, useIsTextLarge } from "@/theme"
 
 function usePortraitSize(): number {
   return useWindowDimensions().width < 360 ? 60 : 84
@@ -15,9 +15,16 @@ function usePortraitSize(): number {
 
 export function ClientCard({ client, onPress }: { client: Client; onPress: () => void }) {
   const { t } = useTranslation()
+  const isTextLarge = useIsTextLarge()
   const title = t("common.nameAndAge", { name: client.name, age: client.age })
   const labelParts = [title, client.topic, t(`difficulty.${client.difficulty}`)]
   if (client.locked) labelParts.push(t("clientLibrary.locked"))
+
+  const tagline = (
+    <Text variant="small" color="textSecondary">
+      {client.tagline}
+    </Text>
+  )
 
   return (
     <Card
@@ -26,19 +33,20 @@ export function ClientCard({ client, onPress }: { client: Client; onPress: () =>
       style={styles.root}
       onPress={onPress}
     >
-      <Portrait url={client.portraitUrl} size={usePortraitSize()} />
-      <View style={styles.details}>
-        <View style={styles.titleRow}>
-          <Text variant="subheading">{title}</Text>
-          <DifficultyBadge client={client} />
+      <View style={styles.row}>
+        <Portrait url={client.portraitUrl} size={usePortraitSize()} />
+        <View style={styles.details}>
+          <View style={styles.titleRow}>
+            <Text variant="subheading">{title}</Text>
+            <DifficultyBadge client={client} />
+          </View>
+          <Text variant="small" weight="medium" color="accent">
+            {client.topic}
+          </Text>
+          {!isTextLarge && tagline}
         </View>
-        <Text variant="small" weight="medium" color="accent">
-          {client.topic}
-        </Text>
-        <Text variant="small" color="textSecondary">
-          {client.tagline}
-        </Text>
       </View>
+      {isTextLarge && tagline}
     </Card>
   )
 }
@@ -46,7 +54,7 @@ export function ClientCard({ client, onPress }: { client: Client; onPress: () =>
 export function ClientCardSkeleton() {
   const portraitSize = usePortraitSize()
   return (
-    <Card style={styles.root}>
+    <Card style={[styles.root, styles.row]}>
       <Skeleton width={portraitSize} height={portraitSize} borderRadius={radius.md} />
       <View style={[styles.details, styles.skeletonLines]}>
         <Skeleton width="50%" height={18} />
@@ -59,7 +67,8 @@ export function ClientCardSkeleton() {
 }
 
 const styles = StyleSheet.create({
-  root: { flexDirection: "row", gap: spacing.sm, padding: spacing.sm },
+  root: { gap: spacing.xs, padding: spacing.sm },
+  row: { flexDirection: "row", gap: spacing.sm },
   details: { flex: 1 },
   titleRow: {
     flexDirection: "row",

@@ -118,3 +118,12 @@ it("loads by itself when the connection returns", async () => {
 
   expect(await findClientTitles()).toHaveLength(3)
 })
+
+it("names the clients of each topic", async () => {
+  renderLibrary()
+  await findClientTitles()
+
+  await pressButton("Topic")
+
+  expect(screen.getByRole("radio", { name: "Bereavement" })).toHaveTextContent(/Margaret/)
+})

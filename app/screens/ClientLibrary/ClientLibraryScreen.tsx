@@ -1,7 +1,7 @@
 import { useScrollToTop } from "@react-navigation/native"
 import { useRef, useState } from "react"
 import { useTranslation } from "react-i18next"
-import { ScrollView, StyleSheet, View } from "react-native"
+import { ScrollView, StyleSheet } from "react-native"
 
 import { BillingIssueBanner } from "@/components/BillingIssueBanner"
 import { EmptyState } from "@/components/EmptyState"
@@ -65,17 +65,17 @@ export function ClientLibraryScreen({ navigation }: TabScreenProps<"Clients">) {
     )
   }
 
-  return (
-    <Screen isTab layout="fixed" header={<TabHeader title={t("tabs.Clients")} />}>
+  const header = (
+    <>
+      <TabHeader title={t("tabs.Clients")} />
       <FilterBar clients={clients} filter={filter} onChange={changeFilter} />
-      {clients.length > 0 && (
-        <OfflineBanner message={t("clientLibrary.offline")} style={styles.banner} />
-      )}
-      <ScrollView
-        ref={listRef}
-        refreshControl={refreshControl}
-        contentContainerStyle={[styles.cards, styles.list]}
-      >
+    </>
+  )
+
+  return (
+    <Screen isTab layout="fixed" header={header}>
+      <ScrollView ref={listRef} refreshControl={refreshControl} contentContainerStyle={styles.list}>
+        {clients.length > 0 && <OfflineBanner message={t("clientLibrary.offline")} />}
         <BillingIssueBanner />
         <QueryState query={clientsQuery} skeleton={<LibrarySkeleton />}>
           {renderClients}
@@ -86,17 +86,11 @@ export function ClientLibraryScreen({ navigation }: TabScreenProps<"Clients">) {
 }
 
 function LibrarySkeleton() {
-  return (
-    <View style={styles.cards}>
-      {Array.from({ length: SKELETON_CARD_COUNT }, (_, index) => (
-        <ClientCardSkeleton key={index} />
-      ))}
-    </View>
-  )
+  return Array.from({ length: SKELETON_CARD_COUNT }, (_, index) => (
+    <ClientCardSkeleton key={index} />
+  ))
 }
 
 const styles = StyleSheet.create({
-  banner: { marginHorizontal: spacing.md, marginBottom: spacing.sm },
-  cards: { gap: spacing.sm },
-  list: { flexGrow: 1, paddingHorizontal: spacing.md, paddingBottom: spacing.md },
+  list: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.md, paddingBottom: spacing.md },
 })

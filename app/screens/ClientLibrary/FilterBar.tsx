@@ -1,5 +1,5 @@
 import ChevronDown from "lucide-react-native/icons/chevron-down"
-import { useState } from "react"
+import { useRef, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { ScrollView, StyleSheet, View } from "react-native"
 
@@ -19,21 +19,30 @@ interface FilterBarProps {
 
 export function FilterBar({ clients, filter, onChange }: FilterBarProps) {
   const { t } = useTranslation()
+  const scrollRef = useRef<ScrollView>(null)
   const [isTopicSheetVisible, setIsTopicSheetVisible] = useState(false)
+
+  function describeTopic(topic: string | undefined): string {
+    const names = filterClients(clients, { ...filter, topic }).map(({ name }) => name)
+    if (!topic) return t("clientLibrary.clientCount", { count: names.length })
+    return names.join(", ") || t("clientLibrary.noneAtDifficulty")
+  }
+
   const topicOptions = [undefined, ...listTopics(clients)].map((topic) => ({
     value: topic,
     label: topic ?? t("clientLibrary.allTopics"),
-    description: t("clientLibrary.clientCount", {
-      count: filterClients(clients, { ...filter, topic }).length,
-    }),
+    description: describeTopic(topic),
   }))
 
   return (
     <View>
       <ScrollView
+        ref={scrollRef}
         horizontal
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.chips}
+        // The topic chip is last, and a selected topic can widen it beyond the window.
+        onContentSizeChange={() => filter.topic && scrollRef.current?.scrollToEnd()}
       >
         {[undefined, ...difficultyValues].map((difficulty) => (
           <Chip

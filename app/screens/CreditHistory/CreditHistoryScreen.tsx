@@ -1,7 +1,7 @@
 import { isSameDay } from "date-fns/isSameDay"
 import { useMemo } from "react"
 import { useTranslation } from "react-i18next"
-import { FlatList, type ListRenderItemInfo, StyleSheet, View } from "react-native"
+import { FlatList, type ListRenderItemInfo, StyleSheet } from "react-native"
 
 import { Banner } from "@/components/Banner"
 import { EmptyState } from "@/components/EmptyState"
@@ -15,8 +15,8 @@ import { useRefreshControl } from "@/components/useRefreshControl"
 import { getErrorMessage } from "@/i18n/errorMessages"
 import { useHistory } from "@/queries/history"
 import { type CreditLedgerEntry, useLedger } from "@/queries/ledger"
-import { formatDayTitle } from "@/screens/History/daySections"
 import { radius, spacing } from "@/theme"
+import { formatDayTitle } from "@/utils/formatDayTitle"
 
 import { LedgerRow } from "./LedgerRow"
 
@@ -24,7 +24,10 @@ export function CreditHistoryScreen() {
   const { t } = useTranslation()
   const query = useLedger()
   return (
-    <Screen layout="fixed" header={<Header title={t("plans.creditHistory.title")} />}>
+    <Screen
+      layout={query.data ? "fixed" : "scroll"}
+      header={<Header title={t("plans.creditHistory.title")} />}
+    >
       <QueryState query={query} skeleton={<LedgerSkeleton />}>
         {(entries) => <LedgerList entries={entries} query={query} />}
       </QueryState>
@@ -94,18 +97,17 @@ function LedgerList({ entries, query }: LedgerListProps) {
 
 function LedgerSkeleton() {
   return (
-    <View style={styles.skeleton}>
+    <>
       <Skeleton width={96} height={20} />
       <Skeleton height={240} borderRadius={radius.md} />
       <Skeleton width={140} height={20} />
       <Skeleton height={120} borderRadius={radius.md} />
-    </View>
+    </>
   )
 }
 
 const styles = StyleSheet.create({
   list: { flexGrow: 1, paddingHorizontal: spacing.md, paddingBottom: spacing.md },
-  dayTitle: { marginTop: spacing.md, marginBottom: spacing.xs },
+  dayTitle: { marginTop: spacing.sm, marginBottom: spacing.xs },
   footer: { marginTop: spacing.sm },
-  skeleton: { gap: spacing.sm, padding: spacing.md },
 })

@@ -16,7 +16,11 @@ export function HistoryScreen() {
   useRefetchOnFocus(query.refetch)
 
   return (
-    <Screen isTab layout="fixed" header={<TabHeader title={t("history.title")} />}>
+    <Screen
+      isTab
+      layout={query.data ? "fixed" : "scroll"}
+      header={<TabHeader title={t("tabs.History")} />}
+    >
       <QueryState query={query} skeleton={<HistorySkeleton />}>
         {(items) => <SessionList items={items} query={query} />}
       </QueryState>

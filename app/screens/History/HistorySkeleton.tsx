@@ -6,12 +6,12 @@ import { radius, spacing } from "@/theme"
 
 export function HistorySkeleton() {
   return (
-    <View style={styles.list}>
+    <>
       <Skeleton width={96} height={20} />
       {[0, 1, 2, 3].map((index) => (
         <SessionCardSkeleton key={index} />
       ))}
-    </View>
+    </>
   )
 }
 
@@ -29,7 +29,6 @@ export function SessionCardSkeleton() {
 }
 
 const styles = StyleSheet.create({
-  list: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingTop: spacing.xxs },
   card: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   labels: { flex: 1, gap: spacing.xs },
 })

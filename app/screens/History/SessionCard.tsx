@@ -7,13 +7,13 @@ import { type AccessibilityActionEvent, StyleSheet, useWindowDimensions, View } 
 
 import { Badge } from "@/components/Badge"
 import { Card } from "@/components/Card"
-import { Icon } from "@/components/Icon"
+import { IconButton } from "@/components/IconButton"
+import { InlineIcon } from "@/components/InlineIcon"
 import { modeIcons } from "@/components/modeIcons"
 import { Portrait } from "@/components/Portrait"
 import { Text } from "@/components/Text"
-import { Touchable } from "@/components/Touchable"
 import type { HistoryItem } from "@/queries/history"
-import { radius, sizes, spacing } from "@/theme"
+import { spacing } from "@/theme"
 import { getRatingTone } from "@/utils/getRatingTone"
 
 import { useReflectionStatus } from "./useReflectionStatus"
@@ -79,7 +79,7 @@ export function SessionCard({ item, onOpenReview, onOpenReflection, onDelete }: 
           <View style={styles.labels}>
             <Text variant="subheading">{item.client.name}</Text>
             <View style={styles.usage}>
-              <Icon icon={modeIcons[item.mode]} color="textSecondary" size={16} />
+              <InlineIcon icon={modeIcons[item.mode]} color="textSecondary" size={16} />
               <Text variant="small" color="textSecondary" style={styles.labels}>
                 {usageLabels.join(" · ")}
               </Text>
@@ -87,14 +87,14 @@ export function SessionCard({ item, onOpenReview, onOpenReflection, onDelete }: 
           </View>
           <View style={[styles.indicators, { flexBasis: MIN_INDICATORS_WIDTH * fontScale }]}>
             {reflectionStatus && (
-              <Touchable
+              <IconButton
                 role="link"
-                aria-label={t("history.openReflection")}
-                style={styles.reflectionLink}
+                icon={reflectionIcons[reflectionStatus]}
+                label={t("history.openReflection")}
+                iconColor="accent"
+                iconSize={20}
                 onPress={onOpenReflection}
-              >
-                <Icon icon={reflectionIcons[reflectionStatus]} color="accent" />
-              </Touchable>
+              />
             )}
             {rating ? (
               <Badge label={rating} tone={getRatingTone(Number(rating))} />
@@ -129,19 +129,12 @@ const styles = StyleSheet.create({
     rowGap: spacing.xxs,
   },
   labels: { flexShrink: 1 },
-  usage: { flexDirection: "row", alignItems: "center", gap: spacing.xxs },
+  usage: { flexDirection: "row", gap: spacing.xxs },
   indicators: {
     flexGrow: 1,
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
     justifyContent: "flex-end",
-  },
-  reflectionLink: {
-    width: sizes.touchTarget,
-    height: sizes.touchTarget,
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: radius.full,
   },
 })

@@ -14,9 +14,10 @@ import { useRefreshControl } from "@/components/useRefreshControl"
 import type { HistoryItem, useHistory } from "@/queries/history"
 import { useServerReflections } from "@/queries/reflections"
 import { spacing } from "@/theme"
+import { formatDayTitle } from "@/utils/formatDayTitle"
 
 import { ConflictBanner } from "./ConflictBanner"
-import { type DaySection, formatDayTitle, groupByDay } from "./daySections"
+import { type DaySection, groupByDay } from "./daySections"
 import { SessionCardSkeleton } from "./HistorySkeleton"
 import { SwipeableSessionRow } from "./SwipeableSessionRow"
 import { useSessionDeletion } from "./useSessionDeletion"
@@ -44,11 +45,18 @@ export function SessionList({ items, query }: SessionListProps) {
       title={t("history.emptyTitle")}
       message={t("history.emptyMessage")}
       action={{
-        label: t("history.chooseClient"),
+        label: t("common.chooseClient"),
         onPress: () => navigation.navigate("Tabs", { screen: "Clients" }),
       }}
     />
   )
+
+  const deletionHint =
+    items.length === 0 ? null : (
+      <Text variant="small" color="textSecondary" align="center">
+        {t("history.deletionHint")}
+      </Text>
+    )
 
   return (
     <>
@@ -81,7 +89,7 @@ export function SessionList({ items, query }: SessionListProps) {
           </>
         }
         ListEmptyComponent={query.hasNextPage ? null : emptyState}
-        ListFooterComponent={<NextPageStatus query={query} />}
+        ListFooterComponent={query.hasNextPage ? <NextPageStatus query={query} /> : deletionHint}
         onEndReached={() => void loadNextPage(query)}
       />
       <ConfirmSheet {...confirmSheetProps} />
@@ -98,7 +106,6 @@ async function loadNextPage(query: SessionListProps["query"]): Promise<void> {
 
 function NextPageStatus({ query }: Pick<SessionListProps, "query">) {
   const { t } = useTranslation()
-  if (!query.hasNextPage) return null
   if (query.isFetching) return <SessionCardSkeleton />
   if (query.isPaused) return <Banner message={t("history.nextPageOffline")} />
 

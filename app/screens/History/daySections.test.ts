@@ -1,6 +1,6 @@
 import { buildHistoryItem } from "@test/history/builders"
 
-import { formatDayTitle, groupByDay } from "./daySections"
+import { groupByDay } from "./daySections"
 
 it("groups sessions by local day", () => {
   const times = [
@@ -14,13 +14,4 @@ it("groups sessions by local day", () => {
   )
 
   expect(sections.map((section) => section.data.length)).toEqual([2, 1])
-})
-
-it.each([
-  ["Today", new Date(2027, 0, 10, 0, 1)],
-  ["Yesterday", new Date(2027, 0, 9, 23, 59)],
-  ["Thursday 7 January", new Date(2027, 0, 7)],
-  ["Thursday 31 December 2026", new Date(2026, 11, 31)],
-])("formats the title %j", (expectedTitle, date) => {
-  expect(formatDayTitle(date, new Date(2027, 0, 10, 8))).toBe(expectedTitle)
 })

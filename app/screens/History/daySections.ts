@@ -1,8 +1,4 @@
-import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays"
-import { format } from "date-fns/format"
 import { isSameDay } from "date-fns/isSameDay"
-import { isSameYear } from "date-fns/isSameYear"
-import { t } from "i18next"
 
 import type { HistoryItem } from "@/queries/history"
 
@@ -22,11 +18,4 @@ export function groupByDay(items: HistoryItem[]): DaySection[] {
     else sections.push({ key: date.toDateString(), date, data: [item] })
   }
   return sections
-}
-
-export function formatDayTitle(date: Date, now = new Date()): string {
-  const dayCount = differenceInCalendarDays(now, date)
-  if (dayCount === 0) return t("history.today")
-  if (dayCount === 1) return t("history.yesterday")
-  return format(date, isSameYear(date, now) ? "EEEE d MMMM" : "EEEE d MMMM yyyy")
 }

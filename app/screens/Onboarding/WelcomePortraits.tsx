@@ -7,12 +7,13 @@ import danielPortrait from "../../../assets/welcome/daniel.webp"
 import margaretPortrait from "../../../assets/welcome/margaret.webp"
 import priyaPortrait from "../../../assets/welcome/priya.webp"
 
-/** On a shorter screen the portraits would push the notice out of view. */
+/** With less height, in points of unscaled text, the portraits would push the notice out of view. */
 const MIN_WINDOW_HEIGHT = 700
 
 /** These portraits are bundled, so the first screen is complete without a connection. */
 export function WelcomePortraits() {
-  if (useWindowDimensions().height < MIN_WINDOW_HEIGHT) return null
+  const { height, fontScale } = useWindowDimensions()
+  if (height / fontScale < MIN_WINDOW_HEIGHT) return null
   return (
     <View aria-hidden style={styles.root}>
       <Image source={danielPortrait} style={styles.portrait} />

@@ -73,7 +73,7 @@ describe("e-mail", () => {
   it("sends the address trimmed and in lower case", async () => {
     await submitEmail("  Sam@Example.COM ")
 
-    await screen.findByText("Check your e-mail")
+    await screen.findByText("Check your inbox")
     expect(getRequestBodies("post", "/auth/codes")).toEqual([{ email }])
   })
 
@@ -92,7 +92,7 @@ describe("e-mail", () => {
     fakeApi.onPost("/auth/codes").reply(204)
     await pressButton("Send code")
 
-    expect(await screen.findByText("Check your e-mail")).toBeOnTheScreen()
+    expect(await screen.findByText("Check your inbox")).toBeOnTheScreen()
   })
 
   it("keeps the address when the server is unreachable", async () => {
@@ -108,7 +108,7 @@ describe("e-mail", () => {
 describe("code", () => {
   it("resumes at the code step after a restart", async () => {
     await submitEmail(email)
-    await screen.findByText("Check your e-mail")
+    await screen.findByText("Check your inbox")
     await screen.unmountAsync()
 
     await launchApp()

@@ -8,8 +8,7 @@ import { ProgressBar } from "@/components/ProgressBar"
 import { Text } from "@/components/Text"
 import type { Entitlement } from "@/services/api/types"
 import { spacing } from "@/theme"
-
-import { formatPeriodEnd } from "./formatPeriodEnd"
+import { formatPeriodEnd } from "@/utils/formatPeriodEnd"
 
 export function BalanceCard({ entitlement }: { entitlement: Entitlement }) {
   const { t } = useTranslation()

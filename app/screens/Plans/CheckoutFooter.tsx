@@ -8,9 +8,9 @@ import { TextLink } from "@/components/TextLink"
 import { useSubscriptionManagement } from "@/queries/useSubscriptionManagement"
 import type { Entitlement } from "@/services/api/types"
 import { spacing } from "@/theme"
+import { formatPeriodEnd } from "@/utils/formatPeriodEnd"
 
 import { CheckoutBanner } from "./CheckoutBanner"
-import { formatPeriodEnd } from "./formatPeriodEnd"
 import { getPlanAction, planActionTypes, type PlanTerms } from "./planAction"
 import type { Checkout } from "./useCheckout"
 

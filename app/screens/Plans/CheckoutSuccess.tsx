@@ -39,7 +39,7 @@ export function CheckoutSuccess({ type, entitlement, client }: CheckoutSuccessPr
       }
     />
   ) : (
-    <Button label={t("plans.success.done")} onPress={() => navigation.goBack()} />
+    <Button label={t("common.done")} onPress={() => navigation.goBack()} />
   )
 
   return (

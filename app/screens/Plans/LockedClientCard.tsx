@@ -1,11 +1,10 @@
 import { useTranslation } from "react-i18next"
-import { View } from "react-native"
 
 import { Card } from "@/components/Card"
 import { Portrait } from "@/components/Portrait"
-import { Text } from "@/components/Text"
+import { RowLabels } from "@/components/RowLabels"
 import type { Client } from "@/services/api/types"
-import { createThemedStyles, spacing } from "@/theme"
+import { LimitedFontScale, createThemedStyles, spacing } from "@/theme"
 
 export function LockedClientCard({ client }: { client: Client }) {
   const { t } = useTranslation()
@@ -13,12 +12,12 @@ export function LockedClientCard({ client }: { client: Client }) {
   return (
     <Card style={styles.root}>
       <Portrait url={client.portraitUrl} size={48} />
-      <View style={styles.labels}>
-        <Text weight="semibold">{t("plans.lockedClient.title", { name: client.name })}</Text>
-        <Text variant="small" color="textSecondary">
-          {t("plans.lockedClient.description")}
-        </Text>
-      </View>
+      <LimitedFontScale>
+        <RowLabels
+          title={t("plans.lockedClient.title", { name: client.name })}
+          description={t("plans.lockedClient.description")}
+        />
+      </LimitedFontScale>
     </Card>
   )
 }
@@ -31,5 +30,4 @@ const useStyles = createThemedStyles((colors) => ({
     padding: spacing.sm,
     backgroundColor: colors.accentSurface,
   },
-  labels: { flex: 1 },
 }))

@@ -3,14 +3,14 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { Badge } from "@/components/Badge"
-import { Icon } from "@/components/Icon"
+import { Hint } from "@/components/Hint"
 import { Skeleton } from "@/components/Skeleton"
 import { Text } from "@/components/Text"
 import { Touchable } from "@/components/Touchable"
 import type { Entitlement } from "@/services/api/types"
 import { type ColorName, createThemedStyles, radius, spacing } from "@/theme"
+import { formatPeriodEnd } from "@/utils/formatPeriodEnd"
 
-import { formatPeriodEnd } from "./formatPeriodEnd"
 import type { PlanTerms } from "./planAction"
 
 interface PlanCardProps {
@@ -66,12 +66,13 @@ export function PlanCard({
         {!!terms.productId && <Price price={price} isLoading={isPriceLoading} color={color} />}
       </View>
       {features.map((feature) => (
-        <View key={feature} style={styles.feature}>
-          <Icon icon={Check} color={isSelected ? "onAccent" : "accent"} size={18} />
-          <Text variant="small" color={color} style={styles.featureLabel}>
-            {feature}
-          </Text>
-        </View>
+        <Hint
+          key={feature}
+          icon={Check}
+          message={feature}
+          color={color}
+          iconColor={isSelected ? "onAccent" : "accent"}
+        />
       ))}
     </Touchable>
   )
@@ -107,14 +108,18 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   selected: { backgroundColor: colors.accent },
-  heading: { flexDirection: "row", alignItems: "flex-start", gap: spacing.xs },
+  heading: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: spacing.xs,
+  },
   name: {
-    flex: 1,
+    flexShrink: 1,
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
     columnGap: spacing.xs,
   },
-  feature: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
-  featureLabel: { flexShrink: 1 },
 }))

@@ -1,5 +1,4 @@
 import { useTranslation } from "react-i18next"
-import { StyleSheet, View } from "react-native"
 
 import { Header } from "@/components/Header"
 import { QueryFallback } from "@/components/QueryState"
@@ -10,7 +9,7 @@ import { useClients } from "@/queries/clients"
 import { useEntitlement } from "@/queries/entitlement"
 import { usePlans } from "@/queries/plans"
 import { planValues } from "@/services/api/schema"
-import { radius, spacing } from "@/theme"
+import { radius } from "@/theme"
 
 import { PlansContent } from "./PlansContent"
 
@@ -40,13 +39,11 @@ export function PlansScreen({ route }: RootScreenProps<"Plans">) {
 
 function PlansSkeleton() {
   return (
-    <View style={styles.skeleton}>
+    <>
       <Skeleton height={76} borderRadius={radius.md} />
       {planValues.map((plan) => (
         <Skeleton key={plan} height={98} borderRadius={radius.md} />
       ))}
-    </View>
+    </>
   )
 }
-
-const styles = StyleSheet.create({ skeleton: { gap: spacing.sm } })

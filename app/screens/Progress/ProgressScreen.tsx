@@ -1,6 +1,6 @@
-import { useNavigation } from "@react-navigation/native"
+import { useNavigation, useScrollToTop } from "@react-navigation/native"
 import FileDown from "lucide-react-native/icons/file-down"
-import { useState } from "react"
+import { useRef, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { ScrollView, StyleSheet } from "react-native"
 
@@ -26,11 +26,17 @@ export function ProgressScreen() {
   const { t } = useTranslation()
   const query = useProgress()
   const refreshControl = useRefreshControl(query.refetch)
+  const scrollRef = useRef<ScrollView>(null)
+  useScrollToTop(scrollRef)
   useRefetchOnFocus(query.refetch)
 
   return (
-    <Screen isTab layout="fixed" header={<TabHeader title={t("progress.title")} />}>
-      <ScrollView refreshControl={refreshControl} contentContainerStyle={styles.content}>
+    <Screen isTab layout="fixed" header={<TabHeader title={t("tabs.Progress")} />}>
+      <ScrollView
+        ref={scrollRef}
+        refreshControl={refreshControl}
+        contentContainerStyle={styles.content}
+      >
         {query.data && <StaleDataBanner query={query} />}
         <QueryState query={query} skeleton={<ProgressSkeleton />}>
           {(progress) => <ProgressContent progress={progress} />}
@@ -50,9 +56,10 @@ function ProgressContent({ progress }: { progress: Progress }) {
     return (
       <EmptyState
         illustration="chart"
-        message={t("progress.empty")}
+        title={t("progress.emptyTitle")}
+        message={t("progress.emptyMessage")}
         action={{
-          label: t("history.chooseClient"),
+          label: t("common.chooseClient"),
           onPress: () => navigation.navigate("Tabs", { screen: "Clients" }),
         }}
       />

@@ -4,6 +4,7 @@ import { type AccessibilityActionEvent, StyleSheet, View } from "react-native"
 import { Gesture, GestureDetector } from "react-native-gesture-handler"
 
 import { Text } from "@/components/Text"
+import { LIMITED_FONT_SCALE } from "@/theme"
 
 import { formatWeekStart } from "./formatWeekStart"
 import { createWeekScale, RatingLine, Y_AXIS_WIDTH } from "./RatingLine"
@@ -64,7 +65,12 @@ export function RatingChart({ points, selectedPoint, onSelect }: RatingChartProp
         </View>
         <View style={[styles.dateLabels, points.length === 1 && styles.singleDateLabel]}>
           {labelledPoints.map(({ weekStart }) => (
-            <Text key={weekStart} variant="caption" color="textSecondary">
+            <Text
+              key={weekStart}
+              variant="caption"
+              color="textSecondary"
+              maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+            >
               {formatWeekStart(weekStart, points[0]?.weekStart)}
             </Text>
           ))}

@@ -72,6 +72,7 @@ export function RatingLine({ points, selectedPoint, plotWidth }: RatingLineProps
       yAxisLabelWidth={Y_AXIS_WIDTH}
       yAxisTextStyle={{ ...typography.caption, color: colors.textSecondary }}
       yAxisThickness={0}
+      allowFontScaling={false}
       // The library would label each point with its `x`.
       xAxisLabelTextStyle={{ display: "none" }}
       xAxisColor={colors.border}

@@ -7,13 +7,14 @@ import { Card } from "@/components/Card"
 import { ProgressBar } from "@/components/ProgressBar"
 import { Text } from "@/components/Text"
 import type { Progress } from "@/queries/progress"
-import { spacing } from "@/theme"
+import { spacing, useIsTextLarge } from "@/theme"
 import { formatNumber } from "@/utils/formatNumber"
 
 const COLLAPSED_ROW_COUNT = 5
 
 export function SkillCounts({ counts }: { counts: Progress["sessionsBySkillTag"] }) {
   const { t } = useTranslation()
+  const isTextLarge = useIsTextLarge()
   const [isExpanded, setIsExpanded] = useState(false)
   const visibleCounts = isExpanded ? counts : counts.slice(0, COLLAPSED_ROW_COUNT)
   const maxSessionCount = Math.max(...counts.map(({ sessionCount }) => sessionCount))
@@ -30,9 +31,9 @@ export function SkillCounts({ counts }: { counts: Progress["sessionsBySkillTag"]
             key={skillTag}
             accessible
             aria-label={t("progress.skillSessions", { skill, count: sessionCount })}
-            style={styles.row}
+            style={[styles.row, isTextLarge && styles.wrappedRow]}
           >
-            <Text variant="small" style={styles.skill}>
+            <Text variant="small" style={{ width: isTextLarge ? "100%" : "42%" }}>
               {skill}
             </Text>
             <View aria-hidden style={styles.bar}>
@@ -64,8 +65,8 @@ export function SkillCounts({ counts }: { counts: Progress["sessionsBySkillTag"]
 
 const styles = StyleSheet.create({
   root: { gap: spacing.xs },
-  row: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
-  skill: { width: "42%" },
+  row: { flexDirection: "row", alignItems: "center", columnGap: spacing.xs },
+  wrappedRow: { flexWrap: "wrap" },
   bar: { flex: 1 },
   count: { minWidth: 34 },
   toggle: { marginVertical: -spacing.xs },

@@ -9,11 +9,12 @@ import { Portrait } from "@/components/Portrait"
 import { Text } from "@/components/Text"
 import { useClient } from "@/queries/clients"
 import type { Schemas } from "@/services/api/types"
-import { spacing } from "@/theme"
+import { spacing, useIsTextLarge } from "@/theme"
 
 export function SuggestionCard({ suggestion }: { suggestion: Schemas["PracticeSuggestion"] }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
+  const isTextLarge = useIsTextLarge()
   const { clientId, focusSkill, reason } = suggestion
   const { data: client } = useClient(clientId)
 
@@ -24,7 +25,7 @@ export function SuggestionCard({ suggestion }: { suggestion: Schemas["PracticeSu
       style={styles.root}
       onPress={() => navigation.navigate("SessionSetup", { clientId, focusSkill })}
     >
-      <Portrait url={client.portraitUrl} size={52} />
+      {!isTextLarge && <Portrait url={client.portraitUrl} size={52} />}
       <View style={styles.labels}>
         <Text variant="small" weight="semibold" color="accent">
           {t("progress.suggestionTitle")}

@@ -1,20 +1,21 @@
 import Bookmark from "lucide-react-native/icons/bookmark"
 import Plus from "lucide-react-native/icons/plus"
 import { useTranslation } from "react-i18next"
-import { View } from "react-native"
+import { StyleSheet, View } from "react-native"
 
 import { Badge } from "@/components/Badge"
 import { Button } from "@/components/Button"
 import { Card } from "@/components/Card"
 import { Hint } from "@/components/Hint"
-import { Icon } from "@/components/Icon"
+import { InlineIcon } from "@/components/InlineIcon"
+import { Quotation } from "@/components/Quotation"
 import { Text } from "@/components/Text"
 import { useFeedback } from "@/queries/feedback"
 import { useSession } from "@/queries/session"
 import type { Turn } from "@/services/api/types"
 import { type BookmarkedTurn, listBookmarkedTurns } from "@/services/sharing/bookmarkedTurns"
 import { formatSilence } from "@/services/sharing/sessionText"
-import { createThemedStyles, spacing } from "@/theme"
+import { spacing } from "@/theme"
 import { getRatingTone } from "@/utils/getRatingTone"
 
 interface BookmarkedTurnsProps {
@@ -60,14 +61,13 @@ interface BookmarkCardProps extends BookmarkedTurn {
 
 function BookmarkCard({ turn, clientTurn, feedbackItem, clientName, onQuote }: BookmarkCardProps) {
   const { t } = useTranslation()
-  const styles = useStyles()
   const { turnNumber: number, skillTag, rating, rationale } = feedbackItem
   const text = formatUserTurn(turn)
 
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <Icon icon={Bookmark} color="accent" size={16} isFilled />
+        <InlineIcon icon={Bookmark} color="accent" size={16} isFilled />
         <Text variant="small" weight="semibold" style={styles.turnNumber}>
           {t("reflection.turnNumber", { number })}
         </Text>
@@ -78,11 +78,7 @@ function BookmarkCard({ turn, clientTurn, feedbackItem, clientName, onQuote }: B
           {clientName}: {clientTurn.text}
         </Text>
       )}
-      <View style={styles.quotation}>
-        <Text selectable weight="medium">
-          {text}
-        </Text>
-      </View>
+      <Quotation text={text} />
       <Text variant="small" color="textSecondary">
         {rationale}
       </Text>
@@ -101,9 +97,8 @@ function formatUserTurn({ text, silenceMs }: Turn): string {
   return silenceMs === null ? `“${text}”` : formatSilence(silenceMs)
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   card: { gap: spacing.xs },
   header: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: spacing.xxs },
   turnNumber: { flexGrow: 1 },
-  quotation: { paddingLeft: spacing.sm, borderLeftWidth: 3, borderLeftColor: colors.accent },
-}))
+})

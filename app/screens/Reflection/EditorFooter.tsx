@@ -6,8 +6,8 @@ import { useTranslation } from "react-i18next"
 import { Keyboard, StyleSheet, View } from "react-native"
 
 import { Button } from "@/components/Button"
-import { Icon } from "@/components/Icon"
 import { IconButton } from "@/components/IconButton"
+import { InlineIcon } from "@/components/InlineIcon"
 import { Text } from "@/components/Text"
 import { MAX_REFLECTION_LENGTH } from "@/services/reflections/reflectionText"
 import { spacing } from "@/theme"
@@ -36,7 +36,7 @@ export function EditorFooter({ editor, isKeyboardVisible }: EditorFooterProps) {
       <View style={styles.labels}>
         {status && (
           <View style={styles.status}>
-            <Icon size={16} {...statusAppearances[status]} />
+            <InlineIcon size={16} {...statusAppearances[status]} />
             <Text
               variant="small"
               weight="semibold"

@@ -12,7 +12,6 @@ import { TextField } from "@/components/TextField"
 import { useHistory } from "@/queries/history"
 import { useSession } from "@/queries/session"
 import { MAX_REFLECTION_LENGTH } from "@/services/reflections/reflectionText"
-import { typography } from "@/theme"
 import { formatNumber } from "@/utils/formatNumber"
 
 import { BookmarkedTurns } from "./BookmarkedTurns"
@@ -93,5 +92,5 @@ export function ReflectionForm({ sessionId }: { sessionId: string }) {
 
 const styles = StyleSheet.create({
   field: { flexGrow: 1 },
-  input: { flexGrow: 1, lineHeight: typography.body.lineHeight },
+  input: { flexGrow: 1 },
 })

@@ -1,15 +1,15 @@
 import { useState, useSyncExternalStore } from "react"
 import { useTranslation } from "react-i18next"
-import { StyleSheet, View } from "react-native"
 
 import { Header } from "@/components/Header"
+import { LoadingState } from "@/components/LoadingState"
 import { Screen } from "@/components/Screen"
 import { Skeleton } from "@/components/Skeleton"
 import type { RootScreenProps } from "@/navigators/routes"
 import { useReflectionStore } from "@/queries/ReflectionProvider"
 import { useServerReflections } from "@/queries/reflections"
 import { useRefetchOnFocus } from "@/queries/useRefetchOnFocus"
-import { radius, sizes, spacing } from "@/theme"
+import { radius, sizes } from "@/theme"
 
 import { ReflectionForm } from "./ReflectionForm"
 
@@ -30,15 +30,11 @@ export function ReflectionScreen({ route }: RootScreenProps<"Reflection">) {
   }
   return (
     <Screen header={<Header title={t("reflection.title")} />}>
-      <View accessible aria-busy aria-label={t("common.loading")} style={styles.skeleton}>
+      <LoadingState>
         <Skeleton width="60%" height={sizes.touchTarget} borderRadius={radius.md} />
         <Skeleton height={sizes.touchTarget} borderRadius={radius.md} />
         <Skeleton height={280} borderRadius={radius.md} />
-      </View>
+      </LoadingState>
     </Screen>
   )
 }
-
-const styles = StyleSheet.create({
-  skeleton: { gap: spacing.sm },
-})

@@ -4,7 +4,8 @@ import { useState } from "react"
 import { useReflectionStore } from "@/queries/ReflectionProvider"
 import { useReflectionAction, useReflectionBody, useReflectionState } from "@/queries/reflections"
 import { findLatestEdit, type ReflectionDraft } from "@/services/reflections/reflectionState"
-import { countCodePoints, MAX_REFLECTION_LENGTH } from "@/services/reflections/reflectionText"
+import { MAX_REFLECTION_LENGTH } from "@/services/reflections/reflectionText"
+import { countCodePoints } from "@/utils/countCodePoints"
 
 export type ReflectionEditor = ReturnType<typeof useReflectionEditor>
 

@@ -31,7 +31,7 @@ export function ReviewScreen({ navigation, route }: RootScreenProps<"Review">) {
   )
 
   return (
-    <Screen layout="fixed" header={header} footer={footer}>
+    <Screen layout={sessionQuery.data ? "fixed" : "scroll"} header={header} footer={footer}>
       <QueryState query={sessionQuery} skeleton={<ReviewSkeleton />}>
         {(session) => <ReviewContent session={session} feedbackQuery={feedbackQuery} />}
       </QueryState>

@@ -6,7 +6,7 @@ import { radius, spacing } from "@/theme"
 
 export function ReviewSkeleton() {
   return (
-    <View style={styles.root}>
+    <>
       <Card style={styles.lines}>
         <View style={styles.identity}>
           <Skeleton width={52} height={52} borderRadius={radius.md} />
@@ -17,7 +17,7 @@ export function ReviewSkeleton() {
       <Skeleton height={150} borderRadius={radius.md} />
       <Skeleton width="70%" height={64} borderRadius={radius.md} style={styles.userTurn} />
       <Skeleton width="80%" height={84} borderRadius={radius.md} />
-    </View>
+    </>
   )
 }
 
@@ -32,7 +32,6 @@ export function ParagraphSkeleton() {
 }
 
 const styles = StyleSheet.create({
-  root: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingTop: spacing.xxs },
   lines: { gap: spacing.sm },
   identity: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   userTurn: { alignSelf: "flex-end" },

@@ -28,7 +28,7 @@ export function CostSummary({
         return (
           <View key={id} accessible aria-label={`${count} ${unit}`} style={styles.figure}>
             <Text variant="heading">{count}</Text>
-            <Text variant="small" color="textSecondary" align="center" maxFontSizeMultiplier={1.3}>
+            <Text variant="small" color="textSecondary" align="center">
               {unit}
             </Text>
           </View>

@@ -1,7 +1,7 @@
 import Minus from "lucide-react-native/icons/minus"
 import Plus from "lucide-react-native/icons/plus"
 import { useTranslation } from "react-i18next"
-import { AccessibilityInfo, StyleSheet } from "react-native"
+import { AccessibilityInfo, StyleSheet, View } from "react-native"
 
 import { Card } from "@/components/Card"
 import { IconButton } from "@/components/IconButton"
@@ -29,23 +29,25 @@ export function LengthStepper({ minutes, maxMinutes, onChange }: LengthStepperPr
       <Text weight="semibold" style={styles.label}>
         {t("sessionSetup.plannedLength")}
       </Text>
-      <IconButton
-        variant="tinted"
-        icon={Minus}
-        label={t("sessionSetup.shorter")}
-        disabled={minutes <= MIN_MINUTES}
-        onPress={() => changeMinutes(minutes - 1)}
-      />
-      <Text variant="subheading" align="center" maxFontSizeMultiplier={1.3} style={styles.value}>
-        {t("common.minutes", { count: minutes })}
-      </Text>
-      <IconButton
-        variant="tinted"
-        icon={Plus}
-        label={t("sessionSetup.longer")}
-        disabled={minutes >= maxMinutes}
-        onPress={() => changeMinutes(minutes + 1)}
-      />
+      <View style={styles.stepper}>
+        <IconButton
+          variant="tinted"
+          icon={Minus}
+          label={t("sessionSetup.shorter")}
+          disabled={minutes <= MIN_MINUTES}
+          onPress={() => changeMinutes(minutes - 1)}
+        />
+        <Text variant="subheading" align="center" style={styles.value}>
+          {t("common.minutes", { count: minutes })}
+        </Text>
+        <IconButton
+          variant="tinted"
+          icon={Plus}
+          label={t("sessionSetup.longer")}
+          disabled={minutes >= maxMinutes}
+          onPress={() => changeMinutes(minutes + 1)}
+        />
+      </View>
     </Card>
   )
 }
@@ -53,10 +55,12 @@ export function LengthStepper({ minutes, maxMinutes, onChange }: LengthStepperPr
 const styles = StyleSheet.create({
   root: {
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "center",
     paddingVertical: 10,
     paddingRight: spacing.sm,
   },
-  label: { flex: 1 },
+  label: { flexGrow: 1 },
+  stepper: { flexDirection: "row", alignItems: "center" },
   value: { minWidth: 64, paddingHorizontal: spacing.xxs },
 })

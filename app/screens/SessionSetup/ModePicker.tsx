@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next"
+import { View } from "react-native"
 
 import { Card } from "@/components/Card"
 import { Icon } from "@/components/Icon"
@@ -6,7 +7,7 @@ import { modeIcons } from "@/components/modeIcons"
 import { Text } from "@/components/Text"
 import { sessionModeValues } from "@/services/api/schema"
 import type { SessionMode } from "@/services/api/types"
-import { createThemedStyles, spacing } from "@/theme"
+import { createThemedStyles, spacing, useIsTextLarge } from "@/theme"
 
 import { SetupSection } from "./SetupSection"
 
@@ -20,6 +21,7 @@ interface ModePickerProps {
 export function ModePicker({ clientName, creditsPerMinute, value, onChange }: ModePickerProps) {
   const { t } = useTranslation()
   const styles = useStyles()
+  const isTextLarge = useIsTextLarge()
   return (
     <SetupSection
       label={t("sessionSetup.mode")}
@@ -33,18 +35,16 @@ export function ModePicker({ clientName, creditsPerMinute, value, onChange }: Mo
             key={mode}
             role="radio"
             aria-checked={isSelected}
-            style={[styles.option, isSelected && styles.selected]}
+            style={[styles.option, isTextLarge && styles.fullWidth, isSelected && styles.selected]}
             onPress={() => onChange(mode)}
           >
-            <Icon icon={modeIcons[mode]} color={color} size={24} />
-            <Text weight="semibold" color={color} maxFontSizeMultiplier={1.5} style={styles.name}>
+            <View style={styles.icon}>
+              <Icon icon={modeIcons[mode]} color={color} size={24} />
+            </View>
+            <Text weight="semibold" color={color}>
               {t(`mode.${mode}`)}
             </Text>
-            <Text
-              variant="small"
-              color={isSelected ? "onAccent" : "textSecondary"}
-              maxFontSizeMultiplier={1.5}
-            >
+            <Text variant="small" color={isSelected ? "onAccent" : "textSecondary"}>
               {t("sessionSetup.modeCost", { count: creditsPerMinute[mode] })}
             </Text>
           </Card>
@@ -55,7 +55,14 @@ export function ModePicker({ clientName, creditsPerMinute, value, onChange }: Mo
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  option: { flex: 1, padding: spacing.sm, paddingRight: spacing.xs },
+  option: { flexGrow: 1, flexBasis: 0, padding: spacing.sm, paddingRight: spacing.xs },
+  fullWidth: {
+    flexBasis: "100%",
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: spacing.xs,
+  },
   selected: { backgroundColor: colors.accent },
-  name: { marginTop: spacing.xxs },
+  icon: { paddingVertical: 2 },
 }))

@@ -1,5 +1,4 @@
 import { Fragment } from "react"
-import { StyleSheet, View } from "react-native"
 
 import { Header } from "@/components/Header"
 import { QueryFallback, type QuerySnapshot } from "@/components/QueryState"
@@ -9,7 +8,7 @@ import type { RootScreenProps } from "@/navigators/routes"
 import { useClient } from "@/queries/clients"
 import { useEntitlement } from "@/queries/entitlement"
 import { useMe } from "@/queries/me"
-import { radius, spacing } from "@/theme"
+import { radius } from "@/theme"
 
 import { SetupForm } from "./SetupForm"
 
@@ -39,14 +38,14 @@ export function SessionSetupScreen({ route: { params } }: RootScreenProps<"Sessi
 
 function SetupFallback({ query }: { query: QuerySnapshot<unknown> }) {
   const skeleton = (
-    <View style={styles.skeleton}>
+    <>
       {SKELETON_SECTION_HEIGHTS.map((height) => (
         <Fragment key={height}>
           <Skeleton width="30%" height={18} />
           <Skeleton height={height} borderRadius={radius.md} />
         </Fragment>
       ))}
-    </View>
+    </>
   )
   return (
     <Screen header={<Header />}>
@@ -54,5 +53,3 @@ function SetupFallback({ query }: { query: QuerySnapshot<unknown> }) {
     </Screen>
   )
 }
-
-const styles = StyleSheet.create({ skeleton: { gap: spacing.sm } })

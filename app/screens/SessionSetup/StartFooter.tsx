@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native"
-import { format } from "date-fns/format"
 import WifiOff from "lucide-react-native/icons/wifi-off"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
@@ -8,6 +7,7 @@ import { Banner } from "@/components/Banner"
 import { Button } from "@/components/Button"
 import type { Client, Entitlement, SessionMode } from "@/services/api/types"
 import { refreshConnectivity, useIsOnline } from "@/services/network"
+import { formatPeriodEnd } from "@/utils/formatPeriodEnd"
 
 import { CostSummary } from "./CostSummary"
 import { getAffordableMinutes } from "./sessionCost"
@@ -28,7 +28,7 @@ export function StartFooter({ client, entitlement, mode, onStart }: StartFooterP
   const needsPlan = client.locked || getAffordableMinutes(entitlement, mode) === 0
   const planMessage = client.locked
     ? t("errors.client_locked")
-    : t("sessionSetup.insufficient", { date: format(entitlement.periodEnd, "d MMMM") })
+    : t("sessionSetup.insufficient", { date: formatPeriodEnd(entitlement) })
 
   function openPlans() {
     navigation.navigate("Plans", client.locked ? { clientId: client.id } : undefined)
@@ -51,7 +51,7 @@ export function StartFooter({ client, entitlement, mode, onStart }: StartFooterP
         />
       )}
       {wasPressedOffline && !isOnline && (
-        <Banner tone="warning" icon={WifiOff} message={t("sessionSetup.offline")} />
+        <Banner tone="warning" icon={WifiOff} message={t("liveSession.start.offline")} />
       )}
       <Button label={t("sessionSetup.start")} disabled={needsPlan} onPress={handleStart} />
     </>

@@ -6,11 +6,12 @@ import { Card } from "@/components/Card"
 import { Icon } from "@/components/Icon"
 import { Text } from "@/components/Text"
 import type { User } from "@/services/api/types"
-import { createThemedStyles, radius, sizes, spacing } from "@/theme"
+import { createThemedStyles, radius, sizes, spacing, useIsTextLarge } from "@/theme"
 
 export function ProfileCard({ user, onPress }: { user: User; onPress: () => void }) {
   const { t } = useTranslation()
   const styles = useStyles()
+  const isTextLarge = useIsTextLarge()
   const [initial] = Array.from(user.displayName ?? user.email)
 
   return (
@@ -19,16 +20,18 @@ export function ProfileCard({ user, onPress }: { user: User; onPress: () => void
       style={styles.root}
       onPress={onPress}
     >
-      <View style={styles.avatar}>
-        <Text variant="heading" color="onAccent">
-          {initial?.toUpperCase()}
-        </Text>
-      </View>
+      {!isTextLarge && (
+        <View style={styles.avatar}>
+          <Text variant="heading" color="onAccent">
+            {initial?.toUpperCase()}
+          </Text>
+        </View>
+      )}
       <View style={styles.labels}>
         <Text variant="subheading" numberOfLines={2}>
           {user.displayName}
         </Text>
-        <Text variant="small" color="textSecondary" numberOfLines={1}>
+        <Text variant="small" color="textSecondary" numberOfLines={1} ellipsizeMode="middle">
           {user.email}
         </Text>
       </View>

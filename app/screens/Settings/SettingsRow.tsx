@@ -2,10 +2,10 @@ import type { LucideIcon } from "lucide-react-native"
 import ChevronRight from "lucide-react-native/icons/chevron-right"
 import ExternalLink from "lucide-react-native/icons/external-link"
 import type { ReactNode } from "react"
-import { StyleSheet, View } from "react-native"
+import { StyleSheet } from "react-native"
 
 import { Icon } from "@/components/Icon"
-import { Text } from "@/components/Text"
+import { RowLabels } from "@/components/RowLabels"
 import { Touchable, type TouchableProps } from "@/components/Touchable"
 import { sizes, spacing } from "@/theme"
 
@@ -33,16 +33,12 @@ export function SettingsRow({
   return (
     <Touchable style={styles.root} {...touchableProps}>
       <Icon icon={icon} color={isDestructive ? "error" : "accent"} size={ICON_SIZE} />
-      <View style={styles.labels}>
-        <Text weight="medium" color={isDestructive ? "error" : "text"}>
-          {label}
-        </Text>
-        {!!description && (
-          <Text variant="small" color="textSecondary">
-            {description}
-          </Text>
-        )}
-      </View>
+      <RowLabels
+        title={label}
+        description={description}
+        titleColor={isDestructive ? "error" : "text"}
+        titleWeight="medium"
+      />
       {accessory ?? <Icon icon={trailingIcon} color="textSecondary" size={18} />}
     </Touchable>
   )
@@ -57,5 +53,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: 10,
   },
-  labels: { flex: 1 },
 })

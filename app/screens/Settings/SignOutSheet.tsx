@@ -1,15 +1,11 @@
 import { useTranslation } from "react-i18next"
 
 import { ConfirmSheet } from "@/components/ConfirmSheet"
+import { type SheetVisibilityProps } from "@/components/Sheet"
 import { useSignOut } from "@/queries/account"
 import { useUnsyncedReflectionCount } from "@/queries/reflections"
 
-interface SignOutSheetProps {
-  isVisible: boolean
-  onClose: () => void
-}
-
-export function SignOutSheet(sheetProps: SignOutSheetProps) {
+export function SignOutSheet(sheetProps: SheetVisibilityProps) {
   const { t } = useTranslation()
   const signOut = useSignOut()
   const unsyncedCount = useUnsyncedReflectionCount()

@@ -6,7 +6,7 @@ import UserRound from "lucide-react-native/icons/user-round"
 import { useTranslation } from "react-i18next"
 
 import { IconRow } from "@/components/IconRow"
-import { Sheet } from "@/components/Sheet"
+import { Sheet, type SheetVisibilityProps } from "@/components/Sheet"
 
 const categories = [
   { id: "account", icon: UserRound },
@@ -16,12 +16,7 @@ const categories = [
   { id: "media", icon: MicOff },
 ] as const
 
-interface StoredDataSheetProps {
-  isVisible: boolean
-  onClose: () => void
-}
-
-export function StoredDataSheet(sheetProps: StoredDataSheetProps) {
+export function StoredDataSheet(sheetProps: SheetVisibilityProps) {
   const { t } = useTranslation()
   return (
     <Sheet title={t("settings.storedData.title")} {...sheetProps}>

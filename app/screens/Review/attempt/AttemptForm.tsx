@@ -14,6 +14,7 @@ import { getErrorMessage } from "@/i18n/errorMessages"
 import { type FeedbackItem, useCreateAttempt } from "@/queries/feedback"
 import { MAX_TURN_LENGTH } from "@/services/sessionSocket/protocol"
 import { sizes, spacing, useColors } from "@/theme"
+import { countCodePoints } from "@/utils/countCodePoints"
 import { useAnnouncement } from "@/utils/useAnnouncement"
 
 interface AttemptFormProps {
@@ -29,7 +30,7 @@ export function AttemptForm({ item, clientName, draft, onChangeDraft }: AttemptF
   const createAttempt = useCreateAttempt(item)
   const { data: attempt, error, isPending, variables: lastRequest } = createAttempt
   const text = draft.trim()
-  const isTooLong = Array.from(text).length > MAX_TURN_LENGTH
+  const isTooLong = countCodePoints(text) > MAX_TURN_LENGTH
   const remainingCount = item.attemptLimit - item.attempts.length
 
   useAnnouncement(
@@ -59,7 +60,7 @@ export function AttemptForm({ item, clientName, draft, onChangeDraft }: AttemptF
               multiline
               isLabelHidden
               label={t("review.attempt.inputLabel")}
-              placeholder={t("review.attempt.placeholder")}
+              placeholder={t("liveSession.text.placeholder")}
               value={draft}
               readOnly={isPending}
               containerStyle={styles.field}
@@ -105,6 +106,6 @@ const styles = StyleSheet.create({
   root: { gap: spacing.xs },
   inputRow: { flexDirection: "row", alignItems: "flex-end", gap: spacing.xs },
   field: { flex: 1 },
-  input: { maxHeight: 110 },
+  input: { maxHeight: 120 },
   spinner: { width: sizes.control, height: sizes.control },
 })

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { Badge } from "@/components/Badge"
+import { RowLabels } from "@/components/RowLabels"
 import { Sheet } from "@/components/Sheet"
 import { Text } from "@/components/Text"
 import { createThemedStyles, radius, spacing } from "@/theme"
@@ -31,12 +32,10 @@ export function RatingAnchorsSheet({ rating, onClose }: RatingAnchorsSheetProps)
               tone={getRatingTone(value)}
               style={styles.value}
             />
-            <View style={styles.labels}>
-              <Text weight="semibold">{t(`review.rating.anchors.${id}.label`)}</Text>
-              <Text variant="small" color="textSecondary">
-                {t(`review.rating.anchors.${id}.description`)}
-              </Text>
-            </View>
+            <RowLabels
+              title={t(`review.rating.anchors.${id}.label`)}
+              description={t(`review.rating.anchors.${id}.description`)}
+            />
           </View>
         ))}
       </View>
@@ -57,5 +56,4 @@ const useStyles = createThemedStyles((colors) => ({
   },
   current: { backgroundColor: colors.background },
   value: { minWidth: 40, justifyContent: "center" },
-  labels: { flex: 1 },
 }))

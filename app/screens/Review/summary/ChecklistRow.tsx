@@ -2,7 +2,7 @@ import CircleCheck from "lucide-react-native/icons/circle-check"
 import CircleDashed from "lucide-react-native/icons/circle-dashed"
 import { StyleSheet, View, type ViewProps } from "react-native"
 
-import { Icon } from "@/components/Icon"
+import { InlineIcon } from "@/components/InlineIcon"
 import { Text } from "@/components/Text"
 import { spacing } from "@/theme"
 
@@ -14,7 +14,8 @@ interface ChecklistRowProps extends Pick<ViewProps, "aria-label"> {
 export function ChecklistRow({ text, isChecked, ...viewProps }: ChecklistRowProps) {
   return (
     <View accessible style={styles.root} {...viewProps}>
-      <Icon
+      <InlineIcon
+        textVariant="body"
         icon={isChecked ? CircleCheck : CircleDashed}
         color={isChecked ? "success" : "textSecondary"}
         size={22}

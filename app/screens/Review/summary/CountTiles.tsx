@@ -1,17 +1,13 @@
 import { useTranslation } from "react-i18next"
-import { StyleSheet, useWindowDimensions, View } from "react-native"
 
-import { Card } from "@/components/Card"
 import { Text } from "@/components/Text"
+import { Tile, TileRow } from "@/components/Tile"
 import type { FeedbackSummary } from "@/queries/feedback"
-import { spacing } from "@/theme"
-
-const MIN_TILE_WIDTH = 88
 
 export function CountTiles({ counts }: Pick<FeedbackSummary, "counts">) {
   const { t } = useTranslation()
   return (
-    <View style={styles.root}>
+    <TileRow>
       <CountTile
         value={t("review.counts.wordShare", { percent: Math.round(counts.userWordShare * 100) })}
         label={t("review.counts.wordShareLabel")}
@@ -30,23 +26,17 @@ export function CountTiles({ counts }: Pick<FeedbackSummary, "counts">) {
         })}
         label={t("review.counts.themesLabel")}
       />
-    </View>
+    </TileRow>
   )
 }
 
 function CountTile({ value, label }: { value: string; label: string }) {
-  const { fontScale } = useWindowDimensions()
   return (
-    <Card accessible style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }]}>
+    <Tile>
       <Text variant="heading">{value}</Text>
       <Text variant="small" color="textSecondary">
         {label}
       </Text>
-    </Card>
+    </Tile>
   )
 }
-
-const styles = StyleSheet.create({
-  root: { flexDirection: "row", flexWrap: "wrap", gap: spacing.xs },
-  tile: { flexGrow: 1, padding: spacing.sm, paddingRight: spacing.xxs },
-})

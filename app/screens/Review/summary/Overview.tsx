@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native"
+import ArrowDown from "lucide-react-native/icons/arrow-down"
 import Info from "lucide-react-native/icons/info"
 import Repeat from "lucide-react-native/icons/repeat"
 import { useTranslation } from "react-i18next"
@@ -32,6 +33,7 @@ export function Overview({ session, feedbackQuery, onSelectTurn }: OverviewProps
   const { t } = useTranslation()
   const navigation = useNavigation()
   const summary = feedbackQuery.data?.summary
+  const firstTurnId = summary?.opennessPoints[0]?.turnId
   const { name } = session.client
 
   function openSetup() {
@@ -55,6 +57,16 @@ export function Overview({ session, feedbackQuery, onSelectTurn }: OverviewProps
           <FeedbackStatus sessionId={session.id} feedbackQuery={feedbackQuery} />
         )}
         <SessionFacts session={session} />
+        {!!firstTurnId && (
+          <Button
+            variant="text"
+            style={styles.transcriptButton}
+            size="compact"
+            icon={ArrowDown}
+            label={t("review.goToTranscript")}
+            onPress={() => onSelectTurn(firstTurnId)}
+          />
+        )}
       </Card>
       {summary && (
         <>
@@ -75,4 +87,7 @@ export function Overview({ session, feedbackQuery, onSelectTurn }: OverviewProps
   )
 }
 
-const styles = StyleSheet.create({ card: { gap: spacing.sm } })
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm },
+  transcriptButton: { marginVertical: -spacing.xs },
+})

@@ -6,7 +6,7 @@ import { Badge } from "@/components/Badge"
 import { Portrait } from "@/components/Portrait"
 import { Text } from "@/components/Text"
 import type { PracticeSession } from "@/services/api/types"
-import { spacing } from "@/theme"
+import { LimitedFontScale, spacing, useIsTextLarge } from "@/theme"
 
 import { RatingButton } from "../rating/RatingButton"
 import { joinCaption } from "../transcript/turnText"
@@ -18,20 +18,23 @@ interface SessionIdentityProps {
 
 export function SessionIdentity({ session, meanRating }: SessionIdentityProps) {
   const { t } = useTranslation()
+  const isTextLarge = useIsTextLarge()
   return (
-    <View style={styles.root}>
-      <Portrait url={session.client.portraitUrl} size={52} />
-      <View style={styles.labels}>
-        <View style={styles.nameRow}>
-          <Text variant="subheading">{session.client.name}</Text>
-          <Badge label={t("common.simulatedClient")} />
+    <LimitedFontScale>
+      <View style={styles.root}>
+        {!isTextLarge && <Portrait url={session.client.portraitUrl} size={52} />}
+        <View style={styles.labels}>
+          <View style={styles.nameRow}>
+            <Text variant="subheading">{session.client.name}</Text>
+            <Badge label={t("common.simulatedClient")} />
+          </View>
+          <Text variant="small" color="textSecondary">
+            {joinCaption(t(`approach.${session.approach}`), t(`mode.${session.mode}`))}
+          </Text>
         </View>
-        <Text variant="small" color="textSecondary">
-          {joinCaption(t(`approach.${session.approach}`), t(`mode.${session.mode}`))}
-        </Text>
+        {meanRating !== undefined && <MeanRating rating={meanRating} />}
       </View>
-      {meanRating !== undefined && <MeanRating rating={meanRating} />}
-    </View>
+    </LimitedFontScale>
   )
 }
 

@@ -6,7 +6,7 @@ import { View } from "react-native"
 
 import { Banner } from "@/components/Banner"
 import { Card } from "@/components/Card"
-import { Icon } from "@/components/Icon"
+import { InlineIcon } from "@/components/InlineIcon"
 import { Text } from "@/components/Text"
 import { Touchable, type TouchableProps } from "@/components/Touchable"
 import { getErrorMessage } from "@/i18n/errorMessages"
@@ -67,13 +67,13 @@ function CardAction({ icon, label, ...touchableProps }: CardActionProps) {
   const styles = useStyles()
   return (
     <Touchable aria-label={label} style={styles.action} {...touchableProps}>
-      <Icon
+      <InlineIcon
         icon={icon}
         color="accent"
         size={18}
         isFilled={touchableProps["aria-checked"] === true}
       />
-      <Text variant="small" weight="semibold" color="accent">
+      <Text variant="small" weight="semibold" color="accent" style={styles.actionLabel}>
         {label}
       </Text>
     </Touchable>
@@ -83,7 +83,6 @@ function CardAction({ icon, label, ...touchableProps }: CardActionProps) {
 const useStyles = createThemedStyles((colors) => ({
   root: {
     gap: spacing.sm,
-    marginLeft: "4%",
     padding: spacing.sm,
     paddingBottom: 0,
     borderWidth: 2,
@@ -97,7 +96,9 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
+  actionLabel: { flexShrink: 1 },
   action: {
+    maxWidth: "100%",
     minHeight: sizes.touchTarget,
     flexDirection: "row",
     alignItems: "center",

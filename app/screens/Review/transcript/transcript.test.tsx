@@ -88,6 +88,17 @@ it.each([
   )
 })
 
+it("scrolls from the summary to the first turn", async () => {
+  const scrollToIndex = jest.spyOn(FlatList.prototype, "scrollToIndex").mockImplementation()
+  renderReview()
+
+  await pressButton("See feedback on each turn")
+
+  await waitFor(() =>
+    expect(scrollToIndex).toHaveBeenCalledWith(expect.objectContaining({ index: 0 })),
+  )
+})
+
 it("returns to the summary after going to a turn", async () => {
   jest.spyOn(FlatList.prototype, "scrollToIndex").mockImplementation()
   const scrollToOffset = jest.spyOn(FlatList.prototype, "scrollToOffset")
