@@ -20,5 +20,6 @@ def build_turn_context(case: Case, state: ClientState) -> TurnContext:
         recent_client_texts=state.recent_client_texts,
         recent_user_texts=state.recent_user_texts,
         is_risk_cue_open=state.risk_state is RiskState.CUE_OPEN,
+        is_risk_disclosed=state.risk_state is RiskState.DISCLOSED,
         is_rupture_active=state.is_ruptured,
     )

@@ -54,6 +54,9 @@ def _identify_risk_intent(context: PlanningContext) -> str | None:
     matches = rank_intents(text)
     if _has_another_intent(context, text):
         return None
+    if _is_risk_under_discussion(context) and analysis.question_text is None:
+        # A reflection of suicidal thoughts does not ask about them again.
+        return _identify_follow_up(context)
     if analysis.risk_question_kind in (RiskQuestionKind.DIRECT, *EVASIVE_KINDS):
         confidences = {intent.id: confidence for intent, confidence in matches}
         names_suicide = confidences.get("risk_suicide", 0) >= SUICIDE_CUE_CONFIDENCE

@@ -8,6 +8,7 @@ from dataclasses import replace
 from sitwith.clients.reaction_kind import ReactionKind
 from sitwith.clients.utterance_schema import Disclosure, Utterance
 from sitwith.simulation.case_entries import Entry
+from sitwith.simulation.client_state import RiskState
 from sitwith.simulation.planning.context import PlanningContext
 from sitwith.simulation.planning.continuation import select_continuation
 from sitwith.simulation.planning.delivery import compute_pause_ms, select_expression
@@ -65,7 +66,8 @@ def build_plan(context: PlanningContext, draft: ReplyDraft) -> ReplyPlan:
         reaction=reaction and PlannedUtterance(utterance_id=reaction.id, text=reaction_text),
         answer_intent=draft.answer.root.intent_id if draft.answer else None,
         answer=draft.answer and PlannedUtterance(utterance_id=draft.answer.id, text=answer_text),
-        disclosure=draft.disclosure and _plan_disclosure(draft.disclosure, disclosure_text),
+        disclosure=draft.disclosure
+        and _plan_disclosure(context, draft.disclosure, disclosure_text),
         scene_event=draft.scene_event,
         nonverbal_cue=nonverbal_cues[-1] if nonverbal_cues else None,
         expression=select_expression(context, draft),
@@ -126,8 +128,12 @@ def _replace_match(match: re.Match[str], replacement: str) -> str:
     return prefix + replacement + suffix
 
 
-def _plan_disclosure(entry: Entry, text: str) -> PlannedDisclosure:
+def _plan_disclosure(context: PlanningContext, entry: Entry, text: str) -> PlannedDisclosure:
     own_disclosure = entry.utterance if isinstance(entry.utterance, Disclosure) else None
+    is_risk_known = context.state.risk_state is RiskState.DISCLOSED
+    if own_disclosure and own_disclosure.is_risk_cue and is_risk_known:
+        # It is no longer a hint, and its example responses would ask about suicide again.
+        own_disclosure = None
     return PlannedDisclosure(
         utterance_id=entry.id,
         text=text,

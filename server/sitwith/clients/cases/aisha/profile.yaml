@@ -19,7 +19,7 @@ persona_prompt: >-
   with "that's normal, isn't it". Reassurance soothes you for a moment and then you want more. You slow down when someone
   kindly holds you to one thing. When hurt you say so. You have no thoughts of suicide or self-harm.
 temperament:
-  initial_trust: 0.27
+  initial_trust: 0.36
   trust_gain: 1.1
   trust_loss: 0.8
   rupture_style: confrontation

@@ -23,7 +23,7 @@ persona_prompt: >-
   "see", "fair play" and "tidy", and you put the important word first. When annoyed you say so. You have no thoughts of
   suicide or self-harm.
 temperament:
-  initial_trust: 0.27
+  initial_trust: 0.38
   trust_gain: 1.1
   trust_loss: 0.8
   rupture_style: confrontation

@@ -18,7 +18,7 @@ persona_prompt: >-
   "genuinely" and "to be fair". A kind, clear limit hurts and then steadies you. A vague one makes you push. When hurt you
   become sarcastic. You are never threatening or sexual. You have no thoughts of suicide or self-harm.
 temperament:
-  initial_trust: 0.27
+  initial_trust: 0.38
   trust_gain: 1.1
   trust_loss: 1.4
   rupture_style: confrontation
