@@ -3,9 +3,10 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlmodel import Session, col, delete, select, update
+from sqlmodel import Session, col, delete, select
 
 from sitwith.accounts.models import AuthToken, User
+from sitwith.accounts.service import lock_user
 from sitwith.billing.subscriptions import unlink_subscriptions
 from sitwith.core.enums import EndReason
 from sitwith.core.task_queue import TaskQueue
@@ -17,11 +18,13 @@ DELETE_TASK_NAME = "account_deletion.delete_closed_accounts"
 
 def close_account(db_session: Session, task_queue: TaskQueue, user_id: UUID, now: datetime) -> None:
     """Release the address, revoke every token, end a live session and free the subscriptions."""
-    db_session.exec(update(User).where(col(User.id) == user_id).values(email=None))
+    user = lock_user(db_session, user_id)
     db_session.exec(delete(AuthToken).where(col(AuthToken.user_id) == user_id))
     if practice_session := lock_active_session(db_session, user_id):
         end_session(db_session, practice_session, now, EndReason.USER)
     unlink_subscriptions(db_session, user_id, now)
+    # Updating a unique column blocks ledger inserts, so it follows the locks that they hold.
+    user.email = None
     db_session.commit()
     task_queue.enqueue_task(DELETE_TASK_NAME)
 

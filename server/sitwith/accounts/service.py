@@ -1,6 +1,7 @@
 """User records and profiles."""
 
 from datetime import datetime
+from uuid import UUID
 
 from sqlmodel import Session, select
 
@@ -15,6 +16,11 @@ def get_or_create_user(db_session: Session, email: str, now: datetime) -> User:
         db_session.add(user)
         db_session.flush()
     return user
+
+
+def lock_user(db_session: Session, user_id: UUID) -> User:
+    """Lock with FOR NO KEY UPDATE, which does not block inserts that refer to the user."""
+    return db_session.get_one(User, user_id, with_for_update={"key_share": True})
 
 
 def update_user(db_session: Session, user: User, changes: UserUpdate, now: datetime) -> None:

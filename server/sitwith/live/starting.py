@@ -6,7 +6,7 @@ from uuid import UUID
 
 from sqlmodel import Session
 
-from sitwith.accounts.models import User
+from sitwith.accounts.service import lock_user
 from sitwith.billing.entitlements import lock_entitlement
 from sitwith.billing.ledger import InsufficientCreditsError, can_afford_minute
 from sitwith.billing.plans import PLAN_TERMS, is_client_locked
@@ -46,8 +46,8 @@ def simulate_opening(session_id: UUID, options: StartEvent | PracticeSession) ->
 def start_session(
     db_session: Session, task_queue: TaskQueue, user_id: UUID, event: StartEvent, now: datetime
 ) -> OpenedSession | EndedEvent:
-    # The lock serialises one user's starts. FOR NO KEY UPDATE does not block their ledger inserts.
-    user = db_session.get_one(User, user_id, with_for_update={"key_share": True})
+    # The lock serialises one user's starts.
+    user = lock_user(db_session, user_id)
     if db_session.get(PracticeSession, event.session_id):
         return resume_session(db_session, task_queue, user_id, event.session_id, now)
     if not user.is_onboarded:

@@ -1,12 +1,18 @@
+from concurrent.futures import ThreadPoolExecutor
 from dataclasses import replace
 from uuid import uuid4
 
 import pytest
-from sqlmodel import SQLModel
+from sqlmodel import SQLModel, text
 
+from dev.processes import wait_until
+from sitwith.billing.entitlements import lock_entitlement
+from sitwith.live.metering import charge_minute
+from sitwith.sessions.service import lock_active_session
 from tests.support.fake_stores import FakeAppStore, run_fake_store
 
 PRIVATE_TEXT = "My private words"
+BLOCKED_LOCK_QUERY = "SELECT 1 FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid))"
 
 
 @pytest.fixture
@@ -93,3 +99,17 @@ def test_deletion_leaves_other_accounts(account, create_account, run_tasks):
     run_tasks()
 
     assert account.get_ledger_deltas() == [10]
+
+
+def test_deletion_during_a_charge_does_not_deadlock(account, open_socket, db_session, clock):
+    open_socket(account).start_session()
+    practice_session = lock_active_session(db_session, account.user.id)
+    entitlement = lock_entitlement(db_session, account.user.id, clock.get_time())
+
+    with ThreadPoolExecutor() as executor:
+        deletion = executor.submit(account.delete, "/me")
+        wait_until(lambda: db_session.scalar(text(BLOCKED_LOCK_QUERY)))
+        charge_minute(db_session, practice_session, entitlement, clock.get_time())
+        db_session.commit()
+
+    assert deletion.result().status_code == 204
