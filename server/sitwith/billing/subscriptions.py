@@ -1,6 +1,7 @@
 """Applies a store's answer to a subscription and its owner's entitlement. The caller commits."""
 
 import hashlib
+from collections.abc import Sequence
 from contextlib import suppress
 from datetime import datetime, timedelta
 from uuid import UUID
@@ -35,6 +36,10 @@ def lock_subscriptions(db_session: Session) -> None:
     """Serialise changes to subscriptions. They are rare, and one can involve two accounts."""
     db_session.exec(select(func.pg_advisory_xact_lock(func.hashtext("subscriptions"))))
     db_session.expire_all()
+
+
+def list_subscriptions(db_session: Session, user_id: UUID) -> Sequence[Subscription]:
+    return db_session.exec(select(Subscription).filter_by(user_id=user_id)).all()
 
 
 def find_current_subscription(db_session: Session, user_id: UUID) -> Subscription | None:
@@ -130,10 +135,15 @@ def grant_access(
         snapshot.expires_at > subscription.period_end
         or is_upgrade(subscription.plan, snapshot.plan)
     )
-    if is_new_period or entitlement.plan is Plan.FREE:
+    # A user who changed platform can be paying both stores. A renewal never lowers their plan.
+    is_secondary = subscription.transaction_hash is not None and not subscription.is_current
+    has_precedence = not (is_secondary and is_upgrade(snapshot.plan, entitlement.plan))
+    becomes_current = entitlement.plan is Plan.FREE or (is_new_period and has_precedence)
+    if becomes_current:
         release_current_subscription(db_session, entitlement)
-        if is_new_period:
-            subscription.plan, subscription.credits_used = snapshot.plan, 0
+    if is_new_period:
+        subscription.plan, subscription.credits_used = snapshot.plan, 0
+    if becomes_current:
         subscription.is_current = True
         start_period(
             db_session,
@@ -153,9 +163,13 @@ def grant_access(
 
 
 def end_access(db_session: Session, entitlement: Entitlement, now: datetime) -> None:
+    """Start a Free period, and schedule a check of any other subscription of the user."""
     release_current_subscription(db_session, entitlement)
     entitlement.free_period_anchor = now
     start_free_period(db_session, entitlement, now)
+    for subscription in list_subscriptions(db_session, entitlement.user_id):
+        if subscription.next_check_at:
+            subscription.next_check_at = now
 
 
 def release_current_subscription(db_session: Session, entitlement: Entitlement) -> None:
@@ -169,7 +183,7 @@ def unlink_subscriptions(db_session: Session, user_id: UUID, now: datetime) -> N
     """Remove everything that links a deleted user to their subscriptions."""
     lock_subscriptions(db_session)
     release_current_subscription(db_session, lock_entitlement(db_session, user_id, now))
-    for subscription in db_session.exec(select(Subscription).filter_by(user_id=user_id)):
+    for subscription in list_subscriptions(db_session, user_id):
         subscription.user_id = subscription.purchase_token = subscription.next_check_at = None
 
 

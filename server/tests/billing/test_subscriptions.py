@@ -107,6 +107,37 @@ def test_downgrade_applies_at_renewal(
     assert account.get_ledger_deltas() == [10, 60, -1, 36]
 
 
+@pytest.fixture
+def second_record(store, record, account, confirm_purchase, clock):
+    """A Max subscription that `account` bought ten days later, without cancelling Pro."""
+    clock.advance_time(days=10)
+    second_record = store.sell_plan(account.user.id, "max")
+    confirm_purchase(account, second_record.token)
+    return second_record
+
+
+def test_renewal_of_a_lower_subscription_keeps_the_higher_plan(
+    store, record, second_record, account, check_subscriptions
+):
+    store.renew_plan(record)
+
+    check_subscriptions(days=21)
+
+    assert get_entitlement(account) == ("max", 120, "active")
+
+
+def test_remaining_subscription_applies_when_the_current_one_ends(
+    second_record, account, check_subscriptions, send_notification
+):
+    check_subscriptions()
+    second_record.state = "revoked"
+
+    send_notification(second_record)
+    check_subscriptions()
+
+    assert get_entitlement(account) == ("pro", 59, "active")
+
+
 def test_cancelled_plan_lasts_to_its_period_end(record, account, check_subscriptions):
     record.renewal_plan = None
 
@@ -287,3 +318,16 @@ def test_pending_play_purchase_grants_nothing(store, account, confirm_purchase):
         "purchase_pending",
         10,
     )
+
+
+@play_store_only
+def test_cancelling_during_an_account_hold_does_not_restore_the_plan(
+    record, account, check_subscriptions, send_notification
+):
+    record.state = "on_hold"
+    check_subscriptions(days=40)
+    record.state, record.renewal_plan = "canceled", None
+
+    send_notification(record)
+
+    assert get_entitlement(account) == ("free", 10, "expired")

@@ -36,7 +36,7 @@ class StoreRecord:
     transaction_id: int
     expires_at: datetime
     application_id: str = APPLICATION_ID
-    # active, grace_period, on_hold, expired, revoked or pending
+    # active, grace_period, on_hold, canceled, expired, revoked or pending
     state: str = "active"
 
 

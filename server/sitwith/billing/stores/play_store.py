@@ -25,10 +25,10 @@ API_URL = "https://androidpublisher.googleapis.com"
 OAUTH_SCOPE = "https://www.googleapis.com/auth/androidpublisher"
 
 UNKNOWN_TOKEN_STATUS_CODES = {httpx.codes.BAD_REQUEST, httpx.codes.NOT_FOUND, httpx.codes.GONE}
+CANCELLED_STATE = "SUBSCRIPTION_STATE_CANCELED"
 STATUSES = {
     "SUBSCRIPTION_STATE_ACTIVE": SubscriptionStatus.ACTIVE,
-    # Cancelled, and paid for until its expiry.
-    "SUBSCRIPTION_STATE_CANCELED": SubscriptionStatus.ACTIVE,
+    CANCELLED_STATE: SubscriptionStatus.ACTIVE,
     "SUBSCRIPTION_STATE_IN_GRACE_PERIOD": SubscriptionStatus.GRACE_PERIOD,
     "SUBSCRIPTION_STATE_ON_HOLD": SubscriptionStatus.ON_HOLD,
     "SUBSCRIPTION_STATE_PAUSED": SubscriptionStatus.ENDED,
@@ -92,7 +92,7 @@ class PlayStoreVerifier:
             if response.status_code in UNKNOWN_TOKEN_STATUS_CODES:
                 raise InvalidPurchaseError("Google Play has no subscription for this token")
             purchase = SubscriptionPurchase.model_validate_json(response.raise_for_status().content)
-        return build_snapshot(purchase_token, purchase)
+        return build_snapshot(purchase_token, purchase, self.clock.get_time())
 
     def acknowledge_purchase(self, snapshot: SubscriptionSnapshot) -> None:
         path = f"subscriptions/{PRODUCT_IDS[snapshot.plan]}/tokens/{snapshot.purchase_token}"
@@ -125,7 +125,9 @@ class PlayStoreVerifier:
         return AccessToken.model_validate_json(response.raise_for_status().content).access_token
 
 
-def build_snapshot(purchase_token: str, purchase: SubscriptionPurchase) -> SubscriptionSnapshot:
+def build_snapshot(
+    purchase_token: str, purchase: SubscriptionPurchase, now: datetime
+) -> SubscriptionSnapshot:
     paid_items = {
         item.expiry_time: item
         for item in purchase.line_items
@@ -138,6 +140,8 @@ def build_snapshot(purchase_token: str, purchase: SubscriptionPurchase) -> Subsc
 
     expires_at = max(paid_items)
     item = paid_items[expires_at]
+    # A cancellation during an account hold has an expiry in the past.
+    has_ended = purchase.subscription_state == CANCELLED_STATE and expires_at <= now
     return SubscriptionSnapshot(
         store=Store.PLAY_STORE,
         subscription_id=purchase_token,
@@ -145,7 +149,7 @@ def build_snapshot(purchase_token: str, purchase: SubscriptionPurchase) -> Subsc
         transaction_id=str(item.latest_successful_order_id),
         plan=get_product_plan(item.product_id),
         renewal_plan=get_product_plan(item.renewal_product_id) if item.renewal_product_id else None,
-        status=STATUSES[purchase.subscription_state],
+        status=SubscriptionStatus.ENDED if has_ended else STATUSES[purchase.subscription_state],
         expires_at=expires_at,
         account_token=purchase.account_token,
         replaced_subscription_id=purchase.linked_purchase_token,
