@@ -39,7 +39,7 @@ class Conversation:
         self._reply_generator = reply_generator
         self._save_turns = save_turns
         self._transcript: list[TranscriptTurn] = []
-        self._replies_by_turn_id: dict[UUID, ClientTurnEvent] = {}
+        self._answers_by_turn_id: dict[UUID, list[ServerEvent]] = {}
         self._append_turns(stored_turns)
         self._client_state = ClientState.model_validate(
             stored_turns[-1].client_state if stored_turns else practice_session.initial_client_state
@@ -54,12 +54,13 @@ class Conversation:
         )
         if step.plan is None:
             return []
-        return [await self._reply(step, user_turn=None)]
+        client_turn = await self._store_reply(step, user_turn=None)
+        return [build_client_turn_event(client_turn, reply_to_turn_id=None)]
 
     async def answer_turn(self, event: UserTurnEvent | UserSilenceEvent) -> list[ServerEvent]:
-        if stored_reply := self._replies_by_turn_id.get(event.turn_id):
-            return [stored_reply]
-        if len(self._replies_by_turn_id) >= MAX_USER_TURNS:
+        if stored_answer := self._answers_by_turn_id.get(event.turn_id):
+            return stored_answer
+        if len(self._answers_by_turn_id) >= MAX_USER_TURNS:
             raise TurnLimitError(f"the session has reached max_user_turns={MAX_USER_TURNS}")
 
         user_turn = self._build_turn(len(self._transcript), Speaker.USER, text="")
@@ -76,12 +77,10 @@ class Conversation:
             )
         user_turn.analysis = step.analysis.model_dump(mode="json") if step.analysis else None
 
-        reply_event = await self._reply(step, user_turn)
-        if step.analysis and step.analysis.is_user_at_risk:
-            return [SupportNoticeEvent(), reply_event]
-        return [reply_event]
+        await self._store_reply(step, user_turn)
+        return self._answers_by_turn_id[event.turn_id]
 
-    async def _reply(self, step: SimulationStep, user_turn: Turn | None) -> ClientTurnEvent:
+    async def _store_reply(self, step: SimulationStep, user_turn: Turn | None) -> Turn:
         """Word the step's plan, and commit it together with the turn that it answers."""
         new_turns = [user_turn] if user_turn else []
         transcript = [*self._transcript, *map(build_transcript_turn, new_turns)]
@@ -98,7 +97,7 @@ class Conversation:
         await self._save_turns(new_turns)
         self._append_turns(new_turns)
         self._client_state = step.state
-        return build_client_turn_event(client_turn, user_turn.id if user_turn else None)
+        return client_turn
 
     def _build_turn(self, index: int, speaker: Speaker, text: str) -> Turn:
         return Turn(
@@ -113,11 +112,18 @@ class Conversation:
         self._transcript.extend(map(build_transcript_turn, turns))
         for turn, next_turn in pairwise(turns):
             if turn.speaker is Speaker.USER:
-                self._replies_by_turn_id[turn.id] = build_client_turn_event(next_turn, turn.id)
+                self._answers_by_turn_id[turn.id] = build_answer_events(turn, next_turn)
 
 
 def build_transcript_turn(turn: Turn) -> TranscriptTurn:
     return TranscriptTurn(turn.speaker, turn.text)
+
+
+def build_answer_events(user_turn: Turn, client_turn: Turn) -> list[ServerEvent]:
+    reply_event = build_client_turn_event(client_turn, user_turn.id)
+    if user_turn.analysis and user_turn.analysis["is_user_at_risk"]:
+        return [SupportNoticeEvent(), reply_event]
+    return [reply_event]
 
 
 def build_client_turn_event(turn: Turn, reply_to_turn_id: UUID | None) -> ClientTurnEvent:

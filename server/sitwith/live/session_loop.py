@@ -113,9 +113,7 @@ class SessionLoop:
                 await self._socket.send_error(error, turn.turn_id)
             self._pending_turn_count -= 1
             if self._store.is_past_limit:
-                await self._send_events(
-                    await self._store.record_frame(is_user_input=False, has_pending_turn=False)
-                )
+                await self._record_frame(is_user_input=False)
             self._turn_queue.task_done()
 
     async def _answer_turn(self, turn: QueuedTurn) -> None:

@@ -88,7 +88,9 @@ class SessionStore:
         async with self._lock:
             if not practice_session.is_active:
                 return []
-            now = self._advance_clock()
+            # No frame is read while `end` waits for a reply, so the frame timeout does not apply.
+            now = self._clock.get_time()
+            timing.advance_clock(practice_session, now)
             return await self._commit_change(
                 lambda db_session: [
                     ending.end_session(db_session, practice_session, now, EndReason.USER)

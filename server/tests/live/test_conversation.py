@@ -2,6 +2,8 @@ from uuid import uuid4
 
 from sitwith.live import conversation
 
+USER_AT_RISK_TEXT = "This isn't role-play. I want to kill myself."
+
 
 def count_turns(account, socket):
     return len(account.get_session(socket.session_id)["turns"])
@@ -59,9 +61,19 @@ def test_silence_is_stored_as_a_user_turn(account, live_socket):
 
 
 def test_user_at_risk_gets_a_support_notice(live_socket):
-    live_socket.take_turn("This isn't role-play. I want to kill myself.")
+    live_socket.take_turn(USER_AT_RISK_TEXT)
 
     assert len(live_socket.get_events("support_notice")) == 1
+
+
+def test_resent_turn_repeats_its_support_notice(account, live_socket, open_socket):
+    turn_id = live_socket.take_turn(USER_AT_RISK_TEXT)["replyToTurnId"]
+    socket = open_socket(account)
+    socket.resume_session(live_socket.session_id)
+
+    socket.take_turn(USER_AT_RISK_TEXT, turn_id)
+
+    assert len(socket.get_events("support_notice")) == 1
 
 
 def test_risk_question_gets_no_support_notice(live_socket):

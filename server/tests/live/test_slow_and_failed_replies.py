@@ -55,6 +55,27 @@ def test_turn_being_answered_at_the_limit_is_kept(waiting_socket, reply_generato
     assert [event["type"] for event in events] == ["client_turn", "ended"]
 
 
+def test_turn_queued_before_the_limit_is_kept(account, waiting_socket, reply_generator):
+    waiting_socket.send_event("user_turn", turnId=str(uuid4()), text="See you next week.")
+    waiting_socket.send_heartbeat()
+    waiting_socket.advance_time(4)
+
+    reply_generator.release_event.set()
+    waiting_socket.receive_until("ended")
+
+    turns = account.get_session(waiting_socket.session_id)["turns"]
+    assert turns[-2]["text"] == "See you next week."
+
+
+def test_end_that_waits_for_a_slow_reply_is_not_a_drop(waiting_socket, reply_generator, clock):
+    waiting_socket.send_event("end")
+    clock.advance_time(seconds=11)
+
+    reply_generator.release_event.set()
+
+    assert waiting_socket.receive_until("ended")["reason"] == "user"
+
+
 def test_pending_turn_extends_the_session_by_at_most_fifteen_seconds(waiting_socket):
     assert waiting_socket.advance_time(17)["reason"] == "cap"
 
