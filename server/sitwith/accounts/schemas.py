@@ -22,7 +22,10 @@ def normalize_code(code: str) -> str:
 
 
 def normalize_email(email: str) -> str:
-    _, address = validate_email(email.strip())
+    _, address = validate_email(email.strip().replace("’", "'"))
+    # The To header would decode it to a different address.
+    if "=?" in address:
+        raise ValueError("email must not contain a MIME encoded word")
     return address.lower()
 
 

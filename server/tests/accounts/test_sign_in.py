@@ -45,6 +45,12 @@ def test_address_is_compared_trimmed_and_in_lower_case(request_code, submit_code
     assert submit_code(code, "SAM@example.com\n")["userId"] == first_user_id
 
 
+def test_curly_apostrophe_in_an_address_is_straightened(http_client, smtp_receiver):
+    http_client.post("/auth/codes", json={"email": "sam.o’brien@example.com"})
+
+    assert "sam.o'brien@example.com" in smtp_receiver.codes_by_email
+
+
 @pytest.mark.parametrize("template", ["{} {}", " {}{}\n", "{}-{}", "{}\u00a0{}"])
 def test_pasted_code_can_hold_separators(request_code, submit_code, template):
     code = request_code()
@@ -151,7 +157,10 @@ def test_ip_address_gets_300_codes_in_an_hour(http_client, db_session, settings,
     assert "300 codes per IP address" in response.json()["message"]
 
 
-@pytest.mark.parametrize("email", ["", "sam", "sam@", "a@example.com\r\nBcc: b@example.com"])
+@pytest.mark.parametrize(
+    "email",
+    ["", "sam", "sam@", "a@example.com\r\nBcc: b@example.com", "=?utf-8?q?=0A?=@example.com"],
+)
 def test_invalid_address_is_refused(http_client, email):
     response = http_client.post("/auth/codes", json={"email": email})
 
