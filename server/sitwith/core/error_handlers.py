@@ -44,3 +44,8 @@ def add_error_handlers(app: FastAPI) -> None:
         return build_error_response(
             HTTPStatus.SERVICE_UNAVAILABLE, "database_unavailable", "the database is unavailable"
         )
+
+    @app.exception_handler(Exception)
+    async def handle_unexpected_error(request: Request, error: Exception) -> JSONResponse:
+        """Starlette raises `error` again after this response, so the server logs it."""
+        return await handle_http_error(request, HTTPException(HTTPStatus.INTERNAL_SERVER_ERROR))

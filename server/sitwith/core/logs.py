@@ -27,9 +27,17 @@ def redact_query_strings(record: logging.LogRecord) -> bool:
     return True
 
 
+def redact_task_exceptions(record: logging.LogRecord) -> bool:
+    """Celery copies a task's exception into the dictionary that is both `args` and `data`."""
+    if record.name == "celery.app.trace" and record.exc_info and isinstance(record.args, dict):
+        record.args.update(exc=record.exc_info[0], traceback=None)
+    return True
+
+
 def create_log_handler() -> logging.Handler:
     handler = logging.StreamHandler()
     handler.setFormatter(RedactingJsonFormatter(["levelname", "name", "message"], timestamp=True))
+    handler.addFilter(redact_task_exceptions)
     handler.addFilter(redact_query_strings)
     return handler
 

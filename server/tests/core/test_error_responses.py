@@ -1,7 +1,11 @@
 from dataclasses import replace
+from unittest.mock import Mock
+
+from fastapi.testclient import TestClient
 
 from dev.ports import find_free_port
 from sitwith.core.database import Database
+from sitwith.history import service as history_service
 
 
 def test_health_is_ok_while_the_database_answers(http_client):
@@ -28,3 +32,12 @@ def test_json_body_over_256_kilobytes_names_the_limit(account):
         413,
         {"code": "body_too_large", "message": "the request body exceeds max_bytes=262144"},
     )
+
+
+def test_unexpected_exception_has_the_common_error_format(http_client, account, monkeypatch):
+    monkeypatch.setattr(history_service, "get_history_page", Mock(side_effect=RuntimeError))
+    non_raising_client = TestClient(http_client.app, raise_server_exceptions=False)
+
+    response = non_raising_client.get("/sessions", headers=account.headers)
+
+    assert (response.status_code, response.json()["code"]) == (500, "internal_server_error")

@@ -2,6 +2,7 @@ import json
 import logging
 
 import pytest
+from celery import Celery
 
 from sitwith.core.logs import create_log_handler
 
@@ -27,3 +28,17 @@ def test_query_string_is_not_logged(log_error):
     record = log_error("GET %s 200", "/media/clip?signature=secret")
 
     assert record["message"] == "GET /media/clip 200"
+
+
+def test_failed_task_is_logged_without_its_exception_message(capsys, monkeypatch):
+    error = ValueError("text of a reflection")
+    monkeypatch.setattr(logging.getLogger("celery"), "handlers", [create_log_handler()])
+
+    @Celery(set_as_current=False).task(shared=False)
+    def raise_error():
+        raise error
+
+    raise_error.apply()
+
+    output = capsys.readouterr().err
+    assert ("ValueError" in output, str(error) in output) == (True, False)
