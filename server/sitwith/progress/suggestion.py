@@ -12,11 +12,11 @@ from sitwith.billing.plans import is_client_locked
 from sitwith.clients.service import list_active_clients
 from sitwith.core.enums import FocusSkill, Plan, SessionState, SkillTag
 from sitwith.feedback.models import FeedbackItem
+from sitwith.feedback.rating import SOUND_RATING
 from sitwith.progress.schemas import PracticeSuggestion, SuggestionReason
 from sitwith.sessions.models import PracticeSession
 
 RECENT_SESSION_COUNT = 10
-SOUND_RATING = 3
 
 SKILL_TAGS_BY_FOCUS_SKILL = {
     FocusSkill.OPENING: {SkillTag.OPENING},
