@@ -1,8 +1,9 @@
+import "@testing-library/react-native/dont-cleanup-after-each"
 import "@/i18n"
 
 import AsyncStorage from "@react-native-async-storage/async-storage"
-import { notifyManager, onlineManager, timeoutManager } from "@tanstack/react-query"
-import { act, configure } from "@testing-library/react-native"
+import { onlineManager, timeoutManager } from "@tanstack/react-query"
+import { cleanupAsync, configure } from "@testing-library/react-native"
 import { setUpTests } from "react-native-reanimated"
 
 import { resetFakeApi } from "./fakeApi"
@@ -27,7 +28,6 @@ jest.mock("expo-video", () => ({}))
 
 setUpTests()
 configure({ asyncUtilTimeout: 10_000 })
-notifyManager.setNotifyFunction((notify) => void act(notify))
 // React Query's garbage collection timers must not keep Jest running.
 timeoutManager.setTimeoutProvider({
   setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
@@ -41,3 +41,6 @@ beforeEach(async () => {
   onlineManager.setOnline(true)
   await AsyncStorage.clear()
 })
+
+// The automatic clean-up first yields to timers, whose state updates then fall outside `act`.
+afterEach(() => cleanupAsync())
