@@ -36,7 +36,8 @@ export function createBaseConfig(assetsDirectory: string): ExpoConfig {
     plugins: [
       "expo-asset",
       "expo-font",
-      "expo-localization",
+      // The text is English only, so a right-to-left system language must not mirror the layout.
+      ["expo-localization", { supportsRTL: false }],
       "expo-video",
       "expo-web-browser",
       ["expo-secure-store", { faceIDPermission: false }],
@@ -79,8 +80,9 @@ function withLargerAsyncStorage(config: ExpoConfig): ExpoConfig {
 
 export default function createProductionConfig(): ExpoConfig {
   const apiUrl = process.env.API_URL
-  if (!apiUrl || !/^https?:\/\//.test(apiUrl)) {
-    throw new Error(`API_URL must be the server's http(s) address, but API_URL=${apiUrl}`)
+  // Release builds refuse cleartext traffic.
+  if (!apiUrl?.startsWith("https://")) {
+    throw new Error(`API_URL must be the server's https address, but API_URL=${apiUrl}`)
   }
   return withLargerAsyncStorage({
     ...createBaseConfig("./assets"),

@@ -1,4 +1,9 @@
-import { deleteItemAsync, getItem, setItemAsync } from "expo-secure-store"
+import {
+  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+  deleteItemAsync,
+  getItem,
+  setItemAsync,
+} from "expo-secure-store"
 
 const STORAGE_KEY = "sitwith.credentials"
 
@@ -25,7 +30,10 @@ export class SecureTokenStore implements TokenStore {
   }
 
   saveCredentials(credentials: Credentials): Promise<void> {
-    return setItemAsync(STORAGE_KEY, JSON.stringify(credentials))
+    // iOS can launch the app while the phone is locked, when a default entry is unreadable.
+    return setItemAsync(STORAGE_KEY, JSON.stringify(credentials), {
+      keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+    })
   }
 
   clearCredentials(): Promise<void> {
