@@ -123,3 +123,12 @@ it("leaves nothing on the device after the user's data is cleared", async () => 
   expect(await AsyncStorage.getAllKeys()).toEqual([])
   expect(services.sharing.deleteSharedFiles).toHaveBeenCalled()
 })
+
+it("deletes remaining recordings when the user's data is cleared", async () => {
+  const { result, services } = await launchWithLoadedData()
+  const deleteAllFiles = jest.spyOn(services.liveSession.recordingFiles, "deleteAllFiles")
+
+  await act(() => result.current.clearUserData())
+
+  expect(deleteAllFiles).toHaveBeenCalled()
+})

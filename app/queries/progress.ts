@@ -7,7 +7,7 @@ import { useApi } from "@/services/auth/AuthProvider"
 export type Progress = Schemas["ProgressResponse"]
 export type WeeklyRating = Schemas["WeeklyRating"]
 
-/** The time zone is not part of the key, so the cached figures stay readable after a journey. */
+/** The time zone is not part of the key, so the cached figures stay readable when it changes. */
 export const progressQueryKey = ["progress"] as const
 
 export function useProgress() {

@@ -23,6 +23,8 @@ const browserRecordingFiles: RecordingFiles = {
     form.append(fieldName, await response.blob(), "turn.webm")
   },
   deleteFile: (uri) => URL.revokeObjectURL(uri),
+  // No blob outlives the page.
+  deleteAllFiles: () => undefined,
 }
 
 async function requestWakeLock(): Promise<WakeLockSentinel | null> {

@@ -13,6 +13,7 @@ export function createFakeLiveSessionServices(
     recordingFiles: {
       appendToForm: async (form, fieldName, uri) => form.append(fieldName, uri),
       deleteFile: () => undefined,
+      deleteAllFiles: () => undefined,
     },
     acquireWakeLock: () => () => undefined,
   }

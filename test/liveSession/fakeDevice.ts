@@ -7,6 +7,7 @@ function createDeviceState() {
     audioCategory: "playback" as "playback" | "record" | "playAndRecord",
     isMicrophoneOpen: false,
     isMicrophoneAvailable: true,
+    isSamplingAvailable: true,
     /** The file names that a listener has heard start, in order. */
     heardFiles: [] as string[],
     playingFiles: [] as string[],

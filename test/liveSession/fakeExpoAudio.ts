@@ -1,4 +1,4 @@
-/** Stands in for expo-audio, with the audio-category behaviour of its iOS source. */
+/** Stands in for expo-audio, with the behaviour of its iOS and Android source. */
 import { useState } from "react"
 
 import {
@@ -22,6 +22,10 @@ class FakeAudioPlayer extends FakeEmitter {
   muted = false
   private fileName = ""
   private endTimer?: ReturnType<typeof setTimeout>
+
+  setAudioSamplingEnabled() {
+    if (!fakeDevice.isSamplingAvailable) throw new Error("Cannot initialize Visualizer engine")
+  }
 
   replace(url: string) {
     this.fileName = getFileName(url)
@@ -49,13 +53,16 @@ class FakeAudioPlayer extends FakeEmitter {
 class FakeAudioRecorder {
   uri: string | null = null
   private recordingCount = 0
+  private isPrepared = false
 
   async prepareToRecordAsync() {
-    assertMicrophoneAvailable()
+    if (this.isPrepared) throw new Error("The recorder is already prepared")
+    this.isPrepared = true
     this.uri = `file:///recording-${++this.recordingCount}.m4a`
   }
 
   record() {
+    assertMicrophoneAvailable()
     if (fakeDevice.audioCategory !== "playAndRecord") throw new Error("Recording is not allowed")
     fakeDevice.isMicrophoneOpen = true
   }
@@ -65,6 +72,7 @@ class FakeAudioRecorder {
   }
 
   async stop() {
+    this.isPrepared = false
     fakeDevice.isMicrophoneOpen = false
   }
 }
@@ -89,11 +97,23 @@ class FakeAudioStream extends FakeEmitter {
   }
 }
 
+let latestPlayer: FakeAudioPlayer
+
+function createPlayer() {
+  latestPlayer = new FakeAudioPlayer()
+  return latestPlayer
+}
+
+/** Pauses playback as a phone call does. The returned function ends the call, which resumes it. */
+export function interruptPlayback(): () => void {
+  latestPlayer.pause()
+  return () => latestPlayer.play()
+}
+
 export const RecordingPresets = {}
-export const useAudioPlayer = () => useState(() => new FakeAudioPlayer())[0]
+export const useAudioPlayer = () => useState(createPlayer)[0]
 export const useAudioRecorder = () => useState(() => new FakeAudioRecorder())[0]
 export const useAudioStream = () => useState(() => ({ stream: new FakeAudioStream() }))[0]
-export const useAudioSampleListener = () => undefined
 export const preload = async () => undefined
 export const clearAllPreloadedSources = async () => undefined
 

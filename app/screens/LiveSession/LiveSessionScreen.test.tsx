@@ -12,6 +12,7 @@ import {
 import { advanceMinutes, advanceTime } from "@test/liveSession/timers"
 
 import { REVIEW_DELAY_MS } from "./frame/SessionEndPanel"
+import { SHEET_DISMISSAL_MS } from "./frame/useSessionSheet"
 
 const REPORT_ROUTE = /\/turns\/client-turn-1\/report$/
 
@@ -150,6 +151,27 @@ describe("safety", () => {
     await emitEvent({ type: "support_notice" })
     await advanceMinutes(2)
     expect(screen.getByText(/Samaritans/)).toBeOnTheScreen()
+  })
+
+  it("shows helplines only after an open sheet has finished closing", async () => {
+    const { emitEvent } = await renderBegunSession()
+    await pressControl("Report this reply")
+    await emitEvent({ type: "support_notice" })
+    await pressControl("Close")
+    expect(screen.queryByText(/Samaritans/)).toBeNull()
+    await advanceTime(SHEET_DISMISSAL_MS)
+    expect(screen.getByText(/Samaritans/)).toBeOnTheScreen()
+  })
+
+  it("shows helplines that arrive during the End confirmation before it opens Review", async () => {
+    const { emitEvent, getCurrentRoute } = await renderBegunSession()
+    await pressControl("End session")
+    await emitEvent({ type: "support_notice" })
+    await pressControl("End and review")
+    await advanceTime(SHEET_DISMISSAL_MS)
+    expect(screen.getByText(/Samaritans/)).toBeOnTheScreen()
+    await pressControl("Close")
+    expect(getCurrentRoute()?.name).toBe("Review")
   })
 
   it("reports a reply with the chosen reason", async () => {

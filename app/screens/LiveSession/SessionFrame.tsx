@@ -27,12 +27,13 @@ export function SessionFrame({ client, params }: SessionFrameProps) {
   const { t } = useTranslation()
   const { acquireWakeLock } = useServices().liveSession
   const { sessionId, session, state } = useSessionConnection(params)
-  const { sheet, openSheet, closeSheet } = useSessionSheet(state)
+  const { sheet, hasSupportNotice, openSheet, closeSheet } = useSessionSheet(state)
   const [hasDraft, setHasDraft] = useState(false)
   const { unrequestedEnd, requestEnd, endSession, leaveScreen } = useSessionExit({
     connection: session.connection,
     state,
     hasDraft,
+    hasSupportNotice,
     requestConfirmation: () => openSheet({ name: "end" }),
   })
 

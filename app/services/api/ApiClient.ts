@@ -30,13 +30,14 @@ export class ApiClient {
   async request<Method extends HttpMethod, Path extends PathFor<Method>>(
     method: Method,
     pathTemplate: Path,
-    { path, query, body }: RequestOptions<Operation<Method, Path>> = {},
+    { path, query, body, timeoutMs }: RequestOptions<Operation<Method, Path>> = {},
   ): Promise<ResponseBody<Operation<Method, Path>>> {
     const response = await this.httpClient.any<unknown, ErrorBody>({
       method,
       url: expandPath(pathTemplate, path ?? {}),
       params: query,
       data: body,
+      timeout: timeoutMs,
       headers: this.buildHeaders(body),
     })
     if (response.ok) return response.data as ResponseBody<Operation<Method, Path>>

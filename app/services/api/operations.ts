@@ -24,6 +24,8 @@ export interface RequestOptions<Endpoint> {
   path?: Endpoint extends { parameters: { path: infer Parameters } } ? Parameters : never
   query?: Endpoint extends { parameters: { query?: infer Parameters } } ? Parameters : never
   body?: Endpoint extends { requestBody?: infer Content } ? RequestBody<Content> : never
+  /** Replaces `REQUEST_TIMEOUT_MS`. */
+  timeoutMs?: number
 }
 
 /** The JSON body of the operation's successful response. */

@@ -25,6 +25,8 @@ export class AudioReplyOutput implements ReplyOutput {
     } finally {
       void clearAllPreloadedSources()
       this.player.pause()
+      // After a call or in the foreground, expo-audio resumes an interrupted clip despite `pause`.
+      this.player.muted = true
     }
   }
 

@@ -1,10 +1,13 @@
 import type { AudioMode } from "expo-audio"
 
+import { SerialQueue } from "@/utils/SerialQueue"
+
 import type {
   MicrophoneBuffer,
   MicrophoneStream,
   PlaybackRequest,
   Recorder,
+  Recording,
   ReplyOutput,
 } from "./types"
 import { waitForAbort, waitForEvent } from "./waitForEvent"
@@ -45,13 +48,13 @@ interface AudioDevices {
  */
 export class AudioSession {
   state: AudioSessionState = "idle"
-  private queue: Promise<unknown> = Promise.resolve()
+  private readonly queue = new SerialQueue()
   private controller: AbortController | null = null
 
   constructor(private readonly devices: AudioDevices) {}
 
-  /** Records until stopped, and results in the file URI. `onStart` is called once the microphone is open. */
-  startRecording(onStart: () => void): AudioActivity<string | null> {
+  /** Records until stopped. `onStart` is called once the microphone is open. */
+  startRecording(onStart: () => void): AudioActivity<Recording | null> {
     return this.startActivity("recording", async (signal) => {
       await this.devices.recorder.start()
       if (!signal.aborted) onStart()
@@ -83,7 +86,7 @@ export class AudioSession {
 
   /** Puts the output in its idle state as soon as no activity is running. */
   prepareOutput(): void {
-    void this.enqueueTask(() => this.devices.output.enterIdleState())
+    void this.queue.enqueueTask(() => this.devices.output.enterIdleState())
   }
 
   private startActivity<Result>(
@@ -97,25 +100,18 @@ export class AudioSession {
     this.controller?.abort()
     this.controller = controller
 
-    const result = this.enqueueTask(async () => {
+    const result = this.queue.enqueueTask(async () => {
       if (signal.aborted) return undefined
       if (isCapture) await output.enterIdleState()
       await setAudioMode(isCapture ? CAPTURE_MODE : PLAYBACK_MODE)
       this.state = state
       return runActivity(signal).finally(() => (this.state = "idle"))
     })
-    void this.enqueueTask(async () => {
+    void this.queue.enqueueTask(async () => {
       const hasNextActivity = this.controller !== controller
       if (!hasNextActivity) await output.enterIdleState()
     })
     return { result, stop: () => controller.abort() }
-  }
-
-  private enqueueTask<Result>(runTask: () => Promise<Result>): Promise<Result> {
-    const result = this.queue.then(runTask)
-    // The caller receives the rejection; the queue continues with the next task.
-    this.queue = result.catch(() => undefined)
-    return result
   }
 
   private async streamUntilStalled(

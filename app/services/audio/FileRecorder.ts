@@ -1,7 +1,7 @@
 import { type AudioRecorder, type RecordingOptions, RecordingPresets } from "expo-audio"
 
 import { convertDecibelsToLevel } from "./audioLevel"
-import type { AudioLevelListener, Recorder } from "./types"
+import type { AudioLevelListener, Recorder, Recording } from "./types"
 
 const METERING_INTERVAL_MS = 80
 
@@ -17,6 +17,7 @@ export const SPEECH_RECORDING_OPTIONS: RecordingOptions = {
 /** Records with expo-audio and reports the input level while it does. */
 export class FileRecorder implements Recorder {
   private meteringInterval: ReturnType<typeof setInterval> | undefined
+  private startedAtMs = 0
 
   constructor(
     private readonly recorder: AudioRecorder,
@@ -26,15 +27,24 @@ export class FileRecorder implements Recorder {
   async start(): Promise<void> {
     // With options, iOS records to a new file; without, it overwrites one that may await a retry.
     await this.recorder.prepareToRecordAsync(SPEECH_RECORDING_OPTIONS)
-    this.recorder.record()
+    try {
+      this.recorder.record()
+    } catch (error) {
+      // Android refuses to prepare a recorder again until it has been stopped.
+      await this.recorder.stop()
+      throw error
+    }
+    this.startedAtMs = Date.now()
     this.meteringInterval = setInterval(() => {
       this.onLevel(convertDecibelsToLevel(this.recorder.getStatus().metering ?? -Infinity))
     }, METERING_INTERVAL_MS)
   }
 
-  async stop(): Promise<string | null> {
+  async stop(): Promise<Recording | null> {
+    const durationMs = Date.now() - this.startedAtMs
     clearInterval(this.meteringInterval)
     await this.recorder.stop()
-    return this.recorder.uri
+    const { uri } = this.recorder
+    return uri ? { uri, durationMs } : null
   }
 }

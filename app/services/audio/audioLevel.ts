@@ -1,10 +1,10 @@
-const SILENT_DECIBELS = -55
-const LOUD_DECIBELS = -10
+const MIN_DECIBELS = -55
+const MAX_DECIBELS = -10
 const PCM_FULL_SCALE = 32768
 
 /** Maps dBFS onto 0 to 1 over the range of conversational speech. */
 export function convertDecibelsToLevel(decibels: number): number {
-  const level = (decibels - SILENT_DECIBELS) / (LOUD_DECIBELS - SILENT_DECIBELS)
+  const level = (decibels - MIN_DECIBELS) / (MAX_DECIBELS - MIN_DECIBELS)
   return Math.min(1, Math.max(0, level))
 }
 

@@ -1,4 +1,4 @@
-import { File } from "expo-file-system"
+import { Directory, File, Paths } from "expo-file-system"
 
 import type { RecordingFiles } from "./types"
 
@@ -9,6 +9,9 @@ declare global {
   }
 }
 
+/** The cache directories that expo-audio records to, on iOS and on Android. */
+const RECORDING_DIRECTORY_NAMES = ["ExpoAudio", "Audio"]
+
 export const deviceRecordingFiles: RecordingFiles = {
   appendToForm(form, fieldName, uri) {
     form.append(fieldName, { uri, name: "turn.m4a", type: "audio/mp4" })
@@ -17,5 +20,11 @@ export const deviceRecordingFiles: RecordingFiles = {
   deleteFile(uri) {
     const file = new File(uri)
     if (file.exists) file.delete()
+  },
+  deleteAllFiles() {
+    for (const name of RECORDING_DIRECTORY_NAMES) {
+      const directory = new Directory(Paths.cache, name)
+      if (directory.exists) directory.delete()
+    }
   },
 }

@@ -10,17 +10,23 @@ export interface MicrophoneStream {
   stop(): void
 }
 
+export interface Recording {
+  uri: string
+  durationMs: number
+}
+
 /** Capture to a file, used by push-to-talk. */
 export interface Recorder {
   start(): Promise<void>
-  /** Resolves to the URI of the file. */
-  stop(): Promise<string | null>
+  stop(): Promise<Recording | null>
 }
 
-/** Access to the file that a `Recorder` produced. */
+/** Access to the files that a `Recorder` produced. */
 export interface RecordingFiles {
   appendToForm(form: FormData, fieldName: string, uri: string): Promise<void>
   deleteFile(uri: string): void
+  /** Includes the files that remain from an earlier run of the app. */
+  deleteAllFiles(): void
 }
 
 export interface ReplyClip {

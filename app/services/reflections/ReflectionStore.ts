@@ -1,3 +1,5 @@
+import { ObservableState } from "@/utils/ObservableState"
+
 import {
   initialReflectionState,
   reduceReflectionState,
@@ -17,22 +19,15 @@ interface StoredState {
 }
 
 /** Holds the `ReflectionState` in memory, and writes every change to storage at once. */
-export class ReflectionStore {
-  private state = initialReflectionState
+export class ReflectionStore extends ObservableState<ReflectionState> {
   private hasLoadSettled = false
   private loadPromise: Promise<void> | undefined
-  private readonly listeners = new Set<() => void>()
 
-  constructor(private readonly storage: UserStorage) {}
-
-  getState = (): ReflectionState => this.state
+  constructor(private readonly storage: UserStorage) {
+    super(initialReflectionState)
+  }
 
   getHasLoadSettled = (): boolean => this.hasLoadSettled
-
-  subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener)
-    return () => this.listeners.delete(listener)
-  }
 
   /** Reads the stored state once. After a failure, the next call reads again. */
   loadState(): Promise<void> {
@@ -43,27 +38,24 @@ export class ReflectionStore {
   /** Resolves once the change is stored. A stored state that cannot be read is never replaced. */
   async dispatch(action: ReflectionAction): Promise<void> {
     await this.loadState()
-    this.state = reduceReflectionState(this.state, action)
-    const storedState: StoredState = { formatVersion: FORMAT_VERSION, state: this.state }
-    this.notifyListeners()
+    const state = reduceReflectionState(this.getState(), action)
+    const storedState: StoredState = { formatVersion: FORMAT_VERSION, state }
+    this.setState(state)
     await this.storage.setItem(STORAGE_KEY, JSON.stringify(storedState))
   }
 
   private async readState(): Promise<void> {
+    let state = this.getState()
     try {
       const json = await this.storage.getItem(STORAGE_KEY)
-      if (json !== null) this.state = parseStoredState(json)
+      if (json !== null) state = parseStoredState(json)
     } catch (error) {
       this.loadPromise = undefined
       throw error
     } finally {
       this.hasLoadSettled = true
-      this.notifyListeners()
+      this.setState(state)
     }
-  }
-
-  private notifyListeners(): void {
-    this.listeners.forEach((listener) => listener())
   }
 }
 

@@ -3,10 +3,6 @@ import { t } from "i18next"
 /** In code points, which is how the server counts. */
 export const MAX_REFLECTION_LENGTH = 10_000
 
-export function countCodePoints(text: string): number {
-  return Array.from(text).length
-}
-
 /**
  * Returns the text to store when `localBody` was edited from `baseBody` and the server now holds
  * `remoteBody`. If another device changed it meanwhile, the result contains both texts in full.

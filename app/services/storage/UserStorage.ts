@@ -1,5 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage"
 
+import { SerialQueue } from "@/utils/SerialQueue"
+
 /** Android cannot read a row over 2 MB. A UTF-16 code unit takes at most three bytes there. */
 export const MAX_CHUNK_LENGTH = 400_000
 
@@ -11,7 +13,7 @@ const HIGH_SURROGATE_PATTERN = /[\ud800-\udbff]/
  */
 export class UserStorage {
   private readonly keyPrefix: string
-  private lastOperation: Promise<unknown> = Promise.resolve()
+  private readonly queue = new SerialQueue()
   private isCleared = false
 
   constructor(userId: string) {
@@ -19,11 +21,11 @@ export class UserStorage {
   }
 
   getItem(key: string): Promise<string | null> {
-    return this.enqueueOperation(() => this.readValue(key))
+    return this.queue.enqueueTask(() => this.readValue(key))
   }
 
   entries(): Promise<[key: string, value: string][]> {
-    return this.enqueueOperation(async () => {
+    return this.queue.enqueueTask(async () => {
       const countKeyPrefix = this.getCountKey("")
       const countKeys = await listKeys(countKeyPrefix)
       const keys = countKeys.map((countKey) => countKey.slice(countKeyPrefix.length))
@@ -33,7 +35,7 @@ export class UserStorage {
   }
 
   setItem(key: string, value: string): Promise<void> {
-    return this.enqueueOperation(async () => {
+    return this.queue.enqueueTask(async () => {
       if (this.isCleared) return
       const chunks = splitIntoChunks(value)
       const obsoleteKeys = (await this.listChunkKeys(key)).slice(chunks.length)
@@ -46,23 +48,17 @@ export class UserStorage {
   }
 
   removeItem(key: string): Promise<void> {
-    return this.enqueueOperation(async () =>
+    return this.queue.enqueueTask(async () =>
       removeKeys([this.getCountKey(key), ...(await this.listChunkKeys(key))]),
     )
   }
 
   /** Removes every value. Later writes, such as a late response's, are ignored. */
   clear(): Promise<void> {
-    return this.enqueueOperation(async () => {
+    return this.queue.enqueueTask(async () => {
       await removeKeys(await listKeys(this.keyPrefix))
       this.isCleared = true
     })
-  }
-
-  private enqueueOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
-    const result = this.lastOperation.then(operation, operation)
-    this.lastOperation = result
-    return result
   }
 
   private async readValue(key: string): Promise<string | null> {

@@ -37,8 +37,9 @@ export class VideoReplyOutput implements ReplyOutput {
   async playReply(request: PlaybackRequest, signal: AbortSignal): Promise<void> {
     this.hasListeningFailed = false
     const delay = waitForDuration(request.delayMs, signal)
+    const preview = request.delayMs >= EXPRESSION_PREVIEW_MS && this.showListeningFootage()
     this.preloadFootage(request, 0)
-    if (request.delayMs >= EXPRESSION_PREVIEW_MS) await this.showListeningFootage()
+    await preview
 
     for (const clipIndex of request.clips.keys()) {
       if (signal.aborted) return

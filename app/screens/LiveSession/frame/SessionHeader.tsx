@@ -14,8 +14,6 @@ import { SessionProgress } from "./SessionProgress"
 /** Below this width, in points of unscaled text, the End button has its short label. */
 const MIN_WIDTH_FOR_FULL_LABEL = 385
 const MIN_WIDTH_FOR_PORTRAIT = 345
-/** Three columns share one row, so their text grows less than the conversation's does. */
-const LIMITED_SCALING = { maxFontSizeMultiplier: 1.3 }
 
 /** The header of text and voice mode. */
 export function SessionHeader({ hasTimer = true }: { hasTimer?: boolean }) {
@@ -31,16 +29,16 @@ export function SessionHeader({ hasTimer = true }: { hasTimer?: boolean }) {
           <Portrait url={client.portraitUrl} size={40} shape="circle" />
         )}
         <View style={styles.identity}>
-          <Text role="heading" variant="subheading" numberOfLines={1} {...LIMITED_SCALING}>
+          <Text role="heading" variant="subheading" numberOfLines={1}>
             {client.name}
           </Text>
-          <Text variant="small" color="textSecondary" {...LIMITED_SCALING}>
+          <Text variant="small" color="textSecondary">
             {t("common.simulatedClient")}
           </Text>
         </View>
         <View style={styles.usage}>
-          {hasTimer && <ElapsedTime weight="bold" {...LIMITED_SCALING} />}
-          <Text variant="small" color="textSecondary" align="right" {...LIMITED_SCALING}>
+          {hasTimer && <ElapsedTime weight="bold" />}
+          <Text variant="small" color="textSecondary" align="right">
             {t("liveSession.creditsUsed", { count: state.creditsCharged })}
           </Text>
         </View>
@@ -50,7 +48,7 @@ export function SessionHeader({ hasTimer = true }: { hasTimer?: boolean }) {
             style={styles.endButton}
             onPress={requestEnd}
           >
-            <Text weight="medium" color="error" {...LIMITED_SCALING}>
+            <Text weight="medium" color="error">
               {t(
                 width / fontScale >= MIN_WIDTH_FOR_FULL_LABEL
                   ? "liveSession.endSession"

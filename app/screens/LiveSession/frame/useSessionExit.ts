@@ -10,12 +10,14 @@ interface SessionExitOptions {
   connection: SessionConnection
   state: SessionState
   hasDraft: boolean
+  /** The screen stays until the user has dismissed the helplines. */
+  hasSupportNotice: boolean
   requestConfirmation: () => void
 }
 
 /** Routes End and Android's back button through one confirmation, and leaves once it has ended. */
 export function useSessionExit(options: SessionExitOptions) {
-  const { connection, state, hasDraft, requestConfirmation } = options
+  const { connection, state, hasDraft, hasSupportNotice, requestConfirmation } = options
   const navigation = useNavigation<RootScreenProps<"LiveSession">["navigation"]>()
   const queryClient = useQueryClient()
   const [hasUserEnded, setHasUserEnded] = useState(false)
@@ -46,8 +48,8 @@ export function useSessionExit(options: SessionExitOptions) {
   })
 
   useEffect(() => {
-    if (hasUserEnded && hasEnded) leaveScreen()
-  }, [hasUserEnded, hasEnded, leaveScreen])
+    if (hasUserEnded && hasEnded && !hasSupportNotice) leaveScreen()
+  }, [hasUserEnded, hasEnded, hasSupportNotice, leaveScreen])
 
   return { unrequestedEnd: hasUserEnded ? null : state.end, requestEnd, endSession, leaveScreen }
 }

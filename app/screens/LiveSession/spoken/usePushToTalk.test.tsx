@@ -102,3 +102,21 @@ it("pauses the session when the microphone cannot be opened", async () => {
   expect(screen.getByText(/microphone is in use/)).toBeOnTheScreen()
   expect(server.isConnected).toBe(false)
 })
+
+it("records again once the microphone is available", async () => {
+  const { server } = await renderLiveSession("voice")
+  fakeDevice.isMicrophoneAvailable = false
+  await pressControl("Hold to talk")
+  fakeDevice.isMicrophoneAvailable = true
+  await pressControl("Resume")
+  await holdToTalk()
+  expect(server.getReceivedEvents("user_turn")).toHaveLength(1)
+})
+
+it("extends the upload timeout in proportion to the recording", async () => {
+  await renderLiveSession("voice")
+  await pressControl("Hold to talk")
+  await advanceMinutes(1)
+  await pressControl("Tap to send")
+  expect(fakeApi.history.post).toMatchObject([{ timeout: 25_000 }])
+})

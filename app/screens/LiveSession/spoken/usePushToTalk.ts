@@ -2,6 +2,7 @@ import { impactAsync, ImpactFeedbackStyle } from "expo-haptics"
 import { useEffect, useState } from "react"
 
 import type { AudioSession } from "@/services/audio/AudioSession"
+import type { Recording } from "@/services/audio/types"
 import { useServices } from "@/services/ServicesProvider"
 import { isSessionOver } from "@/services/sessionSocket/sessionState"
 
@@ -11,7 +12,7 @@ import { useLiveSession } from "../LiveSessionContext"
 export const MAX_RECORDING_MS = 115_000
 
 interface PushToTalkOptions {
-  onRecorded: (uri: string) => void
+  onRecorded: (recording: Recording) => void
   onMicrophoneError: () => void
 }
 
@@ -33,15 +34,16 @@ export function usePushToTalk(audioSession: AudioSession, options: PushToTalkOpt
   }, [activity, mustStop])
 
   async function startRecording() {
-    const recording = audioSession.startRecording(() => {
+    const nextActivity = audioSession.startRecording(() => {
       setIsMicrophoneOpen(true)
       void impactAsync(ImpactFeedbackStyle.Medium)
     })
-    setActivity(recording)
+    setActivity(nextActivity)
     try {
-      const uri = await recording.result
-      if (uri && isSessionOver(store.getState())) recordingFiles.deleteFile(uri)
-      else if (uri) options.onRecorded(uri)
+      const recording = await nextActivity.result
+      if (!recording) return
+      if (isSessionOver(store.getState())) recordingFiles.deleteFile(recording.uri)
+      else options.onRecorded(recording)
     } catch {
       options.onMicrophoneError()
     } finally {

@@ -2,6 +2,7 @@ import { useEffect } from "react"
 
 import { useTranscribeRecording } from "@/queries/transcription"
 import { ApiError } from "@/services/api/ApiError"
+import type { Recording } from "@/services/audio/types"
 import { useServices } from "@/services/ServicesProvider"
 
 import { useLiveSession } from "../LiveSessionContext"
@@ -16,7 +17,7 @@ export function useRecordingUpload() {
   const {
     mutate,
     reset,
-    variables: latestUri,
+    variables: latestRecording,
     error,
     isPending,
     isSuccess,
@@ -25,20 +26,21 @@ export function useRecordingUpload() {
   const isRejected = error instanceof ApiError && REJECTED_AUDIO_STATUSES.includes(error.status)
   const isFileNeeded = !isSuccess && !isRejected
   useEffect(() => {
-    if (!latestUri) return
-    if (isFileNeeded) return () => recordingFiles.deleteFile(latestUri)
-    recordingFiles.deleteFile(latestUri)
-  }, [isFileNeeded, latestUri, recordingFiles])
+    if (!latestRecording) return
+    if (isFileNeeded) return () => recordingFiles.deleteFile(latestRecording.uri)
+    recordingFiles.deleteFile(latestRecording.uri)
+  }, [isFileNeeded, latestRecording, recordingFiles])
 
-  function uploadRecording(uri: string) {
-    mutate(uri, { onSuccess: ({ text }) => turnSender.sendText(text) })
+  function uploadRecording(recording: Recording) {
+    mutate(recording, { onSuccess: ({ text }) => turnSender.sendText(text) })
   }
 
   return {
     isUploading: isPending,
     error,
     uploadRecording,
-    retryUpload: error && isFileNeeded && latestUri ? () => uploadRecording(latestUri) : null,
+    retryUpload:
+      error && isFileNeeded && latestRecording ? () => uploadRecording(latestRecording) : null,
     dismissError: reset,
   }
 }

@@ -8,13 +8,13 @@ import { Icon } from "@/components/Icon"
 import { Text } from "@/components/Text"
 import { createThemedStyles, radius } from "@/theme"
 
-const WINDOW_HEIGHT_SHARE = 0.145
+const WINDOW_HEIGHT_RATIO = 0.145
 
 /** The user's own picture, which is neither recorded nor sent. */
 export function CameraPreview() {
   const { t } = useTranslation()
   const styles = useStyles()
-  const height = useWindowDimensions().height * WINDOW_HEIGHT_SHARE
+  const height = useWindowDimensions().height * WINDOW_HEIGHT_RATIO
   const [hasFailed, setHasFailed] = useState(false)
   const label = t(
     hasFailed ? "liveSession.video.cameraUnavailable" : "liveSession.video.cameraPreview",

@@ -4,7 +4,7 @@ import type { SharedValue } from "react-native-reanimated"
 
 import { ReportButton } from "@/components/ReportButton"
 import { Text } from "@/components/Text"
-import { createThemedStyles, radius, sizes, spacing, typography } from "@/theme"
+import { createThemedStyles, LIMITED_FONT_SCALE, radius, sizes, spacing, typography } from "@/theme"
 
 import { getCueText } from "../frame/clientTurnText"
 import { useLiveSession } from "../LiveSessionContext"
@@ -14,7 +14,7 @@ import type { SpokenConversationProps } from "../spoken/useSpokenConversation"
 import { Waveform } from "../spoken/Waveform"
 
 /** Longer captions scroll rather than cover the client's face. */
-const MAX_WINDOW_SHARE = 0.14
+const MAX_HEIGHT_RATIO = 0.14
 
 interface VideoCaptionsProps extends SpokenConversationProps {
   level: SharedValue<number>
@@ -32,7 +32,7 @@ export function VideoCaptions({
 }: VideoCaptionsProps) {
   const { t } = useTranslation()
   const styles = useStyles()
-  const maxHeight = useWindowDimensions().height * MAX_WINDOW_SHARE
+  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO
   const { client, reportReply } = useLiveSession()
   const { statusText, userCaption, clientTurn, isFirstTurn, isReplyFinished } =
     useCaptions(conversation)
@@ -51,7 +51,13 @@ export function VideoCaptions({
   return (
     <View style={styles.root}>
       <View style={styles.statusRow}>
-        <Text variant="small" weight="semibold" color="onOverlay" style={styles.status}>
+        <Text
+          variant="small"
+          weight="semibold"
+          color="onOverlay"
+          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+          style={styles.status}
+        >
           {isUserTurn && !conversation.isOpenMic ? `${statusText} · ${talkLabel}` : statusText}
         </Text>
         {conversation.isMicrophoneOpen && (

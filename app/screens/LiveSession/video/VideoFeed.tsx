@@ -36,10 +36,10 @@ export function VideoFeed({ layers }: { layers: readonly StackedLayer[] }) {
   )
 }
 
-function FeedLayer({ layer, zIndex }: StackedLayer) {
-  const fadeStyle = useAnimatedStyle(() => ({ opacity: withTiming(zIndex > 0 ? 1 : 0, CROSSFADE) }))
+function FeedLayer({ layer, isShown }: StackedLayer) {
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: withTiming(isShown ? 1 : 0, CROSSFADE) }))
   return (
-    <Animated.View style={[StyleSheet.absoluteFill, { zIndex }, fadeStyle]}>
+    <Animated.View style={[StyleSheet.absoluteFill, fadeStyle]}>
       <VideoView
         player={layer.player}
         contentFit="cover"

@@ -2,12 +2,16 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 
 import { Text } from "@/components/Text"
-import { createThemedStyles, radius, spacing } from "@/theme"
+import { createThemedStyles, LIMITED_FONT_SCALE, radius, spacing } from "@/theme"
 
 import { ElapsedTime } from "../frame/ElapsedTime"
 import { useLiveSession } from "../LiveSessionContext"
 
-const LABEL_PROPS = { variant: "small", color: "onOverlay", maxFontSizeMultiplier: 1.4 } as const
+const LABEL_PROPS = {
+  variant: "small",
+  color: "onOverlay",
+  maxFontSizeMultiplier: LIMITED_FONT_SCALE,
+} as const
 
 export function VideoHeader() {
   const { t } = useTranslation()
@@ -47,11 +51,11 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: "space-between",
     gap: spacing.xxs,
   },
-  timer: { minWidth: 36 },
+  timer: { minWidth: 36, textAlign: "center" },
   pill: {
     flexDirection: "row",
     gap: spacing.xxs,
-    paddingHorizontal: 10,
+    paddingHorizontal: spacing.xs,
     paddingVertical: 7,
     borderRadius: radius.md,
     backgroundColor: colors.overlay,

@@ -117,6 +117,13 @@ describe("the feed", () => {
     expect(fakeDevice.playingFiles).toEqual(["listening-withdrawn.mp4"])
   })
 
+  it("stacks the layers in playing order", async () => {
+    await renderVideo({ replies: [{ text: "Fine.", emotion: "withdrawn", pauseMs: 4000 }] })
+    await holdToTalk()
+    const fileNames = screen.getAllByTestId(/mp4$/).map((view) => view.props.testID)
+    expect(fileNames).toEqual(["listening-neutral.mp4", "listening-withdrawn.mp4", "reply-1-0.mp4"])
+  })
+
   it("speaks the rest of a reply over the portrait when a clip fails", async () => {
     fakeDevice.failingFiles = /reply-1-1\.mp4/
     await renderVideo()

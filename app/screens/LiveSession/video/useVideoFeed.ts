@@ -13,7 +13,7 @@ export function useVideoFeed(audioOutput: ReplyOutput) {
   const resolveUrl = useResolveUrl()
   const [stack] = useState(() => new VideoLayerStack())
   const output = useMemo(() => new VideoReplyOutput(stack, audioOutput), [stack, audioOutput])
-  const layers = useSyncExternalStore(stack.subscribe, stack.getSnapshot)
+  const layers = useSyncExternalStore(stack.subscribe, stack.getState)
 
   // No footage is started in the background.
   const url = listeningVideoUrl && status !== "paused" ? resolveUrl(listeningVideoUrl) : null

@@ -5,7 +5,7 @@ import { Card } from "@/components/Card"
 import { Divider } from "@/components/Divider"
 import { ReportButton } from "@/components/ReportButton"
 import { Text } from "@/components/Text"
-import { spacing } from "@/theme"
+import { LIMITED_FONT_SCALE, spacing } from "@/theme"
 
 import { getCueText } from "../frame/clientTurnText"
 import { useLiveSession } from "../LiveSessionContext"
@@ -13,7 +13,8 @@ import { EndOfTurnPicker } from "../spoken/EndOfTurnPicker"
 import { useCaptions } from "../spoken/useCaptions"
 import type { SpokenConversationProps } from "../spoken/useSpokenConversation"
 
-const MAX_WINDOW_SHARE = 0.42
+const MAX_HEIGHT_RATIO = 0.42
+const LABEL_PROPS = { variant: "small", maxFontSizeMultiplier: LIMITED_FONT_SCALE } as const
 
 interface CaptionCardProps extends SpokenConversationProps {
   /** Holds a typical exchange, so that the layout moves only for a long one. */
@@ -22,7 +23,7 @@ interface CaptionCardProps extends SpokenConversationProps {
 
 export function CaptionCard({ conversation, minHeight }: CaptionCardProps) {
   const { t } = useTranslation()
-  const maxHeight = useWindowDimensions().height * MAX_WINDOW_SHARE
+  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO
   const { client, reportReply } = useLiveSession()
   const { statusText, userCaption, clientTurn, isFirstTurn, isReplyFinished } =
     useCaptions(conversation)
@@ -32,13 +33,13 @@ export function CaptionCard({ conversation, minHeight }: CaptionCardProps) {
   return (
     <Card style={[styles.root, { maxHeight }]}>
       <ScrollView key={clientTurn?.id} contentContainerStyle={[styles.content, { minHeight }]}>
-        <Text variant="small" color="textSecondary" numberOfLines={clientTurn ? 2 : undefined}>
+        <Text {...LABEL_PROPS} color="textSecondary" numberOfLines={clientTurn ? 2 : undefined}>
           {userCaption ?? t("liveSession.rolePlay", { name: client.name })}
         </Text>
         <Divider />
         <View>
           <View style={styles.statusRow}>
-            <Text variant="small" weight="semibold" color="accent" style={styles.status}>
+            <Text {...LABEL_PROPS} weight="semibold" color="accent" style={styles.status}>
               {isReplyFinished
                 ? t("liveSession.spoken.afterReply", { status: statusText, name: client.name })
                 : statusText}
@@ -48,7 +49,7 @@ export function CaptionCard({ conversation, minHeight }: CaptionCardProps) {
             )}
           </View>
           {!!cueText && (
-            <Text variant="small" color="textSecondary">
+            <Text {...LABEL_PROPS} color="textSecondary">
               {cueText}
             </Text>
           )}

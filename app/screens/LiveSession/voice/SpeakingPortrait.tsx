@@ -1,8 +1,10 @@
 import { useState } from "react"
 import { View } from "react-native"
 import Animated, {
+  interpolate,
   type SharedValue,
   useAnimatedStyle,
+  useDerivedValue,
   useReducedMotion,
   withTiming,
 } from "react-native-reanimated"
@@ -15,8 +17,8 @@ import { useLiveSession } from "../LiveSessionContext"
 const MAX_PORTRAIT_SIZE = 190
 const MIN_PORTRAIT_SIZE = 36
 const RINGS = [
-  { restingScale: 1.22, loudScale: 1.36, opacity: 0.07 },
-  { restingScale: 1.1, loudScale: 1.19, opacity: 0.14 },
+  { minScale: 1.22, maxScale: 1.36, opacity: 0.07 },
+  { minScale: 1.1, maxScale: 1.19, opacity: 0.14 },
 ] as const
 
 interface SpeakingPortraitProps {
@@ -29,7 +31,7 @@ export function SpeakingPortrait(props: SpeakingPortraitProps) {
   const styles = useStyles()
   const { client } = useLiveSession()
   const [availableHeight, setAvailableHeight] = useState(0)
-  const size = Math.min(MAX_PORTRAIT_SIZE, Math.floor(availableHeight / RINGS[0].loudScale))
+  const size = Math.min(MAX_PORTRAIT_SIZE, Math.floor(availableHeight / RINGS[0].maxScale))
 
   return (
     <View
@@ -39,7 +41,7 @@ export function SpeakingPortrait(props: SpeakingPortraitProps) {
       {size >= MIN_PORTRAIT_SIZE && (
         <View style={styles.portrait}>
           {RINGS.map((ring) => (
-            <Ring key={ring.restingScale} {...ring} {...props} />
+            <Ring key={ring.minScale} {...ring} {...props} />
           ))}
           <Portrait url={client.portraitUrl} size={size} shape="circle" />
         </View>
@@ -49,14 +51,16 @@ export function SpeakingPortrait(props: SpeakingPortraitProps) {
 }
 
 function Ring(props: SpeakingPortraitProps & (typeof RINGS)[number]) {
-  const { level, isSpeaking, restingScale, loudScale, opacity } = props
+  const { level, isSpeaking, minScale, maxScale, opacity } = props
   const styles = useStyles()
   const isMotionReduced = useReducedMotion()
   const isMoving = isSpeaking && !isMotionReduced
-  const scaleStyle = useAnimatedStyle(() => {
-    const scale = restingScale + (loudScale - restingScale) * (isMoving ? level.get() : 0)
-    return { transform: [{ scale: withTiming(scale, { duration: 140 }) }] }
-  })
+  const smoothedLevel = useDerivedValue(() =>
+    withTiming(isMoving ? level.get() : 0, { duration: 140 }),
+  )
+  const scaleStyle = useAnimatedStyle(() => ({
+    transform: [{ scale: interpolate(smoothedLevel.get(), [0, 1], [minScale, maxScale], "clamp") }],
+  }))
   return <Animated.View style={[styles.ring, { opacity }, scaleStyle]} />
 }
 

@@ -7,6 +7,7 @@ import { StyleSheet, View } from "react-native"
 
 import { IconButton } from "@/components/IconButton"
 import { Text } from "@/components/Text"
+import { LIMITED_FONT_SCALE } from "@/theme"
 
 import type { SpokenConversationProps } from "../spoken/useSpokenConversation"
 import { useTalkControl } from "../spoken/useTalkControl"
@@ -62,7 +63,7 @@ function LabelledButton({ isEmphasised = false, ...buttonProps }: LabelledButton
         weight={isEmphasised ? "bold" : "regular"}
         color={isEmphasised ? "text" : "textSecondary"}
         align="center"
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
       >
         {buttonProps.label}
       </Text>

@@ -1,9 +1,11 @@
 import { screen } from "@testing-library/react-native"
 import { AccessibilityInfo } from "react-native"
 
+import { AUDIO_STALL_TIMEOUT_MS } from "@/services/audio/AudioReplyOutput"
 import { buildUser } from "@test/builders"
 import { fakeApi, getRequestBodies } from "@test/fakeApi"
 import { CLIP_DURATION_MS, fakeDevice } from "@test/liveSession/fakeDevice"
+import { interruptPlayback } from "@test/liveSession/fakeExpoAudio"
 import {
   holdToTalk,
   pressControl,
@@ -104,6 +106,21 @@ describe("playback", () => {
     await setAppState("active")
     await advanceTime(500)
     expect(fakeDevice.heardFiles).toEqual(["reply-0-0.wav", "reply-0-0.wav"])
+  })
+
+  it("keeps an abandoned clip silent when the system resumes it", async () => {
+    await renderDuringReply()
+    const endInterruption = interruptPlayback()
+    await advanceTime(AUDIO_STALL_TIMEOUT_MS)
+    endInterruption()
+    expect(fakeDevice.heardFiles).toEqual(["reply-0-0.wav"])
+  })
+
+  it("plays replies on a phone that cannot sample its audio output", async () => {
+    jest.spyOn(console, "warn").mockImplementationOnce(() => undefined)
+    fakeDevice.isSamplingAvailable = false
+    await renderDuringReply()
+    expect(fakeDevice.heardFiles).toEqual(["reply-0-0.wav"])
   })
 })
 
