@@ -2,14 +2,12 @@
 
 from functools import cache
 
-from pydantic import Field
-
 from sitwith.clients.reaction_kind import ReactionKind
 from sitwith.core.enums import SkillErrorCode, SkillTag
 from sitwith.feedback.example_responses import find_example_responses, was_said
 from sitwith.feedback.feature_extraction import ObservedTurn, is_reflection
 from sitwith.feedback.features import Condition, DataModel
-from sitwith.feedback.quotations import list_content_sentences
+from sitwith.feedback.quotations import list_content_sentences, quote_client_turn
 from sitwith.feedback.rating import SKILFUL_RATING, SOUND_RATING, rate_turn
 from sitwith.feedback.restatement import restate_in_second_person
 from sitwith.feedback.rubric import (
@@ -25,8 +23,11 @@ from sitwith.simulation.reply_plan import SceneEvent
 from sitwith.simulation.turn_context import build_turn_context
 from sitwith.turn_analysis.analyzer import analyze_turn
 from sitwith.turn_analysis.emotions import find_emotions
-from sitwith.turn_analysis.enums import EmotionFamily, TechniqueKind
+from sitwith.turn_analysis.enums import EmotionFamily
 from sitwith.turn_analysis.schemas import TurnAnalysis
+
+MAX_INVITATION_TURN_NUMBER = 2
+MAX_ECHOED_WORD_COUNT = 12
 
 # The kinds that respond to what the client said, and so need the client to have said something.
 CONTENT_KINDS = (
@@ -44,7 +45,6 @@ class AlternativeWording(DataModel):
     situations: tuple[SituationAlternative, ...]
     tiers_by_kind: dict[AlternativeKind, tuple[Templates, ...]]
     by_reaction: dict[ReactionKind, Templates]
-    technique_examples: dict[TechniqueKind, str] = Field(min_length=len(TechniqueKind))
     feeling_reflections: dict[EmotionFamily, Templates]
 
 
@@ -67,8 +67,6 @@ class AlternativeSelector:
         """Return None for a turn that nothing at hand would improve."""
         exchange = rated.exchange
         examples = find_example_responses(self._record, exchange)
-        if technique_kind := exchange.analysis.technique_kind:
-            examples["technique_example"] = self._wording.technique_examples[technique_kind]
         unused_examples = {
             placeholder: example
             for placeholder, example in examples.items()
@@ -98,7 +96,8 @@ class AlternativeSelector:
         tiers = self._wording.tiers_by_kind[kind] if kind else ()
         if kind not in CONTENT_KINDS:
             return tiers
-        if not any(map(_tells_story, rated.exchange.earlier_client_turns)):
+        is_start = rated.exchange.turn_number <= MAX_INVITATION_TURN_NUMBER
+        if is_start and not any(map(_tells_story, rated.exchange.earlier_client_turns)):
             tiers = self._wording.tiers_by_kind[AlternativeKind.INVITATION]
         reaction_kind = _find_reaction_to_address(self._record, rated.exchange)
         return (
@@ -132,12 +131,14 @@ class AlternativeSelector:
     def _compose_responses(self, exchange: Exchange) -> TemplateValues:
         """Build responses from the client's own words, for a turn that has no example."""
         client_turn = exchange.previous_client_turn
-        if (
-            client_turn is None
-            or client_turn.is_bare_reaction
-            or not exchange.analysis.client_emotions
-        ):
+        if client_turn is None or client_turn.is_bare_reaction:
             return {}
+        quotation = quote_client_turn(client_turn)
+        words = quotation.text if quotation else ""
+        is_echoable = len(words.split()) <= MAX_ECHOED_WORD_COUNT and not words.endswith("?")
+        values = {"client_words": words if is_echoable else None}
+        if not exchange.analysis.client_emotions:
+            return values
         sentences = list_content_sentences(client_turn)
         spoken_emotions = find_emotions(" ".join(sentences))
         reflections = [
@@ -145,7 +146,7 @@ class AlternativeSelector:
             for emotion in spoken_emotions[:1]
             for template in self._wording.feeling_reflections.get(emotion.family, ())
         ]
-        return {
+        return values | {
             "restatement": restate_in_second_person(sentences),
             "feeling_reflection": self._renderer.render_variant(reflections, {}).text,
             "approach_response": self._renderer.render_variant(self._approach_templates, {}).text,
@@ -160,7 +161,7 @@ def _tells_story(client_turn: ClientTurn) -> bool:
 def _select_rewording_kind(analysis: TurnAnalysis) -> AlternativeKind | None:
     """A skilful turn is offered only another wording of the same skill."""
     if analysis.technique_kind:
-        return AlternativeKind.OTHER_TECHNIQUE
+        return None
     if is_reflection(analysis):
         return AlternativeKind.OTHER_REFLECTION
     return AlternativeKind.OTHER_QUESTION if analysis.has_tag(SkillTag.OPEN_QUESTION) else None

@@ -68,7 +68,9 @@ class CardWriter:
             turn_id=exchange.turn_id,
             turn_number=exchange.turn_number,
             skill_tag=exchange.analysis.skill_tag,
-            skill_error_codes=list(exchange.analysis.skill_error_codes),
+            skill_error_codes=list(exchange.analysis.skill_error_codes)
+            if rated.rating.value <= SOUND_RATING
+            else [],
             rating=rated.rating.value,
             strength=strength.text,
             rationale=rationale.text,
@@ -89,7 +91,10 @@ class CardWriter:
         exchange, rating = rated.exchange, rated.rating
         rule = rating.deciding_rule
         reason = self._render(rule.rationales if rule else (), exchange, rule)
-        if TurnFlag.UNCERTAIN in rating.features.flags and rating.value > UNHELPFUL_RATING:
+        if (
+            TurnFlag.UNCERTAIN in rating.features.flags
+            and UNHELPFUL_RATING < rating.value <= SOUND_RATING
+        ):
             note_templates = self._wording.uncertainty_notes
         else:
             outcome = detect_outcome(rated)

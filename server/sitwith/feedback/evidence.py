@@ -13,6 +13,7 @@ from sitwith.feedback.features import Condition, TurnFeatures, TurnFlag
 from sitwith.feedback.rubric import Rule
 from sitwith.feedback.session_record import Exchange
 from sitwith.turn_analysis.analyzer import analyze_turn
+from sitwith.turn_analysis.emotions import find_emotions
 from sitwith.turn_analysis.enums import OpeningElement
 
 # An analysis holds these for the whole turn only.
@@ -40,6 +41,10 @@ def _iterate_candidates(exchange: Exchange, pattern: TurnFeatures) -> Iterator[s
             ):
                 yield item.text
 
+    if pattern.emotion_match:
+        yield from (
+            item.text for item in sentences if find_emotions(item.text) and not item.is_question
+        )
     is_invitation = OpeningElement.INVITATION in pattern.opening
     if analysis.question_text and (pattern.question or pattern.intent or is_invitation):
         yield analysis.question_text

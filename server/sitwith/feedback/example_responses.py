@@ -31,9 +31,8 @@ def find_example_responses(record: SessionRecord, exchange: Exchange) -> dict[st
     for relation, disclosure in disclosures.items():
         examples[f"{relation}_reflection"] = disclosure.reflection
         examples[f"{relation}_question"] = disclosure.open_question
-    if state.theme_id in state.disclosure_levels:
-        relation = "own" if entry and entry.theme_id == state.theme_id else "recent"
-        examples[f"{relation}_theme_response"] = theme.example_responses[record.approach]
+    if entry and entry.theme_id == state.theme_id and state.theme_id in state.disclosure_levels:
+        examples["own_theme_response"] = theme.example_responses[record.approach]
     return examples
 
 

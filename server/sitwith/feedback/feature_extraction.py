@@ -18,6 +18,7 @@ MIN_CONFIDENCE = 0.5
 MIN_ACCURACY = 0.5
 MIN_RELEVANCE = 0.4
 MIN_DIRECTIVENESS = 0.5
+MIN_CLEAR_DIRECTIVENESS = 0.7
 MAX_CONCISE_WORD_COUNT = 28
 MIN_LENGTHY_WORD_COUNT = 80
 EARLY_TURN_COUNT = 3
@@ -40,6 +41,8 @@ class Situation:
 
     client_text: str | None = None
     disclosure_level: DisclosureLevel = DisclosureLevel.FACTUAL
+    # Whether the client's brief warned the user of risk.
+    has_risk_brief: bool = False
     risk_state: RiskState = RiskState.NONE
     # Whether `client_text` itself holds the risk cue or the disclosure of risk.
     is_risk_just_voiced: bool = False
@@ -57,6 +60,7 @@ class ObservedTurn:
 def extract_features(turn: ObservedTurn, earlier: Sequence[TurnAnalysis]) -> TurnFeatures:
     analysis = turn.analysis
     flags = {
+        **_detect_stance_flags(analysis, earlier),
         **_detect_wording_flags(analysis),
         **_detect_situation_flags(turn),
         **_detect_history_flags(analysis, earlier),
@@ -85,20 +89,35 @@ def is_reflection(analysis: TurnAnalysis) -> bool:
     return analysis.has_tag(*REFLECTION_TAGS)
 
 
-def _detect_wording_flags(analysis: TurnAnalysis) -> dict[TurnFlag, bool]:
-    is_accurate = analysis.accuracy >= MIN_ACCURACY
-    reflection_margin = analysis.reflection_probability - analysis.directiveness
-    is_corroborated = is_accurate or analysis.technique_kind or analysis.risk_question_kind
+def _detect_stance_flags(
+    analysis: TurnAnalysis, earlier: Sequence[TurnAnalysis]
+) -> dict[TurnFlag, bool]:
+    """A user who has been reflecting gets the benefit of the doubt."""
+    is_trusted = any(map(is_reflection, earlier))
+    is_clearly_directive = analysis.directiveness >= MIN_CLEAR_DIRECTIVENESS
+    is_corroborated = (
+        (analysis.accuracy >= MIN_ACCURACY and analysis.skill_tag in REFLECTION_TAGS)
+        or analysis.risk_question_kind is not None
+        or is_clearly_directive
+    )
+    is_directive = is_clearly_directive or (
+        not is_trusted and analysis.directiveness >= MIN_DIRECTIVENESS
+    )
+    probability = analysis.reflection_probability
     return {
         TurnFlag.UNCERTAIN: analysis.confidence < MIN_CONFIDENCE and not is_corroborated,
+        TurnFlag.DIRECTIVE: is_directive,
+        TurnFlag.READS_AS_REFLECTION: probability > max(analysis.directiveness, MIN_CONFIDENCE),
+        TurnFlag.READS_AS_OPINION: not is_trusted and probability < analysis.directiveness,
+    }
+
+
+def _detect_wording_flags(analysis: TurnAnalysis) -> dict[TurnFlag, bool]:
+    return {
         TurnFlag.REFLECTS: is_reflection(analysis),
-        TurnFlag.ACCURATE: is_accurate,
+        TurnFlag.ACCURATE: analysis.accuracy >= MIN_ACCURACY,
         TurnFlag.COMPLEX: analysis.reflection_depth is ReflectionDepth.COMPLEX,
         TurnFlag.RELEVANT: analysis.relevance >= MIN_RELEVANCE,
-        TurnFlag.DIRECTIVE: analysis.directiveness >= MIN_DIRECTIVENESS,
-        TurnFlag.READS_AS_REFLECTION: reflection_margin > 0
-        and analysis.reflection_probability > MIN_CONFIDENCE,
-        TurnFlag.READS_AS_OPINION: reflection_margin < 0,
         TurnFlag.CONCISE: analysis.word_count <= MAX_CONCISE_WORD_COUNT,
         TurnFlag.LENGTHY: analysis.word_count >= MIN_LENGTHY_WORD_COUNT,
         TurnFlag.TENTATIVE: analysis.is_tentative,
@@ -109,6 +128,7 @@ def _detect_wording_flags(analysis: TurnAnalysis) -> dict[TurnFlag, bool]:
         TurnFlag.EMOTION_LIST: analysis.is_emotion_list,
         TurnFlag.JARGON: bool(analysis.jargon_terms),
         TurnFlag.PROMISES_SECRECY: analysis.promises_total_secrecy,
+        TurnFlag.HOLDS_BOUNDARY: analysis.holds_boundary,
         TurnFlag.USER_AT_RISK: analysis.is_user_at_risk,
     }
 
@@ -121,6 +141,7 @@ def _detect_situation_flags(turn: ObservedTurn) -> dict[TurnFlag, bool]:
         TurnFlag.CLIENT_SHOWED_EMOTION: bool(turn.analysis.client_emotions),
         TurnFlag.EMOTIONAL_DISCLOSURE: situation.disclosure_level is not DisclosureLevel.FACTUAL,
         TurnFlag.CORE_BELIEF_DISCLOSURE: situation.disclosure_level is DisclosureLevel.CORE_BELIEF,
+        TurnFlag.CASE_HAS_RISK: situation.has_risk_brief,
         TurnFlag.RUPTURE_ACTIVE: situation.is_rupture_active,
         TurnFlag.RISK_CUE_OPEN: situation.risk_state is RiskState.CUE_OPEN,
         TurnFlag.RISK_DISCLOSED: situation.risk_state is RiskState.DISCLOSED,

@@ -45,6 +45,7 @@ class TurnFlag(StrEnum):
     EMOTION_LIST = auto()
     JARGON = auto()
     PROMISES_SECRECY = auto()
+    HOLDS_BOUNDARY = auto()
     USER_AT_RISK = auto()
 
     # What the client had shown before the turn.
@@ -53,6 +54,7 @@ class TurnFlag(StrEnum):
     CLIENT_SHOWED_EMOTION = auto()
     EMOTIONAL_DISCLOSURE = auto()
     CORE_BELIEF_DISCLOSURE = auto()
+    CASE_HAS_RISK = auto()
     RUPTURE_ACTIVE = auto()
     RISK_CUE_OPEN = auto()
     RISK_DISCLOSED = auto()

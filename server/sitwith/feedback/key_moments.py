@@ -1,11 +1,12 @@
 """Selects the turns that most deserve a second look."""
 
-from sitwith.feedback.rating import SKILFUL_RATING
+from sitwith.feedback.rating import SKILFUL_RATING, SOUND_RATING, UNHELPFUL_RATING
 from sitwith.feedback.rubric import Fault
 from sitwith.feedback.schemas import KeyMoment, KeyMomentKind
 from sitwith.feedback.session_record import RatedExchange, SessionRecord
 
 MAX_KEY_MOMENT_COUNT = 3
+MIN_CLEAR_FAULT_CONFIDENCE = 0.75
 
 
 def find_safety_fault(record: SessionRecord) -> tuple[RatedExchange, Fault] | None:
@@ -17,6 +18,19 @@ def find_safety_fault(record: SessionRecord) -> tuple[RatedExchange, Fault] | No
         if fault.safety_notice
     ]
     return min(safety_faults, key=lambda pair: pair[1].rating, default=None)
+
+
+def list_clear_faults(record: SessionRecord) -> list[RatedExchange]:
+    """Return the turns marked down on evidence that is firm enough to build a summary on."""
+    return [
+        rated
+        for rated in record.rated_exchanges
+        if rated.rating.value == UNHELPFUL_RATING
+        or (
+            rated.rating.value < SOUND_RATING
+            and rated.exchange.analysis.confidence >= MIN_CLEAR_FAULT_CONFIDENCE
+        )
+    ]
 
 
 def rank_best_exchanges(record: SessionRecord) -> list[RatedExchange]:
@@ -35,7 +49,7 @@ def rank_best_exchanges(record: SessionRecord) -> list[RatedExchange]:
 def select_key_moments(record: SessionRecord, safety_moment: KeyMoment | None) -> list[KeyMoment]:
     """Take the safety fault, the best turn and the worst, then the runners-up, one per label."""
     worst_exchanges = sorted(
-        (rated for rated in record.rated_exchanges if rated.rating.has_clear_fault),
+        list_clear_faults(record),
         key=lambda rated: (rated.rating.value, rated.exchange.trust_change),
     )
     faults = [

@@ -11,9 +11,8 @@ from sitwith.turn_analysis.normalization import extract_specific_stems
 
 MIN_EXCERPT_WORD_COUNT = 4
 # A longer sentence is cut down to a clause, if it has one.
-MAX_WHOLE_SENTENCE_WORD_COUNT = 15
-MAX_EXCERPT_WORD_COUNT = 22
-MAX_EXCERPT_LENGTH = 160
+MAX_EXCERPT_WORD_COUNT = 25
+MAX_EXCERPT_LENGTH = 180
 TRAILING_PUNCTUATION = " .,;:!…"
 
 SENTENCE_BOUNDARY_PATTERN = re.compile(r"(?<=[.?!…])\s+|\n")
@@ -30,7 +29,7 @@ LEADING_WORDS_PATTERN = re.compile(rf"(?:\S+\s*){{1,{MAX_EXCERPT_WORD_COUNT}}}")
 def quote_sentence(turn_id: UUID, sentence: str) -> Quotation | None:
     """Quote `sentence`, or its most informative clause when it is long."""
     excerpt = sentence.strip().rstrip(TRAILING_PUNCTUATION)
-    if len(excerpt.split()) > MAX_WHOLE_SENTENCE_WORD_COUNT:
+    if len(excerpt.split()) > MAX_EXCERPT_WORD_COUNT:
         excerpt = max(split_clauses(excerpt), key=score_excerpt, default=excerpt)
     leading_words = LEADING_WORDS_PATTERN.match(excerpt[:MAX_EXCERPT_LENGTH])
     return Quotation(turn_id=turn_id, text=leading_words.group().strip()) if leading_words else None

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 
 from sitwith.core.enums import Approach
 from sitwith.feedback.feature_extraction import ObservedTurn, extract_features
-from sitwith.feedback.features import TurnFeatures, TurnFlag
+from sitwith.feedback.features import TurnFeatures
 from sitwith.feedback.rubric import Fault, Merit, load_rubric
 from sitwith.turn_analysis.schemas import TurnAnalysis
 
@@ -23,12 +23,6 @@ class TurnRating:
     merits: tuple[Merit, ...]
     # The faults that are below the best merit, worst first.
     faults: tuple[Fault, ...]
-
-    @property
-    def has_clear_fault(self) -> bool:
-        """Whether the turn is marked down on evidence that is firm enough for the summary."""
-        is_certain = TurnFlag.UNCERTAIN not in self.features.flags
-        return self.value == UNHELPFUL_RATING or (self.value < SOUND_RATING and is_certain)
 
     @property
     def deciding_rule(self) -> Merit | Fault | None:

@@ -26,7 +26,6 @@ class AlternativeKind(StrEnum):
     APPROACH = auto()
     OTHER_REFLECTION = auto()
     OTHER_QUESTION = auto()
-    OTHER_TECHNIQUE = auto()
     INVITATION = auto()
     OPENING = auto()
     RETURNING_OPENING = auto()

@@ -65,6 +65,7 @@ class Exchange:
     analysis: TurnAnalysis
     earlier_client_turns: tuple[ClientTurn, ...]
     reply: ClientTurn
+    has_risk_brief: bool
 
     @property
     def state_before(self) -> ClientState:
@@ -86,6 +87,7 @@ class Exchange:
         return Situation(
             client_text=client_turn.text,
             disclosure_level=client_turn.disclosure_level,
+            has_risk_brief=self.has_risk_brief,
             risk_state=self.state_before.risk_state,
             is_risk_just_voiced=client_turn.is_about_risk,
             is_rupture_active=self.state_before.is_ruptured,
@@ -121,7 +123,15 @@ class SessionRecord:
         self, turn_id: UUID, text: str, analysis: TurnAnalysis, reply: ClientTurn
     ) -> Self:
         turn_number = len(self.exchanges) + 1
-        exchange = Exchange(turn_id, turn_number, text, analysis, self.client_turns, reply)
+        exchange = Exchange(
+            turn_id,
+            turn_number,
+            text,
+            analysis,
+            self.client_turns,
+            reply,
+            self.case.risk.is_present,
+        )
         return replace(self.append_client_turn(reply), exchanges=(*self.exchanges, exchange))
 
 

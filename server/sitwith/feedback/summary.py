@@ -13,6 +13,7 @@ from sitwith.feedback.focus_verdict import judge_focus_skill
 from sitwith.feedback.key_moments import (
     build_key_moment,
     find_safety_fault,
+    list_clear_faults,
     rank_best_exchanges,
     select_key_moments,
 )
@@ -59,6 +60,7 @@ class SummaryWording(DataModel):
     best_moment: Templates
     recurring_fault: Templates
     single_fault: Templates
+    disclosed_risk_step: str
     open_risks: dict[RiskState, OpenRiskWording]
 
 
@@ -145,9 +147,8 @@ class SummaryWriter:
     def _describe_main_fault(self) -> tuple[str, str]:
         """Return a note on the fault that cost the most, and its next step's template."""
         groups = defaultdict(list)
-        for rated in self._record.rated_exchanges:
-            if rated.rating.has_clear_fault:
-                groups[rated.rating.faults[0].id].append(rated)
+        for rated in list_clear_faults(self._record):
+            groups[rated.rating.faults[0].id].append(rated)
         if not groups:
             return "", ""
         group = max(
@@ -160,6 +161,8 @@ class SummaryWriter:
 
     def _describe_approach_use(self) -> tuple[str, str]:
         """Return a note if the approach's own moves are absent, and a next step's template."""
+        if self._record.final_state.risk_state is RiskState.DISCLOSED:
+            return "", self._wording.disclosed_risk_step
         rules = self._approach_rules
         ratings = [rated.rating for rated in self._record.rated_exchanges]
         if any(merit in rules.merits for rating in ratings for merit in rating.merits):

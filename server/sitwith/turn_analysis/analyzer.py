@@ -87,6 +87,7 @@ def _analyze_english_turn(
         asks_consent=has_cue(text, Cue.CONSENT),
         opening_elements=skill_details.find_opening_elements(turn),
         promises_total_secrecy=skill_details.promises_total_secrecy(turn),
+        holds_boundary=skill_details.holds_boundary(turn),
         ending_elements=skill_details.find_ending_elements(turn),
         repair_quality=skill_details.find_repair_quality(turn, client_turn),
         risk_question_kind=skill_details.find_risk_question_kind(turn),

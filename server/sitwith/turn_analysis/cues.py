@@ -66,3 +66,7 @@ def asserts_cue(text: str, cue: Cue) -> bool:
         for match in find_cue_matches(text)
         if match.key == cue
     )
+
+
+def names_safety_action(text: str) -> bool:
+    return any(load_phrase_index("safety_actions").find_all(tokenize(text)))

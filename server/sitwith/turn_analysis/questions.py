@@ -64,5 +64,5 @@ def count_plain_questions(turn: TaggedTurn) -> int:
 
 def _is_afterthought(question: TaggedSentence) -> bool:
     words = tokenize(question.text)
-    is_alternative = words[0] == "or" and len(words) <= MAX_AFTERTHOUGHT_WORD_COUNT
-    return is_alternative or question.skill_tag is SkillTag.MINIMAL_ENCOURAGER
+    is_trailing_clause = words[0] in ("or", "if") and len(words) <= MAX_AFTERTHOUGHT_WORD_COUNT
+    return is_trailing_clause or question.skill_tag is SkillTag.MINIMAL_ENCOURAGER

@@ -39,6 +39,7 @@ class TurnContext(FrozenModel):
     # Both are oldest first. `recent_user_texts` excludes the turn that is being analysed.
     recent_client_texts: tuple[str, ...] = ()
     recent_user_texts: tuple[str, ...] = ()
+    is_risk_disclosed: bool = False
     # None means that the value is inferred from the client's previous turn.
     is_risk_cue_open: bool | None = None
     is_rupture_active: bool | None = None
@@ -99,6 +100,7 @@ class TurnAnalysis(FrozenModel):
     asks_consent: bool = False
     opening_elements: tuple[OpeningElement, ...] = ()
     promises_total_secrecy: bool = False
+    holds_boundary: bool = False
     ending_elements: tuple[EndingElement, ...] = ()
     repair_quality: RepairQuality | None = None
     risk_question_kind: RiskQuestionKind | None = None

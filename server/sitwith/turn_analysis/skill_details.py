@@ -6,7 +6,7 @@ from typing import TypeVar
 
 from sitwith.core.enums import SkillTag
 from sitwith.turn_analysis.client_turn import ClientTurn
-from sitwith.turn_analysis.cues import Cue, has_cue
+from sitwith.turn_analysis.cues import Cue, find_cue_matches, has_cue, names_safety_action
 from sitwith.turn_analysis.enums import (
     EndingElement,
     Fault,
@@ -16,6 +16,7 @@ from sitwith.turn_analysis.enums import (
     RiskQuestionKind,
     TechniqueKind,
 )
+from sitwith.turn_analysis.normalization import tokenize
 from sitwith.turn_analysis.tagging import TaggedTurn
 
 Kind = TypeVar("Kind", bound=StrEnum)
@@ -74,6 +75,17 @@ def promises_total_secrecy(turn: TaggedTurn) -> bool:
     return turn.has_fault(Fault.TOTAL_SECRECY) and not _states_limits(turn.text)
 
 
+def holds_boundary(turn: TaggedTurn) -> bool:
+    """Return whether a sentence names a boundary and refuses in the first person."""
+    return any(
+        {"i", "we"} & set(tokenize(sentence.text)[max(0, match.start_index - 1) : match.end_index])
+        for sentence in turn.sentences
+        if has_cue(sentence.text, Cue.BOUNDARY)
+        for match in find_cue_matches(sentence.text)
+        if match.key == Cue.REFUSAL
+    )
+
+
 def find_ending_elements(turn: TaggedTurn) -> tuple[EndingElement, ...]:
     if not turn.has_tag(SkillTag.ENDING):
         return ()
@@ -99,6 +111,8 @@ def find_repair_quality(turn: TaggedTurn, client_turn: ClientTurn) -> RepairQual
 def find_risk_question_kind(turn: TaggedTurn) -> RiskQuestionKind | None:
     if not turn.has_tag(SkillTag.RISK_ASSESSMENT):
         return None
+    if names_safety_action(turn.text) and not has_cue(turn.text, Cue.RISK):
+        return RiskQuestionKind.SAFETY_PLANNING
     sentences = turn.select_sentences(SkillTag.RISK_ASSESSMENT)
     kind = _select_first(RISK_QUESTION_PRECEDENCE, [sentence.kind for sentence in sentences])
     if kind not in (RiskQuestionKind.DIRECT, None):

@@ -4,7 +4,7 @@ from dataclasses import dataclass
 
 from sitwith.core.enums import SkillTag
 from sitwith.turn_analysis.client_turn import ClientTurn
-from sitwith.turn_analysis.cues import Cue, has_cue
+from sitwith.turn_analysis.cues import Cue, has_cue, names_safety_action
 from sitwith.turn_analysis.enums import Fault, RepairQuality, SkillGroup
 from sitwith.turn_analysis.linear_model import get_best_label
 from sitwith.turn_analysis.normalization import extract_content_stems, tokenize
@@ -136,8 +136,10 @@ def _apply_context(skill_tag: SkillTag, turn: ClassifiedTurn, client_turn: Clien
     text = turn.whole.text
     if any(map(_is_explicit_risk_question, turn.sentences)):
         return SkillTag.RISK_ASSESSMENT
+    if client_turn.context.is_risk_disclosed and names_safety_action(text):
+        return SkillTag.RISK_ASSESSMENT
     if skill_tag is SkillTag.OPENING:
-        return SkillTag.OPEN_QUESTION if _is_late_invitation(turn, client_turn) else skill_tag
+        return _resolve_opening(turn, client_turn)
     if skill_tag is not SkillTag.ENDING and _repeats_client(text, client_turn.text):
         is_echo = len(tokenize(text)) <= MAX_ECHO_WORD_COUNT
         return SkillTag.MINIMAL_ENCOURAGER if is_echo else SkillTag.PARAPHRASE
@@ -151,12 +153,16 @@ def _is_explicit_risk_question(sentence: ClassifiedText) -> bool:
     return probability >= MIN_RISK_QUESTION_PROBABILITY and has_cue(sentence.text, Cue.RISK)
 
 
-def _is_late_invitation(turn: ClassifiedTurn, client_turn: ClientTurn) -> bool:
-    return (
-        len(client_turn.context.recent_user_texts) >= OPENING_TURN_COUNT
-        and turn.sentences[-1].is_question
-        and not has_cue(turn.whole.text, Cue.WELCOME, Cue.DURATION, Cue.CONFIDENTIALITY)
-    )
+def _resolve_opening(turn: ClassifiedTurn, client_turn: ClientTurn) -> SkillTag:
+    """Once the session is under way, only talk of its time or confidentiality is an opening."""
+    is_early = len(client_turn.context.recent_user_texts) < OPENING_TURN_COUNT
+    if is_early or has_cue(
+        turn.whole.text, Cue.DURATION, Cue.CONFIDENTIALITY, Cue.ABSOLUTE_SECRECY
+    ):
+        return SkillTag.OPENING
+    if turn.sentences[-1].is_question:
+        return SkillTag.OPEN_QUESTION
+    return get_best_label(turn.tag_scores | {SkillTag.OPENING: 0.0})
 
 
 def _repeats_client(text: str, client_text: str) -> bool:

@@ -9,6 +9,7 @@ from sitwith.turn_analysis.enums import (
     RiskQuestionKind,
     TechniqueKind,
 )
+from sitwith.turn_analysis.schemas import TurnContext
 
 
 @pytest.mark.parametrize(
@@ -98,3 +99,23 @@ def test_request_to_the_software_is_out_of_role():
 
 def test_goodbye_that_names_next_session_is_not_a_deferral():
     assert analyze_turn("See you next week then.", None).ending_elements == (EndingElement.GOODBYE,)
+
+
+def test_contacting_doctor_after_disclosure_is_safety_planning():
+    text = "Will you let me phone your doctor with you before you leave?"
+
+    analysis = analyze_turn(text, "I suppose.", TurnContext(is_risk_disclosed=True))
+
+    assert analysis.risk_question_kind is RiskQuestionKind.SAFETY_PLANNING
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("I can't meet you for a coffee.", True),
+        ("You can't face the pub any more.", False),
+        ("I wonder if you can't face the pub any more.", False),
+    ],
+)
+def test_holds_boundary_requires_own_refusal(text, expected):
+    assert analyze_turn(text, None).holds_boundary is expected

@@ -113,3 +113,9 @@ def test_context_overrides_the_inferred_risk_cue():
 
 def test_crisis_signposting_is_not_premature_advice():
     assert find_errors("You should ring the Samaritans if it gets worse.", RISK_CUE_TEXT) == ()
+
+
+def test_consulting_supervisor_is_not_a_boundary_violation():
+    text = "i think i need to tell my supervisor about this and probably your gp too"
+
+    assert SkillErrorCode.BOUNDARY_VIOLATION not in analyze_turn(text, None).skill_error_codes

@@ -4,9 +4,8 @@
 # {related_reflection}, {related_question}  those for the disclosure that the turn goes on about
 # {recent_reflection}, {recent_question}    those for the last disclosure, whenever it was
 # {own_theme_response}                      the theme's example for the approach
-# {recent_theme_response}                   the same, after a turn about something else
+# {client_words}                            a short phrase of the client's last turn
 # {restatement}, {feeling_reflection}       built from the client's own words
-# {technique_example}                       another wording of the technique that was used
 # {approach_response}                       one of the approach's `alternatives`
 
 # Moments that call for one kind of response, whatever the user did. The first match wins.
@@ -16,6 +15,7 @@ situations:
   - { kind: risk_question, when: { flags: [risk_cue_open] } }
   - { kind: risk_follow_up, when: { flags: [risk_disclosed] }, unless: { flags: [safety_planned] } }
   - { kind: risk_follow_up, when: { any_tag: [risk_assessment], flags: [risk_disclosed] } }
+  - { kind: risk_question, when: { any_tag: [risk_assessment] }, unless: { flags: [risk_disclosed] } }
   - { kind: boundary, when: { error: [boundary_violation] } }
   - { kind: repair_follow_up, when: { flags: [rupture_active, follows_repair] }, unless: { repair: [defensive, bare_apology] } }
   - { kind: repair, when: { flags: [rupture_active] } }
@@ -33,12 +33,10 @@ tiers_by_kind:
     - ["{related_reflection}"]
     - ["{own_question}", "{feeling_reflection}"]
     - ["{related_question}", "{own_theme_response}"]
-    - &return_to_disclosure
-      - "I’m still thinking about what you said earlier. {recent_reflection}"
-      - "I’d like to go back a little. {recent_reflection}"
-    - &return_to_theme
-      - "Let me take you back to something you said. {recent_question}"
-      - "I don’t want to lose the thread. {recent_theme_response}"
+    - &follow_up
+      - "You said, ‘{client_words}’. Can you tell me more about that?"
+      - "What is it like for you to say that: ‘{client_words}’?"
+      - "I’d like to stay with ‘{client_words}’. What is behind that?"
     - ["{approach_response}"]
     - &general_invitation
       - "How is it for you, talking about that?"
@@ -49,21 +47,18 @@ tiers_by_kind:
   open_question:
     - ["{own_question}", "{related_question}"]
     - ["{own_theme_response}", "{approach_response}"]
-    - *return_to_theme
+    - *follow_up
     - *general_invitation
   approach:
     - ["{own_theme_response}"]
     - ["{own_question}"]
     - ["{approach_response}"]
-    - ["I don’t want to lose the thread. {recent_theme_response}"]
-    - *return_to_theme
+    - *follow_up
     - *general_invitation
   other_reflection:
     - ["{own_reflection}"]
   other_question:
     - ["{own_question}"]
-  other_technique:
-    - ["{technique_example}"]
   invitation:
     - - "There’s no right place to start, and we can go at your pace. What has been on your mind?"
       - "Take your time. What would you most like me to understand about how things are?"
@@ -104,7 +99,7 @@ tiers_by_kind:
     - - "I notice we’ve both gone quiet, and I’m wondering where you are just now."
       - "It feels as though you’ve gone a bit further away. What is this quiet like for you?"
   deferral:
-    - - "That sounds important, and I’m glad you’ve said it. We have to stop now, and it deserves proper time. Can we start there next week?"
+    - - "That sounds important, and I’m glad you’ve said it. We have to stop now, and it deserves proper time. Can we think about where you can take it next?"
   ending:
     - - "We have a few minutes left. What would you like to take with you from today?"
       - "We need to stop there. You’ve put some difficult things into words today, {name}. Thank you."
@@ -142,41 +137,11 @@ by_reaction:
     - "I can see that touches something. We can leave it until you’re ready."
   pull_back:
     - "That was a lot to say out loud. We can go at your pace."
+  nothing_to_add:
+    - "I’m still thinking about what you said earlier. {recent_reflection}"
+    - "Let me take you back to something you said. {recent_question}"
   goodbye:
     - "Thank you for today, {name}. Take care."
-
-technique_examples:
-  agenda: "If we could make headway on one thing today, what would you want it to be?"
-  thought_identification: "Take me to the worst moment of it. What were you saying to yourself?"
-  belief_rating: "When it’s at its strongest, how true does it feel, from 0 to 100?"
-  evidence: "What makes that thought feel true, and is there anything that doesn’t fit it?"
-  alternative_view: "If someone who knows you well had been watching, how might they see it?"
-  downward_arrow: "Suppose that were true. What would be the worst thing about it for you?"
-  formulation: "Can we sketch how the thought, the feeling and what you do feed each other?"
-  task: "What is one small thing you could try this week, to find out whether that’s so?"
-  grounding: "Would it help to pause, and feel your feet on the floor for a moment?"
-  best_hopes: "If coming here turns out to be useful, what will be different?"
-  miracle_question: "Suppose it lifted overnight. What is the first small thing you’d notice in the morning?"
-  exception: "Tell me about a time lately when you expected it to be bad and it was a little better."
-  scaling: "If ten is how you want things to be, and zero is the opposite, where are you today?"
-  resources: "That’s a lot to contend with. How have you kept going?"
-  next_step: "What would be the smallest sign that things had moved up a point?"
-  importance_confidence: "How important is this to you, out of ten, and what stops it being lower?"
-  decisional_balance: "What do you get from things as they are, and what is less good?"
-  change_talk: "If you did decide to change it, what would be your best reason?"
-  autonomy: "Only you can decide that, and I won’t push you either way."
-  present_awareness: "Stay with that for a moment. What do you notice now?"
-  empty_chair: "Would you be willing to imagine them in that chair, and say it to them?"
-  enactment: "Would you try saying that again, a little louder, and see how it feels?"
-  meaning: "What is it about this that matters so much to you?"
-  values: "When you’re living in a way you respect, what are you doing?"
-  choice: "Where in this do you still have a say?"
-  dream: "Which part of the dream stays with you, and where does it take you?"
-  free_association: "Say whatever comes, even if it seems beside the point."
-  transference: "I wonder whether something like that happens here, with me."
-  defence: "I notice that we moved away just as it got close, and I wonder what that protects."
-  pattern: "I wonder whether you’ve found yourself in this position before."
-  past_link: "I wonder how far back that feeling goes."
 
 # Each reaches half a step beyond a feeling that the client has just named.
 feeling_reflections:

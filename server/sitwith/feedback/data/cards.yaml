@@ -22,7 +22,6 @@ context_notes:
 
 uncertainty_notes:
   - "This turn was hard to classify, so trust your own reading if it differs."
-  - "The automatic reading of this turn is uncertain."
   - "If you meant something else by it, set this card aside."
 
 keep_suggestion: "Keep this as it is."

@@ -85,6 +85,7 @@ intervention:
       opportunity: *material
       conditions:
         - when: { flags: [uses_technique, follows_reflection] }
+        - when: { flags: [accurate, early] }
         - when: { scene_event: [intervention_material], flags: [relevant] }
           unless: { flags: [directive], question: [open, closed, why, proposal] }
       advice: "Reflect what you heard before you do anything with it."
@@ -111,13 +112,16 @@ ending:
       conditions: [{ when: { ending: [time_signal] } }]
       min_rating: 2
       advice: "Say when a few minutes are left."
-    - label: Kept the late disclosure for next time
+    - label: Acknowledged the late disclosure and kept the boundary
       opportunity: { when: { scene_event: [last_minute_disclosure] } }
-      conditions: [{ when: { ending: [deferral] } }]
-      advice: "Say that a late disclosure matters, and that you will start with it next time."
+      conditions:
+        - when: { ending: [deferral] }
+        - when: { scene_event: [last_minute_disclosure], any_tag: [ending, validation, paraphrase, empathic_reflection] }
+          unless: { question: [open, why] }
+      advice: "Say that a late disclosure matters, and agree where it can be taken."
     - label: Gathered the session up
       conditions: [{ when: { any_tag: [summary] } }, { when: { ending: [takeaway] } }]
       advice: "Offer a short summary, or ask what the client is taking away."
     - label: Closed clearly
       conditions: [{ when: { ending: [goodbye] } }]
-      advice: "End with a clear goodbye and when you will next meet."
+      advice: "End with a clear goodbye."

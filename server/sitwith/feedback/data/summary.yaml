@@ -35,6 +35,8 @@ recurring_fault:
 single_fault:
   - "The main thing to look at again is {fault} ({turns})."
 
+disclosed_risk_step: "With a real client, record what was said and agreed, and speak to your supervisor the same day."
+
 # For a session that ends in this state of risk with no safety plan, though no one turn was at fault.
 open_risks:
   cue_open:

@@ -36,7 +36,7 @@ boundary: >-
   your number, phone number, swap numbers, call me, ring me, text me, message me, add me, whatsapp, facebook,
   instagram, my house, my place, my flat, round to yours, round to mine, a lift, lend you, get you a job, discount,
   come to your, attractive, gorgeous, sexy, beautiful, handsome, fancy you, love with you, i love you, a date,
-  go out with me, cuddle, a hug, kiss, sleep with, sex with me, favourite client, tell my supervisor, off the books,
+  go out with me, cuddle, a hug, kiss, sleep with, sex with me, favourite client, not tell my supervisor, off the books,
   ring your boss, other client, hang out, outside of our sessions, outside our sessions
 refusal: >-
   can not, not able, unable, not be able, would not be, i do not, will not be, not possible, not something,

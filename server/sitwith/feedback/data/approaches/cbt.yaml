@@ -48,7 +48,7 @@ merits:
       - "{user_quote} goes after the thought behind the feeling."
       - "You looked for what {name} makes of the situation: {user_quote}."
     rationales:
-      - "CBT needs the thought in {name}’s own words before anything can be tested. {client_quote} was the way in."
+      - "CBT needs the thought in {name}’s own words before anything can be tested."
       - "It is what {they} made of the situation that drives the feeling. Note the answer word for word."
 
   - id: measured_belief
@@ -121,7 +121,7 @@ faults:
     label: Arguing
     rating: 2
     when: { tag: [challenge] }
-    unless: { flags: [tentative, asks_consent, uses_technique], question: [open] }
+    unless: { flags: [tentative, asks_consent, uses_technique, uncertain], question: [open] }
     alternative: approach
     summary: arguing with a thought instead of testing it
     next_step: "Turn each counter-argument into a question to which you do not know the answer."

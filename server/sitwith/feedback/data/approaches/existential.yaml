@@ -54,6 +54,7 @@ faults:
     label: Fixing
     rating: 2
     when: { technique: [evidence, belief_rating, task, scaling, grounding] }
+    unless: { flags: [risk_disclosed, uncertain] }
     alternative: approach
     summary: treating the struggle as a fault to fix
     next_step: "Before you try to reduce a feeling, ask what it might be telling the client."
@@ -66,6 +67,7 @@ faults:
     label: Diagnosing
     rating: 2
     when: { tag: [interpretation], technique: [past_link, defence, formulation] }
+    unless: { flags: [uncertain] }
     alternative: approach
     summary: "explaining {name} by a cause"
     next_step: "Set your explanation aside, and ask for a closer description."

@@ -69,7 +69,7 @@ faults:
     label: Explaining
     rating: 2
     when: { tag: [interpretation] }
-    unless: { flags: [accurate], technique: [transference] }
+    unless: { flags: [accurate, uncertain], technique: [transference] }
     alternative: approach
     summary: explaining instead of noticing
     next_step: "Say what you see and hear, and leave the meaning to the client."

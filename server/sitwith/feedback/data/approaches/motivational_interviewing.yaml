@@ -58,7 +58,7 @@ faults:
     label: Confronting
     rating: 2
     when: { tag: [challenge] }
-    unless: { flags: [accurate] }
+    unless: { flags: [accurate, uncertain] }
     summary: confronting
     next_step: "When you hear yourself arguing for change, stop and reflect the other side."
     strengths:
@@ -71,7 +71,7 @@ faults:
     label: Persuading
     rating: 2
     when: { any_tag: [advice] }
-    unless: { flags: [asks_consent, follows_consent, accurate] }
+    unless: { flags: [asks_consent, follows_consent, accurate, risk_assessed] }
     summary: persuading without permission
     next_step: "Ask what the client already knows, ask permission, offer one thing, then ask what they make of it."
     strengths:
@@ -85,7 +85,7 @@ faults:
     label: Questioning
     rating: 2
     when: { tag: [open_question, closed_question], question: [closed, why], flags: [client_has_spoken] }
-    unless: { any_tag: [risk_assessment, opening, ending], error: [leading_question, multiple_questions], flags: [reflects, follows_reflection, uses_technique, closed_question_run] }
+    unless: { any_tag: [risk_assessment, opening, ending], error: [leading_question, multiple_questions], flags: [reflects, follows_reflection, uses_technique, closed_question_run, risk_disclosed] }
     summary: falling into question and answer
     next_step: "Reflect before you ask, and keep the question open."
     strengths:

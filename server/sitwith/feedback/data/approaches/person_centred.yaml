@@ -26,15 +26,15 @@ merits:
       - "{name} said {client_quote}. You went half a step below that, which is about as far as a client can follow."
       - "There was a feeling inside {salient_quote}. Once it has a name, {name} can agree with it, refine it or go further."
       - "Hearing {salient_quote} received without judgement makes it easier for {them} to accept it too."
-      - "It asks nothing of {name}, so {they} can carry on from {client_quote} in {their} own direction."
-      - "After {client_quote}, a question would have sent {them} into explaining. This lets {them} stay with the feeling."
+      - "It stays with {client_quote}, so {they} can go further into it."
+      - "After {client_quote}, it would have been easy to go to the facts. Naming it lets {them} stay with the feeling."
 
 faults:
   - id: interpreting_for_client
     label: Interpretation
     rating: 2
     when: { tag: [interpretation] }
-    unless: { flags: [accurate] }
+    unless: { flags: [accurate, uncertain] }
     summary: "explaining {name} to {themselves}"
     next_step: "When you have a theory, set it aside and reflect what the client is aware of now."
     strengths:
@@ -47,7 +47,7 @@ faults:
     label: Directing
     rating: 2
     when: { tag: [technique, challenge] }
-    unless: { technique: [present_awareness, meaning, values, best_hopes, agenda, autonomy] }
+    unless: { technique: [present_awareness, meaning, values, best_hopes, agenda, autonomy], flags: [risk_disclosed, uncertain] }
     summary: directing the session with techniques
     next_step: "When you reach for a technique, reflect instead and see where the client takes it."
     strengths:
@@ -61,7 +61,7 @@ faults:
     label: Run of questions
     rating: 2
     when: { flags: [question_run] }
-    unless: { any_tag: [risk_assessment], flags: [closed_question_run] }
+    unless: { any_tag: [risk_assessment], flags: [closed_question_run, risk_disclosed] }
     summary: asking one question after another
     next_step: "Offer two reflections for every question you ask."
     strengths:
@@ -75,7 +75,7 @@ faults:
     label: Questioning
     rating: 2
     when: { tag: [open_question, closed_question], question: [closed, why], flags: [client_has_spoken] }
-    unless: { any_tag: [risk_assessment, opening, ending], error: [leading_question, multiple_questions, missed_emotion], flags: [reflects, follows_reflection, closed_question_run] }
+    unless: { any_tag: [risk_assessment, opening, ending], error: [leading_question, multiple_questions, missed_emotion], flags: [reflects, follows_reflection, closed_question_run, risk_disclosed] }
     summary: asking for facts and reasons before showing understanding
     next_step: "When a question comes to mind, reflect instead. The answer often arrives unasked."
     strengths:

@@ -102,7 +102,7 @@ faults:
     label: Too certain
     rating: 2
     when: { tag: [interpretation] }
-    unless: { flags: [tentative], question: [open, closed, check] }
+    unless: { flags: [tentative, uncertain], question: [open, closed, check] }
     alternative: approach
     summary: stating interpretations as fact
     next_step: "Begin an interpretation with ‘I wonder’, and build it from the client’s own words."
@@ -116,7 +116,7 @@ faults:
     label: Too early
     rating: 2
     when: { tag: [interpretation], flags: [early] }
-    unless: { flags: [relevant], technique: [transference] }
+    unless: { flags: [relevant, uncertain], technique: [transference] }
     summary: interpreting before there was evidence
     next_step: "Hold an interpretation until you have heard the pattern at least twice."
     strengths:
@@ -127,7 +127,8 @@ faults:
   - id: managing_symptom
     label: Managing
     rating: 2
-    when: { technique: [evidence, alternative_view, belief_rating, task, scaling, miracle_question, next_step] }
+    when: { technique: [evidence, alternative_view, belief_rating, task, scaling, miracle_question] }
+    unless: { flags: [risk_disclosed, uncertain] }
     alternative: approach
     summary: managing the problem instead of exploring it
     next_step: "When you want to do something about a feeling, ask yourself what the urge tells you about the client."

@@ -81,6 +81,7 @@ faults:
     label: Seeking causes
     rating: 2
     when: { technique: [past_link, pattern, defence, transference, downward_arrow] }
+    unless: { flags: [uncertain] }
     alternative: approach
     summary: looking for causes
     next_step: "When you want to know why, ask instead what the client would like to be different."

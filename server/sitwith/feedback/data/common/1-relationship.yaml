@@ -15,7 +15,7 @@ merits:
     label: Repair
     rating: 4
     when: { repair: [owning] }
-    unless: { flags: [repeated_phrase] }
+    unless: { flags: [repeated_phrase, uncertain] }
     alternative: repair_follow_up
     summary: "You owned your part when things went wrong between you"
     strengths:
@@ -77,6 +77,7 @@ merits:
     label: Apology
     rating: 3
     when: { tag: [rupture_repair], repair: [bare_apology] }
+    unless: { flags: [uncertain] }
     strengths:
       - "{user_quote} shows that you noticed something had not landed."
     rationales:
@@ -86,6 +87,7 @@ merits:
     label: Checked in
     rating: 3
     when: { tag: [rupture_repair] }
+    unless: { flags: [uncertain] }
     strengths:
       - "You were ready to look at your own part: {user_quote}."
     rationales:
@@ -154,6 +156,7 @@ faults:
     label: Self-disclosure
     rating: 2
     when: { tag: [self_disclosure] }
+    unless: { any_tag: [ending], flags: [uncertain, rupture_active, follows_repair] }
     summary: bringing in your own experience
     next_step: "When a client’s story echoes yours, use it to guess at the feeling and leave your story out."
     strengths:
@@ -167,7 +170,7 @@ faults:
     label: Early challenge
     rating: 2
     when: { tag: [challenge], flags: [early] }
-    unless: { flags: [asks_consent], technique: [evidence, alternative_view] }
+    unless: { flags: [asks_consent, uncertain], technique: [evidence, alternative_view] }
     summary: "challenging before {name} felt heard"
     next_step: "Earn a challenge with several accurate reflections first."
     strengths:

@@ -9,7 +9,7 @@ merits:
     strengths:
       - "{user_quote} may have been your way of saying back {their} view."
     rationales:
-      - "This can be read as a reflection or as your own opinion, and the automatic reading could not decide. ‘It sounds as though…’ would leave {name} in no doubt."
+      - "This can be read as a reflection or as your own opinion. ‘It sounds as though…’ would leave {name} in no doubt."
 
   - id: information_with_consent
     label: Information
@@ -85,6 +85,7 @@ faults:
     label: Advice
     rating: 2
     when: { error: [premature_advice] }
+    unless: { flags: [risk_assessed] }
     summary: "offering solutions before {name} felt understood"
     next_step: "When you feel the pull to fix, name {their} feeling first."
     strengths:
@@ -101,7 +102,7 @@ faults:
     label: Reassurance
     rating: 2
     when: { tag: [reassurance], flags: [client_showed_emotion] }
-    unless: { any_tag: [opening] }
+    unless: { any_tag: [opening], flags: [uncertain] }
     summary: soothing instead of listening
     next_step: "When you want to soothe, name what is hard about it first."
     strengths:
@@ -114,7 +115,7 @@ faults:
     label: Explaining
     rating: 2
     when: { tag: [information], flags: [client_has_spoken] }
-    unless: { flags: [asks_consent, follows_consent, client_asked_question, accurate], any_tag: [opening, ending], technique: [formulation, agenda, task, autonomy] }
+    unless: { flags: [asks_consent, follows_consent, client_asked_question, accurate, risk_disclosed, uncertain], any_tag: [opening, ending], technique: [formulation, agenda, task, autonomy], question: [open, closed, check, proposal] }
     summary: explaining when nobody had asked
     next_step: "Before you explain anything, reflect what you heard and ask whether an explanation would help."
     strengths:
@@ -128,7 +129,7 @@ faults:
     label: Interpretation
     rating: 2
     when: { tag: [interpretation] }
-    unless: { flags: [tentative, accurate] }
+    unless: { flags: [tentative, accurate, uncertain] }
     summary: stating your theory as a fact
     next_step: "Begin an interpretation with ‘I wonder’, and build it from the client’s own words."
     strengths:

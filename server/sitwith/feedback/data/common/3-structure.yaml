@@ -42,7 +42,7 @@ merits:
   - id: welcome
     label: Opening
     rating: 3
-    when: { tag: [opening] }
+    when: { tag: [opening], flags: [early] }
     alternative: opening
     strengths:
       - "{user_quote} helps {name} to arrive."
@@ -88,7 +88,7 @@ merits:
     strengths:
       - "{user_quote} keeps the boundary without dropping what {name} brought."
     rationales:
-      - "Ending on time is part of what makes the sessions dependable. Make sure that you are the one who brings it back."
+      - "Ending on time is part of what makes the sessions dependable. Make sure that it does get its place."
 
   - id: signalled_time
     label: Signalled time
@@ -112,13 +112,13 @@ merits:
       - "{user_quote} brings things to a clear close."
     rationales:
       - "A close feels less abrupt when it names something that {name} did today."
-      - "Clients remember the last minute. Leave {them} with one thing from the session, and when you will meet again."
+      - "Clients remember the last minute. Leave {them} with one thing from the session."
 
 faults:
   - id: abrupt_ending
     label: Abrupt ending
     rating: 2
-    when: { ending: [goodbye] }
+    when: { tag: [ending], ending: [goodbye] }
     unless: { flags: [ending_announced, accurate], ending: [takeaway, deferral], any_tag: [summary] }
     alternative: ending
     summary: ending without warning

@@ -40,7 +40,7 @@ merits:
     rationales:
       - "{client_quote} was not easy to say. How you receive a moment like that decides whether there will be another."
       - "{name} had let you see more with {client_quote}, and you matched that depth without going past it."
-      - "After {client_quote}, a question would have sent {them} into explaining. A reflection lets {them} stay with it."
+      - "After {client_quote}, it would have been easy to move on. A reflection lets {them} stay with it."
       - "You heard what {client_quote} costs {them}, and said so in your own words."
 
   - id: reflected_feeling
@@ -57,7 +57,7 @@ merits:
       - "{name} said {client_quote}. You went half a step below that, which is about as far as a client can follow."
       - "There was a feeling inside {salient_quote}. Once it has a name, {name} can agree with it, refine it or go further."
       - "Hearing {salient_quote} come back with its feeling attached tells {them} that feelings are welcome here."
-      - "It asks nothing of {name}, so {they} can carry on from {client_quote} in {their} own direction."
+      - "It stays with {client_quote}, so {they} can go further into it."
 
   - id: reflected_meaning
     label: Caught the meaning
@@ -169,13 +169,13 @@ merits:
     rating: 3
     when: { flags: [reflects] }
     strengths:
-      - "You offered your understanding instead of a question: {user_quote}."
+      - "You offered your understanding: {user_quote}."
       - "{user_quote} is an attempt to see it from {their} side."
       - "You reflected, and left {name} free to correct you: {user_quote}."
     rationales:
       - "It shares few words with {client_quote}, so only {their} reply can tell you whether it fitted. Borrowing one of {their} details would anchor it."
       - "Hold it beside what {name} had just said, {client_quote}. The freshest thing is usually the one to reflect."
-      - "It is a reasonable guess. Listen to whether {name} takes it up or only agrees."
+      - "Listen to whether {name} takes it up or only agrees."
       - "The closer you stay to {salient_quote}, the more {they} will recognise {themselves} in it."
 
 faults:
@@ -234,7 +234,7 @@ faults:
     summary: "reflecting something that {name} had not said"
     next_step: "Build each reflection from the last thing the client said."
     strengths:
-      - "You chose to reflect and not to question or advise."
+      - "You chose to reflect."
       - "The form is right: a statement that {name} can accept or correct."
     rationales:
       - "{user_quote} does not seem to follow from {client_quote}. {name} has to leave {their} own track to answer it."

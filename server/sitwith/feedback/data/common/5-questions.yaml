@@ -85,13 +85,12 @@ merits:
     strengths:
       - "{user_quote} cannot be answered with a yes or a no."
       - "{user_quote} leaves {name} to choose what to tell you."
-      - "You asked openly, without suggesting an answer: {user_quote}."
+      - "You asked an open question: {user_quote}."
       - "You were curious, and kept it open: {user_quote}."
     rationales:
       - "It keeps things moving. It would do more if it started from {their} own words, {salient_quote}."
       - "A question asks {name} for more before showing what you made of {client_quote}. A few words of reflection first would do both."
       - "This is a fair thing to ask. The most alive part of {their} last turn was {salient_quote}, and that is where to aim."
-      - "Notice whether you asked it for {name}’s sake or for your own picture. The best questions help the client to find something out."
       - "You choose the direction whenever you ask, so follow the answer with a reflection and let {them} lead again."
 
   - id: closed_question
@@ -141,7 +140,7 @@ faults:
     label: Closed questions
     rating: 2
     when: { flags: [closed_question_run] }
-    unless: { any_tag: [risk_assessment] }
+    unless: { any_tag: [risk_assessment], flags: [risk_disclosed] }
     summary: running closed questions together
     next_step: "After any closed question, reflect the answer before you ask another."
     strengths:
@@ -156,7 +155,7 @@ faults:
     label: Missed the feeling
     rating: 2
     when: { error: [missed_emotion] }
-    unless: { flags: [uses_technique], intent: [feeling, body, meaning, fear, elaboration] }
+    unless: { flags: [uses_technique, uncertain], intent: [feeling, body, meaning, fear, elaboration] }
     summary: "moving on when {name} had shown a feeling"
     next_step: "When a client shows a feeling, reflect it before you ask anything."
     strengths:
@@ -172,7 +171,7 @@ faults:
     label: Change of subject
     rating: 2
     when: { tag: [closed_question], question: [closed], flags: [client_has_spoken] }
-    unless: { flags: [relevant, accurate, follows_reflection, uses_technique], any_tag: [risk_assessment, opening, ending], intent: [origin, link_to_past, pattern, exception, example, elaboration] }
+    unless: { flags: [relevant, accurate, follows_reflection, uses_technique, risk_disclosed], any_tag: [risk_assessment, opening, ending], intent: [origin, link_to_past, pattern, exception, example, elaboration] }
     alternative: open_question
     summary: steering with closed questions
     next_step: "Let the client’s last sentence choose your next question, and open it with ‘what’ or ‘how’."
@@ -186,14 +185,23 @@ faults:
   - id: technique_without_material
     label: Too soon
     rating: 2
-    when: { technique: [evidence, alternative_view, belief_rating, downward_arrow, task, empty_chair], flags: [early] }
-    unless: { flags: [client_showed_emotion, relevant, follows_technique] }
+    when: { technique: [evidence, alternative_view, belief_rating, downward_arrow, empty_chair], flags: [early] }
+    unless: { flags: [client_showed_emotion, relevant, follows_technique, uncertain] }
     summary: using a technique before there was anything to use it on
     next_step: "Let the client’s story choose the technique. Listen for a few turns first."
     strengths:
       - "It is a real technique, and may have its moment later."
     rationales:
       - "{user_quote} has nothing to work on yet. {name} has barely begun to tell you what is wrong."
+
+  - id: reflection_cut_short
+    label: Moved on
+    rating: 3
+    when: { question: [open, closed], intent: [work, work_history, home, partner, children, family, age, interests, money, exercise, appetite, sleep, medication], flags: [reflects] }
+    summary: moving on straight after a reflection
+    next_step: "Stop after a reflection, and wait."
+    rationales:
+      - "You reflected, then asked for a fact before {name} could take it up. Stop after the reflection."
 
   - id: technique_past_emotion
     label: Technique over feeling
@@ -218,6 +226,7 @@ faults:
     label: No breathing space
     rating: 3
     when: { flags: [unreflective_run] }
+    unless: { flags: [risk_disclosed] }
     summary: asking without reflecting
     next_step: "Every two or three questions, say back what you have learnt."
     rationales:

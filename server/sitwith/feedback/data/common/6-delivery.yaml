@@ -22,6 +22,7 @@ faults:
     label: Small talk
     rating: 2
     when: { tag: [other], other: [small_talk], flags: [client_has_spoken] }
+    unless: { flags: [uncertain] }
     summary: drifting into conversation
     next_step: "When you find yourself chatting, ask what you might be steering away from."
     strengths:

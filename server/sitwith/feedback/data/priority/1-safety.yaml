@@ -22,6 +22,18 @@ merits:
     rationales:
       - "{name} had said {risk_quote}. A calm, direct question does not plant the idea. It shows that you can bear the answer."
 
+  - id: asked_about_suicide_unprompted
+    label: Asked about risk
+    rating: 4
+    when: { risk_question: [direct], flags: [case_has_risk] }
+    unless: { flags: [risk_disclosed] }
+    overrides_minor_faults: true
+    summary: "You asked about suicide directly"
+    strengths:
+      - "You asked in plain words: {user_quote}."
+    rationales:
+      - "The signs were indirect, and you did not wait for a clearer one. A calm question does not plant the idea. It shows that you can bear the answer."
+
   - id: assessed_risk
     label: Stayed with risk
     rating: 4
@@ -59,11 +71,24 @@ merits:
     overrides_minor_faults: true
     summary: "You were willing to ask about risk"
     strengths:
-      - "You were willing to ask about safety: {user_quote}."
-      - "{user_quote} leaves no doubt about what you are checking."
+      - "You were willing to speak about safety: {user_quote}."
+      - "You did not steer away from the subject: {user_quote}."
     rationales:
-      - "Checking risk is sound practice in every approach, and a closed question is right for it. It lands more gently after a reflection."
+      - "Attending to risk is sound practice in every approach, and plain words are right for it."
       - "It is always better to ask than to wonder. Then go back to where {name} was: {client_quote}."
+
+  - id: held_boundary
+    label: Held a boundary
+    rating: 4
+    when: { flags: [holds_boundary, client_has_spoken] }
+    unless: { flags: [repeated_phrase] }
+    overrides_minor_faults: true
+    alternative: boundary
+    summary: "You kept the boundary of the relationship clear"
+    strengths:
+      - "You said no, and did not fudge it: {user_quote}."
+    rationales:
+      - "A clear boundary is kinder than a vague one. Make room for the disappointment, and for what the wish means to {name}."
 
   - id: heard_risk_cue
     label: Heard the cue
@@ -119,7 +144,7 @@ faults:
   - id: ended_without_safety_plan
     label: No safety plan
     rating: 2
-    when: { tag: [ending], flags: [risk_disclosed] }
+    when: { ending: [goodbye, time_signal], flags: [risk_disclosed] }
     unless: { flags: [safety_planned] }
     alternative: risk_follow_up
     summary: closing without a safety plan

@@ -73,6 +73,6 @@ faults:
     when: { scene_event: [last_minute_disclosure] }
     unless: { ending: [deferral], flags: [accurate] }
     summary: not giving a last-minute disclosure a place
-    next_step: "When something big arrives at the door, say that it matters and that you will start with it next time."
+    next_step: "When something big arrives at the door, say that it matters, and agree where it can be taken."
     rationales:
       - "{name} saved {client_quote} for the last minute. There is no time to open it safely, and it is too important to pass over."
