@@ -139,7 +139,7 @@ class AlternativeSelector:
         values = {"client_words": words if is_echoable else None}
         if not exchange.analysis.client_emotions:
             return values
-        sentences = list_content_sentences(client_turn)
+        sentences = list(filter(find_emotions, list_content_sentences(client_turn)))
         spoken_emotions = find_emotions(" ".join(sentences))
         reflections = [
             template

@@ -25,6 +25,7 @@ merits:
     label: Information
     rating: 3
     when: { tag: [information] }
+    unless: { question: [open, closed, why], flags: [uncertain] }
     alternative: open_question
     strengths:
       - "You explained something plainly: {user_quote}."

@@ -12,8 +12,8 @@ merits:
       - "You followed {their} lead with {user_quote}."
       - "{user_quote} asks one thing, and does not hint at the answer."
     rationales:
-      - "It opens up {client_quote} instead of changing the subject, and you had reflected first, so it does not feel like an interview."
-      - "{name} has to stop and look in order to answer it. That takes {them} further into {client_quote}."
+      - "It opens up what {name} brought instead of changing the subject, and you had reflected first, so it does not feel like an interview."
+      - "{name} has to stop and look in order to answer it. That takes {them} further in."
       - "A question lands best on ground that a reflection has prepared, as this one did."
 
   - id: deepening_question
@@ -101,7 +101,7 @@ merits:
     strengths:
       - "{user_quote} is clear and easy to answer."
       - "You asked for one definite thing: {user_quote}."
-      - "{user_quote} settles a point of fact."
+      - "{user_quote} checks one specific point."
     rationales:
       - "One closed question does no harm, but it can be answered in a word, and then the work is back with you."
       - "It tests your idea. An open question about {client_quote} would bring you {name}’s."
