@@ -61,5 +61,5 @@ const styles = StyleSheet.create({
   content: { flex: 1, gap: spacing.sm, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
   compactContent: { gap: spacing.xs, paddingVertical: spacing.xs },
   // The font has no tabular figures, so centred digits would shift every second.
-  timer: { minWidth: 104, alignSelf: "center", fontSize: 38, lineHeight: 46 },
+  timer: { minWidth: 92, alignSelf: "center", fontSize: 38, lineHeight: 46 },
 })
