@@ -1,9 +1,9 @@
 /** `npm run dev`: checks the prerequisites, prepares the database, then runs every process. */
+import concurrently from "concurrently"
 import { spawnSync } from "node:child_process"
 import { lookup } from "node:dns/promises"
 import { existsSync } from "node:fs"
 import path from "node:path"
-import concurrently from "concurrently"
 
 const rootDirectory = path.resolve(__dirname, "..")
 const serverDirectory = path.join(rootDirectory, "server")
