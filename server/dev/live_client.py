@@ -15,9 +15,7 @@ from websockets.asyncio.client import ClientConnection, connect
 from dev.databases import create_temporary_database
 from dev.processes import ApiProcess, build_environment, run_api, wait_until
 from dev.settings import DevSettings
-from dev.users import create_user
-from sitwith.accounts.tokens import issue_token
-from sitwith.core.clock import SystemClock
+from dev.users import create_user_token
 from sitwith.core.database import Database
 from sitwith.core.enums import Approach, Plan, SessionMode
 from sitwith.core.schemas import ApiModel
@@ -99,10 +97,7 @@ class LiveServer:
     @asynccontextmanager
     async def open_session(self, client_id: str, mode: SessionMode) -> AsyncIterator[LiveClient]:
         """Start a session for a new Max user."""
-        now = SystemClock().get_time()
-        with self.database.open_session() as db_session:
-            user = create_user(db_session, now, Plan.MAX)
-            token = issue_token(db_session, self.settings.jwt_secret, user, now)
+        token = create_user_token(self.database, self.settings, Plan.MAX)
         headers = {"Authorization": f"Bearer {token}"}
         async with (
             httpx.AsyncClient(

@@ -6,8 +6,12 @@ from uuid import uuid4
 from sqlmodel import Session
 
 from sitwith.accounts.models import User
+from sitwith.accounts.tokens import issue_token
 from sitwith.billing.entitlements import lock_entitlement, start_period
+from sitwith.core.clock import SystemClock
+from sitwith.core.database import Database
 from sitwith.core.enums import Approach, Plan
+from sitwith.core.settings import Settings
 
 
 def create_user(
@@ -27,3 +31,10 @@ def create_user(
         start_period(db_session, entitlement, plan, now, entitlement.period_end, now)
     db_session.commit()
     return user
+
+
+def create_user_token(database: Database, settings: Settings, plan: Plan = Plan.FREE) -> str:
+    """Create a user at the system time, and return their bearer token."""
+    now = SystemClock().get_time()
+    with database.open_session() as db_session:
+        return issue_token(db_session, settings.jwt_secret, create_user(db_session, now, plan), now)

@@ -11,7 +11,7 @@ from sitwith.avatars.animation import (
     plan_listening_poses,
     plan_reply_poses,
 )
-from sitwith.avatars.compositor import load_static_layers, render_frames
+from sitwith.avatars.compositor import render_frames
 from sitwith.avatars.encoding import AudioTrack, encode_video, repeat_video
 from sitwith.avatars.lip_sync import detect_visemes
 from sitwith.core.enums import Expression
@@ -19,11 +19,6 @@ from sitwith.core.enums import Expression
 # Longer than a video session, because a player that loops interrupts the microphone on iOS.
 LISTENING_VIDEO_SECONDS = 660
 MINIMUM_CLIP_SECONDS = 0.5
-
-
-def prepare_avatar(avatar_id: str) -> None:
-    """Rasterise and cache the static layers, so that the first clip does not wait for them."""
-    load_static_layers(avatar_id)
 
 
 def render_reply_clip(
