@@ -9,7 +9,7 @@ from dev.processes import wait_until
 from sitwith.billing.entitlements import lock_entitlement
 from sitwith.live.metering import charge_minute
 from sitwith.sessions.service import lock_active_session
-from tests.support.fake_stores import FakeAppStore, run_fake_store
+from tests.support.fake_stores import FakeAppStore
 
 PRIVATE_TEXT = "My private words"
 BLOCKED_LOCK_QUERY = "SELECT 1 FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid))"
@@ -17,7 +17,7 @@ BLOCKED_LOCK_QUERY = "SELECT 1 FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blo
 
 @pytest.fixture
 def store(clock):
-    with run_fake_store(FakeAppStore, clock) as store:
+    with FakeAppStore(clock) as store:
         yield store
 
 

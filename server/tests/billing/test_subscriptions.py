@@ -5,14 +5,14 @@ import pytest
 from sqlmodel import select
 
 from sitwith.billing.models import Subscription
-from tests.support.fake_stores import FakeAppStore, FakePlayStore, run_fake_store
+from tests.support.fake_stores import FakeAppStore, FakePlayStore
 
 play_store_only = pytest.mark.parametrize("store", [FakePlayStore], indirect=True)
 
 
 @pytest.fixture(params=[FakeAppStore, FakePlayStore])
 def store(request, clock):
-    with run_fake_store(request.param, clock) as store:
+    with request.param(clock) as store:
         yield store
 
 

@@ -49,10 +49,14 @@ def test_a_sixty_second_recording_is_transcribed_whole(voice_session):
 
 
 @pytest.mark.parametrize("code", INVALID_FILES)
-def test_invalid_audio_gets_its_error_and_the_session_continues(voice_session, code):
-    response = voice_session.upload_file(INVALID_FILES[code])
+def test_invalid_audio_gets_its_error(voice_session, code):
+    assert voice_session.upload_file(INVALID_FILES[code]).json()["code"] == code
 
-    assert response.json()["code"] == code
+
+@pytest.mark.parametrize("code", INVALID_FILES)
+def test_the_session_continues_after_invalid_audio(voice_session, code):
+    voice_session.upload_file(INVALID_FILES[code])
+
     assert voice_session.take_turn()["type"] == "client_turn"
 
 

@@ -27,14 +27,21 @@ def test_speech_is_transcribed(voice_session, sample_rate):
     assert receive_transcript_words(voice_session) == extract_words(TEXT)
 
 
-def test_a_transcript_is_answered_and_stored(voice_session):
+@pytest.fixture
+def transcript_event(voice_session):
     voice_session.open_microphone()
-
     voice_session.send_speech(TEXT, pause_seconds=2.2)
+    return voice_session.receive_until("user_transcript")
 
-    transcript = voice_session.receive_until("user_transcript")
-    assert voice_session.receive_event()["replyToTurnId"] == transcript["turnId"]
-    assert voice_session.get_stored_user_texts() == [transcript["text"]]
+
+def test_a_transcript_is_answered(voice_session, transcript_event):
+    assert voice_session.receive_event()["replyToTurnId"] == transcript_event["turnId"]
+
+
+def test_a_transcript_is_stored(voice_session, transcript_event):
+    voice_session.receive_until("client_turn")
+
+    assert voice_session.get_stored_user_texts() == [transcript_event["text"]]
 
 
 def test_a_three_second_pause_is_inside_one_turn_on_the_four_second_setting(voice_session):
@@ -163,12 +170,18 @@ def test_audio_without_heartbeats_is_charged(voice_session, clock):
     assert voice_session.receive_until("minute_charged")["balance"] == 8
 
 
-def test_a_frame_with_half_a_sample_is_an_error_and_the_session_continues(voice_session):
+@pytest.fixture
+def partial_sample_error(voice_session):
     voice_session.open_microphone()
-
     voice_session.websocket.send_bytes(bytes(3))
+    return voice_session.receive_until("error")
 
-    assert voice_session.receive_until("error")["code"] == "invalid_frame"
+
+def test_a_frame_with_a_partial_sample_is_invalid(partial_sample_error):
+    assert partial_sample_error["code"] == "invalid_frame"
+
+
+def test_the_session_continues_after_a_partial_sample(voice_session, partial_sample_error):
     assert voice_session.send_heartbeat()["type"] == "heartbeat"
 
 

@@ -6,12 +6,12 @@ from dev.audio_files import synthesize_text
 from sitwith.speech.errors import SynthesisUnavailableError
 from sitwith.speech.speech_server import SpeechServerSynthesizer
 from sitwith.speech.voice_profile import VoiceProfile
-from tests.support.fake_speech_server import SERVER_SPEECH_TEXT, run_fake_speech_server
+from tests.support.fake_speech_server import SERVER_SPEECH_TEXT, FakeSpeechServer
 
 
 @pytest.fixture
 def server():
-    with run_fake_speech_server() as server:
+    with FakeSpeechServer() as server:
         yield server
 
 

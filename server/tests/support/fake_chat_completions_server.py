@@ -6,11 +6,11 @@ with FakeChatCompletionsServer() as server:
 """
 
 import json
-import threading
 from dataclasses import dataclass, field
-from http.server import BaseHTTPRequestHandler, ThreadingHTTPServer
+from http.server import BaseHTTPRequestHandler
 
 from sitwith.language_model.adapter import LanguageModel
+from tests.support.local_http_server import LocalHttpServer
 
 MODEL_NAME = "fake-model"
 CHARACTERS_PER_TOKEN = 4
@@ -52,24 +52,13 @@ ERROR_AFTER_HTTP_200_RESPONSE = build_error(200, "generation failed")
 NO_RESPONSE = FakeResponse(0, {})  # Holds the connection open until the server stops.
 
 
-class FakeChatCompletionsServer:
+class FakeChatCompletionsServer(LocalHttpServer):
     def __init__(self, context_token_count=4000):
+        super().__init__(_RequestHandler)
+        self.url += "/v1"
         self.requests = []
-        self.stop_event = threading.Event()
         self._context_token_count = context_token_count
         self._responses = [build_error(500, "respond_with was not called")]
-        self._http_server = ThreadingHTTPServer(("127.0.0.1", 0), _RequestHandler)
-        self._http_server.fake = self
-        self.url = f"http://127.0.0.1:{self._http_server.server_port}/v1"
-
-    def __enter__(self):
-        threading.Thread(target=self._http_server.serve_forever, args=[0.01], daemon=True).start()
-        return self
-
-    def __exit__(self, *exception_info):
-        self.stop_event.set()
-        self._http_server.shutdown()
-        self._http_server.server_close()
 
     def create_language_model(self, api_key=None):
         return LanguageModel(self.url, MODEL_NAME, api_key)
@@ -78,7 +67,7 @@ class FakeChatCompletionsServer:
         """Answer in order, repeating the last. A callable receives the RecordedRequest."""
         self._responses = list(responses)
 
-    def handle_request(self, request):
+    def build_response(self, request):
         self.requests.append(request)
         return self._validate_request(request) or self._pop_response(request)
 
@@ -101,15 +90,12 @@ class _RequestHandler(BaseHTTPRequestHandler):
     def do_POST(self):
         body = json.loads(self.rfile.read(int(self.headers["Content-Length"])))
         headers = {name.lower(): value for name, value in self.headers.items()}
-        response = self.server.fake.handle_request(RecordedRequest(self.path, headers, body))
+        response = self.server.build_response(RecordedRequest(self.path, headers, body))
         if response is NO_RESPONSE:
-            self.server.fake.stop_event.wait()
+            self.server.stop_event.wait()
             return
-        self.send_response(response.status_code)
+        self.send_response_only(response.status_code)
         for name, value in {"Content-Type": "application/json", **response.headers}.items():
             self.send_header(name, value)
         self.end_headers()
         self.wfile.write(json.dumps(response.body).encode())
-
-    def log_message(self, *arguments):
-        """Keep the access log out of the test output."""

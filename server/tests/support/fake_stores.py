@@ -2,12 +2,10 @@
 
 import base64
 import json
-from contextlib import contextmanager
 from dataclasses import dataclass, replace
 from datetime import datetime, timedelta
-from http.server import BaseHTTPRequestHandler, ThreadingHTTPServer
+from http.server import BaseHTTPRequestHandler
 from itertools import count
-from threading import Thread
 from urllib.parse import parse_qs
 
 import jwt
@@ -17,6 +15,7 @@ from dateutil.relativedelta import relativedelta
 
 from sitwith.billing.stores.app_store import AppStoreVerifier
 from sitwith.billing.stores.play_store import PlayStoreVerifier, ServiceAccount
+from tests.support.local_http_server import LocalHttpServer
 
 APPLICATION_ID = "app.sitwith"
 EC_KEY = ec.generate_private_key(ec.SECP256R1())
@@ -60,10 +59,9 @@ class StoreRequestHandler(BaseHTTPRequestHandler):
         self.do_GET()
 
 
-class FakeStore(ThreadingHTTPServer):
+class FakeStore(LocalHttpServer):
     def __init__(self, clock):
-        super().__init__(("127.0.0.1", 0), StoreRequestHandler)
-        self.url = f"http://127.0.0.1:{self.server_port}"
+        super().__init__(StoreRequestHandler)
         self.clock = clock
         self.records = {}
         self.is_available = True
@@ -220,13 +218,3 @@ class FakePlayStore(FakeStore):
             "subscriptionNotification": {"notificationType": 2, "purchaseToken": record.token}
         }
         return {"message": {"data": base64.b64encode(json.dumps(payload).encode()).decode()}}
-
-
-@contextmanager
-def run_fake_store(store_class, clock):
-    with store_class(clock) as store:
-        Thread(target=store.serve_forever, kwargs={"poll_interval": 0.01}).start()
-        try:
-            yield store
-        finally:
-            store.shutdown()

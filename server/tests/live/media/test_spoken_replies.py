@@ -8,7 +8,7 @@ from sitwith.services import build_services
 from sitwith.speech.errors import SynthesisUnavailableError
 from tests.support.audio import extract_words
 from tests.support.audio_session import REPLY_TEXT
-from tests.support.fake_speech_server import run_fake_speech_server
+from tests.support.fake_speech_server import FakeSpeechServer
 
 
 @pytest.fixture
@@ -100,7 +100,7 @@ def test_a_resent_turn_gets_the_same_clips(voice_session):
 class TestWithSpeechSynthesisUrl:
     @pytest.fixture
     def server(self):
-        with run_fake_speech_server() as server:
+        with FakeSpeechServer() as server:
             yield server
 
     @pytest.fixture

@@ -89,13 +89,22 @@ class TestWithFakeRenderer:
         initial_expressions = [call.args[-1] for call in render_reply_clip.call_args_list]
         assert initial_expressions == [initial_expression, "sad"]
 
-    def test_a_failed_render_leaves_the_audio(self, video_session, http_client, render_reply_clip):
+    @pytest.fixture
+    def failed_clip(self, video_session, render_reply_clip):
         render_reply_clip.side_effect = RuntimeError
+        return video_session.take_turn()["clips"][0]
 
-        clip = video_session.take_turn()["clips"][0]
+    def test_a_failed_render_is_reported(self, failed_clip, http_client):
+        assert http_client.get(failed_clip["url"]).json()["code"] == "video_unavailable"
 
-        assert http_client.get(clip["url"]).json()["code"] == "video_unavailable"
-        assert http_client.get(clip["audioUrl"]).status_code == 200
+    def test_a_failed_render_leaves_the_audio(self, failed_clip, http_client):
+        assert http_client.get(failed_clip["audioUrl"]).status_code == 200
+
+    def test_the_session_continues_after_a_failed_render(
+        self, failed_clip, video_session, http_client
+    ):
+        http_client.get(failed_clip["url"])
+
         assert video_session.send_heartbeat()["type"] == "heartbeat"
 
     def test_a_slow_render_leaves_the_audio(
