@@ -1,15 +1,28 @@
 """Assembles the Celery application from each package's tasks."""
 
 from celery import Celery
+from celery.signals import worker_init
 
 from sitwith.account_deletion import tasks as account_deletion_tasks
 from sitwith.accounts import tasks as accounts_tasks
 from sitwith.billing import tasks as billing_tasks
+from sitwith.clients.case_loader import load_cases
+from sitwith.core.enums import Approach
 from sitwith.core.settings import Settings
 from sitwith.core.task_queue import create_celery_app, register_broker_tasks
 from sitwith.feedback import tasks as feedback_tasks
+from sitwith.feedback.rubric import load_rubric
 from sitwith.live import tasks as live_tasks
 from sitwith.services import Services
+from sitwith.simulation.pipeline import warm_up_simulation
+
+
+@worker_init.connect
+def warm_up_worker(**signal_arguments: object) -> None:
+    """Fill the caches that feedback needs. This precedes the fork, so the pool inherits them."""
+    warm_up_simulation(load_cases().values())
+    for approach in Approach:
+        load_rubric(approach)
 
 
 def create_worker(settings: Settings, services: Services) -> Celery:
