@@ -24,7 +24,9 @@ PLAN_TERMS = {
 }
 
 # The same in both stores.
-PRODUCT_IDS = {plan: f"app.sitwith.{plan}.monthly" for plan in Plan if plan is not Plan.FREE}
+PRODUCT_IDS: dict[Plan, str] = {
+    plan: f"app.sitwith.{plan}.monthly" for plan in Plan if plan is not Plan.FREE
+}
 
 
 def is_client_locked(plan: Plan, difficulty: Difficulty) -> bool:
