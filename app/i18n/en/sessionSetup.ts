@@ -13,7 +13,7 @@ export const sessionSetup = {
   focusSkill: "Focus skill",
   optional: "(optional)",
   focusHint: {
-    none: "Choose one to set the scene, or see where {{name}} takes you.",
+    none: "Choose one to set the scene, or follow {{name}}’s lead.",
     opening: "{{name}} arrives unsure and waits for you to begin.",
     silence: "{{name}} will go quiet. Judge when to wait and when to speak.",
     rupture: "Something will go wrong between you. Notice it and repair it.",
@@ -33,6 +33,7 @@ export const sessionSetup = {
   endsEarly_one: "Your credits cover {{count}} minute, so it will end there.",
   endsEarly_other: "Your credits cover {{count}} minutes, so it will end there.",
   insufficient: "Not enough credits for a minute. They reset on {{date}}.",
+  insufficientForVideo: "Not enough credits for video. You can still use text or voice.",
   start: "Start session",
   permission: {
     microphone: {

@@ -30,7 +30,8 @@ it("omits the notes that a client does not have", async () => {
 
 it.each([
   [3, "Third session"],
-  [12, "Session 12"],
+  [12, "Twelfth session"],
+  [13, "Session 13"],
 ])("labels session %i as %s", async (sessionNumber, expectedLabel) => {
   renderDetail({ sessionNumber })
 

@@ -13,7 +13,7 @@ import { modeIcons } from "@/components/modeIcons"
 import { Portrait } from "@/components/Portrait"
 import { Text } from "@/components/Text"
 import type { HistoryItem } from "@/queries/history"
-import { spacing } from "@/theme"
+import { spacing, useFontScale, useIsTextLarge } from "@/theme"
 import { getRatingTone } from "@/utils/getRatingTone"
 
 import { useReflectionStatus } from "./useReflectionStatus"
@@ -38,8 +38,9 @@ interface SessionCardProps {
 
 export function SessionCard({ item, onOpenReview, onOpenReflection, onDelete }: SessionCardProps) {
   const { t } = useTranslation()
-  const { width, fontScale } = useWindowDimensions()
-  const isNarrow = width <= NARROW_WINDOW_WIDTH
+  const fontScale = useFontScale()
+  const isTextLarge = useIsTextLarge()
+  const isNarrow = useWindowDimensions().width <= NARROW_WINDOW_WIDTH
   const reflectionStatus = useReflectionStatus(item)
   const reflectionLabel = reflectionStatus && t(`history.reflectionStatus.${reflectionStatus}`)
   const stateLabel = t(`history.state.${item.state}`)
@@ -73,7 +74,7 @@ export function SessionCard({ item, onOpenReview, onOpenReflection, onDelete }: 
       onAccessibilityAction={handleAccessibilityAction}
       onPress={onOpenReview}
     >
-      <Portrait url={item.client.portraitUrl} size={isNarrow ? 44 : 64} />
+      {!isTextLarge && <Portrait url={item.client.portraitUrl} size={isNarrow ? 44 : 64} />}
       <View style={styles.content}>
         <View style={styles.summary}>
           <View style={styles.labels}>

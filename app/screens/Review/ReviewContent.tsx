@@ -10,7 +10,7 @@ import { ReportReplySheet } from "@/components/ReportReplySheet"
 import { Text } from "@/components/Text"
 import type { Feedback } from "@/queries/feedback"
 import type { PracticeSession, Turn } from "@/services/api/types"
-import { spacing } from "@/theme"
+import { LimitedFontScale, spacing } from "@/theme"
 
 import { AttemptSheet } from "./attempt/AttemptSheet"
 import { Overview } from "./summary/Overview"
@@ -37,13 +37,15 @@ export function ReviewContent({ session, feedbackQuery }: ReviewContentProps) {
   return (
     <>
       {!!selectedTurnId && (
-        <Button
-          variant="text"
-          size="compact"
-          icon={ArrowUpToLine}
-          label={t("review.backToSummary")}
-          onPress={goToTop}
-        />
+        <LimitedFontScale>
+          <Button
+            variant="text"
+            size="compact"
+            icon={ArrowUpToLine}
+            label={t("review.backToSummary")}
+            onPress={goToTop}
+          />
+        </LimitedFontScale>
       )}
       <FlatList
         {...listProps}

@@ -115,7 +115,15 @@ describe("credits and access", () => {
     await renderSetup({ entitlement: { balance: 2 }, params: { mode: "video" } })
 
     expect(getStartButton()).toBeDisabled()
-    expect(screen.getByRole("alert")).toHaveTextContent(/reset on 3 February/)
+  })
+
+  it.each([
+    [0, /reset on 3 February/],
+    [2, /still use text or voice/],
+  ])("explains why video cannot start with a balance of %i", async (balance, expectedMessage) => {
+    await renderSetup({ entitlement: { balance }, params: { mode: "video" } })
+
+    expect(screen.getByRole("alert")).toHaveTextContent(expectedMessage)
   })
 
   it("enables Start when the balance equals the minute cost", async () => {

@@ -10,7 +10,9 @@ import { Hint } from "@/components/Hint"
 import { Portrait } from "@/components/Portrait"
 import { Screen } from "@/components/Screen"
 import type { Approach, Client, Entitlement, FocusSkill, SessionMode } from "@/services/api/types"
+import { useIsTextLarge } from "@/theme"
 
+import { CostSummary } from "./CostSummary"
 import { FocusSkillPicker } from "./FocusSkillPicker"
 import { LengthStepper } from "./LengthStepper"
 import { ModePicker } from "./ModePicker"
@@ -28,6 +30,7 @@ interface SetupFormProps {
 export function SetupForm({ client, entitlement, initialValues }: SetupFormProps) {
   const { t } = useTranslation()
   const navigation = useNavigation()
+  const isTextLarge = useIsTextLarge()
   const [approach, setApproach] = useState(initialValues.approach)
   const [mode, setMode] = useState(initialValues.mode)
   const [focusSkill, setFocusSkill] = useState(initialValues.focusSkill)
@@ -49,6 +52,8 @@ export function SetupForm({ client, entitlement, initialValues }: SetupFormProps
     navigation.navigate("LiveSession", { clientId, approach, mode, focusSkill, plannedMinutes })
   }
 
+  const costSummary = <CostSummary entitlement={entitlement} mode={mode} />
+
   return (
     <Screen
       header={
@@ -58,7 +63,15 @@ export function SetupForm({ client, entitlement, initialValues }: SetupFormProps
         />
       }
       footer={
-        <StartFooter client={client} entitlement={entitlement} mode={mode} onStart={startSession} />
+        <>
+          {!isTextLarge && costSummary}
+          <StartFooter
+            client={client}
+            entitlement={entitlement}
+            mode={mode}
+            onStart={startSession}
+          />
+        </>
       }
     >
       <ApproachField label={t("sessionSetup.approach")} value={approach} onChange={setApproach} />
@@ -70,6 +83,7 @@ export function SetupForm({ client, entitlement, initialValues }: SetupFormProps
       />
       <FocusSkillPicker clientName={client.name} value={focusSkill} onChange={setFocusSkill} />
       <LengthStepper minutes={plannedMinutes} maxMinutes={capMinutes} onChange={setChosenMinutes} />
+      {isTextLarge && costSummary}
       {affordableMinutes > 0 && affordableMinutes < plannedMinutes && (
         <Hint
           icon={Timer}

@@ -9,7 +9,6 @@ import type { Client, Entitlement, SessionMode } from "@/services/api/types"
 import { refreshConnectivity, useIsOnline } from "@/services/network"
 import { formatPeriodEnd } from "@/utils/formatPeriodEnd"
 
-import { CostSummary } from "./CostSummary"
 import { getAffordableMinutes } from "./sessionCost"
 
 interface StartFooterProps {
@@ -19,16 +18,19 @@ interface StartFooterProps {
   onStart: () => void
 }
 
-/** The cost of the session, the Start button, and the reason when a session cannot start. */
+/** The Start button, and the reason when a session cannot start. */
 export function StartFooter({ client, entitlement, mode, onStart }: StartFooterProps) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const isOnline = useIsOnline()
   const [wasPressedOffline, setWasPressedOffline] = useState(false)
   const needsPlan = client.locked || getAffordableMinutes(entitlement, mode) === 0
-  const planMessage = client.locked
-    ? t("errors.client_locked")
-    : t("sessionSetup.insufficient", { date: formatPeriodEnd(entitlement) })
+
+  function getPlanMessage(): string {
+    if (client.locked) return t("errors.client_locked")
+    if (getAffordableMinutes(entitlement, "text") > 0) return t("sessionSetup.insufficientForVideo")
+    return t("sessionSetup.insufficient", { date: formatPeriodEnd(entitlement) })
+  }
 
   function openPlans() {
     navigation.navigate("Plans", client.locked ? { clientId: client.id } : undefined)
@@ -42,11 +44,10 @@ export function StartFooter({ client, entitlement, mode, onStart }: StartFooterP
 
   return (
     <>
-      <CostSummary entitlement={entitlement} mode={mode} />
       {needsPlan && (
         <Banner
           tone="warning"
-          message={planMessage}
+          message={getPlanMessage()}
           action={{ label: t("common.seePlans"), onPress: openPlans }}
         />
       )}
