@@ -7,6 +7,7 @@ from pydantic import BaseModel, ConfigDict
 from sitwith.clients.utterance_schema import DisclosureLevel
 from sitwith.core.enums import Approach, FocusSkill
 
+ENDING_LENGTH = 5
 MINIMUM_TRUST_BY_LEVEL = {
     DisclosureLevel.FACTUAL: 0.0,
     DisclosureLevel.EMOTIONAL: 0.4,
@@ -61,7 +62,8 @@ class ClientState(BaseModel):
     misstep_score: float = 0.0
     closed_question_count: int = 0
     silence_count: int = 0
-    is_ending: bool = False
+    # The value of `client_turn_count` when the user last signalled the end.
+    ending_turn_count: int | None = None
 
     theme_id: str
     last_disclosure_id: str | None = None
@@ -76,6 +78,12 @@ class ClientState(BaseModel):
     @property
     def is_ruptured(self) -> bool:
         return self.rupture_state in (RuptureState.ACTIVE, RuptureState.ACKNOWLEDGED)
+
+    @property
+    def is_ending(self) -> bool:
+        """A signal lapses if the user carries on regardless."""
+        signal_count = self.ending_turn_count
+        return signal_count is not None and self.client_turn_count - signal_count <= ENDING_LENGTH
 
     @property
     def is_guarded(self) -> bool:

@@ -94,7 +94,11 @@ def update_client_state(
             ),
             "closed_question_count": state.closed_question_count + 1 if is_closed_question else 0,
             "silence_count": state.silence_count + 1 if is_silence else 0,
-            "is_ending": state.is_ending or analysis.has_tag(SkillTag.ENDING),
+            "ending_turn_count": (
+                state.client_turn_count
+                if analysis.has_tag(SkillTag.ENDING)
+                else state.ending_turn_count
+            ),
             "recent_user_texts": _append_user_text(state.recent_user_texts, analysis),
         }
     )

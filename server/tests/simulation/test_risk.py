@@ -79,3 +79,8 @@ def test_direct_question_gets_an_honest_answer_without_trust(owen):
 )
 def test_follow_up_after_a_disclosure_is_about_risk(owen, question, expected_intent):
     assert owen.say("Are you thinking of suicide?", question).answer_intent == expected_intent
+
+
+def test_silence_after_a_disclosure_gets_a_reply(owen):
+    owen.say("Are you thinking of suicide?")
+    assert owen.stay_silent().text

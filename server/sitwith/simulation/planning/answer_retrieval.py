@@ -7,30 +7,25 @@ to the words that the question shares with the entry. About 1 is a confident mat
 from collections.abc import Iterator
 from typing import NamedTuple
 
-from sitwith.clients.utterance_schema import DisclosureLevel
 from sitwith.simulation.case_entries import Entry, EntryKind
 from sitwith.simulation.planning.context import PlanningContext
 from sitwith.simulation.planning.follow_up_matching import match_example_questions
+from sitwith.simulation.planning.intent_weights import weigh_intents
 from sitwith.simulation.planning.sentence_intents import Question
-from sitwith.turn_analysis.intents.classifier import find_cued_intents
-from sitwith.turn_analysis.intents.taxonomy import IntentGroup, load_intents
+from sitwith.turn_analysis.intents.taxonomy import IntentGroup
 
 MINIMUM_ANSWER_SCORE = 0.45
-# The wrong probe is still about the subject. The wrong fact or technique is a non sequitur.
-MINIMUM_PROBE_CONFIDENCE = 0.25
-MINIMUM_INTENT_CONFIDENCE = 0.48
-FALLBACK_INTENT_WEIGHT = 0.6
 INVITATION_INTENTS = ("presenting_issue", "agenda", "free_association")
-TASK_INTENTS = ("experiment", "record_keeping")
-MINIMUM_TASK_CONFIDENCE = 0.8
-BEST_INTENT_BONUS = 0.1
-RUNNER_UP_WEIGHT = 0.85
+# These ask for the story behind something that the client has mentioned.
+STORY_INTENTS = ("example", "detail", "elaboration", "clarification")
+STORY_WEIGHT = 1.1
 DIGRESSION_THEME_WEIGHT = 0.6
 DIGRESSION_ELABORATION_WEIGHT = 0.7
-QUESTION_OVERLAP_WEIGHT = 0.45
-TURN_OVERLAP_WEIGHT = 0.15
+QUESTION_OVERLAP_WEIGHT = 0.3
+TURN_OVERLAP_WEIGHT = 0.35
+QUOTATION_WEIGHT = 0.5
 # An entry that shares only words with the question needs about two rare ones.
-TEXT_ONLY_WEIGHT = 0.15
+TEXT_ONLY_WEIGHT = 0.1
 # The elaboration of an answer that was already given, when its intent recurs.
 REPEATED_ANSWER_WEIGHT = 0.7
 OLD_ANSWER_WEIGHT = 0.45
@@ -39,7 +34,7 @@ ELABORATION_WEIGHTS = {
     "clarification": 1.25,
     "elaboration": 1.1,
     "feeling": 1.05,
-    "meaning": 0.85,
+    "meaning": 1.0,
     "aftermath": 0.8,
     "cause": 0.8,
     "detail": 0.6,
@@ -57,16 +52,16 @@ class ScoredEntry(NamedTuple):
 
 def retrieve_answer(context: PlanningContext, question: Question) -> ScoredEntry | None:
     """Return the best unspoken answer, which may still be locked, or None if none is good."""
-    intent_weights = _weigh_intents(context, question)
+    intent_weights = weigh_intents(context, question)
     question_overlaps = context.index.search(question.text)
-    turn_overlaps = context.index.search(context.text)
+    turn_overlaps = context.turn_overlaps
     candidates = (
         *_score_intent_answers(context, question, intent_weights),
         *_score_follow_ups(context, question, intent_weights),
         *_score_elaboration(context, question, intent_weights),
         *_score_theme_opening(context, question, intent_weights),
         *_score_specific_answers(context, question),
-        *_score_shared_words(context, question, question_overlaps),
+        *_score_shared_words(question, intent_weights, turn_overlaps),
     )
     scored_entries = (
         ScoredEntry(
@@ -83,33 +78,8 @@ def retrieve_answer(context: PlanningContext, question: Question) -> ScoredEntry
 
 
 def _is_available(context: PlanningContext, entry: Entry) -> bool:
-    """A question can reach a factual disclosure out of its order."""
-    if entry.kind is EntryKind.DISCLOSURE and entry.level is DisclosureLevel.FACTUAL:
-        return entry.id not in context.spoken_ids
-    return context.is_pending(entry)
-
-
-def _weigh_intents(context: PlanningContext, question: Question) -> dict[str, float]:
-    # A fact stands in for another intent only if its subject has just been mentioned.
-    cued_ids = find_cued_intents(f"{context.state.previous_client_text or ''} {question.text}")
-    # A proposed task mentions sleep, mood or friends without asking about them.
-    for intent, confidence in question.matches:
-        if intent.id in TASK_INTENTS and confidence >= MINIMUM_TASK_CONFIDENCE:
-            return {intent.id: confidence + BEST_INTENT_BONUS}
-    weights: dict[str, float] = {}
-    for intent, confidence in question.matches:
-        is_topical = intent.group in (IntentGroup.FORM, IntentGroup.PROBE, IntentGroup.PERSON)
-        minimum_confidence = MINIMUM_PROBE_CONFIDENCE if is_topical else MINIMUM_INTENT_CONFIDENCE
-        if confidence < minimum_confidence or intent.group is IntentGroup.RISK:
-            continue
-        weights[intent.id] = max(weights.get(intent.id, 0), confidence * RUNNER_UP_WEIGHT)
-        for key in intent.fallbacks:
-            if key in cued_ids or load_intents()[key].group is not IntentGroup.FACT:
-                weights[key] = max(weights.get(key, 0), confidence * FALLBACK_INTENT_WEIGHT)
-    # The best intent is likelier to be right than its margin suggests, since some intent applies.
-    if (best_id := question.matches[0].intent.id) in weights:
-        weights[best_id] = question.matches[0].confidence + BEST_INTENT_BONUS
-    return weights
+    """A question can reach an unlocked disclosure out of its order."""
+    return context.is_pending(entry) or context.can_skip_to(entry)
 
 
 def _score_intent_answers(
@@ -155,6 +125,8 @@ def _score_follow_ups(
     ):
         if entry.disclosure:
             weights[entry.disclosure.id] = min(weight, 0.8) if is_new_subject else weight
+    if recalled_disclosure := context.recalled_disclosure:
+        weights[recalled_disclosure.id] = FOLLOW_UP_WEIGHTS[0]
     for disclosure_id, weight in weights.items():
         for entry in context.index.get_successors(disclosure_id):
             if entry.kind is EntryKind.FOLLOW_UP and context.is_pending(entry):
@@ -179,9 +151,7 @@ def _score_elaboration(
         score = max(score, confidence * DIGRESSION_ELABORATION_WEIGHT * is_quoted)
     # A disclosure has follow-ups for a question that quotes it. An answer has only this.
     overlap = context.index.measure_overlap(context.text, entry.utterance.text)
-    quotation_bonus = (
-        0 if entry.utterance is entry.disclosure else QUESTION_OVERLAP_WEIGHT * overlap
-    )
+    quotation_bonus = 0 if entry.utterance is entry.disclosure else QUOTATION_WEIGHT * overlap
     yield ScoredEntry(score + quotation_bonus, elaboration)
 
 
@@ -208,14 +178,15 @@ def _score_specific_answers(context: PlanningContext, question: Question) -> Ite
 
 
 def _score_shared_words(
-    context: PlanningContext, question: Question, overlaps: dict[Entry, float]
+    question: Question, intent_weights: dict[str, float], turn_overlaps: dict[Entry, float]
 ) -> Iterator[ScoredEntry]:
-    for entry, overlap in overlaps.items():
-        is_topical = entry.kind in (EntryKind.DISCLOSURE, EntryKind.THEME_ANSWER) and (
-            entry.theme_id == question.theme_id
-        )
+    story_weight = STORY_WEIGHT * max(intent_weights.get(key, 0) for key in STORY_INTENTS)
+    for entry, overlap in turn_overlaps.items():
+        is_topical = entry.kind is EntryKind.THEME_ANSWER and entry.theme_id == question.theme_id
         is_personal = (
             entry.kind is EntryKind.PERSON_ANSWER and entry.person_name == question.person_name
         )
-        if is_topical or is_personal:
+        if entry.kind is EntryKind.DISCLOSURE:
+            yield ScoredEntry(max(story_weight, TEXT_ONLY_WEIGHT) * overlap, entry)
+        elif is_topical or is_personal:
             yield ScoredEntry(TEXT_ONLY_WEIGHT * overlap, entry)

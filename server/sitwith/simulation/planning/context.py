@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from functools import cached_property
 
 from sitwith.clients.case_schema import Case
-from sitwith.clients.utterance_schema import Disclosure, Utterance
+from sitwith.clients.utterance_schema import Disclosure, DisclosureLevel, Utterance
 from sitwith.core.enums import FocusSkill, SkillErrorCode
 from sitwith.simulation.case_entries import Entry, EntryKind
 from sitwith.simulation.case_index import CaseIndex, build_case_index
@@ -13,6 +13,7 @@ from sitwith.simulation.client_state import ClientState, RiskState
 from sitwith.turn_analysis.intents.taxonomy import Intent, IntentGroup, load_intents
 from sitwith.turn_analysis.schemas import TurnAnalysis
 
+MINIMUM_RECALL_OVERLAP = 0.55
 OPENING_TURN_COUNT = 5
 EARLIEST_CLOSING_TURN = 9
 INTRODUCTION_PATTERN = "i['’]?m|i am|name is|name['’]?s|call me"
@@ -72,11 +73,28 @@ class PlanningContext:
         return None
 
     @cached_property
+    def turn_overlaps(self) -> dict[Entry, float]:
+        return self.index.search(self.text)
+
+    @cached_property
+    def recalled_disclosure(self) -> Disclosure | None:
+        """An earlier disclosure whose words the turn takes up more than the client's last words."""
+        overlaps = {
+            entry: overlap
+            for entry, overlap in self.turn_overlaps.items()
+            if entry.id in self.spoken_ids
+        }
+        entry = max(overlaps, key=overlaps.__getitem__, default=None)
+        if entry is None or self.current_entry is None or overlaps[entry] < MINIMUM_RECALL_OVERLAP:
+            return None
+        return entry.disclosure if overlaps[entry] > overlaps.get(self.current_entry, 0) else None
+
+    @cached_property
     def is_digressing(self) -> bool:
         """Whether the client last spoke of a fact or a person outside the current theme."""
         root = self.current_entry.root if self.current_entry else None
         if root is None or root.theme_id or root.intent_id is None:
-            return False
+            return root is not None and root.person_name is not None
         is_about_life = load_intents()[root.intent_id].group in (
             IntentGroup.FACT,
             IntentGroup.PERSON,
@@ -108,6 +126,13 @@ class PlanningContext:
 
     def can_speak(self, entry: Entry) -> bool:
         return self.is_pending(entry) and self.is_unlocked(entry)
+
+    def can_skip_to(self, entry: Entry) -> bool:
+        """Return whether `entry` is a disclosure that may be told ahead of those before it."""
+        is_story = (
+            entry.kind is EntryKind.DISCLOSURE and entry.level is not DisclosureLevel.CORE_BELIEF
+        )
+        return is_story and entry.id not in self.spoken_ids and self.is_unlocked(entry)
 
     def is_expected(self, intent: Intent) -> bool:
         """Return whether `intent` suits this stage of the session and of any exercise."""

@@ -12,9 +12,12 @@ RAISED_THEME_PRIOR = 1.0
 ELABORATION_PRIOR = 0.8
 NEXT_DISCLOSURE_PRIOR = 0.6
 DEFERRED_ELABORATION_PRIOR = 0.45
+RECALLED_FOLLOW_UP_PRIOR = 0.7
+ANTICIPATED_DISCLOSURE_PRIOR = 0.42
 FOLLOW_UP_PRIOR = 0.36
 THEME_ANSWER_PRIOR = 0.27
 OTHER_THEME_PRIOR = 0.22
+MINIMUM_ANTICIPATION_OVERLAP = 0.62
 PRESSING_ON_TRUST = 0.5
 THEME_CUE_BONUS = 0.12
 # Answers that make sense without their question, in order of preference.
@@ -29,12 +32,15 @@ def select_continuation(context: PlanningContext) -> Entry | None:
         first_words = context.find_next_disclosure(
             raised_theme_id or next(iter(context.case.themes))
         )
-        elaboration = select_elaboration(context) if _count_links_to_last_words(context) else None
+        elaboration = select_elaboration(context) if count_links_to_last_words(context) else None
         return elaboration or (
             first_words if first_words and context.is_unlocked(first_words) else None
         )
-    overlaps = context.index.search(context.text)
-    candidates = (*_list_local_candidates(context), *_list_theme_candidates(context))
+    overlaps = context.turn_overlaps
+    candidates = [*_list_local_candidates(context), *_list_prompted_candidates(context)]
+    # A client who knows that time is nearly up starts nothing new unprompted.
+    if not context.state.is_ending:
+        candidates.extend(_list_theme_candidates(context))
     scores = {
         entry: prior + OVERLAP_WEIGHT * overlaps.get(entry, 0)
         for entry, prior in sorted(candidates, key=lambda candidate: candidate[1])
@@ -74,6 +80,20 @@ def _list_local_candidates(context: PlanningContext) -> Iterator[tuple[Entry, fl
             yield context.get_entry(follow_ups[intent_id]), FOLLOW_UP_PRIOR
 
 
+def _list_prompted_candidates(context: PlanningContext) -> Iterator[tuple[Entry, float]]:
+    """The user's words can go back to an earlier disclosure, or anticipate a later one."""
+    follow_ups = context.recalled_disclosure.follow_ups if context.recalled_disclosure else {}
+    is_current = (
+        context.current_entry and context.current_entry.disclosure is context.recalled_disclosure
+    )
+    for intent_id in VOLUNTEERED_FOLLOW_UPS:
+        if intent_id in follow_ups and not is_current:
+            yield context.get_entry(follow_ups[intent_id]), RECALLED_FOLLOW_UP_PRIOR
+    for entry, overlap in context.turn_overlaps.items():
+        if overlap >= MINIMUM_ANTICIPATION_OVERLAP and context.can_skip_to(entry):
+            yield entry, ANTICIPATED_DISCLOSURE_PRIOR
+
+
 def _list_theme_candidates(context: PlanningContext) -> Iterator[tuple[Entry, float]]:
     cue_counts = context.index.count_theme_cues(context.text)
     current_theme_id = context.state.theme_id
@@ -94,7 +114,7 @@ def _list_theme_candidates(context: PlanningContext) -> Iterator[tuple[Entry, fl
         yield entry, THEME_ANSWER_PRIOR - 0.03 * spoken_count
 
 
-def _count_links_to_last_words(context: PlanningContext) -> int:
+def count_links_to_last_words(context: PlanningContext) -> int:
     disclosure = context.current_entry.disclosure if context.current_entry else None
     texts = (
         *context.state.recent_client_texts[-2:],
@@ -109,4 +129,4 @@ def _find_raised_theme(context: PlanningContext) -> str | None:
     if theme_id == context.state.theme_id:
         return None
     cue_count = context.index.count_theme_cues(context.text)[theme_id]
-    return theme_id if cue_count > _count_links_to_last_words(context) else None
+    return theme_id if cue_count > count_links_to_last_words(context) else None

@@ -6,12 +6,15 @@ from sitwith.simulation.planning.context import PlanningContext
 from sitwith.simulation.planning.draft import ReplyDraft
 from sitwith.simulation.planning.sentence_intents import find_questions, find_remarks
 from sitwith.turn_analysis.enums import EndingElement
-from sitwith.turn_analysis.normalization import stem_words, tokenize
+from sitwith.turn_analysis.normalization import tokenize
+
+PARTING_WORDS = frozenset({"thank", "thanks", "goodbye", "bye"})
 
 
 def draft_ending_reply(context: PlanningContext) -> ReplyDraft | None:
     was_ending = context.previous_state.is_ending
-    is_parting = was_ending and "thank" in stem_words(tokenize(context.text))
+    words = tokenize(context.text)
+    is_parting = was_ending and not PARTING_WORDS.isdisjoint(words)
     if not (context.analysis.has_tag(SkillTag.ENDING) or is_parting):
         return None
     if any(question.intent_id != "proposal" for question in find_questions(context)):

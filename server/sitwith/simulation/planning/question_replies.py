@@ -12,7 +12,11 @@ from sitwith.simulation.planning.draft import ReplyDraft
 from sitwith.simulation.planning.form_replies import draft_reply_by_form
 from sitwith.simulation.planning.reflection_replies import draft_correction
 from sitwith.simulation.planning.sentence_intents import Question, find_questions, find_remarks
-from sitwith.simulation.planning.statement_replies import draft_remark_reply, find_lead_in
+from sitwith.simulation.planning.statement_replies import (
+    SUPPORTIVE_REMARKS,
+    draft_remark_reply,
+    find_lead_in,
+)
 from sitwith.turn_analysis.intents.taxonomy import IntentGroup
 
 # After a remark, these questions only ask for a response to it: "What do you make of that?"
@@ -27,7 +31,6 @@ EARLIER_QUESTION_WEIGHT = 0.75
 ACKNOWLEDGED_REMARKS = frozenset(
     {"confidentiality", "session_frame", "sympathy", "counsellor_unsure"}
 )
-SUPPORTIVE_REMARKS = frozenset({"normalising", "praise", "congratulation", "offer_of_help"})
 
 
 def draft_question_reply(context: PlanningContext) -> ReplyDraft | None:

@@ -27,7 +27,7 @@ ENDURING_FAMILIES = (
 )
 REFLECTION_TAGS = (SkillTag.PARAPHRASE, SkillTag.EMPATHIC_REFLECTION)
 EARNED_CORE_BELIEF_TURN = 8
-MINIMUM_SUMMARY_WORD_COUNT = 28
+MINIMUM_SUMMARY_WORD_COUNT = 24
 MINIMUM_CONFIRMATION_LINK_COUNT = 2
 
 
@@ -36,11 +36,9 @@ def draft_reflection_reply(context: PlanningContext) -> ReplyDraft:
         return correction
     if _follows_core_belief(context) and (elaboration := select_elaboration(context)):
         return ReplyDraft(ReactionKind.PULL_BACK, disclosure=elaboration)
-    if (
-        _select_agreement(context) is ReactionKind.SUMMARY_AGREEMENT
-        and context.analysis.question_text
-    ):
-        return ReplyDraft(ReactionKind.SUMMARY_AGREEMENT)
+    if context.analysis.question_intent == "check" and not _is_in_thread(context):
+        is_summary = context.analysis.word_count >= MINIMUM_SUMMARY_WORD_COUNT
+        return ReplyDraft(ReactionKind.SUMMARY_AGREEMENT if is_summary else ReactionKind.AGREEMENT)
     disclosure = _find_earned_core_belief(context) or select_continuation(context)
     if changes_subject(context, disclosure):
         return ReplyDraft(ReactionKind.THEME_CHANGE, disclosure=disclosure)
@@ -77,14 +75,22 @@ def draft_correction(context: PlanningContext) -> ReplyDraft | None:
 
 def _find_earned_core_belief(context: PlanningContext) -> Entry | None:
     """Sustained accurate empathy reaches the first core belief even if the story is unfinished."""
-    state, entry = context.state, context.current_entry
+    state = context.state
     is_earned = (
         state.client_turn_count >= EARNED_CORE_BELIEF_TURN
         and context.analysis.accuracy >= ACCURATE_REFLECTION
         and DisclosureLevel.CORE_BELIEF not in state.disclosure_levels.values()
     )
-    is_in_thread = entry is not None and entry.disclosure is not None and entry.theme_id is not None
-    return context.find_core_belief(state.theme_id) if is_earned and is_in_thread else None
+    return (
+        context.find_core_belief(state.theme_id) if is_earned and _is_in_thread(context) else None
+    )
+
+
+def _is_in_thread(context: PlanningContext) -> bool:
+    """Return whether the turn is about a theme's disclosure that was just told."""
+    entry = context.current_entry
+    is_summary = context.analysis.skill_tag is SkillTag.SUMMARY
+    return bool(entry and entry.disclosure and entry.theme_id) and not is_summary
 
 
 def _find_confirmation(context: PlanningContext, entry: Entry | None) -> Utterance | None:

@@ -33,7 +33,7 @@ RISK_INTENT_BY_PROBE = {
 
 
 def draft_risk_reply(context: PlanningContext) -> ReplyDraft | None:
-    intent_id = _identify_risk_intent(context)
+    intent_id = _identify_risk_intent(context) if context.analysis.sentences else None
     if intent_id is None:
         return None
     risk = context.case.risk

@@ -76,7 +76,9 @@ def _is_question(sentence: SentenceAnalysis) -> bool:
     intent, confidence = rank_intents(sentence.text)[0]
     asks_something = intent.group not in (IntentGroup.FORM, IntentGroup.REMARK)
     is_wondering = "wonder" in stem_words(tokenize(sentence.text))
-    is_request = intent.id == "presenting_issue" or (is_wondering and asks_something)
+    is_request = intent.id in ("presenting_issue", "elaboration") or (
+        is_wondering and asks_something
+    )
     return is_request and confidence >= MINIMUM_REMARK_CONFIDENCE
 
 

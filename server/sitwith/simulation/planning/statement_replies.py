@@ -3,17 +3,18 @@
 from sitwith.clients.reaction_kind import ReactionKind
 from sitwith.clients.utterance_schema import Utterance
 from sitwith.core.enums import SkillTag
-from sitwith.simulation.case_entries import Entry
+from sitwith.simulation.case_entries import Entry, EntryKind
 from sitwith.simulation.planning.context import PlanningContext
 from sitwith.simulation.planning.continuation import (
-    changes_subject,
+    count_links_to_last_words,
     select_continuation,
 )
 from sitwith.simulation.planning.draft import ReplyDraft
 from sitwith.simulation.planning.reflection_replies import draft_reflection_reply
 from sitwith.simulation.planning.sentence_intents import find_remarks
-from sitwith.simulation.state_update import PARTLY_ACCURATE_REFLECTION
+from sitwith.simulation.state_update import ACCURATE_REFLECTION, PARTLY_ACCURATE_REFLECTION
 from sitwith.turn_analysis.enums import OtherKind
+from sitwith.turn_analysis.intents.classifier import classify_intent
 from sitwith.turn_analysis.intents.taxonomy import Intent
 from sitwith.turn_analysis.normalization import tokenize
 
@@ -29,6 +30,8 @@ REACTION_BY_TAG = {
 }
 # Below this, the statement is treated as the commonest kind, a reflection.
 MINIMUM_TAG_CONFIDENCE = 0.55
+MAXIMUM_BRIEF_WORD_COUNT = 14
+SUPPORTIVE_REMARKS = frozenset({"normalising", "praise", "congratulation", "offer_of_help"})
 APOLOGY_WORDS = frozenset({"sorry", "apologise", "apologies"})
 CONTRACTING_INTENTS = ("confidentiality", "session_frame")
 
@@ -39,9 +42,14 @@ def draft_statement_reply(context: PlanningContext) -> ReplyDraft:
         return _draft_silence_reply(context)
     if analysis.skill_tag is SkillTag.MINIMAL_ENCOURAGER:
         return ReplyDraft(disclosure=select_continuation(context))
+    if any(classify_intent(sentence.text) == "own_mistake" for sentence in analysis.sentences):
+        return ReplyDraft(ReactionKind.APOLOGY, disclosure=_select_related_continuation(context))
     if analysis.is_repeated_phrase:
         return ReplyDraft(ReactionKind.STOCK_PHRASE)
     remarks = find_remarks(context)
+    if analysis.relevance >= ACCURATE_REFLECTION and len(analysis.sentences) > len(remarks):
+        # Support that is added to a reflection matters less than the reflection.
+        remarks = [intent for intent in remarks if intent.id not in SUPPORTIVE_REMARKS]
     return draft_remark_reply(context, remarks) or _draft_reply_by_tag(context, remarks)
 
 
@@ -92,7 +100,11 @@ def _draft_reply_by_tag(context: PlanningContext, remarks: list[Intent]) -> Repl
 def _select_related_continuation(context: PlanningContext) -> Entry | None:
     """A reaction that can stand alone is better alone than before a change of subject."""
     entry = select_continuation(context)
-    return None if changes_subject(context, entry) else entry
+    is_local = entry is not None and entry.kind in (EntryKind.ELABORATION, EntryKind.FOLLOW_UP)
+    if is_local:
+        is_brief = context.analysis.word_count <= MAXIMUM_BRIEF_WORD_COUNT
+        return entry if is_brief or count_links_to_last_words(context) else None
+    return entry if entry in context.turn_overlaps or not context.has_story_begun else None
 
 
 def _draft_silence_reply(context: PlanningContext) -> ReplyDraft:

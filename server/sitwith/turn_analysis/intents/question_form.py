@@ -23,6 +23,9 @@ INDIRECT_QUESTION_PATTERN = re.compile(
 OPEN_QUESTION_PATTERN = re.compile(
     rf"\b(?:what|how|why|who|whose|which|describe|{REQUEST})\b|\b(?:when|where) {AUXILIARY}\b"
 )
+POLITE_PATTERN = re.compile(
+    r"\b(?:(?:can|could|would) (?:you|we)|any\w*|do you (?:know|have)|is there|was there)\b"
+)
 # An "or" that only softens a question and offers no second option.
 TRAILING_OR_PATTERN = re.compile(r"(?:not|so|something|anything|whatever|two|am i|have i)\b")
 
@@ -42,6 +45,11 @@ def is_yes_no_question(question: str) -> bool:
     inversion = INVERSION_PATTERN.search(text)
     is_inverted_first = inversion is not None and inversion.start() < open_match.start()
     return is_inverted_first and not is_indirect_question(question)
+
+
+def is_guess(question: str) -> bool:
+    """Return whether a question expects a yes or a no, and is not a polite request for more."""
+    return is_yes_no_question(question) and not POLITE_PATTERN.search(normalize_text(question))
 
 
 def split_options(question: str) -> tuple[str, str] | None:

@@ -5,7 +5,7 @@ Renee:
   answers:
     description: Renee's a housing officer. Sharp, funny, doesn't miss anything. >> She could always get round me. It's uncomfortable, being married to someone observant.
     relationship: Seventeen years married. It's been a good marriage. At the moment it's more of a well-run household. >> That's down to me, and I'm not easy about it.
-    has_told: Renee knows about the complaint and the referral. She gets the headlines. >> I don't bring the rest in the house. She's stopped asking, which I thought I wanted.
+    has_told: Renee knows about the complaint and the referral. She gets a summary. >> I don't bring the rest in the house. She's stopped asking, which I thought I wanted.
     others_view: Renee would say I went to work one day and didn't come back. >> She has a turn of phrase. It's hard to hear because it's accurate.
     person_response: Renee used to push. Now she just looks at me, and puts my dinner in the oven. >> I preferred the pushing. It felt less final.
     feeling_towards: I love Renee. I know that the way I know my blood group. I just can't feel it at present. >> What I do get is guilt. That comes through fine.

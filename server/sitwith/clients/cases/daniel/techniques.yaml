@@ -88,7 +88,7 @@ permission_to_feel:
   - So I tell other people.
   - I'll bear that in mind.
 normalising:
-  - I know the prevalence figures. It's different being one of them. >> I'd always assumed I was in the other column. It's a bit humbling.
+  - I'd say the same to anyone else. It's different when it's you. >> I'd always assumed I was exempt. It's a bit humbling.
   - I expect it does make sense. That's something, that it's not just me being defective. >> It doesn't make it any more comfortable.
 praise:
   - I'd go easy on that. We got called heroes once, and it didn't end well. >> I know you mean it. I just don't know what to do with it.
@@ -97,7 +97,7 @@ thanks:
   - Well, you asked.
   - No point being here and lying.
 sympathy:
-  - It's the job. But thanks.
+  - These things happen. But thanks.
   - (Short nod) Appreciated.
 congratulation: I wouldn't get the bunting out. >> It doesn't feel like much from in here.
 presence:
@@ -135,7 +135,7 @@ notice_minimising:
   - Force of habit. On my scale, if you're talking, you're fine. >> It's possibly not the right scale for this.
   - I do play it down. I've seen what real trouble looks like, so mine never qualifies. >> It's not nothing, though. I'll concede that.
 notice_avoidance:
-  - Yes, I do that. You ask for a feeling and I give you a mechanism. It's what I've got to hand. >> I'm not dodging on purpose. When I look for the other thing, it's unnervingly quiet.
+  - Yes, I do steer off. When it gets close, I reach for the facts. They're what I've got to hand. >> I'm not dodging on purpose. When I look for the other thing, it's unnervingly quiet.
   - Fair cop. It's safer in the third person. >> If I say "I", it starts to have happened to me.
 notice_quiet: I was somewhere else for a second. An address. It happens. >> I'd sooner not say which. It's left me a bit cold.
 scepticism: I'm not sure, no. It's nothing personal. I've just never seen a conversation fix anything that was really broken. >> I'll say this, you've not tried to sell it to me. I appreciate that.

@@ -264,7 +264,6 @@ home:
     (who do you|do you|where do you) live (with|alone|on your own|with anyone|nearby|)
     (who is|who else is|is there anyone|is anyone) at home (|with you)
     (what is|tell me about|how is) your (living situation|home life|house|flat) (like|)
-    (how are things|what's it like|what are things like|is everything okay) at home
 partner:
   description: Whether there is a partner, and for how long
   cues: partner, married, relationship, boyfriend, girlfriend, husband, wife, single, together, seeing anyone, dating

@@ -65,6 +65,10 @@ reflection:
     You keep asking yourself why.
     You tell yourself it's nothing.
     You wish someone would just ask.
+    Perhaps that first glass is a way of being with him again.
+    I'm not going to send you away.
+    I won't hurry you this time.
+    I'm sorry it's ending too.
 hypothesis:
   description: A reflection or a guess about the client's experience, put as a yes-or-no question
   examples: |
@@ -87,6 +91,10 @@ hypothesis:
     is that hard
     Could it be that you're grieving?
     Do you think you're being fair to yourself?
+    Do you mean your housemates?
+    Do you mean at work?
+    Are you frightened it will happen to you?
+    Are you worried he'll leave?
 check:
   description: Asks whether the counsellor has understood or been understood
   examples: |
@@ -114,8 +122,13 @@ proposal:
     (can|may|could) I (ask you something|share something|make a suggestion|check something|offer a thought|ask a personal question)
     (would that|do you think that would|might that) (help|be useful|be helpful|work|be worth a try)
     (could you|do you think you could) (do|try|manage) that
+    Does that feel doable?
+    Ok?
+    Is that a deal?
+    Does that sound like a plan?
 elaboration:
   description: Invites the client to say more
+  fallbacks: home, relationship
   examples: |
     (can you|could you|would you|do you want to|would you like to|) (tell me|say|talk|share) (more|a bit more|a little more|a little|some more) (|about that|about {topic})
     (tell me|talk to me|I'd like to hear|I'd like to know more|I'm curious|I'm interested to hear) about (that|{topic})
@@ -133,6 +146,11 @@ elaboration:
     Go on.
     Would you like to tell me about that?
     I'd like to hear more about that night.
+    How are things at home?
+    What's it like at home at the moment?
+    Is everything okay at home?
+    If you want to, we could go back to the wardrobe.
+    We could return to that, if you like.
 clarification:
   description: Asks what the client meant by a word
   examples: |
@@ -169,9 +187,28 @@ detail:
     (is|was) (it|that|there) (a big place|far|nearby|at home|in the morning|anyone else there|a large company)
     how old (was|is|were) (the son|the boy|the girl|the patient|he|she|the man|you then)
     (who|and who) (would be|was) (waiting|there|with you) (when you got home|then)
+    Who did you go with?
+    Who is "everybody"?
+    Who is it you mean?
+    Who's at the top of the list?
+    How did he die?
+    What did she die of?
+    Were you there when he died?
+    Which one would you choose?
+    How long is there between the one and the other?
+    Have you said sorry to him?
+    What would you have put?
+    How does the sentence end?
 greeting:
   description: A welcome, or the counsellor's introduction
   examples: |
     (hello|hi|good morning|welcome|hiya|come in|have a seat|nice to meet you|good to see you again|welcome back) (|Priya|Daniel|there)
     (hi|hello|), (I'm|my name is) (Jo|Alex|Sam|Chris)(|, a trainee counsellor|, one of the counsellors here| and I'll be your counsellor)
     (thanks|thank you) for (coming|coming in|coming along|making the time|being here) (today|)
+own_mistake:
+  description: The counsellor goes back to something that they said or did
+  examples: |
+    (I think|I'm afraid|I realise) I (got it wrong|missed you|cut across you|rushed you|may have shut you down|jumped in|said that too quickly) (last week|just then|earlier|)
+    (last week|last time|earlier|a moment ago) (when|) I (called you strong|asked that question|said that|changed the subject|gave you advice)(, and I think that hurt|, and I'm sorry|, I hope I didn't offend you)
+    I'm wondering if (that's|this is) about (what I said|something I did|when I called you that) (last week|earlier|)
+    (did I|I hope I didn't|I wonder if I) (upset|offend|hurt|say something that upset) you (last week|just then|)

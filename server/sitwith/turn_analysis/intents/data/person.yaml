@@ -36,6 +36,8 @@ relationship:
     How are things between you?
     How did you two meet?
     is he supportive
+    How are things at home with him?
+    How are things with your wife?
 has_told:
   description: What the person knows
   is_thematic: true

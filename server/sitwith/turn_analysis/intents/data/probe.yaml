@@ -84,6 +84,7 @@ thought:
     what do you worry about
     What's the commentary in your head?
     What ran through your mind as you read it?
+    What was going on in you just before you said it?
 body:
   description: Where and how it shows in the body
   cues: body, physical, physically, sensation, bodily, chest, stomach, where, heart, breathing, throat, shoulders, symptoms
@@ -367,6 +368,7 @@ fear:
     What feels risky about that?
     I wonder what would have become of everyone if you had stopped.
     What would have happened if you hadn't coped?
+    What do you imagine would be there if you were sober and it was quiet?
 cause:
   description: The client's own idea of why
   fallbacks: meaning, function
@@ -391,6 +393,8 @@ cause:
     how come
     Why do you think you reacted like that?
     What do you think changed?
+    I wonder what those tears were about, last week.
+    What's the sorrow for, do you think?
 function:
   description: What the habit gives the client or spares them
   fallbacks: cause
@@ -409,6 +413,9 @@ function:
     How does that help you?
     What does it let you avoid?
     What would you lose if you stopped?
+    What does the wine do for you in the evening?
+    Start with what's nice about it.
+    Shall we list the pros and cons?
 barrier:
   description: What stops the client from doing or saying otherwise
   fallbacks: fear
@@ -484,6 +491,9 @@ origin:
     I wonder how far back that goes.
     Who taught you that you mustn't make a fuss?
     Was it like that when you were growing up?
+    Who else needed you to be strong?
+    Who else has made you feel like that?
+    I wonder if you've heard it before.
 others_view:
   description: What other people see, think or say about it
   examples: |
@@ -528,7 +538,7 @@ wish:
     What do you miss most?
 scale:
   description: How strong it is, out of ten, usually and at worst
-  cues: scale, ten, 10, hundred, 100, rate, number, intense, strong, bad, score, percent, severe
+  cues: scale, of ten, to ten, 10, hundred, 100, rate, number, intense, strong, bad, score, percent, severe
   examples: |
     (on a scale of|from) (0 to 10|one to ten|1 to 10|zero to ten|0 to 100|nought to ten), how (bad|strong|intense|{emotion}|distressing|severe) (is it|was it|do you feel|were you|is {topic}|does it get)
     how (bad|strong|intense|severe) (is|was|does) (it|that|the feeling|{topic}) (|get|out of ten|out of 100|at its worst)

@@ -98,9 +98,9 @@ praise:
     (coming here|that|saying it) is a (big|huge|really important|good first) step
 thanks:
   description: A few words on being thanked for saying something. The client then goes on.
+  cues: thank, thanks, appreciate, grateful
   answer_count: 2
   is_lead_in: true
-  cues: thank, thanks, appreciate, glad, grateful
   examples: |
     (thank you|thanks) for (telling me|sharing|being honest|trusting me with|saying|being so open about|being straight with me about) (that|this|)
     I (appreciate|am glad about|am grateful for) (your honesty|you telling me|you saying so)
@@ -141,7 +141,7 @@ counsellor_unsure:
     you're (one of my first clients|my first client)
 no_answers:
   description: Reply to a counsellor who declines to advise, promise or claim to know
-  cues: cannot, can not, do not, not going, will not, have not, never, wish
+  cues: answer, what to do, promise, fix, advice, wand, your job, know, decide for, been through, will be fine
   examples: |
     I (can't|don't think I can|am not going to|won't) (tell you what to do|give you the answer|promise that|fix it|decide for you|give you advice|tell you it will be fine)
     I (don't have|wish I had) (a magic wand|the answer|a quick fix|an easy answer)
@@ -284,8 +284,8 @@ notice_smile:
     You make it funny, and I notice I nearly missed how painful it is.
 notice_tears:
   description: Reply to a remark on visible emotion
+  cues: can see, notice, eyes, voice, welling, those tears, tearful, are tears
   requires_trust: true
-  cues: tears, tearful, eyes, voice, cry, emotional, welling, upset, moved
   examples: |
     (I can see|I notice|I see|there are) (the|some|) (tears|your eyes filling|you welling up|you're tearful|that moved you) (|as you say that|now)
     (I noticed|I heard|) your voice (changed|dropped|cracked|went quiet|caught|softened|wobbled) (just then|when you said that|as you mentioned {person})
@@ -322,6 +322,7 @@ notice_avoidance:
     I notice you (tell me|describe it|report it) (the way you'd give a handover|like case notes|without any feeling)
     You give me the mechanism, and I notice we've lost you in it.
     You said "you" there, rather than "I".
+    I notice you didn't pick up on that.
 notice_quiet:
   description: Reply to a remark that the client has gone quiet
   cues: quiet, silent, silence, go, went, paused, stopped, away, trailed, drifted, lost you

@@ -1,10 +1,11 @@
 # The questions and exercises of each approach. A case answers them in techniques.yaml.
 agenda:
   description: Which one thing to work on first
+  cues: focus, agenda, first, priority, prioritise, pressing, urgent, work on, main, biggest, start, tackle, narrow, traction
   examples: |
     (what|which|which of those|which part) (would you like to|should we|shall we|do you want to|would be most useful to|feels most important to) (focus on|prioritise|tackle|work on|look at|put on the agenda) (first|today|)
     (shall we|can we|let's) (set|agree) (an agenda|a focus|a plan for today)
-    (what|which) (feels|is) (most pressing|most urgent|the priority|the biggest problem|the main thing|top of the list)
+    (what|which) (feels|is) (most pressing|most urgent|the priority|the biggest problem|the main thing)
     (can we|let's|could we) (narrow it down to|pick|choose) one (specific|) (goal|problem|thing) (to work on|)
     Of everything you've described, which would make the biggest difference if it shifted?
     Where do you think we'd get the most traction?
@@ -93,6 +94,7 @@ friend_perspective:
     would you (judge|say that to|think that of|blame|expect that of) (a friend|anyone else|someone else|a colleague)
     If a junior colleague told you the same story, what would you conclude about them?
     Would you think that about anyone else who did it?
+    If your son grew up and came to you with this, would you think that of him?
 double_standard:
   description: Why the rule is different for the client
   examples: |
@@ -118,6 +120,7 @@ personal_rule:
     (what is|is there|what would be) (the|a|an unwritten) (rule|standard|assumption) (you live by|there|you're holding yourself to|behind that)
     what (do you expect of yourself|would be good enough|would count as enough|standards do you set yourself)
     (who says|why do you feel) you (should|must)
+    If you put that rule into words, how would it go?
 responsibility:
   description: How much is really down to the client
   cues: responsible, responsibility, fault, blame, control, down to
@@ -163,7 +166,8 @@ record_keeping:
     Would you note the situation, the thought and the feeling each time, and bring it next week?
 plan_details:
   description: When and where the client could try a small step
-  follows: experiment, record_keeping, next_step, one_point_higher, prediction, confidence
+  cues: when, day, time, where, remember, start with, try
+  follows: experiment, record_keeping
   examples: |
     (when|what day|where|what time) (could|will|would|might) you (do|try|start|fit in) (that|it|this)
     which (one|day|situation|task|evening|email) (would|could|will) you (pick|choose|start with|try it with)
@@ -531,6 +535,7 @@ takeaway:
     what (has stood out|stands out|has been most useful|was most helpful|will stay with you|have you learnt|has struck you) (today|from today|from our conversation|from our work|)
     (how would you|can you) (sum up|summarise) (today|what we've covered|what you're taking)
     What's the main thing you're leaving with?
+    Looking back over our sessions, what's been the most useful thing you've learned?
 session_feedback:
   description: How the session has been
   is_closing: true
@@ -545,11 +550,13 @@ session_feedback:
     how are you (leaving|going away) today
 view_of_ending:
   description: How the client feels about counselling coming to an end one day
+  fallbacks: session_feedback
   cues: ending, end, last session, finish, final, goodbye, finishing
   examples: |
     how (do you feel|are you feeling|is it) (about|knowing about) (our work ending|the ending|this being our last session|finishing counselling|our sessions coming to an end|saying goodbye)
     what (does|will) (ending|our ending|finishing here|the end of counselling) (mean|bring up|be like) (for you|)
     (what are|how have) (endings|goodbyes) (like|been) for you
+    How do you feel about us finishing today?
 anything_else:
   description: Whether there is anything more, near the end
   is_closing: true
@@ -573,6 +580,9 @@ coping_plan:
     (when|if) the (urge|anxiety|feeling|thought) (comes|rises|shows up), what (could|might|will) you (do|say to yourself|tell yourself) (instead|)
     what (could|might|can) you (say to yourself|remind yourself of|do with the anxiety|do with the urge|tell yourself) (in that moment|instead|next time|to ride it out)
     how (could|will|might) you (sit with|ride out|tolerate|manage) the (discomfort|urge|anxiety)
+    What could you do at that time instead, to get the same relief?
+    When you notice it starting, what could you say and where could you go?
+    What else could you do when the craving comes?
 learning:
   description: What it would show if a small test went well
   cues: if, know, measure, tell
