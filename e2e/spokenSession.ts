@@ -7,7 +7,8 @@ import { join } from "node:path"
 import { test as base, expect } from "./fixtures"
 
 const SPOKEN_TEXT = "Well, hello there. What would you like to talk about today?"
-const SPEECH_DURATION_MS = 5000
+/** The duration of `SPOKEN_TEXT`, with a margin for a late start of capture. */
+const HOLD_DURATION_MS = 7000
 
 /** The end of `SPOKEN_TEXT`, which a late start of capture cannot cut off. */
 export const HEARD_WORDS = /like to talk about today/i
@@ -29,7 +30,7 @@ export const test = base.extend({
 })
 
 export async function holdToTalk(page: Page): Promise<void> {
-  await page.getByRole("button", { name: "Hold to talk" }).click({ delay: SPEECH_DURATION_MS })
+  await page.getByRole("button", { name: "Hold to talk" }).click({ delay: HOLD_DURATION_MS })
 }
 
 /**

@@ -1,7 +1,9 @@
 import { screen, within } from "@testing-library/react-native"
 
+import { historyQueryKey } from "@/queries/history"
 import { buildPage } from "@test/builders"
 import { fakeApi } from "@test/fakeApi"
+import { buildHistoryItem } from "@test/history/builders"
 import { pressButton } from "@test/press"
 import {
   buildEmptyFeedback,
@@ -96,4 +98,16 @@ it("offers Retry when the session times out", async () => {
   await pressButton("Retry")
 
   expect(await screen.findByText("Response 1")).toBeVisible()
+})
+
+it("writes the mean rating to the cached History item", async () => {
+  const item = buildHistoryItem({ id: "session-1", state: "feedback_pending", meanRating: null })
+  const { queryClient } = renderReview()
+  queryClient.setQueryData(historyQueryKey, { pages: [{ items: [item] }], pageParams: [null] })
+
+  await screen.findByText("Next time")
+
+  expect(queryClient.getQueryData(historyQueryKey)).toMatchObject({
+    pages: [{ items: [{ state: "feedback_ready", meanRating: 3 }] }],
+  })
 })
