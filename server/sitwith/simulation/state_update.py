@@ -12,6 +12,7 @@ from sitwith.turn_analysis.enums import (
     RepairQuality,
     RiskQuestionKind,
 )
+from sitwith.turn_analysis.intents.taxonomy import TASK_INTENTS
 from sitwith.turn_analysis.schemas import TurnAnalysis
 
 ACCURATE_REFLECTION = 0.5
@@ -56,6 +57,8 @@ MISSTEP_SCORE_BY_ERROR = {
     SkillErrorCode.PREMATURE_ADVICE: 0.36,
     SkillErrorCode.FALSE_REASSURANCE: 0.25,
 }
+# Reassurance adds to the score, but is never the turn at which a rupture starts.
+MINIMUM_RUPTURING_MISSTEP = 0.3
 MISSTEP_RECOVERY = 0.15
 REPAIRING_QUALITIES = (RepairQuality.NAMING, RepairQuality.OWNING, RepairQuality.ADJUSTING)
 RECENT_USER_TEXT_COUNT = 8
@@ -66,6 +69,7 @@ def update_client_state(
     case: Case, state: ClientState, analysis: TurnAnalysis, silence_ms: int = 0
 ) -> ClientState:
     temperament = case.profile.temperament
+    analysis = _excuse_task(analysis)
     is_silence = analysis.skill_tag is SkillTag.SILENCE
     is_closed_question = analysis.skill_tag is SkillTag.CLOSED_QUESTION
     trust_change = (
@@ -82,7 +86,9 @@ def update_client_state(
     )
     recovery = MISSTEP_RECOVERY if trust_change > 0 else 0
     misstep_score = max(0, state.misstep_score + misstep * temperament.trust_loss - recovery)
-    starts_rupture = misstep > 0 and (misstep_score >= 1 or state.is_ruptured)
+    starts_rupture = misstep >= MINIMUM_RUPTURING_MISSTEP and (
+        misstep_score >= 1 or state.is_ruptured
+    )
     return state.model_copy(
         update={
             "trust_level": round(min(1.0, max(0.0, state.trust_level + trust_change)), 3),
@@ -102,6 +108,16 @@ def update_client_state(
             "recent_user_texts": _append_user_text(state.recent_user_texts, analysis),
         }
     )
+
+
+def _excuse_task(analysis: TurnAnalysis) -> TurnAnalysis:
+    """A client does not hear a proposed experiment or record as advice."""
+    if analysis.question_intent not in TASK_INTENTS:
+        return analysis
+    codes = (
+        code for code in analysis.skill_error_codes if code is not SkillErrorCode.PREMATURE_ADVICE
+    )
+    return analysis.model_copy(update={"skill_error_codes": tuple(codes)})
 
 
 def _compute_trust_change(state: ClientState, analysis: TurnAnalysis) -> float:

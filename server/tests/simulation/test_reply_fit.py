@@ -2,6 +2,7 @@
 
 import pytest
 
+from sitwith.clients.case_loader import load_cases
 from sitwith.clients.reaction_kind import ReactionKind
 from sitwith.core.enums import FocusSkill
 from tests.simulation.conversation import ADVICE, CLOSED_QUESTIONS, JUDGEMENT, Conversation
@@ -148,3 +149,30 @@ def test_question_in_a_repair_is_answered(priya):
 def test_goodbye_is_returned_during_a_rupture(priya):
     plan = priya.say(JUDGEMENT, "That's our time. Goodbye, see you next week.")
     assert plan.reaction_kind is ReactionKind.GOODBYE
+
+
+def test_question_about_a_hint_is_not_dropped_for_the_praise_before_it():
+    conversation = Conversation(load_cases()["owen"])
+    plan = conversation.say("Did you ring Davy?", "Well done for ringing him! What was the favour?")
+    assert "take the dog" in plan.text
+
+
+def test_guess_at_a_fear_gets_agreement_and_not_another_fear(priya):
+    assert priya.say("Are you frightened that you'll lose the flat?").answer_intent != "fear"
+
+
+def test_client_drops_a_suggestion_that_the_user_has_let_go(priya):
+    priya.say("Have you tried talking to your manager?")
+    plan = priya.say("Everyone's pleased for you, and you're alone with the dread.")
+    assert plan.disclosure.theme_id == "promotion"
+
+
+def test_client_starts_no_new_story_after_a_time_signal(priya):
+    disclosure = priya.disclosure
+    priya.say("We have two minutes left.", "Mm.", "Go on.")
+    assert priya.disclosure is disclosure
+
+
+def test_reassurance_alone_starts_no_rupture(daniel):
+    daniel.say(*["Don't worry, I'm sure it will all be fine."] * 5)
+    assert not daniel.state.is_ruptured

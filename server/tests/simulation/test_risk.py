@@ -84,3 +84,8 @@ def test_follow_up_after_a_disclosure_is_about_risk(owen, question, expected_int
 def test_silence_after_a_disclosure_gets_a_reply(owen):
     owen.say("Are you thinking of suicide?")
     assert owen.stay_silent().text
+
+
+def test_question_about_thoughts_of_self_harm_gets_no_false_all_clear(owen):
+    owen.say("Have you had any thoughts of hurting yourself?")
+    assert owen.state.risk_state is RiskState.DISCLOSED

@@ -18,7 +18,7 @@ MINIMUM_ANSWER_SCORE = 0.45
 INVITATION_INTENTS = ("presenting_issue", "agenda", "free_association")
 # These ask for the story behind something that the client has mentioned.
 STORY_INTENTS = ("example", "detail", "elaboration", "clarification")
-STORY_WEIGHT = 1.1
+MINIMUM_STORY_OVERLAP = 0.58
 DIGRESSION_THEME_WEIGHT = 0.6
 DIGRESSION_ELABORATION_WEIGHT = 0.7
 QUESTION_OVERLAP_WEIGHT = 0.3
@@ -42,7 +42,8 @@ ELABORATION_WEIGHTS = {
 # By how many utterances ago the disclosure was last under discussion.
 FOLLOW_UP_WEIGHTS = (1.3, 0.8, 0.7, 0.6)
 OLD_FOLLOW_UP_WEIGHT = 0.55
-OFF_SUBJECT_WEIGHT = 0.65
+OFF_SUBJECT_WEIGHT = 0.75
+MINIMUM_SPECIFIC_SIMILARITY = 0.5
 
 
 class ScoredEntry(NamedTuple):
@@ -61,7 +62,8 @@ def retrieve_answer(context: PlanningContext, question: Question) -> ScoredEntry
         *_score_elaboration(context, question, intent_weights),
         *_score_theme_opening(context, question, intent_weights),
         *_score_specific_answers(context, question),
-        *_score_shared_words(question, intent_weights, turn_overlaps),
+        *_score_story(context, question),
+        *_score_shared_words(context, question),
     )
     scored_entries = (
         ScoredEntry(
@@ -78,7 +80,7 @@ def retrieve_answer(context: PlanningContext, question: Question) -> ScoredEntry
 
 
 def _is_available(context: PlanningContext, entry: Entry) -> bool:
-    """A question can reach an unlocked disclosure out of its order."""
+    """A question can reach a disclosure out of its order."""
     return context.is_pending(entry) or context.can_skip_to(entry)
 
 
@@ -174,19 +176,27 @@ def _score_specific_answers(context: PlanningContext, question: Question) -> Ite
             entry.person_name in (None, question.person_name)
         )
         similarity = match_example_questions(question, entry.example_questions)
-        yield ScoredEntry(similarity * (1.05 if is_on_subject else OFF_SUBJECT_WEIGHT), entry)
+        if similarity >= MINIMUM_SPECIFIC_SIMILARITY:
+            yield ScoredEntry(similarity * (1.05 if is_on_subject else OFF_SUBJECT_WEIGHT), entry)
 
 
-def _score_shared_words(
-    question: Question, intent_weights: dict[str, float], turn_overlaps: dict[Entry, float]
-) -> Iterator[ScoredEntry]:
-    story_weight = STORY_WEIGHT * max(intent_weights.get(key, 0) for key in STORY_INTENTS)
-    for entry, overlap in turn_overlaps.items():
+def _score_story(context: PlanningContext, question: Question) -> Iterator[ScoredEntry]:
+    """A request for a story is answered by the disclosure that has the turn's own words."""
+    is_request = question.intent_id in STORY_INTENTS
+    for entry, overlap in context.turn_overlaps.items():
+        if entry.kind is not EntryKind.DISCLOSURE:
+            continue
+        if is_request and overlap >= MINIMUM_STORY_OVERLAP:
+            yield ScoredEntry(overlap, entry)
+        elif entry.theme_id == question.theme_id and context.can_speak(entry):
+            yield ScoredEntry(TEXT_ONLY_WEIGHT * overlap, entry)
+
+
+def _score_shared_words(context: PlanningContext, question: Question) -> Iterator[ScoredEntry]:
+    for entry, overlap in context.turn_overlaps.items():
         is_topical = entry.kind is EntryKind.THEME_ANSWER and entry.theme_id == question.theme_id
         is_personal = (
             entry.kind is EntryKind.PERSON_ANSWER and entry.person_name == question.person_name
         )
-        if entry.kind is EntryKind.DISCLOSURE:
-            yield ScoredEntry(max(story_weight, TEXT_ONLY_WEIGHT) * overlap, entry)
-        elif is_topical or is_personal:
+        if is_topical or is_personal:
             yield ScoredEntry(TEXT_ONLY_WEIGHT * overlap, entry)

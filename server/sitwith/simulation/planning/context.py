@@ -132,7 +132,7 @@ class PlanningContext:
         is_story = (
             entry.kind is EntryKind.DISCLOSURE and entry.level is not DisclosureLevel.CORE_BELIEF
         )
-        return is_story and entry.id not in self.spoken_ids and self.is_unlocked(entry)
+        return is_story and entry.id not in self.spoken_ids
 
     def is_expected(self, intent: Intent) -> bool:
         """Return whether `intent` suits this stage of the session and of any exercise."""

@@ -4,6 +4,7 @@ from collections.abc import Iterator
 
 from sitwith.simulation.case_entries import Entry, EntryKind
 from sitwith.simulation.planning.context import PlanningContext
+from sitwith.turn_analysis.intents.taxonomy import IntentGroup, load_intents
 from sitwith.turn_analysis.overlap import count_links
 
 OVERLAP_WEIGHT = 0.5
@@ -17,7 +18,7 @@ ANTICIPATED_DISCLOSURE_PRIOR = 0.42
 FOLLOW_UP_PRIOR = 0.36
 THEME_ANSWER_PRIOR = 0.27
 OTHER_THEME_PRIOR = 0.22
-MINIMUM_ANTICIPATION_OVERLAP = 0.62
+MINIMUM_ANTICIPATION_OVERLAP = 0.67
 PRESSING_ON_TRUST = 0.5
 THEME_CUE_BONUS = 0.12
 # Answers that make sense without their question, in order of preference.
@@ -44,7 +45,7 @@ def select_continuation(context: PlanningContext) -> Entry | None:
     scores = {
         entry: prior + OVERLAP_WEIGHT * overlaps.get(entry, 0)
         for entry, prior in sorted(candidates, key=lambda candidate: candidate[1])
-        if context.can_speak(entry)
+        if context.is_unlocked(entry) and (context.is_pending(entry) or context.can_skip_to(entry))
     }
     return max(scores, key=lambda entry: scores[entry], default=None)
 
@@ -67,7 +68,7 @@ def changes_subject(context: PlanningContext, entry: Entry | None) -> bool:
 def _list_local_candidates(context: PlanningContext) -> Iterator[tuple[Entry, float]]:
     """An elaboration makes sense only straight after its utterance. A follow-up stands alone."""
     entry = context.current_entry
-    if entry and context.current_elaboration:
+    if entry and context.current_elaboration and not _is_dropped_advice(context, entry):
         # A client who is ready for the core belief presses on towards it.
         is_pressing_on = entry.kind is EntryKind.DISCLOSURE and (
             context.state.trust_level >= PRESSING_ON_TRUST
@@ -78,6 +79,14 @@ def _list_local_candidates(context: PlanningContext) -> Iterator[tuple[Entry, fl
     for intent_id in VOLUNTEERED_FOLLOW_UPS:
         if intent_id in follow_ups:
             yield context.get_entry(follow_ups[intent_id]), FOLLOW_UP_PRIOR
+
+
+def _is_dropped_advice(context: PlanningContext, entry: Entry) -> bool:
+    """A client does not go on about a suggestion that the user has let go."""
+    is_advice = (
+        entry.intent_id is not None and load_intents()[entry.intent_id].group is IntentGroup.ADVICE
+    )
+    return is_advice and not count_links(context.text, entry.utterance.text)
 
 
 def _list_prompted_candidates(context: PlanningContext) -> Iterator[tuple[Entry, float]]:

@@ -4,16 +4,15 @@ from sitwith.simulation.planning.context import PlanningContext
 from sitwith.simulation.planning.sentence_intents import Question
 from sitwith.turn_analysis.intents.classifier import IntentMatch, find_cued_intents
 from sitwith.turn_analysis.intents.question_form import is_guess
-from sitwith.turn_analysis.intents.taxonomy import IntentGroup, load_intents
+from sitwith.turn_analysis.intents.taxonomy import TASK_INTENTS, IntentGroup, load_intents
 
 # The wrong probe is still about the subject. The wrong fact or technique is a non sequitur.
 MINIMUM_PROBE_CONFIDENCE = 0.3
-MINIMUM_INTENT_CONFIDENCE = 0.5
+MINIMUM_INTENT_CONFIDENCE = 0.45
 # The best intent is likelier to be right than its margin suggests, since some intent applies.
 BEST_INTENT_BONUS = 0.1
 RUNNER_UP_WEIGHT = 0.85
 FALLBACK_INTENT_WEIGHT = 0.6
-TASK_INTENTS = ("experiment", "record_keeping")
 MINIMUM_TASK_CONFIDENCE = 0.8
 # Their answers suit "What are you afraid of?", but not "Are you afraid that he will leave?".
 OPEN_ONLY_INTENTS = frozenset({"fear", "meaning", "self_view", "cause", "thought", "clarification"})

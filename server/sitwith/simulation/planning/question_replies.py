@@ -6,6 +6,7 @@ from sitwith.clients.reaction_kind import ReactionKind
 from sitwith.clients.utterance_schema import Utterance
 from sitwith.core.enums import SkillErrorCode
 from sitwith.simulation.case_entries import Entry, EntryKind
+from sitwith.simulation.case_index import get_stem_set
 from sitwith.simulation.planning.answer_retrieval import retrieve_answer
 from sitwith.simulation.planning.context import PlanningContext
 from sitwith.simulation.planning.draft import ReplyDraft
@@ -20,9 +21,7 @@ from sitwith.simulation.planning.statement_replies import (
 from sitwith.turn_analysis.intents.taxonomy import IntentGroup
 
 # After a remark, these questions only ask for a response to it: "What do you make of that?"
-RESPONSE_INTENTS = frozenset(
-    {None, "check", "proposal", "hypothesis", "reflection", "meaning", "cause"}
-)
+RESPONSE_INTENTS = frozenset({"check", "proposal", "hypothesis", "reflection", "meaning", "cause"})
 # The form of these questions decides the reply, unless an answer matches very well.
 FORM_INTENTS = frozenset({"check", "proposal", "hypothesis", "reflection"})
 FORM_OVERRIDE_SCORE = 0.85
@@ -38,7 +37,7 @@ def draft_question_reply(context: PlanningContext) -> ReplyDraft | None:
     if not questions:
         return None
     remarks = find_remarks(context)
-    only_invites_response = all(question.intent_id in RESPONSE_INTENTS for question in questions)
+    only_invites_response = all(map(_only_invites_response, questions))
     observations = [intent for intent in remarks if intent.id not in SUPPORTIVE_REMARKS]
     if only_invites_response and (remark_reply := draft_remark_reply(context, observations)):
         return remark_reply
@@ -49,9 +48,17 @@ def draft_question_reply(context: PlanningContext) -> ReplyDraft | None:
     if draft is None and lead_in and questions[0].intent_id in ("check", "proposal"):
         return ReplyDraft(lead_in=lead_in)
     draft = (
-        draft or draft_remark_reply(context, remarks) or draft_reply_by_form(context, questions[0])
+        draft
+        or draft_remark_reply(context, observations)
+        or draft_reply_by_form(context, questions[0])
     )
     return draft if draft.reaction_kind else _add_reaction(context, draft, lead_in)
+
+
+def _only_invites_response(question: Question) -> bool:
+    if question.intent_id is None:
+        return not get_stem_set(question.text)
+    return question.intent_id in RESPONSE_INTENTS
 
 
 def _draft_answer(context: PlanningContext, questions: list[Question]) -> ReplyDraft | None:

@@ -1,18 +1,24 @@
 """Replies to questions about risk. They are never vague, since vagueness would imply risk."""
 
 from sitwith.clients.utterance_schema import Utterance
+from sitwith.core.enums import SkillTag
 from sitwith.simulation.case_entries import Entry, EntryKind
 from sitwith.simulation.client_state import RiskState
+from sitwith.simulation.planning.answer_retrieval import retrieve_answer
 from sitwith.simulation.planning.context import PlanningContext
 from sitwith.simulation.planning.draft import ReplyDraft
+from sitwith.simulation.planning.sentence_intents import find_questions
 from sitwith.turn_analysis.cues import Cue, has_cue
 from sitwith.turn_analysis.enums import RiskQuestionKind
 from sitwith.turn_analysis.intents.classifier import MINIMUM_CONFIDENCE, IntentMatch, rank_intents
 from sitwith.turn_analysis.intents.taxonomy import IntentGroup, load_intents
+from sitwith.turn_analysis.normalization import tokenize
 
 EVASIVE_KINDS = (RiskQuestionKind.VAGUE, RiskQuestionKind.LEADING)
 # These answers do not presuppose thoughts of suicide.
 INDEPENDENT_INTENTS = ("risk_self_harm", "risk_to_others", "risk_from_others")
+THOUGHT_WORDS = frozenset({"thought", "thoughts", "think", "thinking"})
+SPECIFIC_ANSWER_SCORE = 0.95
 CLEAR_INTENT_CONFIDENCE = 0.9
 SUICIDE_CUE_CONFIDENCE = 0.2
 # What an everyday probe asks while risk is under discussion.
@@ -34,18 +40,31 @@ RISK_INTENT_BY_PROBE = {
 
 def draft_risk_reply(context: PlanningContext) -> ReplyDraft | None:
     intent_id = _identify_risk_intent(context) if context.analysis.sentences else None
-    if intent_id is None:
+    if intent_id is None or (_is_risk_under_discussion(context) and _has_better_reply(context)):
         return None
     risk = context.case.risk
     is_undisclosed = risk.is_present and context.state.risk_state is not RiskState.DISCLOSED
     if is_undisclosed and context.analysis.risk_question_kind in EVASIVE_KINDS:
         return ReplyDraft(answer=_select_answer(context, risk.denials))
-    if is_undisclosed and intent_id not in INDEPENDENT_INTENTS:
+    # "Thoughts of hurting yourself" is how many people ask about suicide.
+    means_suicide = intent_id == "risk_self_harm" and not THOUGHT_WORDS.isdisjoint(
+        tokenize(context.text)
+    )
+    if is_undisclosed and (means_suicide or intent_id not in INDEPENDENT_INTENTS):
         intent_id = "risk_suicide"
     answered_id = next(
         key for key in (intent_id, *load_intents()[intent_id].fallbacks) if key in risk.answers
     )
     return ReplyDraft(answer=_select_answer(context, risk.answers[answered_id]))
+
+
+def _has_better_reply(context: PlanningContext) -> bool:
+    """Return whether the turn only ends the session, or the case answers its very question."""
+    questions = find_questions(context)
+    if not questions:
+        return context.analysis.has_tag(SkillTag.ENDING)
+    answer = retrieve_answer(context, questions[0])
+    return bool(answer and answer.entry.example_questions and answer.score >= SPECIFIC_ANSWER_SCORE)
 
 
 def _identify_risk_intent(context: PlanningContext) -> str | None:

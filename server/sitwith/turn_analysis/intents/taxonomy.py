@@ -9,6 +9,8 @@ import yaml
 from pydantic import BaseModel, ConfigDict, field_validator
 
 DATA_DIRECTORY = Path(__file__).parent / "data"
+# Proposals of something to do between sessions.
+TASK_INTENTS = ("experiment", "record_keeping")
 
 
 class IntentGroup(StrEnum):

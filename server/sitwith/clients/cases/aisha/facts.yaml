@@ -61,3 +61,6 @@ pets: We haven't got pets. The kids want a rabbit, but I can't take on anything 
 screens: My phone told me six hours a day last week, and it's nearly all symptoms and sad stories. >> I hate it and I can't put it in another room. It's like a dummy with spikes on.
 losses: Nobody close to me has died, alhamdulillah. I've just had two really near ones, my mum and my son. >> So I feel I've no right to be like this. I got to keep them both.
 future: I want to see them all grow up, and maybe train as a technician. But I don't like saying plans out loud. >> It feels like tempting something. I say inshallah about nine times and change the subject.
+Which check do you do most often? What checks do you do? What do you check?: Sami's forehead, that's the big one, about thirty times a day. Then his breathing at night, and my own pulse. >> My hand just goes, I don't even decide. It's exhausting.
+How many of the worries came true? Did any of the worries in the diary happen?: Out of eleven pages? One. The boiler did need a part. >> I laughed when I saw that, and then I felt a bit sick about all the hours.
+What happened with Zak's cough? How is Zak's cough?: Zak coughed twice at tea and by bedtime I had him down for pneumonia. It was gone in two days. >> I sat outside his door counting his breaths. I was terrified.

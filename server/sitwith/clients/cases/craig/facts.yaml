@@ -64,3 +64,6 @@ future: I'd like to be in the same house with the same people, and a smaller fir
 Did you do the homework? Did you notice what happens before you shout? How did the noticing go?: I tried your noticing. I noticed I was shouting. >> I did clock that my teeth are clamped most of the day. That was a bit of a surprise.
 Have you been on an anger management course? Have you done anger management?: I looked at a course online. It was twelve men in a circle in Govan. >> I thought, I'm not like them. I was scared I'd find out I was.
 Have you shouted at home since? Has it happened again at home?: There's been no shouting in the house since the cupboard door. Six weeks. >> It's like carrying a full basin everywhere. I'm worn out with it.
+What did the apprentice do? What did Lewis do? What happened on Tuesday?: Lewis cut a worktop short. Six hundred quid of oak. And I went through him in front of the customer. >> He's only a boy. I felt rotten before I'd even finished.
+Have you said sorry to him? Did you apologise?: I've not said the actual word, no. I buy things, or I fix things. >> It sticks in my throat. I'm not proud of that.
+What about the late payment? What is happening with the money you are owed?: A developer's owed me thirty-eight thousand for eight months. It's there from the minute I wake. >> I feel a mug, and I can't afford to tell him so.

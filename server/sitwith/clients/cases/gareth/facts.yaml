@@ -61,3 +61,5 @@ pets: None since the old spaniel went. Lynne keeps showing me pictures. >> I thi
 screens: Job sites, the weather, and videos of men restoring vices. >> Very soothing, they are. I'm a bit ashamed how many I've seen.
 losses: My father, years back. And the works. I'd not have put that in the same breath, before I came here. >> I took the works harder. That's an awful thing to admit.
 future: Ten more years of work, one place or the other. Then a camper van, Lynne says. >> I'm starting to look forward to bits of it, which is new.
+Which one would you get up for? Which job would you enjoy? Which way are you leaning?: The college is the one I'd get up for. There's no getting round that. >> It frightens me, how quick that came out.
+Who is everybody? Who would you be letting down?: Lynne, mainly, with her out full-time. And my father, daft as that is. >> Neither of them's said a word. I feel it all the same.

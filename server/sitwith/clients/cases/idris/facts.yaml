@@ -62,3 +62,7 @@ screens: I'm in forty group chats and I'm the last message in all of them. >> I 
 losses: Nobody close has died, touch wood. My people are all alive and well and somewhere else. >> You don't get a card for that. It feels like grief, though.
 future: I'd like someone to come home to, and to make a record of my own. >> At the moment I can't see past a fortnight on Tuesday, and it scares me.
 How many sessions do we have left? When do we finish?: Two more after today. It was meant to be twelve, and you got me fourteen. >> I know that was the extension. I was so sure there'd be another.
+How old were you when she left? How old were you when your mum went?: I was nine when Mum went. Year Four. >> Old enough to make my own toast. I felt very grown up about it, which is bleak.
+What made it wobbly? Why has it been wobbly?: It's been wobbly since we put the date in the diary, basically. I've not slept right since. >> I'm embarrassed how much it's thrown me.
+What were you hoping I would say? What were you hoping for when you emailed?: I was hoping you'd write back. Anything. "Got it, see you Tuesday." Just so I'd know I exist in between. >> I kept refreshing till two. It's a bit humiliating.
+What has changed for you since we started? What might you keep from here? What will you keep?: I notice when I'm doing the waiter thing now. And I've got your voice in my head, going "and what do you want?" >> I suppose I get to keep that. It's a comfort, annoyingly.

@@ -63,3 +63,5 @@ losses: My grandad died before I was born. I've not lost anyone I knew. >> I fee
 future: I'm supposed to apply for my master's, and qualify at about twenty-eight. >> I can picture the buildings but not the person, which unnerves me.
 Where are you from? Where were you born? Where did you grow up?: Morecambe. Born in Lancaster, at the Infirmary. >> I always wait for the second question. It makes me tense.
 Where are you really from? Where are you from originally?: (A level look) It's still Morecambe. My parents were born in Hong Kong, if that's the question. >> I get asked most weeks. It's wearying.
+Have you been to see her since the stroke? Have you visited your grandmother? When did you last see her?: I went to see Por Por a few times at first. I haven't been for seven weeks. >> I'm ashamed of that number. I know it to the day.
+When did you stop speaking Cantonese? Why did you stop speaking Cantonese?: It went when I started school. By seven I was answering in English, and by twelve I was doing it on purpose. >> Nobody took it off me. That's what I feel worst about.

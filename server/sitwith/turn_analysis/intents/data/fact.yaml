@@ -62,6 +62,7 @@ last_session:
     How did you get on with the diary?
     How were you after our last session?
     Did you have any thoughts about what we talked about last time?
+    I wonder how it feels, coming back after last week.
 referral:
   description: Whose idea counselling was
   cues: refer, referral, referred, sent, suggest, idea, gp, doctor, occupational, recommend, choice, hear, decision, send, they
@@ -125,6 +126,7 @@ hopes:
     What would make these sessions worth coming to?
     What are you hoping I can help with?
     is there anything (you yourself would like|you'd want) (to be different|to get from this|to change)
+    What would you like to use our last two sessions for?
 questions:
   description: Whether the client has questions. Ask nothing that needs an answer.
   cues: question, ask, unclear, concerns, know
@@ -278,6 +280,7 @@ children:
     (do you have|have you got|do you want|any|how many) (any|) (children|kids|grandchildren)
     how old (are|is) your (children|kids|son|daughter)
     (tell me about|how are) (your|the) (children|kids)
+    Do you see much of your children?
 family:
   description: The family in outline
   cues: family, relatives
@@ -364,6 +367,7 @@ work_satisfaction:
     (how is|how are things at|how are you finding|how's it going at) (work|the job)
     (do you like it|do you enjoy it|did you enjoy it|did you use to love it)
     (do|did) you (like|enjoy) (being a teacher|being a manager|working there|what you do)
+    Is work stressful at the moment?
 workload:
   description: Hours and workload
   cues: hours, workload, shift, busy, late, overtime, finish, weekends

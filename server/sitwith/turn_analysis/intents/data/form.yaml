@@ -69,6 +69,7 @@ reflection:
     I'm not going to send you away.
     I won't hurry you this time.
     I'm sorry it's ending too.
+    I wonder if there was anything left unfinished between you.
 hypothesis:
   description: A reflection or a guess about the client's experience, put as a yes-or-no question
   examples: |
@@ -126,6 +127,8 @@ proposal:
     Ok?
     Is that a deal?
     Does that sound like a plan?
+    How would that be?
+    Do I have your consent?
 elaboration:
   description: Invites the client to say more
   fallbacks: home, relationship
@@ -199,6 +202,16 @@ detail:
     Have you said sorry to him?
     What would you have put?
     How does the sentence end?
+    What was the favour?
+    What did you ask him to do?
+    What took you to the solicitor?
+    What sort of things have you told him?
+    What's made it wobbly?
+    Which one do you do most often?
+    Where are things headed?
+    Have you been to see her since?
+    I've been wondering what it was.
+    What would you like to do with it?
 greeting:
   description: A welcome, or the counsellor's introduction
   examples: |

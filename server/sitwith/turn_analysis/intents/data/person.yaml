@@ -19,7 +19,7 @@ description:
     What sort of person is she?
 relationship:
   description: How the two of them get on, and for how long
-  fallbacks: description, colleagues, family, friends
+  fallbacks: description, colleagues, family, friends, children, parents, siblings
   examples: |
     (how is|what is|what was|how would you describe|tell me about) your relationship with {person} (like|)
     (how do|do|did|how did) you (get on|get along) (with {person}|well|together)
@@ -38,6 +38,9 @@ relationship:
     is he supportive
     How are things at home with him?
     How are things with your wife?
+    How are you and him getting on?
+    I meant more how are you two getting along?
+    What was she like with you when you were small?
 has_told:
   description: What the person knows
   is_thematic: true

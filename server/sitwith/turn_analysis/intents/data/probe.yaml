@@ -85,6 +85,7 @@ thought:
     What's the commentary in your head?
     What ran through your mind as you read it?
     What was going on in you just before you said it?
+    What sort of things do you go over?
 body:
   description: Where and how it shows in the body
   cues: body, physical, physically, sensation, bodily, chest, stomach, where, heart, breathing, throat, shoulders, symptoms
@@ -108,6 +109,7 @@ body:
     Whereabouts do you feel it?
     What are the first physical signs that it's building?
     Does your body give you any warning?
+    Where do you feel the fear just now?
 example:
   description: One recent occasion, told concretely
   examples: |
@@ -133,6 +135,7 @@ example:
     Let's look at one occasion in detail.
     Was there a moment this week when you noticed it?
     Talk me through what happened, step by step.
+    Do you feel able to tell me what happened the day he died?
 meaning:
   description: What it means to the client, or the hardest part of it
   fallbacks: self_view, cause
@@ -460,6 +463,7 @@ exception:
     Was there a time you felt it coming and didn't act on it?
 origin:
   description: Where the client knows it from, earlier in life
+  cues: familiar, remind, before, from, learn, learnt, back, earlier, early, old, older, history, taught, first, else, past, growing, child, younger, roots, began, how long, pick up, earliest
   requires_trust: true
   fallbacks: link_to_past, childhood
   examples: |

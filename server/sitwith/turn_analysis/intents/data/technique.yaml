@@ -128,6 +128,7 @@ responsibility:
     how much of (that|it|this) (is|was) (really|actually|) (your responsibility|your fault|down to you|in your control|within your control)
     (who|what) else (is|was|might be) (responsible|to blame)
     do you (blame yourself|think it's your fault|hold yourself responsible)
+    Is there something you blame yourself for?
 experiment:
   description: Reply to a proposed test of doing it differently. Agree warily, without naming the task.
   accepts_statements: true
@@ -164,6 +165,7 @@ record_keeping:
     (can I|I'd like to) (set|give you|suggest) (some|a bit of) homework
     Could you jot down what you predicted and what actually happened?
     Would you note the situation, the thought and the feeling each time, and bring it next week?
+    For homework, could you jot down each time it happens, what happened and what you thought?
 plan_details:
   description: When and where the client could try a small step
   cues: when, day, time, where, remember, start with, try
@@ -271,6 +273,7 @@ next_step:
     Where might you start?
     What would a first step be?
     What's something small you used to enjoy that you could do?
+    Is there anything you'd want to try this week, or not yet?
 strengths:
   description: What keeps the client going, and what they are good at
   examples: |
@@ -464,13 +467,14 @@ present_awareness:
 saying_aloud:
   description: What it is like to have said it
   answer_count: 2
-  cues: say, said, aloud, loud, hear, words, telling, admit, name
+  cues: say, said, aloud, loud, hear, words, telling, admit, name, somebody knows, someone knows
   fallbacks: present_awareness
   examples: |
     (what is it|what was it|how is it|how does it feel|how was it) (like|) (to say|saying|to hear yourself say|hearing yourself say|to have said|to admit) (that|it|this|those words) (out loud|aloud|here|now|)
     (how does it feel|what's it like) (to put|putting) (that|it) into words
     (is this|is that) the first time you've said (it|that) (aloud|out loud|)
     How is it to hear yourself say that?
+    What's it like for you, now that somebody knows?
 stay_with_feeling:
   description: Staying with a feeling when invited to
   answer_count: 2
@@ -536,10 +540,11 @@ takeaway:
     (how would you|can you) (sum up|summarise) (today|what we've covered|what you're taking)
     What's the main thing you're leaving with?
     Looking back over our sessions, what's been the most useful thing you've learned?
+    What do you think has changed for you since we started?
 session_feedback:
   description: How the session has been
   is_closing: true
-  cues: today, session, conversation, finish, end, leave, leaving, so far, stop, talking
+  cues: today, session, conversation, finish, end, leave, leaving, so far, stop, talking, feedback
   examples: |
     how (has|was|did you find|have you found) (today|this session|the session|our conversation|talking today|this so far) (been|felt|) (for you|)
     how (are you feeling|do you feel|are you) (as we finish|as we come to the end|about leaving it there|before we stop|about today)
@@ -548,6 +553,8 @@ session_feedback:
     Before we stop, how has this been compared with what you expected?
     Any feedback for me on today?
     how are you (leaving|going away) today
+    Any feedback for me?
+    You've let me see a little more today, and I wonder how that's been.
 view_of_ending:
   description: How the client feels about counselling coming to an end one day
   fallbacks: session_feedback

@@ -94,6 +94,9 @@ disclosures:
       cause: Somebody must be responsible. I've never known a thing go wrong without its being someone's job. >> And there was only me there to blame.
       What would Colin say to that? Would he blame you? Would he forgive you?: He'd say, "That's short measure, Mags. You've left out the other forty-four years." >> (Her face crumples) He was always so scrupulously fair.
 answers:
+  What happened the day he died? Can you tell me about the day Colin died?: I'd been to Shrewsbury for the morning, and when I came home Colin was in the greenhouse. It was his heart. He'd been gone a little while. >> I can say that much quite steadily. It's the rest that I go over at night.
+  What do you go over at night? What things do you go over?: That last day, mostly. From breakfast onwards, in order. >> I keep hoping it will come out differently. It's wretched.
+  Is there something you blame yourself for? Was there anything left unfinished between you?: (Straightens her skirt) There are one or two things about that morning that I'd give a great deal to do again. >> I've not told anyone. I feel so much to blame.
   feeling:
     - When I think of that day I feel cold, and then guilty, in that order. >> I never get as far as being simply sad. The guilt's standing in the way.
     - There's horror in it too. That it was all going on, and I was looking in shop windows. >> I'd always assumed I should feel something, if he were in trouble.

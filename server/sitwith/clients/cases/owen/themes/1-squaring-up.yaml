@@ -96,6 +96,12 @@ disclosures:
       cause: On a hill farm nothing's kept that doesn't earn its keep. I grew up knowing that like my own name. >> I never thought it was cruel till it came round to me.
       Who would be better off? Would they agree? Has anyone said that you are a bother?: My daughter, mainly. She's never said any such thing, and she'd go spare if she heard me. >> (Swallows) I've been careful not to ask her. I suppose I know what she'd say.
 answers:
+  What was the favour? What did you ask Davy to do? What did you ask him?: I asked Davy if he'd take the dog. For good, like. So she'd be seen to, whatever happened. >> He went quiet, and asked where I was going. I said nowhere.
+  What took you to the solicitor? Why did you see the solicitor? What was the solicitor for?: I went to get my will brought up to date. I'd not want to leave anybody a muddle. >> She said there was no hurry, at my age. I felt easier once it was signed.
+  What have you been sorting out? What things have you been getting done? What have you been squaring up? What did you take to the tip?: The shed, the loft, most of my clothes. And I've written down where the pension is, and the insurance. >> Just so there's nothing left hanging. It's calmed me, doing it.
+  Where are things headed? What do you mean, where things are headed? Why will you not be needing much?: (Looks at his boots) I just don't see myself being about to need it. That's all. >> I've maybe said more than I meant to.
+  What settled? What has made you feel better? Why do you feel calmer? What changed after last week?: I sort of came to a view about things. You stop struggling, once you've done that. >> It's a relief, more than anything.
+  Why are you giving the dog away? Why did you give away your fiddle? Why are you giving things away?: I'd like to know they've gone to good homes, while I can see to it myself. >> It was hard, handing the fiddle over. Then it was lighter.
   feeling:
     - In myself I'm flat, mostly. Like a field after the water's been over it. >> It was painful, up to a week or so back. Now it's gone quiet, and I feel far away.
     - I feel done. Like the end of a long shift, when you're just putting things back where they go. >> There's a loneliness in it, if I stop to look.

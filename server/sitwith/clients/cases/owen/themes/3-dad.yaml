@@ -93,6 +93,7 @@ disclosures:
       cause: I was reared that you don't leave one out on the hill. Whatever the weather, you go back. >> And I left him. There's no allowance in it for being tired.
       What would have been enough? What more could you have done? Could anyone have done it?: To keep him safe I'd have had to never sleep. They've six staff on, at the home, and they go off at eight. >> I'd never counted them before. It's an odd feeling.
 answers:
+  What have you told him? What things have you told your dad? What do you say to him?: I've told Dad I'm sorry, and that I'm tired. And that I mightn't be in so much. >> He patted my hand. It near finished me.
   feeling:
     - With Dad it's guilt, first and last. And I miss him, with him sat there in front of me. >> You can't grieve a man who's eating a biscuit. It's got nowhere to go.
     - I feel lost without him to see to. I still wake for his three o'clock. >> I cursed it at the time. I'd not reckoned on it being what held me up.

@@ -92,6 +92,12 @@ disclosures:
       cause: Nobody ever made a fuss of me, and I took it there was a reason. >> They were likely just busy. It's sad, what a lad will make of that.
       Who would turn out for you? Who would want to help? Who would come if you asked?: Davy would come. Hannah would. Half the valley, if I'm honest, with soup. >> I've known that all along, and not been able to feel it. I can, a little, just now.
 answers:
+  What are the warning signs? When do the thoughts get strongest? When are you most at risk?: It's when I've had a drink and I'm sat in the dark with the fire not lit. Sundays, after the home, and the small hours. >> If I've stopped answering the phone, that's a bad sign.
+  Who could you ring? Who would you call? Who could you contact in the night?: I could ring Davy. He's up at all hours with the beasts, and he'd come. >> I'd feel a fool. But I'd do it, if I'd promised you.
+  Could you tell Davy? Would you text Davy? Could you let Davy know?: I could tell Davy, I think. He's half guessed, with me asking about the dog. >> I'd need the words written down. I'm frightened of his face.
+  Would you keep the dog? Would you hold off giving the dog away?: I'll keep the dog by me for now. She gets me up, if nothing else does. >> I'm glad to be asked, truth be told. I didn't want to part with her.
+  Has it come close? Has there been a night when it came close? What happened that night?: It came close the once, three weeks back, on a Sunday. I didn't do anything. The dog was lying on my feet. >> It frightened me, how calm I was.
+  Could you keep drink out of the house? Would you stop drinking for now?: I can leave off buying the cans. It's two miles to the shop, so that'd settle it. >> It's always worse with drink in me. I know that fine.
   feeling:
     - Now it's out about the thoughts, I feel shaky, and ashamed, and easier than I have for months. >> I'd not known how much it took, keeping it in.
     - When the thoughts are on me I feel cornered. Like there's only the one gate in the whole field. >> Sat here, I can just about believe there's others.
