@@ -176,3 +176,10 @@ def test_client_starts_no_new_story_after_a_time_signal(priya):
 def test_reassurance_alone_starts_no_rupture(daniel):
     daniel.say(*["Don't worry, I'm sure it will all be fine."] * 5)
     assert not daniel.state.is_ruptured
+
+
+def test_question_that_is_cut_at_a_comma_is_read_whole(priya):
+    plan = priya.say(
+        "Could you note it down each time this week, what happened and what you thought?"
+    )
+    assert plan.answer_intent == "record_keeping"

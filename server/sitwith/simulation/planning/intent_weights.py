@@ -26,7 +26,10 @@ def weigh_intents(context: PlanningContext, question: Question) -> dict[str, flo
 
     # A fact stands in for another intent only if its subject has just been mentioned.
     cued_ids = find_cued_intents(f"{context.state.previous_client_text or ''} {question.text}")
-    weights: dict[str, float] = {}
+    # An unclear question about someone is best met by saying who they are.
+    is_unclear = question.intent_id in (None, "detail")
+    names_person = bool(context.index.find_people(question.text))
+    weights = {"description": MINIMUM_INTENT_CONFIDENCE} if is_unclear and names_person else {}
     for intent, confidence in (
         match for match in question.matches if _is_credible(question, match)
     ):

@@ -99,7 +99,12 @@ def _identify_follow_up(context: PlanningContext) -> str | None:
     if confidence >= MINIMUM_CONFIDENCE and is_asked:
         return intent.id
     intent_id = RISK_INTENT_BY_PROBE.get(context.analysis.question_intent or "")
-    return intent_id if intent_id and context.find_answer(intent_id) else None
+    follows_risk_answer = any(
+        entry.root.kind is EntryKind.RISK_ANSWER for entry in context.recent_entries[:1]
+    )
+    return (
+        intent_id if intent_id and follows_risk_answer and context.find_answer(intent_id) else None
+    )
 
 
 def _match_risk_intent(context: PlanningContext) -> IntentMatch:

@@ -10,13 +10,15 @@ from sitwith.turn_analysis.intents.classifier import (
     IntentMatch,
     rank_intents,
 )
-from sitwith.turn_analysis.intents.question_form import is_indirect_question
-from sitwith.turn_analysis.intents.taxonomy import Intent, IntentGroup
+from sitwith.turn_analysis.intents.question_form import guess_intent_from_form, is_indirect_question
+from sitwith.turn_analysis.intents.taxonomy import Intent, IntentGroup, load_intents
 from sitwith.turn_analysis.normalization import normalize_text, stem_words, tokenize
 from sitwith.turn_analysis.schemas import SentenceAnalysis
+from sitwith.turn_analysis.segmentation import split_at_punctuation
 
 MINIMUM_REMARK_CONFIDENCE = 0.62
 UNEXPECTED_WEIGHT = 0.45
+FORM_GUESS_CONFIDENCE = 0.6
 # Only the end of a very long turn is answered.
 MAXIMUM_SENTENCE_COUNT = 8
 SUBJECT_CHANGE_PATTERN = re.compile(
@@ -61,6 +63,14 @@ def find_remarks(context: PlanningContext) -> list[Intent]:
 
 def _parse_question(context: PlanningContext, text: str) -> Question:
     matches = _rank_intents(context, text)
+    # Segmentation can cut a long question at a comma, and the whole may be clearer than its part.
+    whole_text = next((item for item in split_at_punctuation(context.text) if text in item), text)
+    whole_matches = _rank_intents(context, whole_text) if whole_text != text else matches
+    is_clearer = whole_matches[0].confidence > matches[0].confidence
+    if is_clearer and whole_matches[0].intent.id != "reflection":
+        text, matches = whole_text, whole_matches
+    if matches[0].confidence < MINIMUM_CONFIDENCE and (intent_id := guess_intent_from_form(text)):
+        matches = (IntentMatch(load_intents()[intent_id], FORM_GUESS_CONFIDENCE), *matches)
     person_name = _resolve_person(context, text)
     # "Why haven't you told him?" is about the theme that this person belongs to.
     theme_id = _select_theme(

@@ -29,6 +29,22 @@ POLITE_PATTERN = re.compile(
 # An "or" that only softens a question and offers no second option.
 TRAILING_OR_PATTERN = re.compile(r"(?:not|so|something|anything|whatever|two|am i|have i)\b")
 
+INTENT_PATTERNS = {
+    "elaboration": re.compile(r"\b(?:tell me|to hear|say) (?:\w+ ){0,3}about\b"),
+    "feeling": re.compile(
+        r"\bhow (?:\w+ ){0,4}(?:feels?|felt|for you)\b"
+        r"|\bwhat (?:is|was|it|that) (?:\w+ ){1,2}like\b"
+    ),
+    "cause": re.compile(r"\bwhy (?:do|did|is|was|are|would)\b"),
+    "fear": re.compile(r"\bwhat (?:\w+ ){0,3}(?:would|might) happen\b"),
+}
+
+
+def guess_intent_from_form(question: str) -> str | None:
+    """Return the intent that a question of this form usually has, whatever its subject."""
+    text = normalize_text(question)
+    return next((key for key, pattern in INTENT_PATTERNS.items() if pattern.search(text)), None)
+
 
 def is_indirect_question(sentence: str) -> bool:
     """Return whether a statement asks for something, as "I wonder what that is like" does."""

@@ -5,6 +5,7 @@ advice_talk:
   examples: |
     {suggest} (talking to|talk to|telling|tell|speaking to|speak to|opening up to|being honest with|having a chat with|reaching out to) ({person}|someone|HR) (|about it|how you feel)
     {suggest} (asking|ask) ({person}|) for (help|support|feedback)
+    Could you tell her?
 advice_rest:
   description: Reply to "take a break or a holiday"
   cues: break, holiday, off, rest, leave, away, slow

@@ -65,7 +65,7 @@ last_session:
     I wonder how it feels, coming back after last week.
 referral:
   description: Whose idea counselling was
-  cues: refer, referral, referred, sent, suggest, idea, gp, doctor, occupational, recommend, choice, hear, decision, send, they
+  cues: refer, referral, referred, sent, send, suggest, whose idea, your idea, gp, doctor, occupational, recommend, your choice, own decision, they
   examples: |
     (who|what made them|why have they) (referred|sent|refer|send) you (|here|to me)
     (whose idea was it|was it your idea|was it your choice|was it your own decision) (to come|)

@@ -96,6 +96,9 @@ hypothesis:
     Do you mean at work?
     Are you frightened it will happen to you?
     Are you worried he'll leave?
+    Could those be your early warning signs?
+    Do you worry you're turning into him?
+    Is that why it's been so hard?
 check:
   description: Asks whether the counsellor has understood or been understood
   examples: |
@@ -129,9 +132,10 @@ proposal:
     Does that sound like a plan?
     How would that be?
     Do I have your consent?
+    Is it OK if we go back to planning the experiment?
 elaboration:
   description: Invites the client to say more
-  fallbacks: home, relationship
+  fallbacks: home, description
   examples: |
     (can you|could you|would you|do you want to|would you like to|) (tell me|say|talk|share) (more|a bit more|a little more|a little|some more) (|about that|about {topic})
     (tell me|talk to me|I'd like to hear|I'd like to know more|I'm curious|I'm interested to hear) about (that|{topic})

@@ -41,6 +41,7 @@ relationship:
     How are you and him getting on?
     I meant more how are you two getting along?
     What was she like with you when you were small?
+    Are you still in touch?
 has_told:
   description: What the person knows
   is_thematic: true

@@ -58,6 +58,7 @@ risk_protection:
     What has kept you alive?
     Is there a part of you that wants to live?
     What's stopped you so far?
+    I wonder what has been keeping you here so far?
 risk_safety_plan:
   description: Reply to crisis numbers or a plan for staying safe
   answer_count: 2

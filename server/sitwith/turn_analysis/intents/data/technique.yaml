@@ -47,6 +47,7 @@ evidence_for:
     What makes you believe that's true?
     What have you got to go on?
     Has anyone actually told you that?
+    What supports the idea that it was about to happen?
 evidence_against:
   description: What does not fit the thought
   is_thematic: true
@@ -380,6 +381,7 @@ early_memory:
     (what is|tell me|can you share) (your earliest|an early|your first|a childhood) memory
     (is there|does) a (particular|) memory (that comes|come|come up|from back then) (to mind|)
     what do you remember (from|about) (that age|being small|back then)
+    What do you remember of the day she went?
 family_emotions:
   description: What happened to feelings in the childhood home, and who gave comfort
   cues: family, house, home, child, little, growing, young, younger, small, boy, girl, parents, kid, who was there, back then, that age
@@ -555,15 +557,17 @@ session_feedback:
     how are you (leaving|going away) today
     Any feedback for me?
     You've let me see a little more today, and I wonder how that's been.
+    Is there anything you wish had been different about our sessions?
 view_of_ending:
   description: How the client feels about counselling coming to an end one day
+  cues: ending, end, last session, finish, final, goodbye, finishing, last one
   fallbacks: session_feedback
-  cues: ending, end, last session, finish, final, goodbye, finishing
   examples: |
     how (do you feel|are you feeling|is it) (about|knowing about) (our work ending|the ending|this being our last session|finishing counselling|our sessions coming to an end|saying goodbye)
     what (does|will) (ending|our ending|finishing here|the end of counselling) (mean|bring up|be like) (for you|)
     (what are|how have) (endings|goodbyes) (like|been) for you
     How do you feel about us finishing today?
+    I wonder how it is for you, coming to the end?
 anything_else:
   description: Whether there is anything more, near the end
   is_closing: true
@@ -571,6 +575,7 @@ anything_else:
   examples: |
     is there (anything|something) (else|more) (you'd like to say|you want to add|you want me to know|on your mind|we haven't covered|) (before we finish|today|before we stop|)
     anything (else|you'd like to add|we've missed)
+    Is there anything you'd like to say now, before we stop?
 next_session:
   description: Whether the client will come again
   accepts_statements: true
@@ -590,6 +595,8 @@ coping_plan:
     What could you do at that time instead, to get the same relief?
     When you notice it starting, what could you say and where could you go?
     What else could you do when the craving comes?
+    What could you say back to that thought when it turns up?
+    And what will you do if you notice the signs?
 learning:
   description: What it would show if a small test went well
   cues: if, know, measure, tell

@@ -1,5 +1,5 @@
 # Words that play the same part in a question, matched by stem. An example with one covers them all.
-person: he, she, they, him, her, them, partner, husband, wife, mum, dad, mother, father, manager, boss, sister, brother, son, daughter, boyfriend, girlfriend, ex, tutor, crewmate, neighbour, nan
+person: he, she, they, him, her, them, partner, husband, wife, mum, dad, mother, father, manager, boss, sister, brother, son, daughter, boyfriend, girlfriend, ex, tutor, crewmate, neighbour, nan, grandmother, grandfather, gran, grandma, mam, aunt, uncle, flatmate, housemate, apprentice
 number: zero, nought, two, three, four, five, six, seven, eight, nine, ten, eleven, twelve, thirteen, twenty, thirty, forty, fifty, sixty, seventy, eighty, ninety, hundred
 modal: would, might, could, may, will, can
 be: is, are, was, were, am
