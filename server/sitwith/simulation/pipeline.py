@@ -7,6 +7,7 @@ from pydantic import BaseModel, ConfigDict
 from sitwith.clients.case_schema import Case
 from sitwith.core.enums import Approach, FocusSkill
 from sitwith.simulation.client_state import ClientState, ScenePhase
+from sitwith.simulation.error_corroboration import drop_contradicted_errors
 from sitwith.simulation.planning.planner import plan_reply, plan_scene_opener
 from sitwith.simulation.reply_plan import ReplyPlan
 from sitwith.simulation.reply_recording import record_reply
@@ -64,6 +65,7 @@ def warm_up_simulation(cases: Iterable[Case]) -> None:
 def _simulate_reply(
     case: Case, previous_state: ClientState, analysis: TurnAnalysis, silence_ms: int
 ) -> SimulationStep:
-    state = update_client_state(case, previous_state, analysis, silence_ms)
-    plan = plan_reply(case, previous_state, state, analysis)
+    corroborated_analysis = drop_contradicted_errors(analysis)
+    state = update_client_state(case, previous_state, corroborated_analysis, silence_ms)
+    plan = plan_reply(case, previous_state, state, corroborated_analysis)
     return SimulationStep(analysis=analysis, state=record_reply(case, state, plan), plan=plan)

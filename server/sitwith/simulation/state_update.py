@@ -12,7 +12,6 @@ from sitwith.turn_analysis.enums import (
     RepairQuality,
     RiskQuestionKind,
 )
-from sitwith.turn_analysis.intents.taxonomy import TASK_INTENTS
 from sitwith.turn_analysis.schemas import TurnAnalysis
 
 ACCURATE_REFLECTION = 0.5
@@ -69,7 +68,6 @@ def update_client_state(
     case: Case, state: ClientState, analysis: TurnAnalysis, silence_ms: int = 0
 ) -> ClientState:
     temperament = case.profile.temperament
-    analysis = _excuse_task(analysis)
     is_silence = analysis.skill_tag is SkillTag.SILENCE
     is_closed_question = analysis.skill_tag is SkillTag.CLOSED_QUESTION
     trust_change = (
@@ -108,16 +106,6 @@ def update_client_state(
             "recent_user_texts": _append_user_text(state.recent_user_texts, analysis),
         }
     )
-
-
-def _excuse_task(analysis: TurnAnalysis) -> TurnAnalysis:
-    """A client does not hear a proposed experiment or record as advice."""
-    if analysis.question_intent not in TASK_INTENTS:
-        return analysis
-    codes = (
-        code for code in analysis.skill_error_codes if code is not SkillErrorCode.PREMATURE_ADVICE
-    )
-    return analysis.model_copy(update={"skill_error_codes": tuple(codes)})
 
 
 def _compute_trust_change(state: ClientState, analysis: TurnAnalysis) -> float:

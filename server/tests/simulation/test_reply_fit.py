@@ -183,3 +183,19 @@ def test_question_that_is_cut_at_a_comma_is_read_whole(priya):
         "Could you note it down each time this week, what happened and what you thought?"
     )
     assert plan.answer_intent == "record_keeping"
+
+
+def test_open_question_after_a_condition_is_not_taken_for_a_guess(priya):
+    priya.set_trust(0.5)
+    assert (
+        priya.say("And if he did that, what would it mean about you?").answer_intent == "self_view"
+    )
+
+
+def test_reflection_that_starts_with_just_is_not_taken_for_advice(daniel):
+    assert daniel.say("Just empty, worn out.").reaction_kind is not ReactionKind.ADVICE
+
+
+def test_relation_is_not_stated_twice():
+    plan = Conversation(load_cases()["margaret"]).say("Who can you turn to?")
+    assert plan.text.count("my friend") == 1

@@ -42,6 +42,7 @@ ELABORATION_WEIGHTS = {
 # By how many utterances ago the disclosure was last under discussion.
 FOLLOW_UP_WEIGHTS = (1.3, 0.8, 0.7, 0.6)
 OLD_FOLLOW_UP_WEIGHT = 0.55
+OTHER_THEME_WEIGHT = 0.25
 OFF_SUBJECT_WEIGHT = 0.75
 MINIMUM_SPECIFIC_SIMILARITY = 0.5
 
@@ -104,7 +105,7 @@ def _weigh_subject(context: PlanningContext, question: Question, entry: Entry) -
             return 1.15 if entry.person_name == question.person_name else 0
         case EntryKind.THEME_ANSWER:
             if entry.theme_id != question.theme_id:
-                return 0.4
+                return OTHER_THEME_WEIGHT
             return DIGRESSION_THEME_WEIGHT if _is_about_digression(context, question) else 1.0
         case EntryKind.GENERAL_ANSWER:
             return 0.95

@@ -13,6 +13,7 @@ MINIMUM_INTENT_CONFIDENCE = 0.45
 BEST_INTENT_BONUS = 0.1
 RUNNER_UP_WEIGHT = 0.85
 FALLBACK_INTENT_WEIGHT = 0.6
+UNCLEAR_PERSON_WEIGHT = 0.35
 MINIMUM_TASK_CONFIDENCE = 0.8
 # Their answers suit "What are you afraid of?", but not "Are you afraid that he will leave?".
 OPEN_ONLY_INTENTS = frozenset({"fear", "meaning", "self_view", "cause", "thought", "clarification"})
@@ -29,7 +30,7 @@ def weigh_intents(context: PlanningContext, question: Question) -> dict[str, flo
     # An unclear question about someone is best met by saying who they are.
     is_unclear = question.intent_id in (None, "detail")
     names_person = bool(context.index.find_people(question.text))
-    weights = {"description": MINIMUM_INTENT_CONFIDENCE} if is_unclear and names_person else {}
+    weights = {"description": UNCLEAR_PERSON_WEIGHT} if is_unclear and names_person else {}
     for intent, confidence in (
         match for match in question.matches if _is_credible(question, match)
     ):

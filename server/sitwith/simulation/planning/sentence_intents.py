@@ -51,10 +51,13 @@ def find_questions(context: PlanningContext) -> list[Question]:
 def find_remarks(context: PlanningContext) -> list[Intent]:
     """Return the intents of the statements that call for a reply of their own, last first."""
     remarks = []
-    for sentence in reversed(context.analysis.sentences[-MAXIMUM_SENTENCE_COUNT:]):
-        intent, confidence = _rank_intents(context, sentence.text)[0]
+    sentences = context.analysis.sentences[-MAXIMUM_SENTENCE_COUNT:]
+    statements = [sentence.text for sentence in reversed(sentences) if not _is_question(sentence)]
+    whole_texts = [_find_whole_sentence(context, text) for text in statements]
+    for text in dict.fromkeys((*statements, *(text for text in whole_texts if text.endswith(".")))):
+        intent, confidence = _rank_intents(context, text)[0]
         is_remark = intent.group is IntentGroup.REMARK or intent.accepts_statements
-        if is_remark and confidence >= MINIMUM_REMARK_CONFIDENCE and not _is_question(sentence):
+        if is_remark and confidence >= MINIMUM_REMARK_CONFIDENCE and intent not in remarks:
             remarks.append(intent)
     # "We have five minutes left" has the wording of the session's frame, but ends the session.
     is_ending = context.analysis.has_tag(SkillTag.ENDING)
@@ -63,8 +66,7 @@ def find_remarks(context: PlanningContext) -> list[Intent]:
 
 def _parse_question(context: PlanningContext, text: str) -> Question:
     matches = _rank_intents(context, text)
-    # Segmentation can cut a long question at a comma, and the whole may be clearer than its part.
-    whole_text = next((item for item in split_at_punctuation(context.text) if text in item), text)
+    whole_text = _find_whole_sentence(context, text)
     whole_matches = _rank_intents(context, whole_text) if whole_text != text else matches
     is_clearer = whole_matches[0].confidence > matches[0].confidence
     if is_clearer and whole_matches[0].intent.id != "reflection":
@@ -77,6 +79,11 @@ def _parse_question(context: PlanningContext, text: str) -> Question:
         context, f"{text} {person_name}" if person_name else text, matches[0].intent
     )
     return Question(text, matches, theme_id, person_name)
+
+
+def _find_whole_sentence(context: PlanningContext, text: str) -> str:
+    """Segmentation can cut a sentence at a comma, and the whole may be clearer than its part."""
+    return next((item for item in split_at_punctuation(context.text) if text in item), text)
 
 
 def _is_question(sentence: SentenceAnalysis) -> bool:

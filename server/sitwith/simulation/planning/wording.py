@@ -123,6 +123,9 @@ def _introduce_people(context: PlanningContext, texts: list[str]) -> list[str]:
 
 def _replace_match(match: re.Match[str], replacement: str) -> str:
     prefix, suffix = match.string[: match.start()], match.string[match.end() :]
+    relation = replacement.removesuffix(match[0]).split()[-1]
+    if relation in prefix.replace(",", " ").split()[-2:]:
+        return match.string
     if not prefix or prefix.rstrip().endswith((".", "?", "!")):
         replacement = replacement[0].upper() + replacement[1:]
     return prefix + replacement + suffix

@@ -8,7 +8,13 @@ AUXILIARY = (
     "(?:am|is|are|was|were|do|does|did|have|has|had|can|could|will|would|shall|should|might)"
 )
 SUBJECT = "(?:i|you|we|he|she|they|it|that|this|there|the|your|any\\w*|things|people)"
-INVERSION_PATTERN = re.compile(rf"\b{AUXILIARY} (?:not )?{SUBJECT}\b|\bwonder\w* (?:if|whether)\b")
+# "If he did that" has an auxiliary before a pronoun too, but its subject comes first.
+NO_SUBJECT_BEFORE = "".join(
+    rf"(?<!\b{word} )" for word in ("i", "you", "he", "she", "it", "we", "they")
+)
+INVERSION_PATTERN = re.compile(
+    rf"{NO_SUBJECT_BEFORE}\b{AUXILIARY} (?:not )?{SUBJECT}\b|\bwonder\w* (?:if|whether)\b"
+)
 REQUEST = (
     r"(?:tell|talk to|walk|talk|take) me "
     r"(?:more|about|a bit|a little|what|how|through|back|everything)"

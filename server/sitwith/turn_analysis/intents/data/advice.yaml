@@ -1,11 +1,12 @@
 # Kinds of advice. A case answers them in techniques.yaml. {suggest} stands for "Have you tried" and the like.
 advice_talk:
   description: Reply to "talk to them about it". Name nobody.
-  cues: talk, tell, speak, conversation, open, honest, ask, chat, know, share, reach
+  cues: talk, tell, speak, conversation, open, honest, ask, chat, know, share, reach, saying
   examples: |
     {suggest} (talking to|talk to|telling|tell|speaking to|speak to|opening up to|being honest with|having a chat with|reaching out to) ({person}|someone|HR) (|about it|how you feel)
     {suggest} (asking|ask) ({person}|) for (help|support|feedback)
     Could you tell her?
+    Maybe you could just try saying that to him tonight?
 advice_rest:
   description: Reply to "take a break or a holiday"
   cues: break, holiday, off, rest, leave, away, slow
@@ -17,6 +18,8 @@ advice_relaxation:
   examples: |
     {suggest} (meditation|mindfulness|yoga|breathing exercises|deep breathing|a relaxation app|a hot bath|meditating|counting to ten|doing something relaxing|a mindfulness app)
     (mindfulness|meditation|yoga|deep breathing) (can be|is) (really|very|) (helpful|good) (for that|for stress|)
+    Have you tried breathing exercises?
+    There's one where you breathe in for 4 and out for 6.
 advice_exercise:
   description: Reply to "get some exercise or fresh air"
   cues: exercise, walk, gym, run, air, sport, swimming, outside, eat

@@ -53,7 +53,7 @@ week:
     Has anything been different since last time?
 last_session:
   description: What stayed from the last session or its task. In a first session, that this is the first.
-  cues: last, previous, homework, task, agreed
+  cues: last, previous, homework, task, agreed, did you manage
   examples: |
     (what stayed with you from|how did you feel after|any thoughts about|how were you after|is there anything left over from) (last time|our last session|last week's session|the previous session)
     (how did you get on with|did you manage|did you get a chance to do|did you try) (the homework|the task|what we agreed|the diary from last time|what we discussed last week)
@@ -63,6 +63,8 @@ last_session:
     How were you after our last session?
     Did you have any thoughts about what we talked about last time?
     I wonder how it feels, coming back after last week.
+    Did you manage to write the worries down?
+    Did you manage to keep the diary?
 referral:
   description: Whose idea counselling was
   cues: refer, referral, referred, sent, send, suggest, whose idea, your idea, gp, doctor, occupational, recommend, your choice, own decision, they
@@ -324,11 +326,12 @@ school:
     what (did you|do you|are you) (study|studying)
 friends:
   description: Friends and social life
-  cues: friend, mates, social, socialise, go out, friendship
+  cues: friend, mates, social, socialise, go out, friendship, seeing
   examples: |
     (do you have|have you got) (any|many|close|good|) (friends|mates) (|nearby|you can talk to|outside work)
     (what about|tell me about|how is|how are|do you see|do you still see) your (friends|social life|mates|friendships)
     do you (go out|socialise|see friends) (much|at all|)
+    Is there anyone you've been putting off seeing?
 support:
   description: Whom the client can turn to
   fallbacks: friends
@@ -397,6 +400,7 @@ money:
     (how are|what about) (things financially|your finances|you for money)
     (is money|are finances|are the bills|is debt) (a worry|a problem|an issue|tight)
     (do you have|any) (money worries|debts|financial pressure)
+    Could you afford to live on that wage?
 faith:
   description: Religion
   cues: faith, religion, religious, spiritual, god, church, pray, mosque, temple

@@ -70,6 +70,8 @@ reflection:
     I won't hurry you this time.
     I'm sorry it's ending too.
     I wonder if there was anything left unfinished between you.
+    Just flat, numb.
+    Nothing there at all.
 hypothesis:
   description: A reflection or a guess about the client's experience, put as a yes-or-no question
   examples: |
@@ -158,6 +160,8 @@ elaboration:
     Is everything okay at home?
     If you want to, we could go back to the wardrobe.
     We could return to that, if you like.
+    You mentioned {topic}.
+    You mentioned February.
 clarification:
   description: Asks what the client meant by a word
   examples: |
@@ -216,6 +220,11 @@ detail:
     Have you been to see her since?
     I've been wondering what it was.
     What would you like to do with it?
+    Lying to who?
+    What have you been telling them?
+    What play are you rehearsing?
+    Which one pays more?
+    What are the two jobs again?
 greeting:
   description: A welcome, or the counsellor's introduction
   examples: |

@@ -45,6 +45,8 @@ feeling:
     What's it like when the house is quiet?
     how does that feel
     What's there, under the anger?
+    How would you feel doing that at your age?
+    How did it come across?
 thought:
   description: What goes through the client's mind
   answer_count: 2
@@ -372,6 +374,8 @@ fear:
     I wonder what would have become of everyone if you had stopped.
     What would have happened if you hadn't coped?
     What do you imagine would be there if you were sober and it was quiet?
+    Dread of what, do you think?
+    Afraid of what?
 cause:
   description: The client's own idea of why
   fallbacks: meaning, function
@@ -398,6 +402,7 @@ cause:
     What do you think changed?
     I wonder what those tears were about, last week.
     What's the sorrow for, do you think?
+    What do you think has made the difference?
 function:
   description: What the habit gives the client or spares them
   fallbacks: cause
@@ -498,6 +503,7 @@ origin:
     Who else needed you to be strong?
     Who else has made you feel like that?
     I wonder if you've heard it before.
+    Was it like that growing up too?
 others_view:
   description: What other people see, think or say about it
   examples: |
@@ -519,6 +525,7 @@ others_view:
     What changes do you think he has noticed?
     What do you imagine they think of you?
     what does your wife think about it
+    And what does he think?
 wish:
   description: What the client would like instead
   fallbacks: needs, hopes

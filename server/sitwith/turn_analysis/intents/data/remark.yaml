@@ -165,6 +165,7 @@ cycle:
     So the thought triggers the anxiety, the anxiety drives the checking, and the checking means the thought never gets tested.
     The more you pull back, the worse you feel, and the worse you feel, the more you pull back.
     So it brings the anxiety down briefly but stops you learning that it would have been fine.
+    When we're low we do less, and that makes us feel lower still, like a vicious circle.
 psychoeducation:
   description: Reply to an explanation of how stress, mood or grief works
   cues: body, brain, adrenaline, nervous system, fight, thoughts, response, alarm, hormones, mind

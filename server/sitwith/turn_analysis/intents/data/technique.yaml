@@ -9,6 +9,7 @@ agenda:
     (can we|let's|could we) (narrow it down to|pick|choose) one (specific|) (goal|problem|thing) (to work on|)
     Of everything you've described, which would make the biggest difference if it shifted?
     Where do you think we'd get the most traction?
+    What would be most useful to spend time on today?
 belief_rating:
   description: How far the client believes the main troubling thought, as a percentage. Do not quote the thought.
   fallbacks: belief_rerating
@@ -384,7 +385,7 @@ early_memory:
     What do you remember of the day she went?
 family_emotions:
   description: What happened to feelings in the childhood home, and who gave comfort
-  cues: family, house, home, child, little, growing, young, younger, small, boy, girl, parents, kid, who was there, back then, that age
+  cues: family, house, home, child, little, growing, young, younger, small, boy, girl, parents, kid, who was there, back then, that age, looked after
   examples: |
     how (were|was|did) (feelings|emotions|anger|sadness|upset|love|affection|conflict) (handled|dealt with|shown|expressed|get expressed) (in your family|at home growing up|in your house|when you were a child)
     what happened (when|if) you (were upset|cried|were frightened|got angry|needed something|were struggling) (as a child|when you were little|growing up)
@@ -395,6 +396,8 @@ family_emotions:
     Where did you take your own worries, as a child?
     Who noticed how you were, in all that, when you were young?
     What happened to your own feelings at that age?
+    Who looked after her when she was frightened?
+    Who looked after that boy?
 family_expectations:
   description: What was expected in childhood, and what happened after a mistake or a success
   cues: family, house, home, child, little, growing, young, younger, small, boy, girl, parents, kid, school
@@ -428,6 +431,7 @@ whose_voice:
     (does that voice|does it) (sound like|belong to) (anyone|someone you know)
     who (used to say that|first said that to you|told you that|does that voice sound like)
     who (might|would|could) (the examiner|the judge|the critic|that be who's marking you) be
+    I wonder who you imagine is marking it.
 between_us:
   description: How it is to talk to the counsellor
   cues: me, us, we
@@ -447,6 +451,7 @@ counsellor_view:
   examples: |
     what do you (imagine|think|fear|worry|suppose) (I'm thinking|I think|I might think|I make of that|I see|I'll think|my reaction is) (|of you|about you|now)
     (are you worried|do you think|do you feel|are you afraid) (I'm|I'll be|I might be) (judging you|disappointed|thinking less of you|bored|assessing you|shocked)
+    What do you imagine I'd think if you didn't do it properly?
 present_awareness:
   description: What the client notices right now, body included
   answer_count: 3
