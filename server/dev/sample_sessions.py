@@ -5,6 +5,7 @@ from uuid import uuid4
 
 from dev.fake_clock import FakeClock
 from sitwith.accounts.models import AuthToken
+from sitwith.live.clock_writer import ClockWriter
 from sitwith.live.conversation import Conversation
 from sitwith.live.protocol import StartEvent, UserTurnEvent
 from sitwith.live.session_store import SessionStore
@@ -42,7 +43,9 @@ async def play_sample_session(
     )
     assert isinstance(opened_session, OpenedSession)
     practice_session = opened_session.practice_session
-    store = SessionStore(database, clock, task_queue, practice_session, token.id)
+    store = SessionStore(
+        database, clock, task_queue, ClockWriter(database), practice_session, token.id
+    )
     conversation = Conversation(practice_session, [], services.reply_generator, store.save_turns)
     random = Random(event.session_id.int)
 

@@ -26,6 +26,7 @@ from sitwith.core.schemas import ErrorResponse
 from sitwith.core.settings import Settings
 from sitwith.feedback.router import router as feedback_router
 from sitwith.history.router import router as history_router
+from sitwith.live.clock_writer import ClockWriter
 from sitwith.live.router import router as live_router
 from sitwith.progress.router import router as progress_router
 from sitwith.reflections.router import router as reflections_router
@@ -67,6 +68,7 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     )
     app.state.settings = settings
     app.state.services = services
+    app.state.clock_writer = ClockWriter(services.database)
     app.state.db_session_semaphore = anyio.Semaphore(MAX_REQUEST_DB_SESSIONS)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(DefaultNoStoreMiddleware)

@@ -1,11 +1,11 @@
 """The PostgreSQL connection pool, and conventions that all tables share."""
 
-from collections.abc import Callable, Mapping
+from collections.abc import Callable
 from enum import StrEnum
 from typing import Any, Concatenate, ParamSpec, TypeVar
 
 from anyio import to_thread
-from sqlalchemy import URL, Enum, Update, make_url
+from sqlalchemy import URL, Enum, make_url
 from sqlmodel import Session, SQLModel, create_engine
 
 POOL_SIZE = 20
@@ -48,7 +48,6 @@ class Database:
             hide_parameters=True,
             connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
         )
-        self._autocommit_engine = self.engine.execution_options(isolation_level="AUTOCOMMIT")
 
     def open_session(self) -> Session:
         """Open a database session whose objects stay readable after it commits and closes."""
@@ -67,12 +66,3 @@ class Database:
                 return function(db_session, *args, **kwargs)
 
         return await to_thread.run_sync(call_function)
-
-    async def execute_update(self, statement: Update, parameters: Mapping[str, object]) -> int:
-        """Execute and commit one statement in a worker thread, and return its row count."""
-
-        def execute_statement() -> int:
-            with self._autocommit_engine.connect() as connection:
-                return connection.execute(statement, parameters).rowcount
-
-        return await to_thread.run_sync(execute_statement)

@@ -107,6 +107,7 @@ class Connection:
             services.database,
             services.clock,
             services.task_queue,
+            services.clock_writer,
             opened_session.practice_session,
             self._token_id,
         )

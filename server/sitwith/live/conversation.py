@@ -1,10 +1,10 @@
 """The turn loop of one session: analyse, plan, word and store."""
 
+import asyncio
 from collections.abc import Awaitable, Callable, Sequence
+from concurrent.futures import ThreadPoolExecutor
 from itertools import pairwise
 from uuid import UUID
-
-from anyio import to_thread
 
 from sitwith.clients.case_loader import load_cases
 from sitwith.core.enums import Expression, Speaker
@@ -24,6 +24,9 @@ from sitwith.simulation.pipeline import SimulationStep, simulate_silence, simula
 from sitwith.simulation.reply_generator import ReplyGenerator
 
 MAX_USER_TURNS = 300
+
+# Simulation holds the GIL, so a second thread would only delay the event loop and the database.
+simulation_executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="simulation")
 
 
 class Conversation:
@@ -49,8 +52,10 @@ class Conversation:
         """Return the client's first turn, if the client speaks first and has not yet spoken."""
         if self._transcript:
             return []
-        step = await to_thread.run_sync(
-            simulate_opening, self._practice_session.id, self._practice_session
+        step = await asyncio.wrap_future(
+            simulation_executor.submit(
+                simulate_opening, self._practice_session.id, self._practice_session
+            )
         )
         if step.plan is None:
             return []
@@ -67,13 +72,17 @@ class Conversation:
         user_turn.id = event.turn_id
         if isinstance(event, UserTurnEvent):
             user_turn.text = event.text
-            step = await to_thread.run_sync(
-                simulate_turn, self._case, self._client_state, event.text
+            step = await asyncio.wrap_future(
+                simulation_executor.submit(
+                    simulate_turn, self._case, self._client_state, event.text
+                )
             )
         else:
             user_turn.silence_ms = event.duration_ms
-            step = await to_thread.run_sync(
-                simulate_silence, self._case, self._client_state, event.duration_ms
+            step = await asyncio.wrap_future(
+                simulation_executor.submit(
+                    simulate_silence, self._case, self._client_state, event.duration_ms
+                )
             )
         user_turn.analysis = step.analysis.model_dump(mode="json") if step.analysis else None
 

@@ -13,6 +13,7 @@ from sitwith.core.dependencies import (
     TaskQueueDependency,
     inject_service,
 )
+from sitwith.live.clock_writer import ClockWriter
 from sitwith.live.media.renderer import MediaRenderer
 from sitwith.simulation.reply_generator import ReplyGenerator
 from sitwith.speech.transcription import Transcriber
@@ -21,6 +22,11 @@ from sitwith.speech.transcription import Transcriber
 async def get_media_renderer(connection: HTTPConnection) -> MediaRenderer:
     media_renderer: MediaRenderer = connection.app.state.media_renderer
     return media_renderer
+
+
+async def get_clock_writer(connection: HTTPConnection) -> ClockWriter:
+    clock_writer: ClockWriter = connection.app.state.clock_writer
+    return clock_writer
 
 
 MediaRendererDependency = Annotated[MediaRenderer, Depends(get_media_renderer)]
@@ -36,3 +42,4 @@ class LiveServices:
     reply_generator: Annotated[ReplyGenerator, inject_service("reply_generator")]
     transcriber: TranscriberDependency
     media_renderer: MediaRendererDependency
+    clock_writer: Annotated[ClockWriter, Depends(get_clock_writer)]

@@ -9,32 +9,28 @@ from psycopg.errors import UniqueViolation
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm.attributes import flag_modified
 from sqlalchemy.orm.exc import StaleDataError
-from sqlmodel import Session, and_, bindparam, col, exists, select, update
+from sqlmodel import Session, bindparam, select
 
-from sitwith.accounts.models import AuthToken
 from sitwith.accounts.tokens import get_token_user
 from sitwith.core.clock import Clock
 from sitwith.core.database import Database
 from sitwith.core.enums import EndDetail, EndReason, SessionState
 from sitwith.core.task_queue import TaskQueue
 from sitwith.live import ending, metering, timing
+from sitwith.live.clock_writer import ClockUpdate, ClockWriter
 from sitwith.live.errors import ConnectionDroppedError, TurnIdConflictError
 from sitwith.live.protocol import EndedEvent, ServerEvent
 from sitwith.sessions.models import PracticeSession, Turn
 
-IS_OWN_SESSION = and_(
-    col(PracticeSession.id) == bindparam("session_id"),
-    col(PracticeSession.connection_generation) == bindparam("generation"),
-)
-LOCK_SESSION_STATEMENT = select(PracticeSession).where(IS_OWN_SESSION).with_for_update()
-# Most frames change only the clock. This costs a fraction of the CPU of an ORM transaction.
-SAVE_CLOCK_STATEMENT = update(PracticeSession).where(
-    IS_OWN_SESSION, exists().where(col(AuthToken.id) == bindparam("token_id"))
+LOCK_SESSION_STATEMENT = (
+    select(PracticeSession)
+    .filter_by(id=bindparam("session_id"), connection_generation=bindparam("generation"))
+    .with_for_update()
 )
 
 
 class SessionStore:
-    """Keeps the session row in memory, so that recording a frame is a single UPDATE.
+    """Keeps the session row in memory, so that recording a frame needs no SELECT.
 
     A write raises `StaleDataError` once another socket has resumed or ended the session.
     """
@@ -44,20 +40,19 @@ class SessionStore:
         database: Database,
         clock: Clock,
         task_queue: TaskQueue,
+        clock_writer: ClockWriter,
         practice_session: PracticeSession,
         token_id: UUID,
     ) -> None:
         self._database = database
         self._clock = clock
         self._task_queue = task_queue
+        self._clock_writer = clock_writer
         self._practice_session = practice_session
         self._token_id = token_id
         # A failed write expires the row's attributes, and the error paths still need these two.
         self._session_id = practice_session.id
-        self._row_key = {
-            "session_id": practice_session.id,
-            "generation": practice_session.connection_generation,
-        }
+        self._generation = practice_session.connection_generation
         self._lock = anyio.Lock(fast_acquire=True)
 
     async def record_frame(
@@ -164,14 +159,17 @@ class SessionStore:
 
     async def _save_clock(self) -> bool:
         """Return False if the token or the generation is stale. `_commit_change` raises which."""
-        parameters = {
-            **self._row_key,
-            "token_id": self._token_id,
-            "elapsed_ms": self._practice_session.elapsed_ms,
-            "last_activity_at": self._practice_session.last_activity_at,
-            "last_input_at": self._practice_session.last_input_at,
-        }
-        return await self._database.execute_update(SAVE_CLOCK_STATEMENT, parameters) == 1
+        practice_session = self._practice_session
+        return await self._clock_writer.save_clock(
+            ClockUpdate(
+                self._session_id,
+                self._generation,
+                self._token_id,
+                practice_session.elapsed_ms,
+                practice_session.last_activity_at,
+                practice_session.last_input_at,
+            )
+        )
 
     async def _commit_change(
         self, apply_change: Callable[[Session], list[ServerEvent]]
@@ -191,4 +189,5 @@ class SessionStore:
         return await self._database.run_in_session(run_transaction)
 
     def _lock_own_session(self, db_session: Session) -> PracticeSession | None:
-        return db_session.exec(LOCK_SESSION_STATEMENT, params=self._row_key).first()
+        parameters = {"session_id": self._session_id, "generation": self._generation}
+        return db_session.exec(LOCK_SESSION_STATEMENT, params=parameters).first()
