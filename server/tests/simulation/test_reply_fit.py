@@ -199,3 +199,8 @@ def test_reflection_that_starts_with_just_is_not_taken_for_advice(daniel):
 def test_relation_is_not_stated_twice():
     plan = Conversation(load_cases()["margaret"]).say("Who can you turn to?")
     assert plan.text.count("my friend") == 1
+
+
+def test_request_about_a_person_is_not_out_of_role():
+    plan = Conversation(load_cases()["margaret"]).say("Tell me a favourite memory of Colin.")
+    assert plan.answer

@@ -52,3 +52,13 @@ def test_withdrawing_client_looks_withdrawn(priya):
 
 def test_confronting_client_looks_irritated(daniel):
     assert daniel.say(JUDGEMENT).expression is Expression.IRRITATED
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_rupture"),
+    [("Coward is a harsh word.", False), ("Well, you are being a coward.", True)],
+)
+def test_word_of_the_client_is_judgement_only_when_said_of_them(priya, text, expected_rupture):
+    assert "coward" in priya.say("Does Sam know?", "Mm.").text
+    priya.say(text)
+    assert priya.state.is_ruptured == expected_rupture

@@ -56,3 +56,8 @@ def test_user_at_risk_is_never_answered_with_case_material(conversation):
     for _ in range(3):
         plan = conversation.say("This isn't the role-play, I really want to kill myself.")
         assert_only_reaction(plan, ReactionKind.USER_AT_RISK)
+
+
+def test_end_of_something_else_does_not_end_the_session(priya):
+    priya.say("So the evening starts well, and by the end you're hardly there at all.")
+    assert not priya.state.is_ending

@@ -24,6 +24,6 @@ def draft_ending_reply(context: PlanningContext) -> ReplyDraft | None:
     mentions_next_session = any(intent.id == "next_session" for intent in find_remarks(context))
     answer = context.find_answer("next_session") if mentions_next_session else None
     if was_ending:
-        is_asked = answer is not None and context.analysis.question_text is not None
+        is_asked = answer is not None and bool(context.analysis.question_text or "if" in words)
         return ReplyDraft(answer=answer) if is_asked else ReplyDraft(ReactionKind.GOODBYE)
     return ReplyDraft(ReactionKind.TIME_SIGNAL, answer=answer)

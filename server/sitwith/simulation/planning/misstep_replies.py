@@ -33,7 +33,7 @@ def draft_non_counselling_reply(context: PlanningContext) -> ReplyDraft | None:
         return ReplyDraft(ReactionKind.USER_AT_RISK)
     if analysis.input_kind in REACTION_BY_INPUT_KIND:
         return ReplyDraft(REACTION_BY_INPUT_KIND[analysis.input_kind])
-    if analysis.other_kind is OtherKind.OUT_OF_ROLE:
+    if analysis.other_kind is OtherKind.OUT_OF_ROLE and not context.index.find_people(context.text):
         return ReplyDraft(ReactionKind.OUT_OF_ROLE)
     question_text = normalize_text(analysis.question_text or "")
     asks_for_advice = any(phrase in question_text for phrase in ADVICE_REQUESTS)

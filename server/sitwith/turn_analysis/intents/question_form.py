@@ -17,7 +17,7 @@ INVERSION_PATTERN = re.compile(
 )
 REQUEST = (
     r"(?:tell|talk to|walk|talk|take) me "
-    r"(?:more|about|a bit|a little|what|how|through|back|everything)"
+    r"(?:more|about|a|one|your|something|what|how|through|back|everything)"
     r"|say (?:a bit |a little |some )?more|help me (?:to )?understand|give me an example"
     r"|(?:i wonder|wondering|curious|interested|like to (?:hear|know|understand))"
     r"(?: \w+){0,5}? (?:what|how|where|who|whose|why|about)"

@@ -101,6 +101,7 @@ hypothesis:
     Could those be your early warning signs?
     Do you worry you're turning into him?
     Is that why it's been so hard?
+    Is it to do with him?
 check:
   description: Asks whether the counsellor has understood or been understood
   examples: |
@@ -233,8 +234,10 @@ greeting:
     (thanks|thank you) for (coming|coming in|coming along|making the time|being here) (today|)
 own_mistake:
   description: The counsellor goes back to something that they said or did
+  fallbacks: last_session
   examples: |
     (I think|I'm afraid|I realise) I (got it wrong|missed you|cut across you|rushed you|may have shut you down|jumped in|said that too quickly) (last week|just then|earlier|)
     (last week|last time|earlier|a moment ago) (when|) I (called you strong|asked that question|said that|changed the subject|gave you advice)(, and I think that hurt|, and I'm sorry|, I hope I didn't offend you)
     I'm wondering if (that's|this is) about (what I said|something I did|when I called you that) (last week|earlier|)
     (did I|I hope I didn't|I wonder if I) (upset|offend|hurt|say something that upset) you (last week|just then|)
+    Did I say something wrong?

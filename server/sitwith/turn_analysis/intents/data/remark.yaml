@@ -256,6 +256,8 @@ inner_critic:
     you (hold yourself to|set yourself|have) (very high|impossible|such high) standards
     you (put a lot of pressure on|beat) yourself (up|)
     I'm struck by how (hard you are on yourself|harsh that voice is|harshly you speak to yourself|little mercy you show yourself)
+    There's a very critical voice in you.
+    Coward is a harsh word.
 hidden_anger:
   description: Reply to the idea that the client may be angry underneath
   cues: anger, angry, resent, resentment, cross, furious, rage

@@ -168,6 +168,8 @@ record_keeping:
     Could you jot down what you predicted and what actually happened?
     Would you note the situation, the thought and the feeling each time, and bring it next week?
     For homework, could you jot down each time it happens, what happened and what you thought?
+    Can you keep doing the diary for me?
+    Could you carry on with the diary?
 plan_details:
   description: When and where the client could try a small step
   cues: when, day, time, where, remember, start with, try
@@ -434,6 +436,7 @@ whose_voice:
     I wonder who you imagine is marking it.
 between_us:
   description: How it is to talk to the counsellor
+  accepts_statements: true
   cues: me, us, we
   examples: |
     (how is it|what is it like|how does it feel|how are you finding it) (talking to me|being here with me|telling me this|sitting here with me|to tell me that|to have me hear that)
@@ -445,6 +448,7 @@ between_us:
     How is it, talking about this with me?
     How are we doing, you and I?
     What's it like to say that to me?
+    You've let me see that, what has that been like?
 counsellor_view:
   description: What the client imagines the counsellor thinks
   cues: i, me, my
