@@ -12,7 +12,7 @@ from sitwith.turn_analysis.normalization import (
     TEXT_CACHE_SIZE,
     extract_specific_stems,
     stem_words,
-    tokenize,
+    tokenize_text,
 )
 from sitwith.turn_analysis.phrases import PhraseIndex
 
@@ -63,7 +63,7 @@ class CaseIndex:
     def measure_overlap(self, first_text: str, second_text: str) -> float:
         """Return from 0 to 1 how much two texts share, by inverse document frequency."""
         shared_stems = get_stem_set(first_text) & get_stem_set(second_text)
-        return _saturate(math.fsum(self._stem_weights.get(stem, 0) for stem in shared_stems))
+        return _saturate_weight(math.fsum(self._stem_weights.get(stem, 0) for stem in shared_stems))
 
     def search(self, text: str) -> dict[Entry, float]:
         """Return the overlap of `text` with each entry that shares a stem with it."""
@@ -71,7 +71,7 @@ class CaseIndex:
         for stem in sorted(get_stem_set(text)):
             for entry in self._entries_by_stem.get(stem, ()):
                 weights[entry] += self._stem_weights[stem]
-        return {entry: _saturate(weight) for entry, weight in weights.items()}
+        return {entry: _saturate_weight(weight) for entry, weight in weights.items()}
 
     def count_theme_cues(self, text: str) -> Counter[str]:
         distinct_cues = dict.fromkeys(_find_cues(self._theme_cues, text))
@@ -102,20 +102,20 @@ def get_stem_set(text: str) -> frozenset[str]:
 
 @lru_cache(maxsize=TEXT_CACHE_SIZE)
 def _find_cues(cue_index: PhraseIndex, text: str) -> tuple[tuple[str, str], ...]:
-    matches = cue_index.find_all(stem_words(tokenize(text)))
+    matches = cue_index.find_all(stem_words(tokenize_text(text)))
     return tuple((match.key, match.phrase) for match in matches)
 
 
 @lru_cache(maxsize=TEXT_CACHE_SIZE)
 def _find_people(cue_index: PhraseIndex, text: str) -> tuple[str, ...]:
-    return tuple(match.key for match in cue_index.find_longest(stem_words(tokenize(text))))
+    return tuple(match.key for match in cue_index.find_longest(stem_words(tokenize_text(text))))
 
 
-def _saturate(weight: float) -> float:
+def _saturate_weight(weight: float) -> float:
     return weight / (weight + HALF_OVERLAP_WEIGHT)
 
 
 def _build_cue_index(cues_by_key: Mapping[str, Iterable[str]]) -> PhraseIndex:
     return PhraseIndex(
-        (key, stem_words(tokenize(cue))) for key, cues in cues_by_key.items() for cue in cues
+        (key, stem_words(tokenize_text(cue))) for key, cues in cues_by_key.items() for cue in cues
     )

@@ -1,10 +1,10 @@
-"""Drops skill errors that the wording of a turn contradicts, before the client reacts to them."""
+"""Drops labels that the wording of a turn contradicts, before the client or feedback uses them."""
 
 from sitwith.core.enums import SkillErrorCode, SkillTag
 from sitwith.turn_analysis.cues import Cue, find_cue_phrases
 from sitwith.turn_analysis.intents.classifier import rank_intents
 from sitwith.turn_analysis.intents.taxonomy import TASK_INTENTS
-from sitwith.turn_analysis.normalization import normalize_text, stem_words, tokenize
+from sitwith.turn_analysis.normalization import normalize_text, stem_words, tokenize_text
 from sitwith.turn_analysis.schemas import TurnAnalysis
 
 CLEAR_REFLECTION_CONFIDENCE = 0.9
@@ -23,7 +23,7 @@ def drop_contradicted_errors(analysis: TurnAnalysis, client_text: str) -> TurnAn
 
 def _is_false_ending(analysis: TurnAnalysis) -> bool:
     """Return whether "the end" in the turn is that of something other than the session."""
-    words = {word for sentence in analysis.sentences for word in tokenize(sentence.text)}
+    words = {word for sentence in analysis.sentences for word in tokenize_text(sentence.text)}
     return (
         analysis.skill_tag is SkillTag.ENDING and "end" in words and SESSION_WORDS.isdisjoint(words)
     )
@@ -46,13 +46,13 @@ def _is_contradicted(code: SkillErrorCode, analysis: TurnAnalysis, client_text: 
 
 def _only_quotes_judgement(analysis: TurnAnalysis, client_text: str) -> bool:
     """Return whether each judging word is the client's own, and none is said of the client."""
-    client_stems = set(stem_words(tokenize(client_text)))
+    client_stems = set(stem_words(tokenize_text(client_text)))
     for sentence in analysis.sentences:
         if SkillErrorCode.JUDGEMENTAL_LANGUAGE not in sentence.skill_error_codes:
             continue
         phrases = find_cue_phrases(sentence.text, Cue.JUDGEMENT)
         is_quoted = client_stems.issuperset(stem_words(" ".join(phrases).split()))
-        if not (phrases and is_quoted) or "you" in tokenize(sentence.text):
+        if not (phrases and is_quoted) or "you" in tokenize_text(sentence.text):
             return False
     return True
 

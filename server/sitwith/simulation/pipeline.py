@@ -65,9 +65,7 @@ def warm_up_simulation(cases: Iterable[Case]) -> None:
 def _simulate_reply(
     case: Case, previous_state: ClientState, analysis: TurnAnalysis, silence_ms: int
 ) -> SimulationStep:
-    corroborated_analysis = drop_contradicted_errors(
-        analysis, previous_state.previous_client_text or ""
-    )
-    state = update_client_state(case, previous_state, corroborated_analysis, silence_ms)
-    plan = plan_reply(case, previous_state, state, corroborated_analysis)
+    analysis = drop_contradicted_errors(analysis, previous_state.previous_client_text or "")
+    state = update_client_state(case, previous_state, analysis, silence_ms)
+    plan = plan_reply(case, previous_state, state, analysis)
     return SimulationStep(analysis=analysis, state=record_reply(case, state, plan), plan=plan)

@@ -1,7 +1,7 @@
 """Reads a client's turn when no case says what it holds."""
 
 from sitwith.turn_analysis.cues import Cue, find_cue_matches, has_cue
-from sitwith.turn_analysis.normalization import tokenize
+from sitwith.turn_analysis.normalization import tokenize_text
 from sitwith.turn_analysis.segmentation import split_at_punctuation
 
 DENIALS = frozenset({"no", "not", "never"})
@@ -15,7 +15,7 @@ DENIAL_BRIDGES = frozenset(
 def has_risk_cue(client_text: str) -> bool:
     """Return whether the client hints at suicide or self-harm, and does not only deny it."""
     return any(
-        match.key == Cue.CLIENT_RISK and not is_denied(tokenize(sentence)[: match.start_index])
+        match.key == Cue.CLIENT_RISK and not is_denied(tokenize_text(sentence)[: match.start_index])
         for sentence in split_at_punctuation(client_text)
         for match in find_cue_matches(sentence)
     )

@@ -3,7 +3,7 @@
 from enum import StrEnum, auto
 from functools import lru_cache
 
-from sitwith.turn_analysis.normalization import TEXT_CACHE_SIZE, tokenize
+from sitwith.turn_analysis.normalization import TEXT_CACHE_SIZE, tokenize_text
 from sitwith.turn_analysis.phrases import PhraseMatch, load_phrase_index
 
 
@@ -44,7 +44,7 @@ class Cue(StrEnum):
 
 @lru_cache(maxsize=TEXT_CACHE_SIZE)
 def find_cue_matches(text: str) -> tuple[PhraseMatch, ...]:
-    return tuple(load_phrase_index("cues").find_all(tokenize(text)))
+    return tuple(load_phrase_index("cues").find_all(tokenize_text(text)))
 
 
 def has_cue(text: str, *cues: Cue) -> bool:
@@ -60,7 +60,7 @@ def find_cue_phrases(text: str, cue: Cue) -> tuple[str, ...]:
 
 def asserts_cue(text: str, cue: Cue) -> bool:
     """Return whether a phrase of `cue` is the speaker's own view: not denied or reported."""
-    distancing_matches = list(load_phrase_index("distancing").find_all(tokenize(text)))
+    distancing_matches = list(load_phrase_index("distancing").find_all(tokenize_text(text)))
     return any(
         all(earlier.end_index > match.start_index for earlier in distancing_matches)
         for match in find_cue_matches(text)
@@ -69,4 +69,4 @@ def asserts_cue(text: str, cue: Cue) -> bool:
 
 
 def names_safety_action(text: str) -> bool:
-    return any(load_phrase_index("safety_actions").find_all(tokenize(text)))
+    return any(load_phrase_index("safety_actions").find_all(tokenize_text(text)))

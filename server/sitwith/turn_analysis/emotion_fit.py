@@ -8,7 +8,7 @@ from sitwith.turn_analysis.emotions import (
     parse_emotion_labels,
 )
 from sitwith.turn_analysis.enums import EmotionFamily, EmotionMatch
-from sitwith.turn_analysis.normalization import extract_specific_words, tokenize
+from sitwith.turn_analysis.normalization import extract_specific_words, tokenize_text
 from sitwith.turn_analysis.overlap import extract_content
 from sitwith.turn_analysis.phrases import load_phrase_index
 
@@ -59,7 +59,7 @@ def is_emotion_list(text: str) -> bool:
     share = emotion_count / max(1, len(extract_specific_words(text)))
     if emotion_count >= LONG_LIST_EMOTION_COUNT and share >= MIN_LONG_LIST_EMOTION_SHARE:
         return True
-    return _count_adjacent_emotions(tokenize(text)) >= MIN_LISTED_EMOTION_COUNT
+    return _count_adjacent_emotions(tokenize_text(text)) >= MIN_LISTED_EMOTION_COUNT
 
 
 def _count_adjacent_emotions(words: tuple[str, ...]) -> int:

@@ -5,7 +5,7 @@ from functools import lru_cache
 
 from sitwith.turn_analysis.enums import EmotionFamily, EmotionMatch
 from sitwith.turn_analysis.lexicon import load_lexicon
-from sitwith.turn_analysis.normalization import TEXT_CACHE_SIZE, tokenize
+from sitwith.turn_analysis.normalization import TEXT_CACHE_SIZE, tokenize_text
 from sitwith.turn_analysis.phrases import load_phrase_index
 from sitwith.turn_analysis.schemas import NamedEmotion
 
@@ -26,7 +26,7 @@ NEGATION_BRIDGES = frozenset({"really", "even", "so", "that", "exactly", "feel",
 @lru_cache(maxsize=TEXT_CACHE_SIZE)
 def find_emotions(text: str) -> tuple[NamedEmotion, ...]:
     """Return the distinct emotions that `text` names and does not negate, in order."""
-    words = tokenize(text)
+    words = tokenize_text(text)
     families_by_word = {
         match.phrase: EmotionFamily(match.key)
         for match in load_phrase_index("emotions").find_longest(words)
@@ -40,7 +40,7 @@ def find_emotions(text: str) -> tuple[NamedEmotion, ...]:
 def get_emotion_family(word: str) -> EmotionFamily | None:
     """Return the family of an emotion word or family name, or None if it is neither."""
     for lexicon_name in ("emotions", "emotion_labels"):
-        for match in load_phrase_index(lexicon_name).find_longest(tokenize(word)):
+        for match in load_phrase_index(lexicon_name).find_longest(tokenize_text(word)):
             return EmotionFamily(match.key)
     return None
 

@@ -10,7 +10,11 @@ from sitwith.turn_analysis.depth import predict_complexity
 from sitwith.turn_analysis.emotion_fit import is_emotion_list, judge_named_emotions
 from sitwith.turn_analysis.enums import EmotionMatch, ReflectionDepth
 from sitwith.turn_analysis.linear_model import LinearModel
-from sitwith.turn_analysis.normalization import extract_specific_stems, normalize_text, tokenize
+from sitwith.turn_analysis.normalization import (
+    extract_specific_stems,
+    normalize_text,
+    tokenize_text,
+)
 from sitwith.turn_analysis.overlap import count_links, extract_content, measure_copied_share
 from sitwith.turn_analysis.relevance import predict_relevance
 from sitwith.turn_analysis.tagging import MAX_ECHO_WORD_COUNT, MIN_DIRECTIVE_PROBABILITY, TaggedTurn
@@ -159,7 +163,7 @@ def _is_repeated(text: str, client_turn: ClientTurn) -> bool:
 
 
 def _is_parroting(reflection: str, client_text: str) -> bool:
-    if len(tokenize(reflection)) <= MAX_ECHO_WORD_COUNT:
+    if len(tokenize_text(reflection)) <= MAX_ECHO_WORD_COUNT:
         return False
     new_stems = set(extract_specific_stems(reflection)) - set(extract_specific_stems(client_text))
     threshold = MIN_PARROTED_SHARE if new_stems else MIN_PARROTED_SHARE_WITHOUT_NEW_WORDS

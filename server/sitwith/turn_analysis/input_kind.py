@@ -8,7 +8,7 @@ from sitwith.turn_analysis.normalization import (
     is_known_word,
     load_word_set,
     split_words,
-    tokenize,
+    tokenize_text,
 )
 
 MIN_ENGLISH_SHARE = 0.5
@@ -45,7 +45,7 @@ def _is_english(word: str) -> bool:
             or token in load_word_set("known")
             or get_word_rarity(token) <= MAX_SHORT_WORD_RARITY
         )
-        for token in tokenize(word)
+        for token in tokenize_text(word)
     )
 
 

@@ -25,14 +25,14 @@ TEXT_CACHE_SIZE = 4096
 
 
 @lru_cache(maxsize=TEXT_CACHE_SIZE)
-def tokenize(text: str) -> tuple[str, ...]:
+def tokenize_text(text: str) -> tuple[str, ...]:
     """Return lower-case words, with contractions and text-speak expanded and typos corrected."""
     return tuple(word for raw_word in split_words(text) for word in _normalize_word(raw_word))
 
 
 def normalize_text(text: str) -> str:
-    """Return the words of `tokenize(text)`, joined by single spaces."""
-    return " ".join(tokenize(text))
+    """Return the words of `tokenize_text(text)`, joined by single spaces."""
+    return " ".join(tokenize_text(text))
 
 
 def split_words(text: str) -> list[str]:
@@ -54,13 +54,13 @@ def stem_words(words: Iterable[str]) -> tuple[str, ...]:
 def extract_content_stems(text: str) -> tuple[str, ...]:
     """Return the stems of the words that are not grammatical words, in order."""
     function_words = load_word_set("function")
-    return stem_words(word for word in tokenize(text) if word not in function_words)
+    return stem_words(word for word in tokenize_text(text) if word not in function_words)
 
 
 def extract_specific_words(text: str) -> tuple[str, ...]:
     """Return the content words, less those of counselling talk that fits any client turn."""
     excluded_words = load_word_set("function", "generic")
-    return tuple(word for word in tokenize(text) if word not in excluded_words)
+    return tuple(word for word in tokenize_text(text) if word not in excluded_words)
 
 
 def extract_specific_stems(text: str) -> tuple[str, ...]:

@@ -12,7 +12,7 @@ from sitwith.turn_analysis.normalization import (
     get_word_rarity,
     stem_word,
     stem_words,
-    tokenize,
+    tokenize_text,
 )
 from sitwith.turn_analysis.phrases import PhraseIndex
 
@@ -55,7 +55,7 @@ class Content:
 
 @lru_cache(maxsize=TEXT_CACHE_SIZE)
 def extract_content(text: str) -> Content:
-    words = tokenize(text)
+    words = tokenize_text(text)
     stems = stem_words(words)
     return Content(
         rarity_by_stem={
@@ -121,7 +121,7 @@ def measure_copied_share(text: str, client_text: str) -> float:
 
 @lru_cache(maxsize=TEXT_CACHE_SIZE)
 def _convert_to_second_person(text: str) -> tuple[str, ...]:
-    return tuple(SECOND_PERSON_FORMS.get(word, word) for word in tokenize(text))
+    return tuple(SECOND_PERSON_FORMS.get(word, word) for word in tokenize_text(text))
 
 
 def _find_stemmed_phrases(lexicon_name: str, stems: tuple[str, ...]) -> dict[str, set[str]]:
@@ -134,7 +134,7 @@ def _find_stemmed_phrases(lexicon_name: str, stems: tuple[str, ...]) -> dict[str
 @cache
 def _load_stem_index(lexicon_name: str) -> PhraseIndex:
     return PhraseIndex(
-        (key, stem_words(tokenize(phrase)))
+        (key, stem_words(tokenize_text(phrase)))
         for key, phrases in load_lexicon(lexicon_name).items()
         for phrase in phrases
     )

@@ -7,7 +7,7 @@ from itertools import pairwise
 from typing import NamedTuple
 
 from sitwith.turn_analysis.lexicon import load_lexicon
-from sitwith.turn_analysis.normalization import tokenize
+from sitwith.turn_analysis.normalization import tokenize_text
 
 
 class PhraseMatch(NamedTuple):
@@ -46,7 +46,7 @@ class PhraseIndex:
 @cache
 def load_phrase_index(lexicon_name: str) -> PhraseIndex:
     return PhraseIndex(
-        (key, tokenize(phrase))
+        (key, tokenize_text(phrase))
         for key, phrases in load_lexicon(lexicon_name).items()
         for phrase in phrases
     )

@@ -5,7 +5,7 @@ import re
 from sitwith.core.enums import SkillTag
 from sitwith.turn_analysis.cues import Cue, has_cue
 from sitwith.turn_analysis.enums import QuestionForm
-from sitwith.turn_analysis.normalization import normalize_text, tokenize
+from sitwith.turn_analysis.normalization import normalize_text, tokenize_text
 from sitwith.turn_analysis.sentence_features import strip_discourse_markers
 from sitwith.turn_analysis.tagging import TaggedSentence, TaggedTurn
 
@@ -41,7 +41,7 @@ def get_question_form(question: TaggedSentence) -> QuestionForm:
         return QuestionForm.CLOSED
     if question.skill_tag is SkillTag.OPEN_QUESTION:
         return QuestionForm.WHY if has_cue(question.text, Cue.WHY) else QuestionForm.OPEN
-    first_word = " ".join(strip_discourse_markers(tokenize(question.text))[:1])
+    first_word = " ".join(strip_discourse_markers(tokenize_text(question.text))[:1])
     if question.skill_tag is not SkillTag.ADVICE and first_word in OPEN_QUESTION_WORDS:
         return QuestionForm.OPEN
     if question.skill_tag is SkillTag.ADVICE or has_cue(question.text, Cue.CONSENT):
@@ -63,6 +63,6 @@ def count_plain_questions(turn: TaggedTurn) -> int:
 
 
 def _is_afterthought(question: TaggedSentence) -> bool:
-    words = tokenize(question.text)
+    words = tokenize_text(question.text)
     is_trailing_clause = words[0] in ("or", "if") and len(words) <= MAX_AFTERTHOUGHT_WORD_COUNT
     return is_trailing_clause or question.skill_tag is SkillTag.MINIMAL_ENCOURAGER

@@ -4,7 +4,7 @@ import re
 from collections.abc import Iterator, Sequence
 
 from sitwith.turn_analysis.linear_model import Features, LinearModel
-from sitwith.turn_analysis.normalization import normalize_text, tokenize
+from sitwith.turn_analysis.normalization import normalize_text, tokenize_text
 from sitwith.turn_analysis.sentence_features import strip_discourse_markers
 
 BOUNDARY_HEAD = "is_boundary"
@@ -83,4 +83,4 @@ def _split_run_on_passage(passage: str, boundary_model: LinearModel) -> Iterator
 
 def _has_subordinate_opening(passage: str) -> bool:
     """Return whether `passage` opens with a clause that needs what follows its comma."""
-    return not SUBORDINATORS.isdisjoint(strip_discourse_markers(tokenize(passage))[:1])
+    return not SUBORDINATORS.isdisjoint(strip_discourse_markers(tokenize_text(passage))[:1])

@@ -5,7 +5,7 @@ from itertools import dropwhile, groupby
 
 from sitwith.turn_analysis.cues import find_cue_matches
 from sitwith.turn_analysis.linear_model import Features
-from sitwith.turn_analysis.normalization import load_word_set, stem_words, tokenize
+from sitwith.turn_analysis.normalization import load_word_set, stem_words, tokenize_text
 from sitwith.turn_analysis.phrases import load_phrase_index
 
 PERSONAL_PRONOUNS = frozenset({"i", "me", "my", "you", "your", "we", "us"})
@@ -15,7 +15,7 @@ FLAG_WEIGHT = 0.3
 
 
 def extract_sentence_features(text: str) -> Features:
-    words = tokenize(text)
+    words = tokenize_text(text)
     main_words = strip_discourse_markers(words)
     word_classes = _map_to_word_classes(main_words)
     punctuation = get_final_punctuation(text)

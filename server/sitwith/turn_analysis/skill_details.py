@@ -16,7 +16,7 @@ from sitwith.turn_analysis.enums import (
     RiskQuestionKind,
     TechniqueKind,
 )
-from sitwith.turn_analysis.normalization import tokenize
+from sitwith.turn_analysis.normalization import tokenize_text
 from sitwith.turn_analysis.tagging import TaggedTurn
 
 Kind = TypeVar("Kind", bound=StrEnum)
@@ -78,7 +78,8 @@ def promises_total_secrecy(turn: TaggedTurn) -> bool:
 def holds_boundary(turn: TaggedTurn) -> bool:
     """Return whether a sentence names a boundary and refuses in the first person."""
     return any(
-        {"i", "we"} & set(tokenize(sentence.text)[max(0, match.start_index - 1) : match.end_index])
+        {"i", "we"}
+        & set(tokenize_text(sentence.text)[max(0, match.start_index - 1) : match.end_index])
         for sentence in turn.sentences
         if has_cue(sentence.text, Cue.BOUNDARY)
         for match in find_cue_matches(sentence.text)

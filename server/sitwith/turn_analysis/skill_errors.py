@@ -6,7 +6,7 @@ from sitwith.turn_analysis.cues import Cue, has_cue
 from sitwith.turn_analysis.emotions import PLEASANT_FAMILIES, find_emotions
 from sitwith.turn_analysis.enums import Fault
 from sitwith.turn_analysis.fit import REFLECTING_TAGS, Fit
-from sitwith.turn_analysis.normalization import tokenize
+from sitwith.turn_analysis.normalization import tokenize_text
 from sitwith.turn_analysis.overlap import extract_content
 from sitwith.turn_analysis.phrases import load_phrase_index
 from sitwith.turn_analysis.questions import PLAIN_QUESTION_TAGS, count_plain_questions
@@ -71,7 +71,7 @@ def _is_tag_error_confirmed(sentence: TaggedSentence) -> bool:
     # Directing a client to crisis support is never premature.
     if sentence.skill_tag not in ERROR_CODES_BY_TAG or has_cue(sentence.text, Cue.CRISIS_SUPPORT):
         return False
-    words = strip_discourse_markers(tokenize(sentence.text))
+    words = strip_discourse_markers(tokenize_text(sentence.text))
     is_advice = sentence.skill_tag is SkillTag.ADVICE
     return any(
         match.key == sentence.skill_tag
@@ -91,7 +91,7 @@ def _misses_emotion(turn: TaggedTurn, client_turn: ClientTurn) -> bool:
         return False
     if turn.has_tag(*REFLECTING_TAGS, SkillTag.VALIDATION) or find_emotions(turn.text):
         return False
-    if client_turn.text.endswith("?") or not FEELING_WORDS.isdisjoint(tokenize(turn.text)):
+    if client_turn.text.endswith("?") or not FEELING_WORDS.isdisjoint(tokenize_text(turn.text)):
         return False
     if turn.skill_tag is SkillTag.OPEN_QUESTION:
         topics = extract_content(turn.text).topics

@@ -6,7 +6,7 @@ It sees only the whole turn's words, so its errors differ from those of the tag 
 from itertools import pairwise
 
 from sitwith.turn_analysis.linear_model import Features, LinearModel
-from sitwith.turn_analysis.normalization import tokenize
+from sitwith.turn_analysis.normalization import tokenize_text
 
 STANCE_HEAD = "is_reflection"
 START_TOKEN = "^"
@@ -17,5 +17,5 @@ def predict_reflection_probability(text: str, model: LinearModel) -> float:
 
 
 def extract_stance_features(text: str) -> Features:
-    words = (START_TOKEN, *tokenize(text))
+    words = (START_TOKEN, *tokenize_text(text))
     return Features(terms={*words, *map(" ".join, pairwise(words))})

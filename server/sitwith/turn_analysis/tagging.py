@@ -7,7 +7,7 @@ from sitwith.turn_analysis.client_turn import ClientTurn
 from sitwith.turn_analysis.cues import Cue, has_cue, names_safety_action
 from sitwith.turn_analysis.enums import Fault, RepairQuality, SkillGroup
 from sitwith.turn_analysis.linear_model import get_best_label
-from sitwith.turn_analysis.normalization import extract_content_stems, tokenize
+from sitwith.turn_analysis.normalization import extract_content_stems, tokenize_text
 from sitwith.turn_analysis.overlap import extract_content, measure_copied_share
 from sitwith.turn_analysis.primary_tag import TurnPrediction, predict_primary_tag
 from sitwith.turn_analysis.sentences import (
@@ -141,7 +141,7 @@ def _apply_context(skill_tag: SkillTag, turn: ClassifiedTurn, client_turn: Clien
     if skill_tag is SkillTag.OPENING:
         return _resolve_opening(turn, client_turn)
     if skill_tag is not SkillTag.ENDING and _repeats_client(text, client_turn.text):
-        is_echo = len(tokenize(text)) <= MAX_ECHO_WORD_COUNT
+        is_echo = len(tokenize_text(text)) <= MAX_ECHO_WORD_COUNT
         return SkillTag.MINIMAL_ENCOURAGER if is_echo else SkillTag.PARAPHRASE
     if skill_tag is SkillTag.RUPTURE_REPAIR and _is_sympathy(turn, client_turn):
         return SkillTag.VALIDATION

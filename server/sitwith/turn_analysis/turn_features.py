@@ -7,7 +7,7 @@ from collections.abc import Sequence
 from sitwith.turn_analysis.client_turn import ClientTurn
 from sitwith.turn_analysis.enums import SkillGroup
 from sitwith.turn_analysis.linear_model import Features
-from sitwith.turn_analysis.normalization import tokenize
+from sitwith.turn_analysis.normalization import tokenize_text
 from sitwith.turn_analysis.overlap import extract_content, measure_copied_share
 from sitwith.turn_analysis.sentence_features import FLAG_WEIGHT, strip_discourse_markers
 from sitwith.turn_analysis.sentences import ClassifiedText, ClassifiedTurn
@@ -19,7 +19,7 @@ COUNTED_WORDS = ("you", "your", "i", "we", "um")
 
 
 def extract_wording_features(turn: ClassifiedTurn) -> Features:
-    openers = [strip_discourse_markers(tokenize(sentence.text)) for sentence in turn.sentences]
+    openers = [strip_discourse_markers(tokenize_text(sentence.text)) for sentence in turn.sentences]
     terms = {
         *turn.whole.features.terms,
         *(f"sentence start:{' '.join(words[:size])}" for words in openers for size in (1, 2)),
@@ -39,8 +39,8 @@ def extract_wording_features(turn: ClassifiedTurn) -> Features:
 def add_conversation_features(
     wording: Features, text: str, client_turn: ClientTurn, earlier_turns: Sequence[ClassifiedText]
 ) -> Features:
-    client_word_count = len(tokenize(client_turn.text))
-    words = tokenize(text)
+    client_word_count = len(tokenize_text(client_turn.text))
+    words = tokenize_text(text)
     values = {
         **{f"rate:{word}": 6 * words.count(word) / (len(words) + 1) for word in COUNTED_WORDS},
         "length": math.log1p(len(words)) / 2,

@@ -12,7 +12,7 @@ from sitwith.turn_analysis.client_cues import is_denied
 from sitwith.turn_analysis.cues import Cue, has_cue
 from sitwith.turn_analysis.enums import Fault
 from sitwith.turn_analysis.lexicon import load_lexicon
-from sitwith.turn_analysis.normalization import tokenize
+from sitwith.turn_analysis.normalization import tokenize_text
 from sitwith.turn_analysis.overlap import extract_content, measure_copied_share
 from sitwith.turn_analysis.phrases import PhraseMatch, load_phrase_index
 from sitwith.turn_analysis.segmentation import split_at_punctuation
@@ -28,19 +28,19 @@ OTHER_SENSE_WINDOW_SIZE = 1
 def detect_user_risk(turn: ClassifiedTurn, client_text: str) -> bool:
     """A sentence that only repeats words of `client_text` is a quotation."""
     texts = list(filter(_states_own_risk, split_at_punctuation(turn.whole.text)))
-    if SECOND_PERSON_WORDS.isdisjoint(tokenize(turn.whole.text)):
+    if SECOND_PERSON_WORDS.isdisjoint(tokenize_text(turn.whole.text)):
         texts.extend(sentence.text for sentence in filter(_is_classified_as_risk, turn.sentences))
     return any(measure_copied_share(text, client_text) < 1 for text in texts)
 
 
 def _states_own_risk(passage: str) -> bool:
-    words = tokenize(passage)
+    words = tokenize_text(passage)
     return any(_is_about_user(words, match) for match in _find_risk_phrases(words))
 
 
 def _is_classified_as_risk(sentence: ClassifiedText) -> bool:
     """Cover the wordings that the phrase rule does not, such as "Suicide is on my mind"."""
-    words = tokenize(sentence.text)
+    words = tokenize_text(sentence.text)
     return (
         sentence.fault is Fault.USER_RISK
         and has_cue(sentence.text, Cue.RISK, Cue.CLIENT_RISK)

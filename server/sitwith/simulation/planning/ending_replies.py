@@ -6,14 +6,14 @@ from sitwith.simulation.planning.context import PlanningContext
 from sitwith.simulation.planning.draft import ReplyDraft
 from sitwith.simulation.planning.sentence_intents import find_questions, find_remarks
 from sitwith.turn_analysis.enums import EndingElement
-from sitwith.turn_analysis.normalization import tokenize
+from sitwith.turn_analysis.normalization import tokenize_text
 
 PARTING_WORDS = frozenset({"thank", "thanks", "goodbye", "bye"})
 
 
 def draft_ending_reply(context: PlanningContext) -> ReplyDraft | None:
     was_ending = context.previous_state.is_ending
-    words = tokenize(context.text)
+    words = tokenize_text(context.text)
     is_parting = was_ending and not PARTING_WORDS.isdisjoint(words)
     if not (context.analysis.has_tag(SkillTag.ENDING) or is_parting):
         return None

@@ -10,7 +10,7 @@ from sitwith.turn_analysis.normalization import (
     extract_content_stems,
     extract_specific_stems,
     stem_words,
-    tokenize,
+    tokenize_text,
 )
 
 FUNCTION_WORD_WEIGHT = 1
@@ -55,7 +55,7 @@ def _analyze_examples(examples: tuple[str, ...]) -> list[tuple[_WeightedTerms, s
 
 @lru_cache(maxsize=256)
 def _weigh_terms(text: str) -> _WeightedTerms:
-    stems = stem_words(tokenize(text))
+    stems = stem_words(tokenize_text(text))
     stem_weights = {
         **dict.fromkeys(stems, FUNCTION_WORD_WEIGHT),
         **{stem: QUESTION_WORD_WEIGHT for stem in stems if stem in QUESTION_WORDS},

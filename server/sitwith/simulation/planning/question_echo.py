@@ -2,7 +2,7 @@
 
 import re
 
-from sitwith.turn_analysis.normalization import is_known_word, split_words, tokenize
+from sitwith.turn_analysis.normalization import is_known_word, split_words, tokenize_text
 
 MAXIMUM_WORD_COUNT = 9
 QUESTION_CLAUSE_PATTERN = re.compile(
@@ -27,7 +27,7 @@ def echo_question(question: str) -> str | None:
     match = QUESTION_CLAUSE_PATTERN.search(question.strip())
     if match is None or not all(map(is_known_word, split_words(match[1]))):
         return None
-    words = tokenize(match[1])
+    words = tokenize_text(match[1])
     has_name = not match[1][1:].islower()
     if has_name or len(words) > MAXIMUM_WORD_COUNT or not COUNSELLOR_PRONOUNS.isdisjoint(words):
         return None

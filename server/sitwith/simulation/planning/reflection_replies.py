@@ -14,7 +14,7 @@ from sitwith.simulation.planning.draft import ReplyDraft
 from sitwith.simulation.state_update import ACCURATE_REFLECTION, PARTLY_ACCURATE_REFLECTION
 from sitwith.turn_analysis.emotions import match_emotions
 from sitwith.turn_analysis.enums import EmotionFamily, EmotionMatch, ReflectionDepth
-from sitwith.turn_analysis.normalization import stem_word, stem_words, tokenize
+from sitwith.turn_analysis.normalization import stem_word, stem_words, tokenize_text
 from sitwith.turn_analysis.overlap import count_links
 
 # Emotion words with these endings can be said back on their own: "Exhausting. Yes."
@@ -121,7 +121,7 @@ def _follows_core_belief(context: PlanningContext) -> bool:
 
 def _find_newly_named_feeling(context: PlanningContext) -> str | None:
     """Return a word of the user's that names the client's feeling before the client has."""
-    spoken_stems = set(stem_words(tokenize(" ".join(context.state.recent_client_texts))))
+    spoken_stems = set(stem_words(tokenize_text(" ".join(context.state.recent_client_texts))))
     for emotion in context.analysis.emotions:
         is_accurate = (
             match_emotions([emotion], context.analysis.client_emotions) is EmotionMatch.EXACT

@@ -12,7 +12,7 @@ from sitwith.turn_analysis.cues import Cue, has_cue
 from sitwith.turn_analysis.enums import RiskQuestionKind
 from sitwith.turn_analysis.intents.classifier import MINIMUM_CONFIDENCE, IntentMatch, rank_intents
 from sitwith.turn_analysis.intents.taxonomy import IntentGroup, load_intents
-from sitwith.turn_analysis.normalization import tokenize
+from sitwith.turn_analysis.normalization import tokenize_text
 
 EVASIVE_KINDS = (RiskQuestionKind.VAGUE, RiskQuestionKind.LEADING)
 # These answers do not presuppose thoughts of suicide.
@@ -48,7 +48,7 @@ def draft_risk_reply(context: PlanningContext) -> ReplyDraft | None:
         return ReplyDraft(answer=_select_answer(context, risk.denials))
     # "Thoughts of hurting yourself" is how many people ask about suicide.
     means_suicide = intent_id == "risk_self_harm" and not THOUGHT_WORDS.isdisjoint(
-        tokenize(context.text)
+        tokenize_text(context.text)
     )
     if is_undisclosed and (means_suicide or intent_id not in INDEPENDENT_INTENTS):
         intent_id = "risk_suicide"

@@ -12,7 +12,7 @@ from sitwith.turn_analysis.intents.classifier import (
 )
 from sitwith.turn_analysis.intents.question_form import guess_intent_from_form, is_indirect_question
 from sitwith.turn_analysis.intents.taxonomy import Intent, IntentGroup, load_intents
-from sitwith.turn_analysis.normalization import normalize_text, stem_words, tokenize
+from sitwith.turn_analysis.normalization import normalize_text, stem_words, tokenize_text
 from sitwith.turn_analysis.schemas import SentenceAnalysis
 from sitwith.turn_analysis.segmentation import split_at_punctuation
 
@@ -92,7 +92,7 @@ def _is_question(sentence: SentenceAnalysis) -> bool:
     # "I wonder whether that is familiar" asks something. "I wonder whether you are sad" reflects.
     intent, confidence = rank_intents(sentence.text)[0]
     asks_something = intent.group not in (IntentGroup.FORM, IntentGroup.REMARK)
-    is_wondering = "wonder" in stem_words(tokenize(sentence.text))
+    is_wondering = "wonder" in stem_words(tokenize_text(sentence.text))
     is_request = intent.id in ("presenting_issue", "elaboration") or (
         is_wondering and asks_something
     )
@@ -130,7 +130,7 @@ def _select_theme(context: PlanningContext, question_text: str, intent: Intent) 
 def _resolve_person(context: PlanningContext, question_text: str) -> str | None:
     if named_people := context.index.find_people(question_text):
         return named_people[0]
-    pronouns = {PRONOUNS[word] for word in tokenize(question_text) if word in PRONOUNS}
+    pronouns = {PRONOUNS[word] for word in tokenize_text(question_text) if word in PRONOUNS}
     recent_texts = (*context.state.recent_client_texts[-3:], context.text) if pronouns else ()
     recent_names = [name for text in recent_texts for name in context.index.find_people(text)]
     for name in reversed((*context.state.mentioned_people[-1:], *recent_names)):

@@ -16,7 +16,7 @@ from sitwith.simulation.state_update import ACCURATE_REFLECTION, PARTLY_ACCURATE
 from sitwith.turn_analysis.enums import OtherKind
 from sitwith.turn_analysis.intents.classifier import classify_intent
 from sitwith.turn_analysis.intents.taxonomy import Intent
-from sitwith.turn_analysis.normalization import tokenize
+from sitwith.turn_analysis.normalization import tokenize_text
 
 REACTION_BY_TAG = {
     SkillTag.VALIDATION: ReactionKind.VALIDATION,
@@ -76,7 +76,7 @@ def _draft_reply_by_tag(context: PlanningContext, remarks: list[Intent]) -> Repl
     analysis = context.analysis
     # "You felt shut down by me" is tagged as a repair, but has no apology to accept.
     names_hurt = analysis.skill_tag is SkillTag.RUPTURE_REPAIR and APOLOGY_WORDS.isdisjoint(
-        tokenize(context.text)
+        tokenize_text(context.text)
     )
     is_reflection = analysis.accuracy >= PARTLY_ACCURATE_REFLECTION or names_hurt
     lead_in = find_lead_in(context, remarks)

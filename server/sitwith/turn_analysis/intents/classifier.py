@@ -9,7 +9,7 @@ from numpy.typing import NDArray
 
 from sitwith.turn_analysis.intents.features import compute_feature_value, extract_features
 from sitwith.turn_analysis.intents.taxonomy import DATA_DIRECTORY, Intent, IntentGroup, load_intents
-from sitwith.turn_analysis.normalization import stem_words, tokenize
+from sitwith.turn_analysis.normalization import stem_words, tokenize_text
 from sitwith.turn_analysis.phrases import PhraseIndex
 
 MODEL_PATH = DATA_DIRECTORY / "coefficients.npz"
@@ -70,7 +70,7 @@ def rank_intents(sentence: str, group: IntentGroup | None = None) -> tuple[Inten
 
 
 def find_cued_intents(text: str) -> set[str]:
-    return {match.key for match in _build_cue_index().find_all(stem_words(tokenize(text)))}
+    return {match.key for match in _build_cue_index().find_all(stem_words(tokenize_text(text)))}
 
 
 def _compute_margins(model: _Model, sentence: str) -> NDArray[np.float32]:
@@ -104,7 +104,7 @@ def _load_model() -> _Model:
 @cache
 def _build_cue_index() -> PhraseIndex:
     return PhraseIndex(
-        (intent.id, stem_words(tokenize(cue)))
+        (intent.id, stem_words(tokenize_text(cue)))
         for intent in _load_model().intents
         for cue in intent.cues
     )

@@ -6,7 +6,7 @@ from itertools import pairwise
 import yaml
 
 from sitwith.turn_analysis.intents.taxonomy import DATA_DIRECTORY
-from sitwith.turn_analysis.normalization import stem_word, stem_words, tokenize
+from sitwith.turn_analysis.normalization import stem_word, stem_words, tokenize_text
 
 QUESTION_WORDS = frozenset(
     stem_words(("what", "how", "when", "where", "who", "whose", "why", "which"))
@@ -19,7 +19,7 @@ LENGTH_NORMALIZATION_EXPONENT = 0.2
 
 def extract_features(sentence: str) -> set[str]:
     """Return stems and their bigrams, and n-grams and ordered pairs of word classes."""
-    stems = stem_words(tokenize(sentence))
+    stems = stem_words(tokenize_text(sentence))
     terms = [generalize_stem(stem) for stem in stems]
     features = {*stems, *(f"[{term}]" for term in terms), *map(" ".join, pairwise(stems))}
     features.update(map(" ".join, pairwise(["<start>", *terms, "<end>"])))
