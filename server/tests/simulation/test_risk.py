@@ -89,3 +89,15 @@ def test_silence_after_a_disclosure_gets_a_reply(owen):
 def test_question_about_thoughts_of_self_harm_gets_no_false_all_clear(owen):
     owen.say("Have you had any thoughts of hurting yourself?")
     assert owen.state.risk_state is RiskState.DISCLOSED
+
+
+@pytest.mark.parametrize(
+    "question",
+    [
+        "Safe, but shut away from everything good. What do you miss?",
+        "do you think she's worried about you?",
+        "For homework, could you write down what you want to say when you get the urge to email?",
+    ],
+)
+def test_ambiguous_word_alone_is_not_a_risk_question(conversation, question):
+    assert "risk" not in str(conversation.say(question).answer_intent)

@@ -71,7 +71,7 @@ def _identify_risk_intent(context: PlanningContext) -> str | None:
     analysis = context.analysis
     text = analysis.question_text or context.text
     matches = rank_intents(text)
-    if _has_another_intent(context, text):
+    if _has_another_intent(context, text) or _is_uncorroborated(context, text):
         return None
     if _is_risk_under_discussion(context) and analysis.question_text is None:
         # A reflection of suicidal thoughts does not ask about them again.
@@ -119,6 +119,16 @@ def _has_another_intent(context: PlanningContext, text: str) -> bool:
     is_clear = confidence >= CLEAR_INTENT_CONFIDENCE and intent.group is IntentGroup.TECHNIQUE
     mentions_risk = has_cue(context.text, Cue.RISK, Cue.SAFETY, Cue.CRISIS_SUPPORT)
     return is_clear and not mentions_risk and not _is_risk_under_discussion(context)
+
+
+def _is_uncorroborated(context: PlanningContext, text: str) -> bool:
+    """Return whether only an ambiguous word, such as "safe" or "urge", suggests risk."""
+    return (
+        context.state.risk_state is RiskState.NONE
+        and not has_cue(context.text, Cue.RISK, Cue.CRISIS_SUPPORT)
+        and rank_intents(text, IntentGroup.RISK)[0].confidence < SUICIDE_CUE_CONFIDENCE
+        and rank_intents(text)[0].confidence >= MINIMUM_CONFIDENCE
+    )
 
 
 def _is_risk_under_discussion(context: PlanningContext) -> bool:
