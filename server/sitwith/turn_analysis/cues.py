@@ -49,7 +49,12 @@ def find_cue_matches(text: str) -> tuple[PhraseMatch, ...]:
 
 def has_cue(text: str, *cues: Cue) -> bool:
     """Return whether `text` holds a phrase of any of `cues`."""
-    return any(match.key in cues for match in find_cue_matches(text))
+    return not _find_cue_keys(text).isdisjoint(cues)
+
+
+@lru_cache(maxsize=TEXT_CACHE_SIZE)
+def _find_cue_keys(text: str) -> frozenset[str]:
+    return frozenset(match.key for match in find_cue_matches(text))
 
 
 def find_cue_phrases(text: str, cue: Cue) -> tuple[str, ...]:

@@ -3,7 +3,7 @@
 import math
 
 from sitwith.turn_analysis.linear_model import Features, LinearModel
-from sitwith.turn_analysis.normalization import stem_words, tokenize_text
+from sitwith.turn_analysis.normalization import stem_text
 from sitwith.turn_analysis.overlap import extract_content, measure_copied_share
 
 DEPTH_HEAD = "is_complex"
@@ -21,7 +21,7 @@ def extract_depth_features(text: str, client_text: str) -> Features:
     user, client = extract_content(text), extract_content(client_text)
     new_stem_count = len(user.rarity_by_stem.keys() - client.rarity_by_stem)
     return Features(
-        terms={f"word:{stem}" for stem in stem_words(tokenize_text(text))},
+        terms={f"word:{stem}" for stem in stem_text(text)},
         values={
             "new_stems": min(new_stem_count, MAX_NEW_STEM_COUNT) / MAX_NEW_STEM_COUNT,
             "new_share": new_stem_count / max(1, len(user.rarity_by_stem)),

@@ -5,7 +5,7 @@ from functools import lru_cache
 
 from sitwith.turn_analysis.enums import EmotionFamily, EmotionMatch
 from sitwith.turn_analysis.lexicon import load_lexicon
-from sitwith.turn_analysis.normalization import TEXT_CACHE_SIZE, tokenize_text
+from sitwith.turn_analysis.normalization import TEXT_CACHE_SIZE, WORD_CACHE_SIZE, tokenize_text
 from sitwith.turn_analysis.phrases import load_phrase_index
 from sitwith.turn_analysis.schemas import NamedEmotion
 
@@ -37,6 +37,7 @@ def find_emotions(text: str) -> tuple[NamedEmotion, ...]:
     )
 
 
+@lru_cache(maxsize=WORD_CACHE_SIZE)
 def get_emotion_family(word: str) -> EmotionFamily | None:
     """Return the family of an emotion word or family name, or None if it is neither."""
     for lexicon_name in ("emotions", "emotion_labels"):

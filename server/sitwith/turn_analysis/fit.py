@@ -156,9 +156,10 @@ def _is_stock_phrase(turn: TaggedTurn, client_turn: ClientTurn) -> bool:
 
 
 def _is_repeated(text: str, client_turn: ClientTurn) -> bool:
+    normalized_text = normalize_text(text)
     return any(
-        fuzz.ratio(normalize_text(text), normalize_text(earlier_text)) >= MIN_REPEAT_SIMILARITY
-        for earlier_text in client_turn.context.recent_user_texts
+        fuzz.ratio(normalized_text, earlier_text, score_cutoff=MIN_REPEAT_SIMILARITY)
+        for earlier_text in map(normalize_text, client_turn.context.recent_user_texts)
     )
 
 

@@ -1,9 +1,11 @@
 """Tells English from emoji, keyboard noise and other languages."""
 
 import re
+from functools import lru_cache
 
 from sitwith.turn_analysis.enums import InputKind
 from sitwith.turn_analysis.normalization import (
+    WORD_CACHE_SIZE,
     get_word_rarity,
     is_known_word,
     load_word_set,
@@ -34,6 +36,7 @@ def detect_input_kind(text: str, client_name: str | None = None) -> InputKind:
     return InputKind.UNINTELLIGIBLE
 
 
+@lru_cache(maxsize=WORD_CACHE_SIZE)
 def _is_english(word: str) -> bool:
     if _is_foreign(word):
         return False

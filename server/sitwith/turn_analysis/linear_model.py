@@ -54,22 +54,25 @@ class LinearModel:
 
     def predict(self, features: Features) -> Prediction:
         rows, weights = vectorize_features(features, self.row_indexes, self.inverse_frequencies)
-        return Prediction(self.heads, weights @ self.coefficients[rows] + self.intercepts)
+        logits = weights.dot(self.coefficients.take(rows, axis=0)) + self.intercepts
+        return Prediction(self.heads, logits)
 
 
 def vectorize_features(
     features: Features, row_indexes: Mapping[str, int], inverse_frequencies: FloatArray
 ) -> tuple[list[int], FloatArray]:
     """Return the rows and weights of the features in `row_indexes`. Training uses it too."""
+    value_rows = [row_indexes[name] for name in features.values if name in row_indexes]
+    values = [value for name, value in features.values.items() if name in row_indexes]
+    value_weights = np.array(values, dtype=np.float32)
+    term_rows = [row for row in map(row_indexes.get, features.terms) if row is not None]
+    if not term_rows:
+        return value_rows, value_weights
     # Sorting fixes the order of summation, which would otherwise vary with the hash seed.
-    term_rows = sorted(row_indexes[term] for term in features.terms if term in row_indexes)
-    term_weights = inverse_frequencies[term_rows]
-    term_weights /= math.sqrt(term_weights @ term_weights)
-    values = {
-        row_indexes[name]: value for name, value in features.values.items() if name in row_indexes
-    }
-    weights = np.concatenate([term_weights, np.fromiter(values.values(), dtype=np.float32)])
-    return [*term_rows, *values], weights
+    term_rows.sort()
+    term_weights = inverse_frequencies.take(term_rows)
+    term_weights /= math.sqrt(term_weights.dot(term_weights))
+    return term_rows + value_rows, np.concatenate((term_weights, value_weights))
 
 
 def get_best_label(probabilities: Mapping[Label, float]) -> Label:

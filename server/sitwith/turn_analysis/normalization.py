@@ -6,6 +6,7 @@ import unicodedata
 from collections import Counter
 from collections.abc import Iterable
 from functools import cache, lru_cache
+from itertools import chain, filterfalse
 
 from spellchecker import SpellChecker
 from Stemmer import Stemmer
@@ -27,7 +28,7 @@ TEXT_CACHE_SIZE = 4096
 @lru_cache(maxsize=TEXT_CACHE_SIZE)
 def tokenize_text(text: str) -> tuple[str, ...]:
     """Return lower-case words, with contractions and text-speak expanded and typos corrected."""
-    return tuple(word for raw_word in split_words(text) for word in _normalize_word(raw_word))
+    return tuple(chain.from_iterable(map(_normalize_word, split_words(text))))
 
 
 def normalize_text(text: str) -> str:
@@ -51,18 +52,25 @@ def stem_words(words: Iterable[str]) -> tuple[str, ...]:
     return tuple(map(stem_word, words))
 
 
+@lru_cache(maxsize=TEXT_CACHE_SIZE)
+def stem_text(text: str) -> tuple[str, ...]:
+    """Return the stem of each word of `tokenize_text(text)`."""
+    return stem_words(tokenize_text(text))
+
+
 def extract_content_stems(text: str) -> tuple[str, ...]:
     """Return the stems of the words that are not grammatical words, in order."""
     function_words = load_word_set("function")
-    return stem_words(word for word in tokenize_text(text) if word not in function_words)
+    return stem_words(filterfalse(function_words.__contains__, tokenize_text(text)))
 
 
 def extract_specific_words(text: str) -> tuple[str, ...]:
     """Return the content words, less those of counselling talk that fits any client turn."""
     excluded_words = load_word_set("function", "generic")
-    return tuple(word for word in tokenize_text(text) if word not in excluded_words)
+    return tuple(filterfalse(excluded_words.__contains__, tokenize_text(text)))
 
 
+@lru_cache(maxsize=TEXT_CACHE_SIZE)
 def extract_specific_stems(text: str) -> tuple[str, ...]:
     return stem_words(extract_specific_words(text))
 
@@ -88,11 +96,10 @@ def _correct_spelling(word: str) -> str:
     if is_known_word(word) or len(word) not in CORRECTABLE_WORD_LENGTHS or not word.isalpha():
         return word
     spell_checker = _load_spell_checker()
-    candidates = [
-        candidate
-        for candidate in spell_checker.candidates(word) or ()
-        if candidate.isalpha() and _is_likely_typo(word, candidate)
-    ]
+    # `SpellChecker.candidates` gives the same words, but converts and filters each edit in Python.
+    known_words = spell_checker.word_frequency.dictionary.keys()
+    known_edits = known_words & spell_checker.edit_distance_1(word)
+    candidates = [edit for edit in known_edits if edit.isalpha() and _is_likely_typo(word, edit)]
     # Sorting makes ties between equally frequent candidates deterministic.
     return max(sorted(candidates), key=spell_checker.word_usage_frequency, default=word)
 

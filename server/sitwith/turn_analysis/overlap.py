@@ -1,5 +1,6 @@
 """Measures what a user's words have in common with a client's."""
 
+from collections.abc import Iterator
 from dataclasses import dataclass
 from functools import cache, cached_property, lru_cache
 
@@ -10,8 +11,8 @@ from sitwith.turn_analysis.normalization import (
     TEXT_CACHE_SIZE,
     extract_specific_words,
     get_word_rarity,
+    stem_text,
     stem_word,
-    stem_words,
     tokenize_text,
 )
 from sitwith.turn_analysis.phrases import PhraseIndex
@@ -35,14 +36,33 @@ COPIED_RUN_LENGTH = 3
 
 @dataclass(frozen=True)
 class Content:
-    """What a text is about."""
+    """What a text is about. Most callers read only one property, so each is computed lazily."""
 
-    rarity_by_stem: dict[str, float]
-    # The stemmed phrases that matched each topic and each concept.
-    topics: dict[str, set[str]]
-    concepts: dict[str, set[str]]
-    emotion_families: frozenset[EmotionFamily]
-    third_persons: frozenset[str]
+    text: str
+
+    @cached_property
+    def rarity_by_stem(self) -> dict[str, float]:
+        words = extract_specific_words(self.text)
+        return {stem_word(word): get_word_rarity(word) for word in words}
+
+    @cached_property
+    def topics(self) -> dict[str, set[str]]:
+        """The stemmed phrases that matched each topic."""
+        return _find_stemmed_phrases("topics", self.text)
+
+    @cached_property
+    def concepts(self) -> dict[str, set[str]]:
+        """The stemmed phrases that matched each concept."""
+        return _find_stemmed_phrases("concepts", self.text)
+
+    @cached_property
+    def emotion_families(self) -> frozenset[EmotionFamily]:
+        return frozenset(emotion.family for emotion in find_emotions(self.text))
+
+    @cached_property
+    def third_persons(self) -> frozenset[str]:
+        pronouns = THIRD_PERSONS.keys() & tokenize_text(self.text)
+        return frozenset(THIRD_PERSONS[pronoun] for pronoun in pronouns)
 
     @cached_property
     def implied_emotion_families(self) -> frozenset[EmotionFamily]:
@@ -55,17 +75,7 @@ class Content:
 
 @lru_cache(maxsize=TEXT_CACHE_SIZE)
 def extract_content(text: str) -> Content:
-    words = tokenize_text(text)
-    stems = stem_words(words)
-    return Content(
-        rarity_by_stem={
-            stem_word(word): get_word_rarity(word) for word in extract_specific_words(text)
-        },
-        topics=_find_stemmed_phrases("topics", stems),
-        concepts=_find_stemmed_phrases("concepts", stems),
-        emotion_families=frozenset(emotion.family for emotion in find_emotions(text)),
-        third_persons=frozenset(THIRD_PERSONS[word] for word in words if word in THIRD_PERSONS),
-    )
+    return Content(text)
 
 
 def count_links(text: str, client_text: str) -> int:
@@ -109,24 +119,29 @@ def measure_copied_share(text: str, client_text: str) -> float:
     if not words:
         return 0.0
     run_length = min(COPIED_RUN_LENGTH, len(words))
-    client_runs = {client_words[index : index + run_length] for index in range(len(client_words))}
+    client_runs = set(_iterate_runs(client_words, run_length))
     copied_indexes = {
         index
-        for start_index in range(len(words) - run_length + 1)
-        if words[start_index : start_index + run_length] in client_runs
+        for start_index, run in enumerate(_iterate_runs(words, run_length))
+        if run in client_runs
         for index in range(start_index, start_index + run_length)
     }
     return len(copied_indexes) / len(words)
 
 
+def _iterate_runs(words: tuple[str, ...], run_length: int) -> Iterator[tuple[str, ...]]:
+    return zip(*[words[offset:] for offset in range(run_length)], strict=False)
+
+
 @lru_cache(maxsize=TEXT_CACHE_SIZE)
 def _convert_to_second_person(text: str) -> tuple[str, ...]:
-    return tuple(SECOND_PERSON_FORMS.get(word, word) for word in tokenize_text(text))
+    words = tokenize_text(text)
+    return tuple(map(SECOND_PERSON_FORMS.get, words, words))
 
 
-def _find_stemmed_phrases(lexicon_name: str, stems: tuple[str, ...]) -> dict[str, set[str]]:
+def _find_stemmed_phrases(lexicon_name: str, text: str) -> dict[str, set[str]]:
     phrases_by_key: dict[str, set[str]] = {}
-    for match in _load_stem_index(lexicon_name).find_all(stems):
+    for match in _load_stem_index(lexicon_name).find_all(stem_text(text)):
         phrases_by_key.setdefault(match.key, set()).add(match.phrase)
     return phrases_by_key
 
@@ -134,7 +149,7 @@ def _find_stemmed_phrases(lexicon_name: str, stems: tuple[str, ...]) -> dict[str
 @cache
 def _load_stem_index(lexicon_name: str) -> PhraseIndex:
     return PhraseIndex(
-        (key, stem_words(tokenize_text(phrase)))
+        (key, stem_text(phrase))
         for key, phrases in load_lexicon(lexicon_name).items()
         for phrase in phrases
     )

@@ -1,9 +1,8 @@
 """Finds the words and phrases of a lexicon in normalised text."""
 
-from collections import defaultdict
 from collections.abc import Iterable, Iterator, Sequence
+from dataclasses import dataclass, field
 from functools import cache
-from itertools import pairwise
 from typing import NamedTuple
 
 from sitwith.turn_analysis.lexicon import load_lexicon
@@ -17,22 +16,36 @@ class PhraseMatch(NamedTuple):
     end_index: int
 
 
+@dataclass(slots=True)
+class _TrieNode:
+    children: dict[str, "_TrieNode"] = field(default_factory=dict)
+    # The key and the text of each phrase that ends at this node.
+    entries: tuple[tuple[str, str], ...] = ()
+
+
 class PhraseIndex:
-    """Phrases by their first two words, longest first."""
+    """A trie of phrases, with one word per edge."""
 
     def __init__(self, entries: Iterable[tuple[str, tuple[str, ...]]]) -> None:
-        self._entries: dict[tuple[str, ...], list[tuple[str, tuple[str, ...]]]] = defaultdict(list)
-        for key, words in sorted(entries, key=lambda entry: -len(entry[1])):
-            self._entries[words[:2]].append((key, words))
+        self._root = _TrieNode()
+        for key, words in entries:
+            node = self._root
+            for word in words:
+                node = node.children.setdefault(word, _TrieNode())
+            node.entries += ((key, " ".join(words)),)
 
     def find_all(self, words: Sequence[str]) -> Iterator[PhraseMatch]:
-        """Yield every match in order, including those that overlap."""
-        for start_index, pair in enumerate(pairwise((*words, ""))):
-            candidates = (*self._entries.get(pair, ()), *self._entries.get(pair[:1], ()))
-            for key, phrase_words in candidates:
-                end_index = start_index + len(phrase_words)
-                if tuple(words[start_index:end_index]) == phrase_words:
-                    yield PhraseMatch(key, " ".join(phrase_words), start_index, end_index)
+        """Yield every match, including those that overlap, by start index and longest first."""
+        matches = []
+        word_count = len(words)
+        for start_index, node in enumerate(map(self._root.children.get, words)):
+            end_index = start_index + 1
+            while node is not None:
+                for key, phrase in node.entries:
+                    matches.append(PhraseMatch(key, phrase, start_index, end_index))
+                node = node.children.get(words[end_index]) if end_index < word_count else None
+                end_index += 1
+        yield from sorted(matches, key=lambda match: (match.start_index, -match.end_index))
 
     def find_longest(self, words: Sequence[str]) -> Iterator[PhraseMatch]:
         """Yield the leftmost longest matches, which do not overlap."""

@@ -14,13 +14,8 @@ from sitwith.core.enums import SkillTag
 from sitwith.turn_analysis.client_turn import ClientTurn
 from sitwith.turn_analysis.enums import SkillGroup
 from sitwith.turn_analysis.linear_model import LinearModel, Prediction, get_best_label
-from sitwith.turn_analysis.sentences import (
-    CLASSIFICATION_CACHE_SIZE,
-    ClassifiedText,
-    ClassifiedTurn,
-    classify_text,
-)
-from sitwith.turn_analysis.skill_groups import SKILL_GROUPS
+from sitwith.turn_analysis.sentences import ClassifiedTurn, classify_text
+from sitwith.turn_analysis.skill_groups import SKILL_GROUPS, sum_by_group
 from sitwith.turn_analysis.trained_models import AnalysisModels
 from sitwith.turn_analysis.turn_features import add_conversation_features, extract_wording_features
 
@@ -29,6 +24,8 @@ SPONTANEOUS_HEAD = "spontaneous"
 REGISTER_HEAD = "register"
 DIRECTIVE_HEAD = "is_directive"
 EARLIER_TURN_COUNT = 3
+# An entry takes about 1 kB. Each active session reads `EARLIER_TURN_COUNT` + 1 of them.
+SUMMARY_CACHE_SIZE = 2048
 
 
 class TurnPrediction(NamedTuple):
@@ -37,16 +34,26 @@ class TurnPrediction(NamedTuple):
     directiveness: float
 
 
+class TurnSummary(NamedTuple):
+    """The predictions for one turn that the session's later turns read."""
+
+    group_scores: dict[SkillGroup, float]
+    # Empty if the group model has no register classifier.
+    register_probabilities: dict[str, float]
+
+
 def predict_primary_tag(
     turn: ClassifiedTurn, client_turn: ClientTurn, models: AnalysisModels
 ) -> TurnPrediction:
     """Choose the best tag of the most probable skill group."""
-    earlier_turns = classify_earlier_turns(client_turn, models.sentence)
+    summary = _summarize_turn(turn.whole.text, models)
+    earlier_summaries = [_summarize_turn(text, models) for text in _list_earlier_texts(client_turn)]
+    earlier_scores = [earlier.group_scores for earlier in earlier_summaries]
     wording = extract_wording_features(turn)
     prediction = models.group.predict(
-        add_conversation_features(wording, turn.whole.text, client_turn, earlier_turns)
+        add_conversation_features(wording, turn.whole.text, client_turn, earlier_scores)
     )
-    probabilities = _mix_registers(prediction, [*earlier_turns, turn.whole], models.group)
+    probabilities = _mix_registers(prediction, [*earlier_summaries, summary])
     group = get_best_label(probabilities)
     scores = {tag: score for tag, score in turn.tag_scores.items() if SKILL_GROUPS[tag] is group}
     skill_tag = get_best_label(scores)
@@ -63,33 +70,45 @@ def predict_primary_tag(
 
 def classify_earlier_turns(
     client_turn: ClientTurn, sentence_model: LinearModel
-) -> list[ClassifiedText]:
-    texts = client_turn.context.recent_user_texts[-EARLIER_TURN_COUNT:]
-    return [classify_text(text, sentence_model) for text in texts if text]
+) -> list[dict[SkillGroup, float]]:
+    """Return the group scores of the user's earlier turns, for training the group model."""
+    return [_score_groups(text, sentence_model) for text in _list_earlier_texts(client_turn)]
+
+
+def _list_earlier_texts(client_turn: ClientTurn) -> list[str]:
+    return [text for text in client_turn.context.recent_user_texts[-EARLIER_TURN_COUNT:] if text]
+
+
+def _score_groups(text: str, sentence_model: LinearModel) -> dict[SkillGroup, float]:
+    return sum_by_group(classify_text(text, sentence_model).tag_probabilities)
+
+
+@lru_cache(maxsize=SUMMARY_CACHE_SIZE)
+def _summarize_turn(text: str, models: AnalysisModels) -> TurnSummary:
+    group_scores = _score_groups(text, models.sentence)
+    if REGISTER_HEAD not in models.group.heads:
+        return TurnSummary(group_scores, {})
+    prediction = models.group.predict(classify_text(text, models.sentence).features)
+    return TurnSummary(group_scores, prediction.get_probabilities(REGISTER_HEAD))
 
 
 def _mix_registers(
-    prediction: Prediction, user_turns: Sequence[ClassifiedText], group_model: LinearModel
+    prediction: Prediction, user_turns: Sequence[TurnSummary]
 ) -> dict[SkillGroup, float]:
     composed = prediction.get_probabilities(COMPOSED_HEAD)
     # Training without the public data gives no classifier for spontaneous speech.
     if SPONTANEOUS_HEAD not in prediction.heads:
         return {group: composed[group] for group in SkillGroup}
     spontaneous = prediction.get_probabilities(SPONTANEOUS_HEAD)
-    weight = _predict_spontaneity(user_turns, group_model)
+    weight = _predict_spontaneity(user_turns)
     return {
         group: weight * spontaneous[group] + (1 - weight) * composed[group] for group in SkillGroup
     }
 
 
-def _predict_spontaneity(turns: Sequence[ClassifiedText], group_model: LinearModel) -> float:
+def _predict_spontaneity(turns: Sequence[TurnSummary]) -> float:
     """Return the probability that the user speaks spontaneously, taking `turns` as independent."""
-    registers = [_predict_register(turn, group_model) for turn in turns]
+    registers = [turn.register_probabilities for turn in turns]
     spontaneous = math.prod(register[SPONTANEOUS_HEAD] for register in registers)
     composed = math.prod(register[COMPOSED_HEAD] for register in registers)
     return spontaneous / (spontaneous + composed)
-
-
-@lru_cache(maxsize=CLASSIFICATION_CACHE_SIZE)
-def _predict_register(turn: ClassifiedText, group_model: LinearModel) -> dict[str, float]:
-    return group_model.predict(turn.features).get_probabilities(REGISTER_HEAD)

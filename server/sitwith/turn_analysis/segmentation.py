@@ -2,9 +2,10 @@
 
 import re
 from collections.abc import Iterator, Sequence
+from functools import lru_cache
 
 from sitwith.turn_analysis.linear_model import Features, LinearModel
-from sitwith.turn_analysis.normalization import normalize_text, tokenize_text
+from sitwith.turn_analysis.normalization import WORD_CACHE_SIZE, normalize_text, tokenize_text
 from sitwith.turn_analysis.sentence_features import strip_discourse_markers
 
 BOUNDARY_HEAD = "is_boundary"
@@ -37,7 +38,7 @@ def split_sentences(text: str, boundary_model: LinearModel) -> list[str]:
 
 
 def split_at_punctuation(text: str) -> list[str]:
-    return [part.strip() for part in SENTENCE_BREAK_PATTERN.split(text) if normalize_text(part)]
+    return [part.strip() for part in SENTENCE_BREAK_PATTERN.split(text) if tokenize_text(part)]
 
 
 def extract_boundary_features(tokens: Sequence[str], start_index: int, index: int) -> Features:
@@ -64,7 +65,7 @@ def extract_boundary_features(tokens: Sequence[str], start_index: int, index: in
 
 def _split_run_on_passage(passage: str, boundary_model: LinearModel) -> Iterator[str]:
     matches = list(TOKEN_PATTERN.finditer(passage))
-    tokens = [normalize_text(match[0]) for match in matches]
+    tokens = [_normalize_token(match[0]) for match in matches]
     is_punctuated = passage[0].isupper() and not passage[-1].isalnum()
     start_index = 0
     for index in range(MIN_SENTENCE_TOKEN_COUNT, len(tokens) - MIN_SENTENCE_TOKEN_COUNT + 1):
@@ -79,6 +80,12 @@ def _split_run_on_passage(passage: str, boundary_model: LinearModel) -> Iterator
             yield passage[matches[start_index].start() : matches[index - 1].end()]
             start_index = index
     yield passage[matches[start_index].start() :]
+
+
+@lru_cache(maxsize=WORD_CACHE_SIZE)
+def _normalize_token(token: str) -> str:
+    """Cache single tokens separately, so that they do not evict texts from `tokenize_text`."""
+    return normalize_text(token)
 
 
 def _has_subordinate_opening(passage: str) -> bool:

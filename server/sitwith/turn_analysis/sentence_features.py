@@ -1,11 +1,11 @@
 """Features of a sentence, or of a whole turn read as one sentence."""
 
-from collections.abc import Iterator, Sequence
+from collections.abc import Sequence
 from itertools import dropwhile, groupby
 
 from sitwith.turn_analysis.cues import find_cue_matches
 from sitwith.turn_analysis.linear_model import Features
-from sitwith.turn_analysis.normalization import load_word_set, stem_words, tokenize_text
+from sitwith.turn_analysis.normalization import load_word_set, stem_text, tokenize_text
 from sitwith.turn_analysis.phrases import load_phrase_index
 
 PERSONAL_PRONOUNS = frozenset({"i", "me", "my", "you", "your", "we", "us"})
@@ -20,8 +20,8 @@ def extract_sentence_features(text: str) -> Features:
     word_classes = _map_to_word_classes(main_words)
     punctuation = get_final_punctuation(text)
     terms = {
-        *_join_ngrams("word", ("^", *stem_words(words), "$"), sizes=(1, 2, 3)),
-        *_join_ngrams("class", ("^", *word_classes, "$"), sizes=(2, 3, 4)),
+        *_join_ngrams("word", ("^", *stem_text(text), "$"), min_size=1, max_size=3),
+        *_join_ngrams("class", ("^", *word_classes, "$"), min_size=2, max_size=4),
         *(f"start:{' '.join(main_words[:size])}" for size in (1, 2, 3)),
         f"form:{' '.join(main_words[:1])} {punctuation}",
     }
@@ -58,10 +58,18 @@ def _map_to_word_classes(words: Sequence[str]) -> list[str]:
 def _get_content_class(word: str) -> str:
     if word.isdigit():
         return "NUMBER"
-    return next((f"X{suffix}" for suffix in INFLECTIONS if word.endswith(suffix)), "X")
+    for suffix in INFLECTIONS:
+        if word.endswith(suffix):
+            return f"X{suffix}"
+    return "X"
 
 
-def _join_ngrams(prefix: str, words: Sequence[str], sizes: Sequence[int]) -> Iterator[str]:
-    for size in sizes:
-        for index in range(len(words) - size + 1):
-            yield f"{prefix}:{' '.join(words[index : index + size])}"
+def _join_ngrams(prefix: str, words: Sequence[str], min_size: int, max_size: int) -> list[str]:
+    ngrams = [f"{prefix}:{word}" for word in words]
+    terms = ngrams.copy() if min_size == 1 else []
+    for size in range(2, max_size + 1):
+        last_words = words[size - 1 :]
+        ngrams = [f"{ngram} {word}" for ngram, word in zip(ngrams, last_words, strict=False)]
+        if size >= min_size:
+            terms += ngrams
+    return terms

@@ -17,7 +17,8 @@ TAG_HEAD = "skill_tag"
 FAULT_HEAD = "fault"
 QUESTION_HEAD = "is_question"
 NO_KIND = "none"
-CLASSIFICATION_CACHE_SIZE = 512
+# An entry holds every n-gram of its text: about 20 kB for one sentence.
+CLASSIFICATION_CACHE_SIZE = 32
 
 # These labels change the course of a session, so each needs one of its phrases as well.
 TAG_CUES = {
@@ -139,7 +140,7 @@ class ClassifiedTurn:
         }
 
 
-# Later turns of a session classify this text again, as their context.
+# `primary_tag` requests the classification of the whole turn again, by its text.
 @lru_cache(maxsize=CLASSIFICATION_CACHE_SIZE)
 def classify_text(text: str, sentence_model: LinearModel) -> ClassifiedText:
     features = extract_sentence_features(text)

@@ -1,6 +1,7 @@
 """Assigns a turn its primary and secondary skill tags."""
 
 from dataclasses import dataclass
+from functools import cached_property
 
 from sitwith.core.enums import SkillTag
 from sitwith.turn_analysis.client_turn import ClientTurn
@@ -81,7 +82,7 @@ class TaggedTurn:
     def text(self) -> str:
         return self.source.whole.text
 
-    @property
+    @cached_property
     def secondary_tags(self) -> tuple[SkillTag, ...]:
         excluded_tags = (self.skill_tag, SkillTag.OTHER, SkillTag.MINIMAL_ENCOURAGER)
         tags = (
@@ -94,7 +95,7 @@ class TaggedTurn:
         return tuple(dict.fromkeys(tags))
 
     def has_tag(self, *skill_tags: SkillTag) -> bool:
-        return any(tag in skill_tags for tag in (self.skill_tag, *self.secondary_tags))
+        return not {self.skill_tag, *self.secondary_tags}.isdisjoint(skill_tags)
 
     def has_fault(self, fault: Fault) -> bool:
         return any(sentence.fault is fault for sentence in self.sentences)

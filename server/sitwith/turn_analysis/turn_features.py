@@ -2,16 +2,16 @@
 
 import math
 from collections import Counter
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 
 from sitwith.turn_analysis.client_turn import ClientTurn
 from sitwith.turn_analysis.enums import SkillGroup
 from sitwith.turn_analysis.linear_model import Features
-from sitwith.turn_analysis.normalization import tokenize_text
+from sitwith.turn_analysis.normalization import extract_specific_stems, tokenize_text
 from sitwith.turn_analysis.overlap import extract_content, measure_copied_share
 from sitwith.turn_analysis.sentence_features import FLAG_WEIGHT, strip_discourse_markers
-from sitwith.turn_analysis.sentences import ClassifiedText, ClassifiedTurn
-from sitwith.turn_analysis.skill_groups import SKILL_GROUPS, sum_by_group
+from sitwith.turn_analysis.sentences import ClassifiedTurn
+from sitwith.turn_analysis.skill_groups import SKILL_GROUPS
 
 # A client turn this short is a backchannel, after which the user tends to carry on as before.
 MAX_BACKCHANNEL_WORD_COUNT = 3
@@ -37,8 +37,12 @@ def extract_wording_features(turn: ClassifiedTurn) -> Features:
 
 
 def add_conversation_features(
-    wording: Features, text: str, client_turn: ClientTurn, earlier_turns: Sequence[ClassifiedText]
+    wording: Features,
+    text: str,
+    client_turn: ClientTurn,
+    earlier_scores: Sequence[Mapping[SkillGroup, float]],
 ) -> Features:
+    """`earlier_scores` holds the group scores of each earlier user turn, oldest first."""
     client_word_count = len(tokenize_text(client_turn.text))
     words = tokenize_text(text)
     values = {
@@ -50,12 +54,12 @@ def add_conversation_features(
         "resumes": float(text.startswith("-")),
         **_measure_word_sources(text, client_turn),
     }
-    for earlier_turn in earlier_turns:
-        for group, score in sum_by_group(earlier_turn.tag_probabilities).items():
+    for group_scores in earlier_scores:
+        for group, score in group_scores.items():
             name = f"earlier:{group}"
-            values[name] = values.get(name, 0.0) + 2 * score / len(earlier_turns)
-    if earlier_turns and client_word_count <= MAX_BACKCHANNEL_WORD_COUNT:
-        for group, score in sum_by_group(earlier_turns[-1].tag_probabilities).items():
+            values[name] = values.get(name, 0.0) + 2 * score / len(earlier_scores)
+    if earlier_scores and client_word_count <= MAX_BACKCHANNEL_WORD_COUNT:
+        for group, score in earlier_scores[-1].items():
             values[f"continues:{group}"] = 2 * score
     return Features(wording.terms, {**wording.values, **_apply_flag_weight(values)})
 
@@ -79,7 +83,7 @@ def _measure_word_sources(text: str, client_turn: ClientTurn) -> dict[str, float
     values = {}
     new_rarities = dict(rarities)
     for source, texts in texts_by_source.items():
-        stems = {stem for other in texts for stem in extract_content(other).rarity_by_stem}
+        stems = set().union(*map(extract_specific_stems, texts))
         reused_rarity = sum(rarity for stem, rarity in rarities.items() if stem in stems)
         values[f"words from:{source}"] = 3 * reused_rarity / (sum(rarities.values()) + 0.5)
         new_rarities = {stem: rarity for stem, rarity in new_rarities.items() if stem not in stems}
