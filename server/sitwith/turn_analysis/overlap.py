@@ -115,7 +115,7 @@ def count_reworded_keys(phrases: dict[str, set[str]], client_phrases: dict[str, 
 
 def measure_copied_share(text: str, client_text: str) -> float:
     """Return the share of the words of `text` that lie in runs copied from `client_text`."""
-    words, client_words = _convert_to_second_person(text), _convert_to_second_person(client_text)
+    words, client_words = convert_to_second_person(text), _convert_to_second_person(client_text)
     if not words:
         return 0.0
     run_length = min(COPIED_RUN_LENGTH, len(words))
@@ -134,7 +134,7 @@ def _iterate_runs(words: tuple[str, ...], run_length: int) -> Iterator[tuple[str
 
 
 @lru_cache(maxsize=TEXT_CACHE_SIZE)
-def _convert_to_second_person(text: str) -> tuple[str, ...]:
+def convert_to_second_person(text: str) -> tuple[str, ...]:
     words = tokenize_text(text)
     return tuple(map(SECOND_PERSON_FORMS.get, words, words))
 
