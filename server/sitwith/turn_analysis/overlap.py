@@ -115,7 +115,7 @@ def count_reworded_keys(phrases: dict[str, set[str]], client_phrases: dict[str, 
 
 def measure_copied_share(text: str, client_text: str) -> float:
     """Return the share of the words of `text` that lie in runs copied from `client_text`."""
-    words, client_words = convert_to_second_person(text), _convert_to_second_person(client_text)
+    words, client_words = convert_to_second_person(text), convert_to_second_person(client_text)
     if not words:
         return 0.0
     run_length = min(COPIED_RUN_LENGTH, len(words))
