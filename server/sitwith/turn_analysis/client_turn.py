@@ -5,8 +5,8 @@ from functools import cached_property
 
 from sitwith.turn_analysis.client_cues import has_risk_cue, has_rupture_cue
 from sitwith.turn_analysis.emotions import find_emotions, parse_emotion_labels
+from sitwith.turn_analysis.history import digest_text
 from sitwith.turn_analysis.normalization import extract_specific_words
-from sitwith.turn_analysis.overlap import extract_content
 from sitwith.turn_analysis.schemas import NamedEmotion, TurnContext
 
 MIN_SUBSTANTIVE_WORD_COUNT = 3
@@ -25,7 +25,7 @@ class ClientTurn:
     def topics(self) -> frozenset[str]:
         """The topics of this turn and the recent ones."""
         texts = (*self.earlier_texts, self.text)
-        return frozenset(topic for text in texts for topic in extract_content(text).topics)
+        return frozenset(topic for text in texts for topic in digest_text(text).topics)
 
     @cached_property
     def substantive_text(self) -> str:

@@ -9,6 +9,7 @@ from sitwith.turn_analysis.client_turn import ClientTurn
 from sitwith.turn_analysis.depth import predict_complexity
 from sitwith.turn_analysis.emotion_fit import is_emotion_list, judge_named_emotions
 from sitwith.turn_analysis.enums import EmotionMatch, ReflectionDepth
+from sitwith.turn_analysis.history import digest_text
 from sitwith.turn_analysis.linear_model import LinearModel
 from sitwith.turn_analysis.normalization import (
     extract_specific_stems,
@@ -158,8 +159,8 @@ def _is_stock_phrase(turn: TaggedTurn, client_turn: ClientTurn) -> bool:
 def _is_repeated(text: str, client_turn: ClientTurn) -> bool:
     normalized_text = normalize_text(text)
     return any(
-        fuzz.ratio(normalized_text, earlier_text, score_cutoff=MIN_REPEAT_SIMILARITY)
-        for earlier_text in map(normalize_text, client_turn.context.recent_user_texts)
+        fuzz.ratio(normalized_text, digest.normalized_text) >= MIN_REPEAT_SIMILARITY
+        for digest in map(digest_text, client_turn.context.recent_user_texts)
     )
 
 

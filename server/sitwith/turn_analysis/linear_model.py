@@ -33,13 +33,22 @@ class Prediction:
     logits: FloatArray
 
     def get_probabilities(self, head_name: str) -> dict[str, float]:
-        start_index, labels = self.heads[head_name]
-        # NumPy's overhead per call exceeds the arithmetic for so few labels.
-        logits = self.logits[start_index : start_index + len(labels)].tolist()
+        labels = self.heads[head_name].labels
+        logits = self._get_logits(head_name)
         max_logit = max(logits)
         weights = [math.exp(logit - max_logit) for logit in logits]
         total_weight = sum(weights)
         return {label: weight / total_weight for label, weight in zip(labels, weights, strict=True)}
+
+    def get_most_probable_label(self, head_name: str) -> str:
+        logits = self._get_logits(head_name)
+        return self.heads[head_name].labels[logits.index(max(logits))]
+
+    def _get_logits(self, head_name: str) -> list[float]:
+        start_index, labels = self.heads[head_name]
+        # NumPy's overhead per call exceeds the arithmetic for so few labels.
+        logits: list[float] = self.logits[start_index : start_index + len(labels)].tolist()
+        return logits
 
 
 @dataclass(frozen=True, eq=False)
@@ -62,8 +71,11 @@ def vectorize_features(
     features: Features, row_indexes: Mapping[str, int], inverse_frequencies: FloatArray
 ) -> tuple[list[int], FloatArray]:
     """Return the rows and weights of the features in `row_indexes`. Training uses it too."""
-    value_rows = [row_indexes[name] for name in features.values if name in row_indexes]
-    values = [value for name, value in features.values.items() if name in row_indexes]
+    value_rows, values = [], []
+    for name, value in features.values.items():
+        if (row := row_indexes.get(name)) is not None:
+            value_rows.append(row)
+            values.append(value)
     value_weights = np.array(values, dtype=np.float32)
     term_rows = [row for row in map(row_indexes.get, features.terms) if row is not None]
     if not term_rows:

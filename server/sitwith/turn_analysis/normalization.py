@@ -21,8 +21,10 @@ ELONGATION_PATTERN = re.compile(r"([a-z])\1{2,}")
 CORRECTABLE_WORD_LENGTHS = range(3, 19)
 LONG_WORD_LENGTH = 6
 COMMON_WORD_FREQUENCY = 1e-5
-WORD_CACHE_SIZE = 50_000
-TEXT_CACHE_SIZE = 4096
+WORD_CACHE_SIZE = 16_384
+# The text caches serve the repeated calls within one turn. Their keys are users' text, so they are
+# kept small.
+TEXT_CACHE_SIZE = 512
 
 
 @lru_cache(maxsize=TEXT_CACHE_SIZE)

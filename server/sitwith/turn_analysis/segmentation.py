@@ -11,11 +11,13 @@ from sitwith.turn_analysis.sentence_features import strip_discourse_markers
 BOUNDARY_HEAD = "is_boundary"
 # An ellipsis is a pause within a sentence, unless a capital letter follows it.
 SENTENCE_BREAK_PATTERN = re.compile(
+    # The lookahead rejects most positions before any alternative is tried.
+    r"(?=[\sA-Z])(?:"
     r"(?<=[.?!])(?<!\.\.)(?<!\b[DM]r\.)(?<!\bMrs\.)\s+"
     r"|(?<=[.?!][\"”'’])\s+(?=[A-Z])"
     r"|(?:(?<=\.\.)|(?<=…))\s+(?=[A-Z])"
     r"|(?<=[a-z]{2}[.?!])(?=[A-Z][a-z])"
-    r"|\n"
+    r"|\n)"
 )
 TOKEN_PATTERN = re.compile(r"\S+")
 CLAUSE_PUNCTUATION = (",", ";", ":", "-", "–", "—")

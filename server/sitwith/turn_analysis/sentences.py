@@ -92,29 +92,29 @@ class ClassifiedText:
 
     @cached_property
     def fault(self) -> Fault:
-        probabilities = self.prediction.get_probabilities(FAULT_HEAD)
-        fault = Fault(get_best_label(probabilities))
+        fault = Fault(self.prediction.get_most_probable_label(FAULT_HEAD))
+        if fault is Fault.NONE:
+            return fault
         if fault is Fault.BOUNDARY and has_cue(self.text, Cue.REFUSAL):
             return Fault.NONE
         if fault in DENIABLE_FAULTS and not asserts_cue(self.text, FAULT_CUES[fault]):
             return Fault.NONE
         is_confirmed = fault not in FAULT_CUES or has_cue(self.text, FAULT_CUES[fault])
-        return (
-            fault if is_confirmed and probabilities[fault] >= MIN_FAULT_PROBABILITY else Fault.NONE
-        )
+        probability = self.prediction.get_probabilities(FAULT_HEAD)[fault]
+        return fault if is_confirmed and probability >= MIN_FAULT_PROBABILITY else Fault.NONE
 
     @cached_property
     def is_question(self) -> bool:
         """Whether it asks for an answer, as "Tell me more" does without a question mark."""
         if get_final_punctuation(self.text) == "question":
             return True
-        return get_best_label(self.prediction.get_probabilities(QUESTION_HEAD)) == str(True)
+        return self.prediction.get_most_probable_label(QUESTION_HEAD) == str(True)
 
     def predict_kind(self, skill_tag: SkillTag) -> str:
         """Return the subdivision of `skill_tag` that fits best, supposing that the tag is right."""
         if skill_tag not in self.prediction.heads:
             return NO_KIND
-        return get_best_label(self.prediction.get_probabilities(skill_tag))
+        return self.prediction.get_most_probable_label(skill_tag)
 
 
 @dataclass(frozen=True)

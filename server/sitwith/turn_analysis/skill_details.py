@@ -40,6 +40,7 @@ RISK_QUESTION_PRECEDENCE = (
     RiskQuestionKind.FOLLOW_UP,
     RiskQuestionKind.SAFETY_PLANNING,
 )
+TECHNIQUE_KINDS = frozenset(TechniqueKind)
 FAULT_KINDS = (OtherKind.JUDGEMENT, OtherKind.DEFENSIVE, OtherKind.BOUNDARY)
 
 
@@ -52,13 +53,15 @@ def find_technique_kind(turn: TaggedTurn) -> TechniqueKind | None:
     ]
     if len(main_sentences) > 1:
         kinds.insert(0, turn.source.whole.predict_kind(turn.skill_tag))
-    return next((TechniqueKind(kind) for kind in kinds if kind in tuple(TechniqueKind)), None)
+    return next((TechniqueKind(kind) for kind in kinds if kind in TECHNIQUE_KINDS), None)
 
 
 def find_opening_elements(turn: TaggedTurn) -> tuple[OpeningElement, ...]:
     is_opening = turn.has_tag(SkillTag.OPENING)
     is_contracting = turn.has_tag(SkillTag.OPENING, SkillTag.INFORMATION, SkillTag.REASSURANCE)
-    has_confidentiality = is_contracting and has_cue(turn.text, Cue.CONFIDENTIALITY)
+    if not is_contracting:
+        return ()
+    has_confidentiality = has_cue(turn.text, Cue.CONFIDENTIALITY)
     has_invitation = has_cue(turn.text, Cue.INVITATION) or turn.has_tag(SkillTag.OPEN_QUESTION)
     is_present = {
         OpeningElement.WELCOME: is_opening and has_cue(turn.text, Cue.WELCOME),

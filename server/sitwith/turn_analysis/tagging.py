@@ -53,11 +53,11 @@ class TaggedSentence:
     def text(self) -> str:
         return self.source.text
 
-    @property
+    @cached_property
     def kind(self) -> str:
         return self.source.predict_kind(self.skill_tag)
 
-    @property
+    @cached_property
     def fault(self) -> Fault:
         fault = self.source.fault
         # A harsh word in an echo or a reflection is the client's, not the user's.

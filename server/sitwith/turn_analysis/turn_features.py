@@ -6,8 +6,9 @@ from collections.abc import Mapping, Sequence
 
 from sitwith.turn_analysis.client_turn import ClientTurn
 from sitwith.turn_analysis.enums import SkillGroup
+from sitwith.turn_analysis.history import digest_text
 from sitwith.turn_analysis.linear_model import Features
-from sitwith.turn_analysis.normalization import extract_specific_stems, tokenize_text
+from sitwith.turn_analysis.normalization import tokenize_text
 from sitwith.turn_analysis.overlap import extract_content, measure_copied_share
 from sitwith.turn_analysis.sentence_features import FLAG_WEIGHT, strip_discourse_markers
 from sitwith.turn_analysis.sentences import ClassifiedTurn
@@ -83,7 +84,7 @@ def _measure_word_sources(text: str, client_turn: ClientTurn) -> dict[str, float
     values = {}
     new_rarities = dict(rarities)
     for source, texts in texts_by_source.items():
-        stems = set().union(*map(extract_specific_stems, texts))
+        stems = {stem for other in texts for stem in digest_text(other).specific_stems}
         reused_rarity = sum(rarity for stem, rarity in rarities.items() if stem in stems)
         values[f"words from:{source}"] = 3 * reused_rarity / (sum(rarities.values()) + 0.5)
         new_rarities = {stem: rarity for stem, rarity in new_rarities.items() if stem not in stems}
