@@ -91,3 +91,9 @@ def run_worker(
 ) -> Iterator[subprocess.Popen[bytes]]:
     with run_module(f"celery --quiet -A {module_name} worker --pool solo", environment) as process:
         yield process
+
+
+@contextmanager
+def run_beat(environment: Mapping[str, str]) -> Iterator[subprocess.Popen[bytes]]:
+    with run_module("celery --quiet -A sitwith.worker beat", environment) as process:
+        yield process

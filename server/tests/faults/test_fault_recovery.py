@@ -15,7 +15,7 @@ from websockets.sync.client import connect
 
 from dev.databases import connect_to_maintenance_database
 from dev.ports import find_free_port
-from dev.processes import build_environment, run_api, run_module, run_worker, wait_until
+from dev.processes import build_environment, run_api, run_beat, run_worker, wait_until
 from dev.users import create_user
 from sitwith.accounts.tokens import issue_token
 from sitwith.core.clock import SystemClock
@@ -159,7 +159,7 @@ def test_feedback_survives_a_killed_worker(
         )
         wait_until(lambda: connection.execute(blocked_query).rowcount)
 
-    with run_worker(environment), run_module("celery --quiet -A sitwith.worker beat", environment):
+    with run_worker(environment), run_beat(environment):
         wait_until(
             lambda: account.get_session(first_socket.session_id)["state"] != "feedback_pending"
         )
