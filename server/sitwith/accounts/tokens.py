@@ -5,7 +5,7 @@ from uuid import UUID
 
 import jwt
 from pydantic import SecretStr
-from sqlmodel import Session, col, delete, select
+from sqlmodel import Session, bindparam, col, delete, select
 
 from sitwith.accounts.errors import UnauthorizedError
 from sitwith.accounts.models import AuthToken, User
@@ -13,6 +13,12 @@ from sitwith.accounts.models import AuthToken, User
 TOKEN_LIFETIME = timedelta(days=180)
 TOKEN_ALGORITHM = "HS256"
 TOKEN_AUDIENCE = "sitwith-api"
+
+TOKEN_USER_STATEMENT = (
+    select(User)
+    .join(AuthToken)
+    .where(AuthToken.id == bindparam("token_id"), AuthToken.expires_at > bindparam("now"))
+)
 
 
 def build_signing_key(secret: SecretStr) -> jwt.Key:
@@ -38,9 +44,7 @@ def decode_token_id(secret: SecretStr, token: str) -> UUID:
 
 
 def get_token_user(db_session: Session, token_id: UUID, now: datetime) -> User:
-    user = db_session.exec(
-        select(User).join(AuthToken).where(AuthToken.id == token_id, AuthToken.expires_at > now)
-    ).first()
+    user = db_session.exec(TOKEN_USER_STATEMENT, params={"token_id": token_id, "now": now}).first()
     if user is None:
         raise UnauthorizedError("the bearer token is expired or revoked")
     return user

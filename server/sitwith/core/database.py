@@ -1,11 +1,11 @@
 """The PostgreSQL connection pool, and conventions that all tables share."""
 
-from collections.abc import Callable
+from collections.abc import Callable, Mapping, Sequence
 from enum import StrEnum
 from typing import Any, Concatenate, ParamSpec, TypeVar
 
 from anyio import to_thread
-from sqlalchemy import URL, Enum, make_url
+from sqlalchemy import URL, Enum, Row, TextClause, make_url
 from sqlmodel import Session, SQLModel, create_engine
 
 POOL_SIZE = 20
@@ -48,6 +48,14 @@ class Database:
             hide_parameters=True,
             connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
         )
+        self._autocommit_engine = self.engine.execution_options(isolation_level="AUTOCOMMIT")
+
+    def commit_statement(
+        self, statement: TextClause, parameters: Mapping[str, object]
+    ) -> Sequence[Row[*tuple[Any, ...]]]:
+        """Run a statement as its own transaction, without round trips for BEGIN and COMMIT."""
+        with self._autocommit_engine.connect() as connection:
+            return connection.execute(statement, parameters).all()
 
     def open_session(self) -> Session:
         """Open a database session whose objects stay readable after it commits and closes."""

@@ -53,6 +53,10 @@ class ClockWriter:
         # The batch holds other sockets' updates, so it must outlive a cancelled caller.
         return (update.session_id, update.generation) in await asyncio.shield(self._last_batch)
 
+    async def save_clock_unbatched(self, update: ClockUpdate) -> bool:
+        """Like `save_clock`, but without waiting for a batch."""
+        return bool(await asyncio.to_thread(self._execute_updates, [update]))
+
     async def _save_batch(
         self, previous_batch: asyncio.Task[set[tuple[UUID, int]]] | None
     ) -> set[tuple[UUID, int]]:
@@ -63,6 +67,6 @@ class ClockWriter:
         return await asyncio.to_thread(self._execute_updates, updates)
 
     def _execute_updates(self, updates: list[ClockUpdate]) -> set[tuple[UUID, int]]:
-        with self._database.engine.begin() as connection:
-            rows = connection.execute(SAVE_CLOCKS_STATEMENT, {"updates": to_json(updates).decode()})
-            return {(session_id, generation) for session_id, generation in rows}
+        parameters = {"updates": to_json(updates).decode()}
+        rows = self._database.commit_statement(SAVE_CLOCKS_STATEMENT, parameters)
+        return {(session_id, generation) for session_id, generation in rows}

@@ -5,10 +5,7 @@ from datetime import datetime
 from uuid import UUID
 
 import anyio
-from psycopg.errors import UniqueViolation
-from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm.attributes import flag_modified
-from sqlalchemy.orm.exc import StaleDataError
 from sqlmodel import Session, bindparam, select
 
 from sitwith.accounts.tokens import get_token_user
@@ -18,8 +15,9 @@ from sitwith.core.enums import EndDetail, EndReason, SessionState
 from sitwith.core.task_queue import TaskQueue
 from sitwith.live import ending, metering, timing
 from sitwith.live.clock_writer import ClockUpdate, ClockWriter
-from sitwith.live.errors import ConnectionDroppedError, TurnIdConflictError
+from sitwith.live.errors import ConnectionDroppedError
 from sitwith.live.protocol import EndedEvent, ServerEvent
+from sitwith.live.turn_writer import insert_turns
 from sitwith.sessions.models import PracticeSession, Turn
 
 LOCK_SESSION_STATEMENT = (
@@ -69,7 +67,8 @@ class SessionStore:
             if has_pending_turn and practice_session.state is SessionState.SETUP:
                 metering.start_clock(practice_session, now)
 
-            if not metering.is_rule_due(practice_session, now) and await self._save_clock():
+            is_rule_due = metering.is_rule_due(practice_session, now)
+            if not is_rule_due and await self._save_clock(has_pending_turn=has_pending_turn):
                 return []
             return await self._commit_change(
                 lambda db_session: metering.apply_time_rules(
@@ -103,19 +102,7 @@ class SessionStore:
         return interval >= timing.HEARTBEAT_OVERDUE_INTERVAL
 
     async def save_turns(self, turns: Sequence[Turn]) -> None:
-        def insert_turns(db_session: Session) -> None:
-            if self._lock_own_session(db_session) is None:
-                raise StaleDataError(f"session_id={self._session_id} has a newer connection")
-            db_session.add_all(turns)
-            db_session.commit()
-
-        turn_id = turns[0].id
-        try:
-            await self._database.run_in_session(insert_turns)
-        except IntegrityError as error:
-            if not isinstance(error.orig, UniqueViolation):
-                raise
-            raise TurnIdConflictError(f"turn_id={turn_id} belongs to another turn") from error
+        await insert_turns(self._database, turns, self._generation)
 
     async def pause(self) -> None:
         """Start the resume timeout. This does nothing to an ended or superseded session."""
@@ -157,19 +144,21 @@ class SessionStore:
         timing.advance_clock(self._practice_session, now)
         return now
 
-    async def _save_clock(self) -> bool:
+    async def _save_clock(self, *, has_pending_turn: bool) -> bool:
         """Return False if the token or the generation is stale. `_commit_change` raises which."""
         practice_session = self._practice_session
-        return await self._clock_writer.save_clock(
-            ClockUpdate(
-                self._session_id,
-                self._generation,
-                self._token_id,
-                practice_session.elapsed_ms,
-                practice_session.last_activity_at,
-                practice_session.last_input_at,
-            )
+        update = ClockUpdate(
+            self._session_id,
+            self._generation,
+            self._token_id,
+            practice_session.elapsed_ms,
+            practice_session.last_activity_at,
+            practice_session.last_input_at,
         )
+        if has_pending_turn:
+            # Waiting for a batch would delay the reply.
+            return await self._clock_writer.save_clock_unbatched(update)
+        return await self._clock_writer.save_clock(update)
 
     async def _commit_change(
         self, apply_change: Callable[[Session], list[ServerEvent]]

@@ -76,6 +76,18 @@ def test_end_that_waits_for_a_slow_reply_is_not_a_drop(waiting_socket, reply_gen
     assert waiting_socket.receive_until("ended")["reason"] == "user"
 
 
+def test_reply_of_a_superseded_socket_is_not_stored(
+    account, waiting_socket, reply_generator, open_socket
+):
+    resumed_event = open_socket(account).resume_session(waiting_socket.session_id)
+
+    reply_generator.release_event.set()
+
+    assert waiting_socket.receive_event()["code"] == "session_superseded"
+    turns = account.get_session(waiting_socket.session_id)["turns"]
+    assert turns == resumed_event["session"]["turns"]
+
+
 def test_pending_turn_extends_the_session_by_at_most_fifteen_seconds(waiting_socket):
     assert waiting_socket.advance_time(17)["reason"] == "cap"
 
