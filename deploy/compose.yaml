@@ -45,6 +45,8 @@ services:
   worker:
     <<: *server
     command: celery --quiet -A sitwith.worker worker --concurrency 2
+    # Niceness has no effect between containers. The default share is 1024.
+    cpu_shares: 128
 
   beat:
     <<: *server
