@@ -27,6 +27,7 @@ from sitwith.core.settings import Settings
 from sitwith.feedback.router import router as feedback_router
 from sitwith.history.router import router as history_router
 from sitwith.live.clock_writer import ClockWriter
+from sitwith.live.memory import MemoryReleaser
 from sitwith.live.router import router as live_router
 from sitwith.progress.router import router as progress_router
 from sitwith.reflections.router import router as reflections_router
@@ -50,6 +51,10 @@ ROUTERS = (
     live_router,
 )
 
+# A full collection pauses every socket. With a high first threshold, short-lived objects trigger
+# none, and with low later ones, the cycles of ended sessions are freed after about 100,000 objects.
+GC_THRESHOLDS = (10_000, 2, 2)
+
 
 def create_app(settings: Settings, services: Services) -> FastAPI:
     @asynccontextmanager
@@ -69,6 +74,7 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     app.state.settings = settings
     app.state.services = services
     app.state.clock_writer = ClockWriter(services.database)
+    app.state.memory_releaser = MemoryReleaser()
     app.state.db_session_semaphore = anyio.Semaphore(MAX_REQUEST_DB_SESSIONS)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(DefaultNoStoreMiddleware)
@@ -84,4 +90,5 @@ def warm_up_process() -> None:
     # Collecting the cases and models again and again would pause every socket.
     gc.collect()
     gc.freeze()
+    gc.set_threshold(*GC_THRESHOLDS)
     Thread(target=prerender_stills, daemon=True).start()

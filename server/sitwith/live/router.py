@@ -18,4 +18,5 @@ router.include_router(media_router)
 async def accept_socket(websocket: WebSocket, services: Annotated[LiveServices, Depends()]) -> None:
     await websocket.accept()
     _, header_token = get_authorization_scheme_param(websocket.headers.get("Authorization"))
-    await serve_socket(EventSocket(websocket), services, header_token)
+    with websocket.app.state.memory_releaser.track_socket():
+        await serve_socket(EventSocket(websocket), services, header_token)
