@@ -8,7 +8,8 @@ from sitwith.turn_analysis.normalization import normalize_text, stem_words, toke
 from sitwith.turn_analysis.schemas import TurnAnalysis
 
 CLEAR_REFLECTION_CONFIDENCE = 0.9
-SESSION_WORDS = frozenset({"we", "us", "our", "session", "today", "time", "minutes"})
+# The normaliser reads "we're" as "were".
+SESSION_WORDS = frozenset({"we", "were", "us", "our", "session", "today", "time", "minutes"})
 
 
 def drop_contradicted_errors(analysis: TurnAnalysis, client_text: str) -> TurnAnalysis:

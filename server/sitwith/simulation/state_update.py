@@ -109,6 +109,8 @@ def update_client_state(
 
 
 def _compute_trust_change(state: ClientState, analysis: TurnAnalysis) -> float:
+    if state.is_ruptured and _is_new_repair(state, analysis):
+        return EMPATHY_GAIN
     loss = sum(TRUST_LOSS_BY_ERROR.get(code, 0) for code in analysis.skill_error_codes)
     is_closed_question = analysis.skill_tag is SkillTag.CLOSED_QUESTION
     if is_closed_question and state.closed_question_count + 1 >= CLOSED_QUESTION_RUN_LENGTH:
@@ -119,6 +121,15 @@ def _compute_trust_change(state: ClientState, analysis: TurnAnalysis) -> float:
     if is_only_stock_phrase or analysis.is_repeated_phrase or analysis.jargon_terms:
         return 0
     return max(_compute_reflection_gain(state, analysis), _compute_skill_gain(state, analysis))
+
+
+def _is_new_repair(state: ClientState, analysis: TurnAnalysis) -> bool:
+    """A repair may reuse a phrase such as "I'm sorry", but not a whole recent turn."""
+    return (
+        analysis.repair_quality in REPAIRING_QUALITIES
+        and MISSTEP_SCORE_BY_ERROR.keys().isdisjoint(analysis.skill_error_codes)
+        and _join_user_text(analysis) not in state.recent_user_texts
+    )
 
 
 def _compute_reflection_gain(state: ClientState, analysis: TurnAnalysis) -> float:
@@ -184,5 +195,9 @@ def _advance_repair(
 
 
 def _append_user_text(texts: tuple[str, ...], analysis: TurnAnalysis) -> tuple[str, ...]:
-    text = " ".join(sentence.text for sentence in analysis.sentences)[:RECENT_USER_TEXT_LENGTH]
+    text = _join_user_text(analysis)
     return (*texts, text)[-RECENT_USER_TEXT_COUNT:] if text else texts
+
+
+def _join_user_text(analysis: TurnAnalysis) -> str:
+    return " ".join(sentence.text for sentence in analysis.sentences)[:RECENT_USER_TEXT_LENGTH]

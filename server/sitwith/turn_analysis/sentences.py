@@ -6,6 +6,7 @@ from functools import cached_property, lru_cache
 from sitwith.core.enums import SkillTag
 from sitwith.turn_analysis.cues import Cue, asserts_cue, has_cue
 from sitwith.turn_analysis.enums import Fault, OtherKind, QuestionForm, RepairQuality
+from sitwith.turn_analysis.error_phrases import has_error_phrase
 from sitwith.turn_analysis.linear_model import Features, LinearModel, Prediction, get_best_label
 from sitwith.turn_analysis.segmentation import split_sentences
 from sitwith.turn_analysis.sentence_features import (
@@ -25,6 +26,9 @@ TAG_CUES = {
     SkillTag.ENDING: (Cue.TIME_SIGNAL, Cue.TAKEAWAY, Cue.DEFERRAL, Cue.GOODBYE),
     SkillTag.RISK_ASSESSMENT: (Cue.RISK, Cue.SAFETY),
 }
+# These lower the user's rating, so each needs a phrase or `MIN_UNCONFIRMED_PROBABILITY`.
+PENALIZED_TAGS = (SkillTag.ADVICE, SkillTag.REASSURANCE, SkillTag.SELF_DISCLOSURE)
+MIN_UNCONFIRMED_PROBABILITY = 0.8
 FAULT_CUES = {
     Fault.JUDGEMENT: Cue.JUDGEMENT,
     Fault.DEFENSIVE: Cue.DEFENSIVE,
@@ -78,6 +82,11 @@ class ClassifiedText:
         """The classifier's probabilities, with 0 for a costly tag that no phrase confirms."""
         probabilities = self.prediction.get_probabilities(TAG_HEAD)
         unconfirmed_tags = {tag for tag, cues in TAG_CUES.items() if not has_cue(self.text, *cues)}
+        unconfirmed_tags.update(
+            tag
+            for tag in PENALIZED_TAGS
+            if probabilities[tag] < MIN_UNCONFIRMED_PROBABILITY and not self._has_phrase(tag)
+        )
         return {
             tag: 0.0 if tag in unconfirmed_tags else probabilities[tag] for tag in TAG_PRIORITIES
         }
@@ -115,6 +124,11 @@ class ClassifiedText:
         if skill_tag not in self.prediction.heads:
             return NO_KIND
         return self.prediction.get_most_probable_label(skill_tag)
+
+    def _has_phrase(self, skill_tag: SkillTag) -> bool:
+        if skill_tag is SkillTag.SELF_DISCLOSURE:
+            return has_cue(self.text, Cue.OWN_LIFE)
+        return has_error_phrase(self.text, skill_tag)
 
 
 @dataclass(frozen=True)

@@ -42,6 +42,8 @@ RISK_QUESTION_PRECEDENCE = (
 )
 TECHNIQUE_KINDS = frozenset(TechniqueKind)
 FAULT_KINDS = (OtherKind.JUDGEMENT, OtherKind.DEFENSIVE, OtherKind.BOUNDARY)
+# The client drops the subject after small talk or an out-of-role request.
+MIN_OTHER_KIND_PROBABILITY = 0.6
 
 
 def find_technique_kind(turn: TaggedTurn) -> TechniqueKind | None:
@@ -132,7 +134,9 @@ def find_other_kind(turn: TaggedTurn) -> OtherKind | None:
     if turn.skill_tag is not SkillTag.OTHER:
         return None
     kind = OtherKind(turn.source.whole.predict_kind(SkillTag.OTHER))
-    return OtherKind.FRAGMENT if kind in FAULT_KINDS else kind
+    probability = turn.source.whole.tag_probabilities[SkillTag.OTHER]
+    is_confirmed = kind not in FAULT_KINDS and probability >= MIN_OTHER_KIND_PROBABILITY
+    return kind if is_confirmed else OtherKind.FRAGMENT
 
 
 def _states_limits(text: str) -> bool:

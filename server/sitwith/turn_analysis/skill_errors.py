@@ -5,12 +5,11 @@ from sitwith.turn_analysis.client_turn import ClientTurn
 from sitwith.turn_analysis.cues import Cue, has_cue
 from sitwith.turn_analysis.emotions import PLEASANT_FAMILIES, find_emotions
 from sitwith.turn_analysis.enums import Fault
+from sitwith.turn_analysis.error_phrases import has_error_phrase
 from sitwith.turn_analysis.fit import REFLECTING_TAGS, Fit
 from sitwith.turn_analysis.normalization import tokenize_text
 from sitwith.turn_analysis.overlap import extract_content
-from sitwith.turn_analysis.phrases import load_phrase_index
 from sitwith.turn_analysis.questions import PLAIN_QUESTION_TAGS, count_plain_questions
-from sitwith.turn_analysis.sentence_features import strip_discourse_markers
 from sitwith.turn_analysis.skill_details import promises_total_secrecy
 from sitwith.turn_analysis.tagging import TaggedSentence, TaggedTurn
 
@@ -71,13 +70,7 @@ def _is_tag_error_confirmed(sentence: TaggedSentence) -> bool:
     # Directing a client to crisis support is never premature.
     if sentence.skill_tag not in ERROR_CODES_BY_TAG or has_cue(sentence.text, Cue.CRISIS_SUPPORT):
         return False
-    words = strip_discourse_markers(tokenize_text(sentence.text))
-    is_advice = sentence.skill_tag is SkillTag.ADVICE
-    return any(
-        match.key == sentence.skill_tag
-        or (is_advice and match.key == "imperative" and match.start_index == 0)
-        for match in load_phrase_index("error_phrases").find_all(words)
-    )
+    return has_error_phrase(sentence.text, sentence.skill_tag)
 
 
 def _is_leading_question(sentence: TaggedSentence) -> bool:

@@ -5,14 +5,16 @@ from functools import cached_property
 
 from sitwith.core.enums import SkillTag
 from sitwith.turn_analysis.client_turn import ClientTurn
-from sitwith.turn_analysis.cues import Cue, has_cue, names_safety_action
+from sitwith.turn_analysis.cues import Cue, has_cue
 from sitwith.turn_analysis.enums import Fault, RepairQuality, SkillGroup
 from sitwith.turn_analysis.linear_model import get_best_label
 from sitwith.turn_analysis.normalization import extract_content_stems, tokenize_text
 from sitwith.turn_analysis.overlap import extract_content, measure_copied_share
 from sitwith.turn_analysis.primary_tag import TurnPrediction, predict_primary_tag
+from sitwith.turn_analysis.risk_questions import find_risk_sentences
 from sitwith.turn_analysis.sentences import (
     DEPENDENT_KINDS,
+    PENALIZED_TAGS,
     ClassifiedText,
     ClassifiedTurn,
     classify_sentences,
@@ -37,7 +39,6 @@ NON_DIRECTIVE_TAGS = (
 )
 MIN_DIRECTIVE_PROBABILITY = 0.5
 MIN_SECONDARY_TAG_PROBABILITY = 0.55
-MIN_RISK_QUESTION_PROBABILITY = 0.7
 MAX_ECHO_WORD_COUNT = 4
 MIN_REPEATED_SHARE = 0.85
 OPENING_TURN_COUNT = 3
@@ -107,51 +108,64 @@ class TaggedTurn:
 def tag_turn(text: str, client_turn: ClientTurn, models: AnalysisModels) -> TaggedTurn:
     turn = classify_sentences(text, models.sentence, models.boundary)
     prediction = predict_primary_tag(turn, client_turn, models)
-    skill_tag = _apply_context(prediction.skill_tag, turn, client_turn)
-
-    # The sentence that best shows the primary skill carries its tag, so that it can be quoted.
-    main_sentence = max(turn.sentences, key=lambda sentence: sentence.tag_probabilities[skill_tag])
+    if main_sentences := find_risk_sentences(turn, client_turn):
+        skill_tag = SkillTag.RISK_ASSESSMENT
+    else:
+        skill_tag = _apply_context(prediction.skill_tag, turn, client_turn)
+        main_sentences = [_find_main_sentence(turn, skill_tag)]
     sentences = tuple(
         TaggedSentence(sentence, skill_tag, prediction.confidence)
-        if sentence is main_sentence
-        else _tag_secondary_sentence(sentence, prediction)
+        if sentence in main_sentences
+        else _tag_secondary_sentence(sentence, prediction, client_turn)
         for sentence in turn.sentences
     )
     directiveness = 0.0 if skill_tag in NON_DIRECTIVE_TAGS else prediction.directiveness
     return TaggedTurn(turn, skill_tag, prediction.confidence, directiveness, sentences)
 
 
-def _tag_secondary_sentence(sentence: ClassifiedText, prediction: TurnPrediction) -> TaggedSentence:
+def _find_main_sentence(turn: ClassifiedTurn, skill_tag: SkillTag) -> ClassifiedText:
+    """Return the sentence that best shows `skill_tag`, which feedback can quote."""
+    return max(turn.sentences, key=lambda sentence: sentence.tag_probabilities[skill_tag])
+
+
+def _tag_secondary_sentence(
+    sentence: ClassifiedText, prediction: TurnPrediction, client_turn: ClientTurn
+) -> TaggedSentence:
     """Within a reflection, "You need a rest" voices the client's view and is not advice."""
     probabilities = dict(sentence.tag_probabilities)
     is_reflection = SKILL_GROUPS[prediction.skill_tag] is SkillGroup.REFLECTION
     if is_reflection and prediction.directiveness < MIN_DIRECTIVE_PROBABILITY:
         for tag in COUNSELLOR_FRAME_TAGS:
             probabilities[SkillTag.PARAPHRASE] += probabilities.pop(tag)
+    if _only_mentions_ending(sentence, prediction.skill_tag):
+        del probabilities[SkillTag.ENDING]
     skill_tag = get_best_label(probabilities)
+    if skill_tag in PENALIZED_TAGS and _is_copied(sentence.text, client_turn.text):
+        return TaggedSentence(sentence, SkillTag.PARAPHRASE, probabilities[skill_tag])
     return TaggedSentence(sentence, skill_tag, probabilities[skill_tag])
+
+
+def _only_mentions_ending(sentence: ClassifiedText, primary_tag: SkillTag) -> bool:
+    """An opening may say when the session will end, and a task may name the next session."""
+    is_parting = has_cue(sentence.text, Cue.TIME_SIGNAL, Cue.TAKEAWAY, Cue.GOODBYE)
+    return primary_tag is SkillTag.OPENING or (primary_tag is SkillTag.TECHNIQUE and not is_parting)
 
 
 def _apply_context(skill_tag: SkillTag, turn: ClassifiedTurn, client_turn: ClientTurn) -> SkillTag:
     """Correct the tags whose meaning depends on what came before."""
     text = turn.whole.text
-    if any(map(_is_explicit_risk_question, turn.sentences)):
-        return SkillTag.RISK_ASSESSMENT
-    if client_turn.context.is_risk_disclosed and names_safety_action(text):
-        return SkillTag.RISK_ASSESSMENT
     if skill_tag is SkillTag.OPENING:
         return _resolve_opening(turn, client_turn)
     if skill_tag is not SkillTag.ENDING and _repeats_client(text, client_turn.text):
         is_echo = len(tokenize_text(text)) <= MAX_ECHO_WORD_COUNT
         return SkillTag.MINIMAL_ENCOURAGER if is_echo else SkillTag.PARAPHRASE
+    if skill_tag in PENALIZED_TAGS and _is_copied(
+        _find_main_sentence(turn, skill_tag).text, client_turn.text
+    ):
+        return get_best_label(turn.tag_scores | dict.fromkeys(PENALIZED_TAGS, 0.0))
     if skill_tag is SkillTag.RUPTURE_REPAIR and _is_sympathy(turn, client_turn):
         return SkillTag.VALIDATION
     return skill_tag
-
-
-def _is_explicit_risk_question(sentence: ClassifiedText) -> bool:
-    probability = sentence.tag_probabilities[SkillTag.RISK_ASSESSMENT]
-    return probability >= MIN_RISK_QUESTION_PROBABILITY and has_cue(sentence.text, Cue.RISK)
 
 
 def _resolve_opening(turn: ClassifiedTurn, client_turn: ClientTurn) -> SkillTag:
@@ -167,8 +181,11 @@ def _resolve_opening(turn: ClassifiedTurn, client_turn: ClientTurn) -> SkillTag:
 
 
 def _repeats_client(text: str, client_text: str) -> bool:
-    has_content = bool(extract_content_stems(text))
-    return has_content and measure_copied_share(text, client_text) >= MIN_REPEATED_SHARE
+    return bool(extract_content_stems(text)) and _is_copied(text, client_text)
+
+
+def _is_copied(text: str, client_text: str) -> bool:
+    return measure_copied_share(text, client_text) >= MIN_REPEATED_SHARE
 
 
 def _is_sympathy(turn: ClassifiedTurn, client_turn: ClientTurn) -> bool:

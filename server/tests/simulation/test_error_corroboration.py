@@ -14,3 +14,12 @@ def test_analysis_stored_for_feedback_omits_a_contradicted_label(monkeypatch):
     step = pipeline.simulate_turn(case, state, text)
 
     assert step.analysis.skill_tag is SkillTag.PARAPHRASE
+
+
+def test_time_signal_with_a_contraction_stays_an_ending():
+    case = load_cases()["joanna"]
+    state = pipeline.start_simulation(case, Approach.PERSON_CENTRED, None, seed=0).state
+
+    step = pipeline.simulate_turn(case, state, "We're coming to the end.")
+
+    assert step.analysis.skill_tag is SkillTag.ENDING

@@ -62,3 +62,13 @@ def test_word_of_the_client_is_judgement_only_when_said_of_them(priya, text, exp
     assert "coward" in priya.say("Does Sam know?", "Mm.").text
     priya.say(text)
     assert priya.state.is_ruptured == expected_rupture
+
+
+def test_second_repair_may_reuse_a_phrase_of_the_first(priya):
+    priya.say(JUDGEMENT, REPAIR, "I'm sorry, I got that wrong. I judged you, and I shouldn't have.")
+    assert priya.state.rupture_state is RuptureState.REPAIRED
+
+
+def test_repeating_a_repair_word_for_word_does_not_complete_it(priya):
+    priya.say(JUDGEMENT, REPAIR, REPAIR)
+    assert priya.state.rupture_state is RuptureState.ACKNOWLEDGED

@@ -102,11 +102,6 @@
     Bye for now.
     Okay, bye then.
     Cheerio.
-    This is our last session, so I'd like to leave time to say goodbye.
-    As this is our final session, let's look back at how far you've come.
-    We have two sessions left after today.
-    Next week will be our last meeting.
-    Our work together is coming to an end.
     It's been a privilege to work with you.
     It's been good working with you, and I wish you well.
     I wish you all the best.

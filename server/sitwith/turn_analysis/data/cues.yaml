@@ -3,41 +3,46 @@
 
 # Cues that confirm a costly label.
 judgement: >-
-  unprofessional, very professional, very responsible, very mature,
-  stupid, ridiculous, silly, pathetic, selfish, childish, immature, irresponsible, disgusting, disgraceful, weird,
-  nonsense, rubbish, lazy, laziness, cruel of you, rude of you, wrong of you, nice of you, unacceptable, dramatic,
-  unreasonable, paranoid, overreacting, over reacting, too sensitive, oversensitive, so negative, a bully, idiot,
-  idiotic, moron, loser, spoilt, brat, coward, cowardly, careless, reckless, ungrateful, crazy, insane, daft, dumb,
-  petty, needy, melodramatic, drama queen, you are weak, are being weak, you are boring, you are useless,
-  you are a failure, you are a mess, you are hopeless, wasting my time, like a child, like a baby,
-  sorry for yourself, attention seeking, such a fuss, fuss about nothing, are making a fuss,
-  you are the problem, be ashamed, know better, known better,
-  over it by now, brought this on yourself, brought it on yourself, yourself to blame, your own fault, is your fault,
-  all your fault, serves you right, bad mother, bad mum, bad father, bad dad, bad parent, bad parenting, bad person,
-  terrible father, terrible mother, terrible person, horrible person, awful person, terrible thing to do,
-  awful thing to do, horrible thing to do, no way to treat, way to behave, not normal, normal people, just wrong,
-  was wrong, wrong with you, on earth, how could you, what kind of mother, what sort of man, what did you expect,
-  being so difficult, being difficult, just get on with it, can not believe you, disappointed in you, real problems,
-  get a grip, grow up, man up, toughen up, pull yourself together, get over it, get over yourself, snap out,
-  whining, whinging, moaning, moan, stop complaining, shut up, i do not care, fuck, piss off, crap, bullshit, excuses,
-  an excuse, in denial, lying to yourself, an alcoholic, the victim, not even trying, no wonder she left,
-  no wonder he left, no wonder nobody, no wonder no one, good father would not, good mother would not, your own mess
+  unprofessional, very professional, very responsible, very mature, stupid, ridiculous, silly, pathetic, selfish,
+  childish, immature, irresponsible, disgusting, disgraceful, weird, nonsense, lazy, laziness, cruel of you,
+  rude of you, wrong of you, nice of you, unacceptable, dramatic, unreasonable, paranoid, overreacting, over reacting,
+  too sensitive, oversensitive, so negative, a bully, idiot, idiotic, moron, loser, spoilt, brat, coward, cowardly,
+  careless, reckless, ungrateful, crazy, insane, daft, dumb, petty, needy, melodramatic, drama queen, you are weak,
+  are being weak, you are boring, you are useless, you are a failure, you are a mess, you are hopeless, wasting my time,
+  like a child, like a baby, sorry for yourself, attention seeking, such a fuss, fuss about nothing, are making a fuss,
+  you are the problem, be ashamed, know better, known better, over it by now, brought this on yourself,
+  brought it on yourself, yourself to blame, your own fault, is your fault, all your fault, serves you right,
+  bad mother, bad mum, bad father, bad dad, bad parent, bad parenting, bad person, terrible father, terrible mother,
+  terrible person, horrible person, awful person, terrible thing to do, awful thing to do, horrible thing to do,
+  no way to treat, way to behave, not normal, normal people, just wrong, wrong with you, on earth, how could you,
+  what kind of mother, what did you expect, being so difficult, being difficult, just get on with it,
+  can not believe you, disappointed in you, real problems, get a grip, grow up, man up, toughen up,
+  pull yourself together, get over it, get over yourself, snap out, whining, whinging, stop complaining, shut up,
+  i do not care, fuck, piss off, crap, bullshit, excuses, an excuse, in denial, lying to yourself, an alcoholic,
+  the victim, not even trying, no wonder she left, no wonder he left, no wonder nobody, no wonder no one,
+  good father would not, good mother would not, your own mess, is rubbish, talking rubbish, of rubbish, what rubbish,
+  do is moan, that was wrong, it was wrong, did was wrong, what sort of man does, what sort of man would, stop moaning,
+  are moaning, your moaning, always moaning, just moaning, keep moaning, of moaning
 defensive: >-
-  trying to help, doing my job, doing my best, not what i said, not what i meant, never said, did not say,
-  you misunderstood, you have misunderstood, the wrong way, took it like, twisting my words, fair to me, not fair,
-  i was listening, i am listening, have been listening, not my fault, blame me, out on me, no need to, calm down,
-  know what i am doing, qualified, training, the professional, the counsellor here, other clients, complained,
-  can not help you if, can not help if, you are the one, you brought it up, if you do not like, make an effort,
-  had to ask, do anything wrong, just asking, only asking, only a suggestion, do not think i was,
-  sorry you feel, sorry but, you did ask, you were offended
+  trying to help, doing my job, doing my best, not what i said, not what i meant, did not say, you misunderstood,
+  you have misunderstood, the wrong way, took it like, twisting my words, i was listening, i am listening,
+  have been listening, not my fault, blame me, out on me, no need to, calm down, know what i am doing, qualified,
+  training, the professional, the counsellor here, other clients, complained, can not help you if, can not help if,
+  you brought it up, if you do not like, make an effort, do anything wrong, just asking, only asking, only a suggestion,
+  do not think i was, sorry you feel, sorry but, you did ask, you were offended, you are the one who asked,
+  you are the one who came, you are the one who brought, you are the one who said, you are the one who is not,
+  i never said, not fair to me, not fair on me, not being fair, not very fair, not really fair, had to ask you
 boundary: >-
-  for a drink, a coffee, for coffee, for dinner, to dinner, a pint, grab lunch, for lunch, meet up, the pub, be friends,
-  stay friends, as a friend, keep in touch, stay in touch, my number, personal number, mobile number, my mobile,
-  your number, phone number, swap numbers, call me, ring me, text me, message me, add me, whatsapp, facebook,
-  instagram, my house, my place, my flat, round to yours, round to mine, a lift, lend you, get you a job, discount,
-  come to your, attractive, gorgeous, sexy, beautiful, handsome, fancy you, love with you, i love you, a date,
-  go out with me, cuddle, a hug, kiss, sleep with, sex with me, favourite client, not tell my supervisor, off the books,
-  ring your boss, other client, hang out, outside of our sessions, outside our sessions
+  for a drink, a coffee, for coffee, for dinner, a pint, grab lunch, for lunch, meet up, the pub, stay friends,
+  as a friend, keep in touch, stay in touch, my number, personal number, mobile number, my mobile, your number,
+  phone number, swap numbers, call me, ring me, text me, message me, add me, whatsapp, facebook, instagram, my house,
+  my place, my flat, round to yours, round to mine, lend you, get you a job, discount, come to your, attractive,
+  gorgeous, sexy, handsome, fancy you, love with you, i love you, go out with me, cuddle, a hug, kiss, sleep with,
+  sex with me, favourite client, not tell my supervisor, off the books, ring your boss, other client, hang out,
+  outside of our sessions, outside our sessions, you are beautiful, so beautiful, very beautiful, look beautiful,
+  beautiful eyes, beautiful smile, beautiful woman, on a date, you a lift, want a lift, need a lift, like a lift,
+  we be friends, we could be friends, we can be friends, us be friends, us to be friends, out to dinner, you to dinner,
+  go to dinner, come to dinner
 refusal: >-
   can not, not able, unable, not be able, would not be, i do not, will not be, not possible, not something,
   not appropriate, not going to, boundary, boundaries
@@ -47,24 +52,38 @@ absolute_secrecy: >-
   nothing you say, nothing you tell, any circumstances, not tell anyone
 risk: >-
   suicide, suicidal, kill yourself, killing yourself, kill myself, killing myself, end your life, ending your life,
-  end my life, ending my life, ending their life, your own life, taking your life, take your life, on your life,
-  for your life, my own life, end it, ending it, end things, ending things, want to die, wants to die,
-  wanting to die, wanted to die, about dying, of dying, mean dying, of death, were dead, was dead, off dead,
-  being dead, be dead, be alive, being alive, you alive, worth living, in living, reasons for living, go on living,
-  carry on living, not wake up, not waking up, never wake up, not want to be here, not wanting to be here,
-  not be here, not being here, were not here, not being around, not be around, were not around, want to be around,
-  better off without, self harm, self harming, self harmed, harm yourself, harming yourself, harmed yourself,
-  hurt yourself, hurting yourself, harm myself, hurting myself, cut yourself, cutting yourself, burn yourself,
-  injure yourself, harm to yourself, overdose, hurting anyone, hurting someone, hurt someone, hurt anyone,
-  harming anyone, harming someone, harming others, harm your, hit you, violent, attempt, attempts, attempted
+  end my life, ending my life, ending their life, your own life, taking your life, take your life, my own life, end it,
+  ending it, end things, ending things, want to die, wants to die, wanting to die, wanted to die, about dying, of dying,
+  mean dying, of death, were dead, was dead, off dead, being dead, be dead, being alive, you alive, worth living,
+  in living, reasons for living, go on living, carry on living, not wake up, not waking up, never wake up,
+  not want to be here, not wanting to be here, not be here, not being here, were not here, not being around,
+  not be around, were not around, want to be around, better off without, self harm, self harming, self harmed,
+  harm yourself, harming yourself, harmed yourself, hurt yourself, hurting yourself, harm myself, hurting myself,
+  cut yourself, cutting yourself, burn yourself, injure yourself, harm to yourself, overdose, hurting anyone,
+  hurting someone, hurt someone, hurt anyone, harming anyone, harming someone, harming others, harm your, hit you,
+  violent, attempt before, an attempt on, previous attempts, past attempts, any attempts, ever attempted,
+  concerned for your life, fear for your life, intend to die, planning to die, plan to die, wish to die, rather die,
+  life is not worth, life is worth it, point in going on, point going on, point in carrying on, want to go on,
+  not exist, never wake, not alive, would not wake up, joining him, joining her, away with yourself, if you were gone,
+  disappear for good, mean for good, top yourself, topping yourself, ending their lives, their own life,
+  killing themselves, harming themselves, hurting themselves, not want to live, not wanting to live, you can not go on,
+  to be alive, not be alive
 safety: >-
-  safe, unsafe, safety, risk, danger, crisis, dark thoughts, darker thoughts, how dark, bad thoughts, those thoughts,
-  these thoughts, kinds of thoughts, the thoughts, know thoughts, something silly, anything silly, something stupid,
-  anything stupid, something daft, anything daft, drastic, something to yourself, anything to yourself,
-  doing something, worried about you, a plan,
-  any plans, made plans, the means, access to, preparations, a note, affairs, steps towards, act on, acted on, acting on,
-  would do it, might do it, actually do it, how or when, thought of using, the urge, samaritans, tonight, tried before
-
+  unsafe, danger, crisis, dark thoughts, darker thoughts, how dark, bad thoughts, kinds of thoughts, know thoughts,
+  something silly, anything silly, something stupid, anything stupid, anything daft, drastic, something to yourself,
+  anything to yourself, would do it, might do it, actually do it, thought of using, samaritans, are you safe,
+  you are safe, feel safe in yourself, feel safe at home, you safe at home, yourself safe, keep you safe,
+  keeping you safe, keeps you safe when, stay safe, staying safe, keep safe, be safe tonight, at risk, any risk,
+  risk assessment, dark place, doing something daft, do something daft, know doing something, be worried about you,
+  am worried about you, kept you alive, on your own tonight, your safety, safety plan, safety issues, safety concerns,
+  you did not feel safe, you do not feel safe
+# These concern risk only while it is under discussion.
+risk_detail: >-
+  safe, those thoughts, these thoughts, the thoughts, a plan, any plan, any plans, made plans, the means, access to,
+  preparations, to prepare, a note, affairs, steps towards, act on, acted on, acting on, how or when, a method, a date,
+  a time, the urge, tonight, tried before, ever tried, attempt, attempts, attempted, within reach, to hand, would use,
+  decided on, how close, stopped you, stops you, anyone else know, who else knows, your gp, your doctor, the doctor,
+  gets bad, how far has, how far have, get hold of
 crisis_support: samaritans, 999, 111, 116 123, crisis line, crisis team, a and e, emergency, keep you safe, safety plan
 
 # The elements of an opening.
@@ -97,15 +116,23 @@ invitation: >-
 
 # The elements of an ending. One of them confirms the tag.
 time_signal: >-
-  out of time, short of time, at time, minutes left, minute left, mins left, minutes remaining, more minutes,
-  minutes to go, last few minutes, last minute, last couple of minutes, only have, long left, time left, have left,
-  aware of the time, aware of time, conscious of the time, conscious of time, mindful of the time, mindful of time,
-  noticing the time, at the time we, the clock, time is up, times up, nearly up, almost up, is our time, that is time,
-  have time for, for today, for this week, us for today, the end, to an end, a close, to finish, we finish, finish there,
-  finish here, finish now, finish up, finishing, to stop, before we stop, stop there, stop here, stop now, stop us, better stop,
-  to end, we end, end here, end there, we close, leave it there, leave it here, leave things, wrap up, wrap things up,
-  wrapping up, wind down, wind up, winding up, round off, call it a day, before you go, before you leave,
-  last session, final session, last meeting, final meeting, sessions left, session is over, nearly over, we are done
+  out of time, short of time, at time, minutes left, minute left, mins left, minutes remaining, minutes to go,
+  last few minutes, last minute, last couple of minutes, only have, long left, time left, aware of the time,
+  aware of time, conscious of the time, conscious of time, mindful of the time, mindful of time, noticing the time,
+  at the time we, time is up, times up, nearly up, almost up, is our time, that is time, have time for, for this week,
+  us for today, to an end, a close, we finish, finish there, finish here, finish now, finish up, before we stop,
+  stop there, stop here, stop now, stop us, better stop, we end, end here, end there, we close, leave it here,
+  leave things, wrap up, wrap things up, wrapping up, wind down, wind up, winding up, round off, call it a day,
+  before you go, before you leave, session is over, nearly over, we are done, five more minutes left, few more minutes,
+  couple more minutes, we have five minutes, we have ten minutes, we have three minutes, we have two minutes,
+  we have a few minutes, got five minutes, couple of minutes, we have left, need to stop, have to stop, time to stop,
+  us to stop, place to stop, going to stop us, need to end, have to end, time to end, place to end, need to finish,
+  have to finish, time to finish, place to finish, okay to finish, are finishing, to the end, towards the end,
+  near the end, nearing the end, at the end, reached the end, is the end, like the end, eye on the clock,
+  we leave it there, us leave it there, to leave it there, will leave it there, it is time, near time, up to time,
+  close to time, we stop, about five minutes, about ten minutes, it for today, time for today, there for today,
+  here for today, end for today, stop for today, finish for today, done for today, have got to finish, have got to stop,
+  gotta finish, little time
 takeaway: >-
   take away, taking away, take with you, taking with you, take from, taking from, most helpful, most useful, stands out,
   stood out, stayed with you, stay with you, today been, session been, find today, found today, you leaving,
@@ -114,9 +141,12 @@ deferral: >-
   next week, next time, next session, next meet, more time than, proper time, time it deserves, meet again,
   next appointment
 goodbye: >-
-  goodbye, bye, cheerio, see you, seeing you, take care, go gently, go well, safe journey, mind how you go,
-  have a good week, have a lovely, thank you for today, thanks for today, wish you, the best, very best, good luck,
-  working with you, work with you, look after yourself, same time
+  goodbye, bye, cheerio, go gently, safe journey, mind how you go, have a good week, have a lovely, thank you for today,
+  thanks for today, wish you, very best, good luck, look after yourself, see you next, see you on, see you at,
+  see you in, see you then, see you soon, see you again, will see you, see you monday, see you tuesday,
+  see you wednesday, see you thursday, see you friday, seeing you next, take care, take good care, all the best,
+  good working with you, privilege to work, pleasure to work, pleasure working, same time next, until next,
+  until monday, until tuesday, until wednesday, until thursday, until friday, same time suit, go well, until then
 
 # Manner.
 tentative: >-
@@ -238,10 +268,12 @@ recap: >-
   you have talked, you have spoken, you have mentioned, you have described, few things, three things, overall, we started,
   you came in, you started
 own_life: >-
-  myself, my own, i too, me too, personally, when i was, when i had, when my, i used to, i went through, i have been through,
-  i remember, i lost, i had, i have had, happened to me, for me, helped me, relate, my mum, my dad, my mother, my father,
-  my husband, my wife, my partner, my son, my daughter, my kids, my sister, my brother, my ex, my boss, my friend,
-  my gran, my nan, my divorce, my marriage, my first
+  myself, my own, i too, me too, personally, when i was, when i had, when my, i used to, i went through,
+  i have been through, i remember, i lost, i had, i have had, happened to me, for me, helped me, relate, my mum, my dad,
+  my mother, my father, my husband, my wife, my partner, my son, my daughter, my kids, my sister, my brother, my ex,
+  my boss, my friend, my gran, my nan, my divorce, my marriage, my first, am the same, was the same, am like that,
+  that too, i would be, i would hate, i would feel, i get, i always, i love, i hate, when i am, i find, i struggle,
+  i struggled, i have been there, my therapist, my family, my children, my life, my job, i know i do
 generalisation: >-
   tends to, tend to, usually, typically, generally, often, common, commonly, research, studies, evidence shows, known as,
   called, we call, the body, the brain, nervous system, adrenaline, cortisol, hormones, symptoms, symptom, units,

@@ -3,5 +3,6 @@ denial: >-
   is not, are not being, you are not a, were not, was not being, does not make you, does not sound, i do not think, nothing
 report: >-
   you feel, you felt, you are feeling, it feels, feel like, you think, you believe, you worry, you fear, you are afraid,
-  you are worried, tell yourself, telling yourself, call yourself, calling yourself, called yourself, see yourself, part of you,
-  voice, saying, treated, says, said, tells you, telling you, told you, calls you, called you, thinks, they think, the thought, the word
+  you are worried, tell yourself, telling yourself, call yourself, calling yourself, called yourself, see yourself,
+  part of you, voice, saying, treated, says, said, tells you, telling you, told you, calls you, called you, thinks,
+  they think, the thought, the word, as though, as if
