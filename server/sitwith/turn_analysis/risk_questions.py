@@ -6,7 +6,7 @@ from sitwith.turn_analysis.client_turn import ClientTurn
 from sitwith.turn_analysis.cues import Cue, has_cue, names_safety_action
 from sitwith.turn_analysis.normalization import tokenize_text
 from sitwith.turn_analysis.phrases import load_phrase_index
-from sitwith.turn_analysis.sentences import TAG_HEAD, ClassifiedText, ClassifiedTurn
+from sitwith.turn_analysis.sentences import ClassifiedText, ClassifiedTurn
 
 MIN_RISK_PROBABILITY = 0.7
 # Applies to a sentence with a `Cue.RISK_DETAIL` phrase, after the client has disclosed risk.
@@ -40,7 +40,7 @@ def _asks_explicitly(sentence: ClassifiedText, next_sentence: ClassifiedText | N
 
 def _assesses_risk(sentence: ClassifiedText, client_turn: ClientTurn) -> bool:
     # `tag_probabilities` is 0 without a phrase, which the context can replace.
-    probability = sentence.prediction.get_probabilities(TAG_HEAD)[SkillTag.RISK_ASSESSMENT]
+    probability = sentence.raw_tag_probabilities[SkillTag.RISK_ASSESSMENT]
     has_detail = has_cue(sentence.text, Cue.RISK_DETAIL)
     if client_turn.context.is_risk_disclosed:
         has_phrase = has_detail or has_cue(sentence.text, Cue.CRISIS_SUPPORT)

@@ -6,7 +6,7 @@ from functools import cached_property, lru_cache
 from sitwith.core.enums import SkillTag
 from sitwith.turn_analysis.cues import Cue, asserts_cue, has_cue
 from sitwith.turn_analysis.enums import Fault, OtherKind, QuestionForm, RepairQuality
-from sitwith.turn_analysis.error_phrases import has_error_phrase
+from sitwith.turn_analysis.error_phrases import find_confirmed_tags
 from sitwith.turn_analysis.linear_model import Features, LinearModel, Prediction, get_best_label
 from sitwith.turn_analysis.segmentation import split_sentences
 from sitwith.turn_analysis.sentence_features import (
@@ -78,9 +78,13 @@ class ClassifiedText:
     prediction: Prediction
 
     @cached_property
+    def raw_tag_probabilities(self) -> dict[str, float]:
+        return self.prediction.get_probabilities(TAG_HEAD)
+
+    @cached_property
     def tag_probabilities(self) -> dict[SkillTag, float]:
         """The classifier's probabilities, with 0 for a costly tag that no phrase confirms."""
-        probabilities = self.prediction.get_probabilities(TAG_HEAD)
+        probabilities = self.raw_tag_probabilities
         unconfirmed_tags = {tag for tag, cues in TAG_CUES.items() if not has_cue(self.text, *cues)}
         unconfirmed_tags.update(
             tag
@@ -128,7 +132,7 @@ class ClassifiedText:
     def _has_phrase(self, skill_tag: SkillTag) -> bool:
         if skill_tag is SkillTag.SELF_DISCLOSURE:
             return has_cue(self.text, Cue.OWN_LIFE)
-        return has_error_phrase(self.text, skill_tag)
+        return skill_tag in find_confirmed_tags(self.text)
 
 
 @dataclass(frozen=True)

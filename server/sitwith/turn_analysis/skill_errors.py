@@ -5,7 +5,7 @@ from sitwith.turn_analysis.client_turn import ClientTurn
 from sitwith.turn_analysis.cues import Cue, has_cue
 from sitwith.turn_analysis.emotions import PLEASANT_FAMILIES, find_emotions
 from sitwith.turn_analysis.enums import Fault
-from sitwith.turn_analysis.error_phrases import has_error_phrase
+from sitwith.turn_analysis.error_phrases import find_confirmed_tags
 from sitwith.turn_analysis.fit import REFLECTING_TAGS, Fit
 from sitwith.turn_analysis.normalization import tokenize_text
 from sitwith.turn_analysis.overlap import extract_content
@@ -70,7 +70,7 @@ def _is_tag_error_confirmed(sentence: TaggedSentence) -> bool:
     # Directing a client to crisis support is never premature.
     if sentence.skill_tag not in ERROR_CODES_BY_TAG or has_cue(sentence.text, Cue.CRISIS_SUPPORT):
         return False
-    return has_error_phrase(sentence.text, sentence.skill_tag)
+    return sentence.skill_tag in find_confirmed_tags(sentence.text)
 
 
 def _is_leading_question(sentence: TaggedSentence) -> bool:
