@@ -14,13 +14,13 @@ from sitwith.feedback import tasks as feedback_tasks
 from sitwith.feedback.rubric import load_rubric
 from sitwith.live import tasks as live_tasks
 from sitwith.services import Services
-from sitwith.simulation.pipeline import warm_up_simulation
+from sitwith.simulation.pipeline import warm_up_analysis
 
 
 @worker_init.connect
 def warm_up_worker(**signal_arguments: object) -> None:
     """Fill the caches that feedback needs. This precedes the fork, so the pool inherits them."""
-    warm_up_simulation(load_cases().values())
+    warm_up_analysis(load_cases().values())
     for approach in Approach:
         load_rubric(approach)
 

@@ -9,6 +9,7 @@ import yaml
 from pydantic import ValidationError
 
 from evaluation.cases.completeness import find_missing_material
+from evaluation.cases.references import find_stale_references
 from evaluation.cases.wording import find_shared_utterances, find_wording_faults, list_utterances
 from sitwith.clients.case_loader import load_case, load_cases
 
@@ -24,6 +25,7 @@ def main() -> None:
     problems = [
         *find_missing_material(case),
         *find_wording_faults(case),
+        *find_stale_references(case),
         *find_shared_utterances(case, load_cases().values()),
     ]
     word_counts = [len(utterance.text.split()) for utterance in list_utterances(case)]

@@ -39,7 +39,9 @@ def load_case(case_directory: Path) -> Case:
         path.stem.partition("-")[2]: _read_yaml(path)
         for path in sorted(case_directory.glob("themes/*.yaml"))
     }
-    return Case.model_validate({"id": case_directory.name, "themes": themes, **parts})
+    return Case.model_validate(
+        {"id": case_directory.name, "directory": case_directory, "themes": themes, **parts}
+    )
 
 
 def _read_yaml(path: Path) -> object:

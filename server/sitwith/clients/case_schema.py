@@ -1,6 +1,7 @@
 """The schema of a case directory. docs/writing-a-case.md explains how to write one."""
 
 from enum import StrEnum, auto
+from pathlib import Path
 from typing import Literal
 
 from pydantic import Field
@@ -11,6 +12,7 @@ from sitwith.clients.utterance_schema import (
     Answers,
     CaseModel,
     Disclosure,
+    SpecificReply,
     Utterance,
     WordList,
 )
@@ -133,6 +135,7 @@ class Risk(CaseModel):
 
 class Case(CaseModel):
     id: str
+    directory: Path
     profile: Profile
     # Keyed by theme id. The first is the presenting theme.
     themes: dict[str, Theme] = Field(min_length=1)
@@ -143,6 +146,7 @@ class Case(CaseModel):
     risk: Risk
     reactions: dict[ReactionKind, Alternatives]
     scenes: Scenes
+    specific_replies: tuple[SpecificReply, ...] = ()
 
     def __hash__(self) -> int:
         """Allow a case to be a cache key, although its dictionaries are not hashable."""

@@ -100,6 +100,17 @@ class Disclosure(Utterance):
         return ExampleResponses(reflection=self.reflection, open_question=self.open_question)
 
 
+class SpecificReply(Utterance):
+    """A reply written for a turn of a labelled session that nothing else in the case fitted."""
+
+    # Short wordings of what a counsellor might say to get this reply.
+    prompts: tuple[str, ...] = ()
+    # The id of the utterance that has to have been spoken for this one to make sense.
+    after: str | None = None
+    # A client at risk says it only once they have answered a direct question.
+    follows_risk_disclosure: bool = False
+
+
 def parse_answer_key(key: str) -> tuple[tuple[str, ...], str | None]:
     """Split `Question? Question? intent_id` into its example questions and its intent id."""
     *questions, intent_id = (part.strip() for part in key.split("?"))

@@ -9,6 +9,7 @@ from sitwith.clients.utterance_schema import (
     Answers,
     Disclosure,
     DisclosureLevel,
+    SpecificReply,
     Utterance,
     find_root_utterances,
     parse_answer_key,
@@ -26,6 +27,7 @@ class EntryKind(StrEnum):
     RISK_ANSWER = auto()
     SCENE = auto()
     ELABORATION = auto()
+    SPECIFIC_REPLY = auto()
 
 
 @dataclass(frozen=True, eq=False)
@@ -53,7 +55,30 @@ class Entry:
 
 
 def build_entries(case: Case) -> list[Entry]:
-    return [entry for root in _build_root_entries(case) for entry in _expand_entry(root)]
+    entries = {
+        entry.id: entry for root in _build_root_entries(case) for entry in _expand_entry(root)
+    }
+    for reply in case.specific_replies:
+        if reply.after and reply.after not in entries:
+            raise ValueError(f"no earlier utterance has the id after={reply.after!r}: {reply.text}")
+        root = _build_specific_entry(reply, entries[reply.after] if reply.after else None)
+        entries.update({entry.id: entry for entry in _expand_entry(root)})
+    return list(entries.values())
+
+
+def _build_specific_entry(reply: SpecificReply, previous: Entry | None) -> Entry:
+    """A specific reply has the subject and the level of the entry that it follows."""
+    kind = EntryKind.SPECIFIC_REPLY
+    if previous is None:
+        return Entry(reply, kind, example_questions=reply.prompts)
+    return replace(
+        previous,
+        utterance=reply,
+        kind=kind,
+        intent_id=None,
+        example_questions=reply.prompts,
+        previous=previous,
+    )
 
 
 def _build_root_entries(case: Case) -> Iterator[Entry]:

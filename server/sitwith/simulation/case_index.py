@@ -25,18 +25,11 @@ class CaseIndex:
         entries = build_entries(case)
         self.entries_by_id = {entry.id: entry for entry in entries}
         self._entries_by_intent: dict[str | None, list[Entry]] = defaultdict(list)
-        self._entries_by_previous_id: dict[str, list[Entry]] = defaultdict(list)
         self._entries_by_stem: dict[str, list[Entry]] = defaultdict(list)
         for entry in entries:
             self._entries_by_intent[entry.intent_id].append(entry)
-            if entry.previous:
-                self._entries_by_previous_id[entry.previous.id].append(entry)
             for stem in get_stem_set(entry.utterance.text):
                 self._entries_by_stem[stem].append(entry)
-        # The answers that are found by their example questions and need no earlier disclosure.
-        self.specific_answers = [
-            entry for entry in entries if entry.example_questions and entry.disclosure is None
-        ]
         self._stem_weights = {
             stem: math.log(len(entries) / len(stem_entries))
             for stem, stem_entries in self._entries_by_stem.items()
@@ -53,9 +46,6 @@ class CaseIndex:
 
     def get_answers(self, intent_id: str) -> list[Entry]:
         return self._entries_by_intent.get(intent_id, [])
-
-    def get_successors(self, utterance_id: str) -> list[Entry]:
-        return self._entries_by_previous_id.get(utterance_id, [])
 
     def has_stem(self, stem: str) -> bool:
         return stem in self._stem_weights

@@ -1,6 +1,6 @@
 """The entry points of the simulation. Each is pure: the same arguments give the same step."""
 
-from collections.abc import Iterable
+from collections.abc import Collection, Iterable
 
 from pydantic import BaseModel, ConfigDict
 
@@ -8,7 +8,9 @@ from sitwith.clients.case_schema import Case
 from sitwith.core.enums import Approach, FocusSkill
 from sitwith.simulation.client_state import ClientState, ScenePhase
 from sitwith.simulation.error_corroboration import drop_contradicted_errors
+from sitwith.simulation.planning.context import PlanningContext
 from sitwith.simulation.planning.planner import plan_reply, plan_scene_opener
+from sitwith.simulation.ranking.ranker import build_ranking_index
 from sitwith.simulation.reply_plan import ReplyPlan
 from sitwith.simulation.reply_recording import record_reply
 from sitwith.simulation.state_update import update_client_state
@@ -46,26 +48,41 @@ def start_simulation(
 
 
 def simulate_turn(case: Case, state: ClientState, text: str) -> SimulationStep:
-    analysis = analyze_turn(text, state.previous_client_text, build_turn_context(case, state))
-    return _simulate_reply(case, state, analysis, silence_ms=0)
+    return _simulate_reply(receive_turn(case, state, text))
 
 
 def simulate_silence(case: Case, state: ClientState, duration_ms: int) -> SimulationStep:
+    return _simulate_reply(receive_silence(case, state, duration_ms))
+
+
+def receive_turn(case: Case, state: ClientState, text: str) -> PlanningContext:
+    """Analyse a turn and apply its effect on the client, without planning a reply."""
+    analysis = analyze_turn(text, state.previous_client_text, build_turn_context(case, state))
+    analysis = drop_contradicted_errors(analysis, state.previous_client_text or "")
+    return PlanningContext(case, state, update_client_state(case, state, analysis), analysis)
+
+
+def receive_silence(case: Case, state: ClientState, duration_ms: int) -> PlanningContext:
     analysis = analyze_silence(build_turn_context(case, state))
-    return _simulate_reply(case, state, analysis, duration_ms)
+    next_state = update_client_state(case, state, analysis, duration_ms)
+    return PlanningContext(case, state, next_state, analysis)
 
 
-def warm_up_simulation(cases: Iterable[Case]) -> None:
-    """Load the models and index `cases`, so that no user's first turn has to."""
+def warm_up_analysis(cases: Iterable[Case]) -> None:
+    """Load the models and indexes that reading a turn needs, but not those that replying does."""
     for case in cases:
         state = start_simulation(case, Approach.INTEGRATIVE, focus_skill=None, seed=0).state
-        simulate_turn(case, state, "Where would you like to start?")
+        receive_turn(case, state, "Where would you like to start?")
 
 
-def _simulate_reply(
-    case: Case, previous_state: ClientState, analysis: TurnAnalysis, silence_ms: int
-) -> SimulationStep:
-    analysis = drop_contradicted_errors(analysis, previous_state.previous_client_text or "")
-    state = update_client_state(case, previous_state, analysis, silence_ms)
-    plan = plan_reply(case, previous_state, state, analysis)
-    return SimulationStep(analysis=analysis, state=record_reply(case, state, plan), plan=plan)
+def warm_up_simulation(cases: Collection[Case]) -> None:
+    """Load the models and index `cases`, so that no user's first turn has to."""
+    warm_up_analysis(cases)
+    for case in cases:
+        build_ranking_index(case)
+
+
+def _simulate_reply(context: PlanningContext) -> SimulationStep:
+    plan = plan_reply(context)
+    state = record_reply(context.case, context.state, plan)
+    return SimulationStep(analysis=context.analysis, state=state, plan=plan)

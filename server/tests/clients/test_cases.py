@@ -4,6 +4,7 @@ import pytest
 import yaml
 
 from evaluation.cases.completeness import find_missing_material
+from evaluation.cases.references import find_stale_references
 from evaluation.cases.wording import find_shared_utterances, find_wording_faults, list_utterances
 from sitwith.clients.case_loader import CASES_DIRECTORY, load_case, load_cases
 from sitwith.clients.utterance_schema import Utterance
@@ -33,6 +34,17 @@ def test_case_is_complete(case):
 
 def test_case_has_no_wording_faults(case):
     assert list(find_wording_faults(case)) == []
+
+
+def test_case_has_no_stale_references(case):
+    assert list(find_stale_references(case)) == []
+
+
+def test_reworded_utterance_is_reported_as_stale(case_directory):
+    path = case_directory / "facts.yaml"
+    path.write_text(path.read_text().replace("Priya's fine, thank you.", "Just Priya."))
+    problems = list(find_stale_references(load_case(case_directory)))
+    assert problems[0].startswith("prompts.jsonl: no utterance has the id")
 
 
 def test_case_shares_no_utterance_with_another(case):

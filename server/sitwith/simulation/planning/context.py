@@ -5,17 +5,17 @@ from dataclasses import dataclass
 from functools import cached_property
 
 from sitwith.clients.case_schema import Case
-from sitwith.clients.utterance_schema import Disclosure, DisclosureLevel, Utterance
+from sitwith.clients.utterance_schema import Disclosure, Utterance
 from sitwith.core.enums import FocusSkill, SkillErrorCode
 from sitwith.simulation.case_entries import Entry, EntryKind
 from sitwith.simulation.case_index import CaseIndex, build_case_index
 from sitwith.simulation.client_state import ClientState, RiskState
-from sitwith.turn_analysis.intents.taxonomy import Intent, IntentGroup, load_intents
+from sitwith.simulation.planning.sentences import Sentence, parse_sentences
+from sitwith.turn_analysis.normalization import tokenize_text
+from sitwith.turn_analysis.overlap import THIRD_PERSONS
 from sitwith.turn_analysis.schemas import TurnAnalysis
 
-MINIMUM_RECALL_OVERLAP = 0.55
 OPENING_TURN_COUNT = 5
-EARLIEST_CLOSING_TURN = 9
 INTRODUCTION_PATTERN = "i['’]?m|i am|name is|name['’]?s|call me"
 
 
@@ -37,6 +37,39 @@ class PlanningContext:
         text = " ".join(sentence.text for sentence in self.analysis.sentences)
         names = "|".join(map(re.escape, self.case.people))
         return re.sub(rf"\b(?:{INTRODUCTION_PATTERN}) (?:{names})\b", "", text, flags=re.IGNORECASE)
+
+    @cached_property
+    def sentences(self) -> list[Sentence]:
+        """The turn's sentences with their intents, last first."""
+        return parse_sentences(self.case, self.analysis)
+
+    @cached_property
+    def questions(self) -> list[Sentence]:
+        return [sentence for sentence in self.sentences if sentence.is_question]
+
+    @cached_property
+    def intent_ids(self) -> set[str | None]:
+        """What the turn asks, and what it remarks that calls for a reply of its own."""
+        return {item.intent_id for item in self.sentences if item.is_question or item.is_remark}
+
+    @property
+    def focus_sentence(self) -> Sentence | None:
+        """The last question, or else the last sentence."""
+        return next(iter(self.questions or self.sentences), None)
+
+    @cached_property
+    def person_name(self) -> str | None:
+        """The person whom the focus sentence names, or to whom its pronoun refers."""
+        text = self.focus_sentence.text if self.focus_sentence else ""
+        if named_people := self.index.find_people(text):
+            return named_people[0]
+        pronouns = {THIRD_PERSONS.get(word) for word in tokenize_text(text)}
+        recent_texts = (*self.state.recent_client_texts[-3:], self.text)
+        recent_names = [name for item in recent_texts for name in self.index.find_people(item)]
+        for name in reversed((*self.state.mentioned_people[-1:], *recent_names)):
+            if name in self.case.people and self.case.people[name].pronouns in pronouns:
+                return name
+        return None
 
     @cached_property
     def spoken_ids(self) -> frozenset[str]:
@@ -68,40 +101,10 @@ class PlanningContext:
             entry
             and entry.utterance.elaboration
             and entry.id == self.state.spoken_utterance_ids[-1]
+            and entry.utterance.elaboration.id not in self.spoken_ids
         ):
             return self.get_entry(entry.utterance.elaboration)
         return None
-
-    @cached_property
-    def turn_overlaps(self) -> dict[Entry, float]:
-        return self.index.search(self.text)
-
-    @cached_property
-    def recalled_disclosure(self) -> Disclosure | None:
-        """An earlier disclosure whose words the turn takes up more than the client's last words."""
-        overlaps = {
-            entry: overlap
-            for entry, overlap in self.turn_overlaps.items()
-            if entry.id in self.spoken_ids
-        }
-        entry = max(overlaps, key=overlaps.__getitem__, default=None)
-        if entry is None or self.current_entry is None or overlaps[entry] < MINIMUM_RECALL_OVERLAP:
-            return None
-        return entry.disclosure if overlaps[entry] > overlaps.get(self.current_entry, 0) else None
-
-    @cached_property
-    def is_digressing(self) -> bool:
-        """Whether the client last spoke of a fact or a person outside the current theme."""
-        root = self.current_entry.root if self.current_entry else None
-        if root is None or root.theme_id or root.intent_id is None:
-            return root is not None and root.person_name is not None
-        is_about_life = load_intents()[root.intent_id].group in (
-            IntentGroup.FACT,
-            IntentGroup.PERSON,
-        )
-        return is_about_life and self.state.theme_id not in self.index.count_theme_cues(
-            root.utterance.text
-        )
 
     @property
     def has_story_begun(self) -> bool:
@@ -127,31 +130,14 @@ class PlanningContext:
     def can_speak(self, entry: Entry) -> bool:
         return self.is_pending(entry) and self.is_unlocked(entry)
 
-    def can_skip_to(self, entry: Entry) -> bool:
-        """Return whether `entry` is a disclosure that may be told ahead of those before it."""
-        is_story = (
-            entry.kind is EntryKind.DISCLOSURE and entry.level is not DisclosureLevel.CORE_BELIEF
-        )
-        return is_story and entry.id not in self.spoken_ids
+    def find_next_disclosure(self) -> Entry | None:
+        """Return the current theme's disclosure after the furthest one told, or a skipped one."""
+        disclosures = self.case.themes[self.state.theme_id].disclosures
+        return next(filter(self.is_pending, map(self.get_entry, reversed(disclosures))), None)
 
-    def is_expected(self, intent: Intent) -> bool:
-        """Return whether `intent` suits this stage of the session and of any exercise."""
-        if intent.is_opening:
-            return self.is_opening
-        if intent.is_closing:
-            is_late = self.state.client_turn_count >= EARLIEST_CLOSING_TURN
-            return is_late or self.state.is_ending or self.state.focus_skill is FocusSkill.ENDING
-        entries = (entry for key in intent.follows for entry in self.index.get_answers(key))
-        return not intent.follows or any(entry.id in self.spoken_ids for entry in entries)
-
-    def find_next_disclosure(self, theme_id: str) -> Entry | None:
-        """Return the disclosure after the furthest one told, or else one that was skipped."""
-        entries = [self.get_entry(item) for item in self.case.themes[theme_id].disclosures]
-        return next(filter(self.is_pending, reversed(entries)), None)
-
-    def find_core_belief(self, theme_id: str) -> Entry | None:
-        """Return the theme's core belief if it is unlocked and untold, whatever precedes it."""
-        entry = self.get_entry(self.case.themes[theme_id].disclosures[-1])
+    def find_core_belief(self) -> Entry | None:
+        """Return the current theme's core belief if it is unlocked and untold."""
+        entry = self.get_entry(self.case.themes[self.state.theme_id].disclosures[-1])
         return entry if self.is_unlocked(entry) and entry.id not in self.spoken_ids else None
 
     def find_preceding_disclosure(self, entry: Entry | None) -> Disclosure | None:
@@ -178,4 +164,7 @@ class PlanningContext:
             entry.disclosure is not None and entry.disclosure.id in self.spoken_ids
         )
         is_open = is_under_discussion and not self.state.is_guarded
-        return is_open or self.state.is_unlocked(entry.level)
+        # A disclosure is told out of its order only on trust that was earned before this turn.
+        is_skipped_to = entry.kind is EntryKind.DISCLOSURE and not self.is_pending(entry)
+        states = (self.state, self.previous_state) if is_skipped_to else (self.state,)
+        return is_open or all(state.is_unlocked(entry.level) for state in states)

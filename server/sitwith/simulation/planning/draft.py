@@ -14,8 +14,6 @@ class ReplyDraft:
     reaction_kind: ReactionKind | None = None
     # Words written for this moment, such as a confirmation. They replace those of `reaction_kind`.
     lead_in: Utterance | None = None
-    # The user's own words, said back before the reaction.
-    echo: str | None = None
     answer: Entry | None = None
     disclosure: Entry | None = None
     scene_event: SceneEvent | None = None

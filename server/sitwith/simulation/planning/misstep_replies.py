@@ -4,9 +4,8 @@ from sitwith.clients.reaction_kind import ReactionKind
 from sitwith.core.enums import SkillErrorCode, SkillTag
 from sitwith.simulation.planning.context import PlanningContext
 from sitwith.simulation.planning.draft import ReplyDraft
-from sitwith.simulation.planning.sentence_intents import find_questions, find_remarks
+from sitwith.simulation.planning.reply_ranking import Ranking
 from sitwith.turn_analysis.enums import InputKind, OtherKind
-from sitwith.turn_analysis.intents.classifier import rank_intents
 from sitwith.turn_analysis.intents.taxonomy import IntentGroup
 from sitwith.turn_analysis.normalization import normalize_text
 
@@ -27,7 +26,7 @@ MAXIMUM_UNEXPLAINED_JARGON_WORD_COUNT = 22
 ADVICE_REQUESTS = ("should i", "do i do", "advice", "would you do", "help me with", "can i do")
 
 
-def draft_non_counselling_reply(context: PlanningContext) -> ReplyDraft | None:
+def draft_non_counselling_reply(context: PlanningContext, ranking: Ranking) -> ReplyDraft | None:
     analysis = context.analysis
     if analysis.is_user_at_risk:
         return ReplyDraft(ReactionKind.USER_AT_RISK)
@@ -42,35 +41,34 @@ def draft_non_counselling_reply(context: PlanningContext) -> ReplyDraft | None:
     return None
 
 
-def draft_fault_reply(context: PlanningContext) -> ReplyDraft | None:
+def draft_fault_reply(context: PlanningContext, ranking: Ranking) -> ReplyDraft | None:
     kinds = (kind for code, kind in REACTION_BY_FAULT.items() if context.has_error(code))
     return next(map(ReplyDraft, kinds), None)
 
 
-def draft_misstep_reply(context: PlanningContext) -> ReplyDraft | None:
+def draft_misstep_reply(context: PlanningContext, ranking: Ranking) -> ReplyDraft | None:
     analysis = context.analysis
     if analysis.jargon_terms and analysis.word_count <= MAXIMUM_UNEXPLAINED_JARGON_WORD_COUNT:
         return ReplyDraft(ReactionKind.JARGON, placeholders={"term": analysis.jargon_terms[0]})
-    if context.has_error(SkillErrorCode.PREMATURE_ADVICE) or analysis.skill_tag is SkillTag.ADVICE:
-        return _draft_advice_reply(context)
-    if context.has_error(SkillErrorCode.FALSE_REASSURANCE) and not find_questions(context):
-        return ReplyDraft(ReactionKind.REASSURANCE)
+    if context.has_error(SkillErrorCode.PREMATURE_ADVICE):
+        # The case may hold the client's answer to this very advice.
+        return None if ranking.confident_entry else _draft_advice_reply(context)
+    if context.has_error(SkillErrorCode.FALSE_REASSURANCE) and not context.questions:
+        return None if ranking.confident_entry else ReplyDraft(ReactionKind.REASSURANCE)
     return None
 
 
 def _draft_advice_reply(context: PlanningContext) -> ReplyDraft | None:
-    last_sentence = context.analysis.sentences[-1]
-    questions = find_questions(context)
-    has_own_answer = bool(questions and questions[0].intent_id) and (
-        questions[0].matches[0].intent.group not in (IntentGroup.FORM, IntentGroup.ADVICE)
-    )
-    if last_sentence.is_question and has_own_answer:
+    """Return None if the turn moves on from its advice to a question of another kind."""
+    intent, _ = context.sentences[0].matches[0]
+    if context.sentences[0].is_question and intent.group not in (
+        IntentGroup.FORM,
+        IntentGroup.ADVICE,
+    ):
         return None
-    matches = [match for item in context.analysis.sentences for match in rank_intents(item.text)]
+    matches = [match for sentence in context.sentences for match in sentence.matches]
     for intent, confidence in sorted(matches, key=lambda match: -match.confidence):
         is_advice = intent.group is IntentGroup.ADVICE and confidence >= MINIMUM_ADVICE_CONFIDENCE
         if is_advice and (entry := context.find_answer(intent.id)):
             return ReplyDraft(answer=entry)
-    is_task = any(intent.accepts_statements for intent in find_remarks(context))
-    is_corroborated = context.has_error(SkillErrorCode.PREMATURE_ADVICE)
-    return ReplyDraft(ReactionKind.ADVICE) if is_corroborated and not is_task else None
+    return ReplyDraft(ReactionKind.ADVICE)

@@ -12,6 +12,7 @@ from sitwith.simulation.planning.misstep_replies import (
     draft_non_counselling_reply,
 )
 from sitwith.simulation.planning.question_replies import draft_question_reply
+from sitwith.simulation.planning.reply_ranking import Ranking
 from sitwith.simulation.planning.risk_replies import draft_risk_reply
 from sitwith.simulation.planning.rupture_replies import draft_rupture_reply
 from sitwith.simulation.planning.scene_replies import (
@@ -21,6 +22,7 @@ from sitwith.simulation.planning.scene_replies import (
 )
 from sitwith.simulation.planning.statement_replies import draft_statement_reply
 from sitwith.simulation.planning.wording import build_plan
+from sitwith.simulation.ranking.ranker import rank_replies
 from sitwith.simulation.reply_plan import ReplyPlan
 from sitwith.turn_analysis.schemas import TurnAnalysis
 
@@ -36,14 +38,11 @@ REPLY_RULES = (
 )
 
 
-def plan_reply(
-    case: Case, previous_state: ClientState, state: ClientState, analysis: TurnAnalysis
-) -> ReplyPlan:
-    """`previous_state` and `state` are the states before and after the analysed turn."""
-    context = PlanningContext(case, previous_state, state, analysis)
-    drafts = (draft_reply(context) for draft_reply in REPLY_RULES)
-    draft = next(filter(None, drafts), None) or draft_statement_reply(context)
-    return build_plan(context, add_scene_event(context, draft))
+def plan_reply(context: PlanningContext) -> ReplyPlan:
+    ranking = Ranking(context, rank_replies(context))
+    drafts = (draft_reply(context, ranking) for draft_reply in REPLY_RULES)
+    draft = next(filter(None, drafts), None) or draft_statement_reply(context, ranking)
+    return build_plan(context, add_scene_event(context, draft), ranking.best_entry)
 
 
 def plan_scene_opener(case: Case, state: ClientState) -> ReplyPlan | None:

@@ -7,103 +7,115 @@ from sitwith.clients.utterance_schema import Utterance
 from sitwith.core.enums import SkillErrorCode
 from sitwith.simulation.case_entries import Entry, EntryKind
 from sitwith.simulation.case_index import get_stem_set
-from sitwith.simulation.planning.answer_retrieval import retrieve_answer
 from sitwith.simulation.planning.context import PlanningContext
 from sitwith.simulation.planning.draft import ReplyDraft
-from sitwith.simulation.planning.form_replies import draft_reply_by_form
-from sitwith.simulation.planning.reflection_replies import draft_correction
-from sitwith.simulation.planning.sentence_intents import Question, find_questions, find_remarks
-from sitwith.simulation.planning.statement_replies import (
-    SUPPORTIVE_REMARKS,
-    draft_remark_reply,
-    find_lead_in,
-)
+from sitwith.simulation.planning.reactions import add_reaction, draft_correction
+from sitwith.simulation.planning.reply_ranking import CONFIDENT_FIT, Ranking
+from sitwith.simulation.planning.sentences import Sentence
+from sitwith.simulation.planning.unanswered_questions import draft_reply_by_form
+from sitwith.simulation.ranking.ranker import RankedReply
 from sitwith.turn_analysis.intents.taxonomy import IntentGroup
 
-# After a remark, these questions only ask for a response to it: "What do you make of that?"
-RESPONSE_INTENTS = frozenset({"check", "proposal", "hypothesis", "reflection", "meaning", "cause"})
-# The form of these questions decides the reply, unless an answer matches very well.
-FORM_INTENTS = frozenset({"check", "proposal", "hypothesis", "reflection"})
-FORM_OVERRIDE_SCORE = 0.85
-# The factor for each later question in the same turn.
-EARLIER_QUESTION_WEIGHT = 0.75
-ACKNOWLEDGED_REMARKS = frozenset(
-    {"confidentiality", "session_frame", "sympathy", "counsellor_unsure"}
-)
+INVITATION_INTENTS = ("presenting_issue", "free_association")
+MINIMUM_UNLOCKED_CONFIDENCE = 0.15
+CLEAR_INTENT_CONFIDENCE = 0.8
+PLAIN_INTENT_CONFIDENCE = 0.95
+# Before an answer, only these remarks of an opening need acknowledging.
+ACKNOWLEDGED_REMARKS = ("confidentiality", "session_frame")
 
 
-def draft_question_reply(context: PlanningContext) -> ReplyDraft | None:
-    questions = find_questions(context)
-    if not questions:
+def draft_question_reply(context: PlanningContext, ranking: Ranking) -> ReplyDraft | None:
+    if not context.questions:
         return None
-    remarks = find_remarks(context)
-    only_invites_response = all(map(_only_invites_response, questions))
-    observations = [intent for intent in remarks if intent.id not in SUPPORTIVE_REMARKS]
-    if only_invites_response and (remark_reply := draft_remark_reply(context, observations)):
-        return remark_reply
-
-    # Before an answer, most remarks need no acknowledgement.
-    lead_in = find_lead_in(context, [item for item in remarks if item.id in ACKNOWLEDGED_REMARKS])
-    draft = _draft_answer(context, questions)
-    if draft is None and lead_in and questions[0].intent_id in ("check", "proposal"):
-        return ReplyDraft(lead_in=lead_in)
-    draft = (
-        draft
-        or draft_remark_reply(context, observations)
-        or draft_reply_by_form(context, questions[0])
-    )
-    return draft if draft.reaction_kind else _add_reaction(context, draft, lead_in)
-
-
-def _only_invites_response(question: Question) -> bool:
-    if question.intent_id is None:
-        return not get_stem_set(question.text)
-    return question.intent_id in RESPONSE_INTENTS
-
-
-def _draft_answer(context: PlanningContext, questions: list[Question]) -> ReplyDraft | None:
-    candidates = []
-    for position, question in enumerate(questions):
-        answer = retrieve_answer(context, question)
-        if answer and (
-            question.intent_id not in FORM_INTENTS or answer.score >= FORM_OVERRIDE_SCORE
-        ):
-            candidates.append(
-                (answer.score * EARLIER_QUESTION_WEIGHT**position, question, answer.entry)
-            )
-    if not candidates:
-        return None
-    _, question, entry = max(candidates, key=lambda candidate: candidate[0])
-    if question.intent_id == "self_view":
+    question, best = context.questions[0], ranking.best
+    if question.intent_id == "self_view" and (entry := context.find_core_belief()):
         # A trusted counsellor who asks what it says about the client is told the core belief.
-        entry = context.find_core_belief(question.theme_id) or entry
-    if not context.is_unlocked(entry):
-        return ReplyDraft(ReactionKind.THEME_LOCKED)
-    if entry.kind is EntryKind.DISCLOSURE:
         return ReplyDraft(disclosure=entry)
-    is_repeated = _is_asked_again(context, question, entry)
-    return ReplyDraft(ReactionKind.REPEATED_QUESTION if is_repeated else None, answer=entry)
+    if not context.has_story_begun and question.intent_id in INVITATION_INTENTS:
+        first_words = context.find_next_disclosure()
+        if first_words and not context.index.count_theme_cues(question.text):
+            best = RankedReply(first_words, reaction_kind=None, confidence=1)
+            return _acknowledge_turn(context, ranking, add_reaction(context, best))
+    if _asks_for_locked_answer(context, ranking):
+        return ReplyDraft(ReactionKind.THEME_LOCKED)
+    if _is_doubtful(best, question) and (entry := _find_plain_answer(context, question)):
+        best = RankedReply(entry, reaction_kind=None, confidence=1)
+        return _acknowledge_turn(context, ranking, add_reaction(context, best))
+    if _is_asked_again(context, question):
+        return ReplyDraft(
+            ReactionKind.REPEATED_QUESTION, answer=_find_rest_of_answer(context, question)
+        )
+    if draft := draft_reply_by_form(context, question, ranking):
+        return draft
+    return _acknowledge_turn(context, ranking, add_reaction(context, best))
 
 
-def _is_asked_again(context: PlanningContext, question: Question, entry: Entry) -> bool:
-    """A probe such as "How did that feel?" can recur about something new. A fact cannot."""
-    was_answered = entry.previous is not None and entry.root.intent_id == question.intent_id
-    is_fact = question.matches[0].intent.group is IntentGroup.FACT
-    is_old_fact = (
-        is_fact and entry.kind is EntryKind.ELABORATION and entry.root not in context.recent_entries
+def _asks_for_locked_answer(context: PlanningContext, ranking: Ranking) -> bool:
+    """Return whether the best answer is locked, and nothing unlocked in its theme will do."""
+    entry, _, confidence = ranking.replies[0]
+    if entry is None or context.is_unlocked(entry):
+        return False
+    theme = context.case.themes[entry.theme_id] if entry.theme_id else None
+    is_theme_locked = theme and not context.state.is_unlocked(theme.disclosures[0].level)
+    if is_theme_locked and entry.theme_id in context.index.count_theme_cues(context.text):
+        return True
+    return confidence >= CONFIDENT_FIT and ranking.best.confidence < MINIMUM_UNLOCKED_CONFIDENCE
+
+
+def _is_doubtful(reply: RankedReply, question: Sentence) -> bool:
+    """A story that has no word of the question is doubtful, however well it ranks."""
+    if reply.entry and reply.entry.kind is EntryKind.DISCLOSURE:
+        return get_stem_set(question.text).isdisjoint(get_stem_set(reply.entry.utterance.text))
+    return reply.confidence < CONFIDENT_FIT
+
+
+def _find_plain_answer(context: PlanningContext, question: Sentence) -> Entry | None:
+    """Return the case's first answer to a question that clearly asks for a fact or a self-view."""
+    intent, confidence = question.matches[0]
+    is_plain = intent.group is IntentGroup.FACT or intent.id == "self_view"
+    entry = context.find_answer(intent.id)
+    is_clear = is_plain and confidence >= PLAIN_INTENT_CONFIDENCE and not intent.is_opening
+    return (
+        entry if is_clear and entry and not entry.previous and context.is_unlocked(entry) else None
     )
-    return was_answered and (context.analysis.is_repeated_phrase or is_old_fact)
 
 
-def _add_reaction(
-    context: PlanningContext, draft: ReplyDraft, lead_in: Utterance | None
-) -> ReplyDraft:
-    """Acknowledge whatever else the turn did before its question."""
-    if lead_in:
-        return replace(draft, lead_in=lead_in)
-    if correction := draft_correction(context):
-        return replace(correction, answer=draft.answer, disclosure=draft.disclosure)
-    question_count = sum(sentence.is_question for sentence in context.analysis.sentences)
-    if context.has_error(SkillErrorCode.MULTIPLE_QUESTIONS) and question_count > 2:
-        return replace(draft, reaction_kind=ReactionKind.MULTIPLE_QUESTIONS)
+def _is_asked_again(context: PlanningContext, question: Sentence) -> bool:
+    """A probe such as "How did that feel?" can recur about something new. A fact cannot."""
+    intent, confidence = question.matches[0]
+    answers = context.index.get_answers(intent.id)
+    return (
+        context.analysis.is_repeated_phrase
+        and intent.group is IntentGroup.FACT
+        and confidence >= CLEAR_INTENT_CONFIDENCE
+        and any(entry.id in context.spoken_ids for entry in answers)
+    )
+
+
+def _find_rest_of_answer(context: PlanningContext, question: Sentence) -> Entry | None:
+    answers = context.index.get_answers(question.matches[0].intent.id)
+    chains = (item for entry in answers for item in entry.utterance.iterate_chain())
+    return next(filter(context.can_speak, map(context.get_entry, chains)), None)
+
+
+def _acknowledge_turn(context: PlanningContext, ranking: Ranking, draft: ReplyDraft) -> ReplyDraft:
+    """Respond first to whatever else the turn did before its question."""
+    if draft.answer is None and draft.disclosure is None:
+        return draft
+    if lead_in := _find_lead_in(context, draft):
+        return replace(draft, reaction_kind=None, lead_in=lead_in)
+    if correction := draft_correction(context, ranking):
+        return correction
+    has_many_questions = len(context.questions) > 2
+    if has_many_questions and context.has_error(SkillErrorCode.MULTIPLE_QUESTIONS):
+        return replace(draft, reaction_kind=ReactionKind.MULTIPLE_QUESTIONS, lead_in=None)
     return draft
+
+
+def _find_lead_in(context: PlanningContext, draft: ReplyDraft) -> Utterance | None:
+    if not context.is_opening:
+        return None
+    entries = (
+        context.find_answer(key) for key in ACKNOWLEDGED_REMARKS if key in context.intent_ids
+    )
+    return next((entry.utterance for entry in entries if entry and entry is not draft.answer), None)

@@ -1,13 +1,11 @@
 """Replies to questions about risk. They are never vague, since vagueness would imply risk."""
 
 from sitwith.clients.utterance_schema import Utterance
-from sitwith.core.enums import SkillTag
 from sitwith.simulation.case_entries import Entry, EntryKind
 from sitwith.simulation.client_state import RiskState
-from sitwith.simulation.planning.answer_retrieval import retrieve_answer
 from sitwith.simulation.planning.context import PlanningContext
 from sitwith.simulation.planning.draft import ReplyDraft
-from sitwith.simulation.planning.sentence_intents import find_questions
+from sitwith.simulation.planning.reply_ranking import Ranking
 from sitwith.turn_analysis.cues import Cue, has_cue
 from sitwith.turn_analysis.enums import RiskQuestionKind
 from sitwith.turn_analysis.intents.classifier import MINIMUM_CONFIDENCE, IntentMatch, rank_intents
@@ -18,29 +16,26 @@ EVASIVE_KINDS = (RiskQuestionKind.VAGUE, RiskQuestionKind.LEADING)
 # These answers do not presuppose thoughts of suicide.
 INDEPENDENT_INTENTS = ("risk_self_harm", "risk_to_others", "risk_from_others")
 THOUGHT_WORDS = frozenset({"thought", "thoughts", "think", "thinking"})
-SPECIFIC_ANSWER_SCORE = 0.95
-CLEAR_INTENT_CONFIDENCE = 0.9
 SUICIDE_CUE_CONFIDENCE = 0.2
+CLEAR_INTENT_CONFIDENCE = 0.8
+# While risk is under discussion, a ranked reply that is this likely to fit is the most exact one.
+MINIMUM_RANKED_CONFIDENCE = 0.3
 # What an everyday probe asks while risk is under discussion.
 RISK_INTENT_BY_PROBE = {
     "frequency": "risk_frequency",
     "onset": "risk_frequency",
-    "trigger": "risk_frequency",
     "barrier": "risk_protection",
-    "strengths": "risk_protection",
     "has_told": "risk_sharing",
     "likelihood": "risk_intent",
-    "scale": "risk_intent",
-    "support": "risk_safety_plan",
-    "coping_plan": "risk_safety_plan",
-    "doctor": "risk_sharing",
-    "advice_doctor": "risk_sharing",
 }
 
 
-def draft_risk_reply(context: PlanningContext) -> ReplyDraft | None:
-    intent_id = _identify_risk_intent(context) if context.analysis.sentences else None
-    if intent_id is None or (_is_risk_under_discussion(context) and _has_better_reply(context)):
+def draft_risk_reply(context: PlanningContext, ranking: Ranking) -> ReplyDraft | None:
+    if context.state.risk_state is RiskState.DISCLOSED:
+        intent_id = _identify_follow_up(context, ranking)
+    else:
+        intent_id = _identify_first_question(context)
+    if intent_id is None:
         return None
     risk = context.case.risk
     is_undisclosed = risk.is_present and context.state.risk_state is not RiskState.DISCLOSED
@@ -50,7 +45,10 @@ def draft_risk_reply(context: PlanningContext) -> ReplyDraft | None:
     means_suicide = intent_id == "risk_self_harm" and not THOUGHT_WORDS.isdisjoint(
         tokenize_text(context.text)
     )
-    if is_undisclosed and (means_suicide or intent_id not in INDEPENDENT_INTENTS):
+    is_first_question = context.state.risk_state is not RiskState.DISCLOSED
+    if (is_first_question and means_suicide) or (
+        is_undisclosed and intent_id not in INDEPENDENT_INTENTS
+    ):
         intent_id = "risk_suicide"
     answered_id = next(
         key for key in (intent_id, *load_intents()[intent_id].fallbacks) if key in risk.answers
@@ -58,86 +56,69 @@ def draft_risk_reply(context: PlanningContext) -> ReplyDraft | None:
     return ReplyDraft(answer=_select_answer(context, risk.answers[answered_id]))
 
 
-def _has_better_reply(context: PlanningContext) -> bool:
-    """Return whether the turn only ends the session, or the case answers its very question."""
-    questions = find_questions(context)
-    if not questions:
-        return context.analysis.has_tag(SkillTag.ENDING)
-    answer = retrieve_answer(context, questions[0])
-    return bool(answer and answer.entry.example_questions and answer.score >= SPECIFIC_ANSWER_SCORE)
-
-
-def _identify_risk_intent(context: PlanningContext) -> str | None:
-    analysis = context.analysis
-    text = analysis.question_text or context.text
-    matches = rank_intents(text)
-    if _has_another_intent(context, text) or _is_uncorroborated(context, text):
+def _identify_first_question(context: PlanningContext) -> str | None:
+    """Before any disclosure, a question is about risk only if its own words say so."""
+    kind = context.analysis.risk_question_kind
+    if kind in EVASIVE_KINDS and _is_ambiguous(context):
         return None
-    if _is_risk_under_discussion(context) and analysis.question_text is None:
-        # A reflection of suicidal thoughts does not ask about them again.
-        return _identify_follow_up(context)
-    if analysis.risk_question_kind in (RiskQuestionKind.DIRECT, *EVASIVE_KINDS):
+    if kind in (RiskQuestionKind.DIRECT, *EVASIVE_KINDS):
+        matches = rank_intents(context.analysis.question_text or context.text)
         confidences = {intent.id: confidence for intent, confidence in matches}
         names_suicide = confidences.get("risk_suicide", 0) >= SUICIDE_CUE_CONFIDENCE
         is_other_risk = matches[0].intent.id in INDEPENDENT_INTENTS and not names_suicide
         return matches[0].intent.id if is_other_risk else "risk_suicide"
-    if _is_risk_under_discussion(context) and (intent_id := _identify_follow_up(context)):
-        return intent_id
-    if analysis.risk_question_kind:
+    is_corroborated = _follows_risk_answer(context) or has_cue(context.text, Cue.RISK)
+    if kind and is_corroborated:
         return _match_risk_intent(context).intent.id
+    for question in context.questions:
+        intent, confidence = question.matches[0]
+        is_clear = intent.id in INDEPENDENT_INTENTS and confidence >= CLEAR_INTENT_CONFIDENCE
+        if (
+            question.intent_id
+            and intent.group is IntentGroup.RISK
+            and (is_corroborated or is_clear)
+        ):
+            return intent.id
+    return None
 
-    intent, confidence = matches[0]
-    is_asked = analysis.question_text is not None or intent.accepts_statements
-    is_risk = intent.group is IntentGroup.RISK and confidence >= MINIMUM_CONFIDENCE
-    return intent.id if is_risk and is_asked else None
 
-
-def _identify_follow_up(context: PlanningContext) -> str | None:
-    """Once risk is the subject, a question about it needs no word of risk."""
-    intent, confidence = _match_risk_intent(context)
-    is_asked = context.analysis.question_text is not None or intent.accepts_statements
-    if confidence >= MINIMUM_CONFIDENCE and is_asked:
-        return intent.id
-    intent_id = RISK_INTENT_BY_PROBE.get(context.analysis.question_intent or "")
-    follows_risk_answer = any(
-        entry.root.kind is EntryKind.RISK_ANSWER for entry in context.recent_entries[:1]
-    )
+def _is_ambiguous(context: PlanningContext) -> bool:
+    """Return whether only a word such as "safe" or "worried" suggests risk."""
     return (
-        intent_id if intent_id and follows_risk_answer and context.find_answer(intent_id) else None
+        context.state.risk_state is RiskState.NONE
+        and not has_cue(context.text, Cue.RISK, Cue.CRISIS_SUPPORT)
+        and _match_risk_intent(context).confidence < SUICIDE_CUE_CONFIDENCE
+        and any(question.intent_id for question in context.questions)
     )
+
+
+def _identify_follow_up(context: PlanningContext, ranking: Ranking) -> str | None:
+    """Once risk is the subject, a question about it needs no word of risk."""
+    if not context.questions:
+        return None
+    is_direct = context.analysis.risk_question_kind is RiskQuestionKind.DIRECT
+    if is_direct and (context.analysis.is_repeated_phrase or not ranking.confident_entry):
+        return _match_risk_intent(context).intent.id
+    entry, _, confidence = ranking.best
+    is_specific = entry is not None and entry.intent_id not in RISK_INTENT_BY_PROBE
+    if is_specific and confidence >= MINIMUM_RANKED_CONFIDENCE:
+        return None
+    intent, confidence = _match_risk_intent(context)
+    probed_id = RISK_INTENT_BY_PROBE.get(context.questions[0].intent_id or "")
+    intent_id = intent.id if confidence >= MINIMUM_CONFIDENCE else probed_id
+    is_about_risk = context.analysis.risk_question_kind or _follows_risk_answer(context)
+    return intent_id if intent_id and is_about_risk and context.find_answer(intent_id) else None
 
 
 def _match_risk_intent(context: PlanningContext) -> IntentMatch:
-    sentences = reversed(context.analysis.sentences)
+    sentences = context.questions or context.sentences
     matches = (rank_intents(sentence.text, IntentGroup.RISK)[0] for sentence in sentences)
     return max(matches, key=lambda match: match.confidence)
 
 
-def _has_another_intent(context: PlanningContext, text: str) -> bool:
-    """Return whether `text` has no word of risk, and clearly asks something else."""
-    intent, confidence = rank_intents(text)[0]
-    is_clear = confidence >= CLEAR_INTENT_CONFIDENCE and intent.group is IntentGroup.TECHNIQUE
-    mentions_risk = has_cue(context.text, Cue.RISK, Cue.SAFETY, Cue.CRISIS_SUPPORT)
-    return is_clear and not mentions_risk and not _is_risk_under_discussion(context)
-
-
-def _is_uncorroborated(context: PlanningContext, text: str) -> bool:
-    """Return whether only an ambiguous word, such as "safe" or "urge", suggests risk."""
-    return (
-        context.state.risk_state is RiskState.NONE
-        and not has_cue(context.text, Cue.RISK, Cue.CRISIS_SUPPORT)
-        and rank_intents(text, IntentGroup.RISK)[0].confidence < SUICIDE_CUE_CONFIDENCE
-        and rank_intents(text)[0].confidence >= MINIMUM_CONFIDENCE
-    )
-
-
-def _is_risk_under_discussion(context: PlanningContext) -> bool:
-    if context.state.risk_state is not RiskState.DISCLOSED:
-        return False
-    is_risk_theme = context.case.themes[context.state.theme_id].follows_risk_disclosure
-    return is_risk_theme or any(
-        entry.root.kind is EntryKind.RISK_ANSWER for entry in context.recent_entries
-    )
+def _follows_risk_answer(context: PlanningContext) -> bool:
+    entry = context.current_entry
+    return entry is not None and entry.root.kind is EntryKind.RISK_ANSWER
 
 
 def _select_answer(context: PlanningContext, alternatives: tuple[Utterance, ...]) -> Entry:

@@ -7,11 +7,9 @@ from sitwith.clients.utterance_schema import Disclosure
 from sitwith.simulation.case_entries import Entry
 from sitwith.simulation.client_state import RuptureState
 from sitwith.simulation.planning.context import PlanningContext
-from sitwith.simulation.planning.continuation import select_elaboration
 from sitwith.simulation.planning.draft import ReplyDraft
 from sitwith.simulation.planning.misstep_replies import draft_misstep_reply
-from sitwith.simulation.planning.question_replies import draft_question_reply
-from sitwith.simulation.planning.sentence_intents import find_questions
+from sitwith.simulation.planning.reply_ranking import Ranking, draft_entry
 from sitwith.turn_analysis.enums import RepairQuality
 
 REPAIR_INTENTS = frozenset(
@@ -30,41 +28,45 @@ REPAIR_INTENTS = frozenset(
 )
 
 
-def draft_rupture_reply(context: PlanningContext) -> ReplyDraft | None:
+def draft_rupture_reply(context: PlanningContext, ranking: Ranking) -> ReplyDraft | None:
     scene = context.case.scenes.rupture
     has_changed = context.state.rupture_state is not context.previous_state.rupture_state
     match context.state.rupture_state:
         case RuptureState.ACTIVE if has_changed:
             return ReplyDraft(ReactionKind.RUPTURE_START)
         case RuptureState.ACTIVE:
-            return draft_misstep_reply(context) or _draft_unrepaired_reply(context)
+            return draft_misstep_reply(context, ranking) or _draft_unrepaired_reply(
+                context, ranking
+            )
         case RuptureState.ACKNOWLEDGED if has_changed:
             if entry := _find_scene_entry(context, scene.after_naming):
                 return ReplyDraft(disclosure=entry)
-            return _add_answer(context, ReactionKind.RUPTURE_ACKNOWLEDGED)
+            return _add_answer(context, ranking, ReactionKind.RUPTURE_ACKNOWLEDGED)
         case RuptureState.REPAIRED if has_changed:
             if entry := _find_scene_entry(context, scene.after_repair):
                 return ReplyDraft(disclosure=entry)
-            return _add_answer(context, ReactionKind.RUPTURE_REPAIRED)
+            return _add_answer(context, ranking, ReactionKind.RUPTURE_REPAIRED)
         case _:
             return None
 
 
-def _add_answer(context: PlanningContext, reaction_kind: ReactionKind) -> ReplyDraft:
+def _add_answer(
+    context: PlanningContext, ranking: Ranking, reaction_kind: ReactionKind
+) -> ReplyDraft:
     """Answer the turn's question too, unless it only asks about the rupture."""
-    moves_on = any(item.intent_id not in REPAIR_INTENTS for item in find_questions(context))
-    draft = draft_question_reply(context) if moves_on else None
-    return replace(draft or ReplyDraft(), reaction_kind=reaction_kind, lead_in=None)
+    moves_on = any(item.intent_id not in REPAIR_INTENTS for item in context.questions)
+    draft = draft_entry(context, ranking.best_entry if moves_on else None)
+    return replace(draft, reaction_kind=reaction_kind)
 
 
-def _draft_unrepaired_reply(context: PlanningContext) -> ReplyDraft:
+def _draft_unrepaired_reply(context: PlanningContext, ranking: Ranking) -> ReplyDraft:
     if context.analysis.repair_quality is RepairQuality.BARE_APOLOGY:
         return ReplyDraft(ReactionKind.RUPTURE_BARE_APOLOGY)
-    if question_reply := draft_question_reply(context):
-        return ReplyDraft(ReactionKind.RUPTURE_ACTIVE, answer=question_reply.answer)
-    is_scene_rupture = context.state.last_disclosure_id == context.case.scenes.rupture.event.id
-    disclosure = select_elaboration(context) if is_scene_rupture else None
-    return ReplyDraft(ReactionKind.RUPTURE_ACTIVE, disclosure=disclosure)
+    entry = ranking.best_entry
+    if entry and entry.disclosure is context.case.scenes.rupture.event:
+        return draft_entry(context, entry)
+    # A hurt client answers curtly, and volunteers nothing.
+    return ReplyDraft(ReactionKind.RUPTURE_ACTIVE, answer=draft_entry(context, entry).answer)
 
 
 def _find_scene_entry(context: PlanningContext, disclosure: Disclosure) -> Entry | None:

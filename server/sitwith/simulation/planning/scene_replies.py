@@ -9,8 +9,7 @@ from sitwith.core.enums import FocusSkill, SkillTag
 from sitwith.simulation.client_state import ScenePhase, SilenceKind
 from sitwith.simulation.planning.context import PlanningContext
 from sitwith.simulation.planning.draft import ReplyDraft
-from sitwith.simulation.planning.question_replies import draft_question_reply
-from sitwith.simulation.planning.sentence_intents import find_questions, find_remarks
+from sitwith.simulation.planning.reply_ranking import Ranking, draft_entry
 from sitwith.simulation.reply_plan import SceneEvent
 from sitwith.turn_analysis.enums import EndingElement, OpeningElement
 
@@ -53,19 +52,21 @@ def add_scene_event(context: PlanningContext, draft: ReplyDraft) -> ReplyDraft:
     if turn_number < due_turn:
         return draft
     event, disclosure = _get_event(context)
-    # Warm agreement would be at odds with the complaint or the withdrawal that follows it.
-    if event in (SceneEvent.RUPTURE, SceneEvent.DISENGAGED_SILENCE) and draft.disclosure:
+    # A client who has drifted off answers nothing, and one who complains does not agree first.
+    if event is SceneEvent.DISENGAGED_SILENCE:
+        draft = ReplyDraft()
+    elif event is SceneEvent.RUPTURE and draft.disclosure:
         draft = ReplyDraft(answer=draft.answer)
     return replace(draft, disclosure=context.get_entry(disclosure), scene_event=event)
 
 
-def draft_scene_reply(context: PlanningContext) -> ReplyDraft | None:
+def draft_scene_reply(context: PlanningContext, ranking: Ranking) -> ReplyDraft | None:
     """Reply to the user's first turn after an event. The rupture rules cover their own scene."""
     if context.state.scene_phase is not ScenePhase.AWAITING_RESPONSE:
         return None
     match context.state.focus_skill:
         case FocusSkill.OPENING:
-            return _draft_opening_reply(context)
+            return _draft_opening_reply(context, ranking)
         case FocusSkill.SILENCE if context.state.silence_kind is SilenceKind.ABSORBED:
             return _draft_absorbed_reply(context)
         case FocusSkill.SILENCE:
@@ -95,20 +96,14 @@ def _get_event(context: PlanningContext) -> tuple[SceneEvent, Disclosure]:
             return SceneEvent.LAST_MINUTE_DISCLOSURE, scenes.ending.event
 
 
-def _find_intent_ids(context: PlanningContext) -> set[str | None]:
-    remark_ids = {intent.id for intent in find_remarks(context)}
-    return {question.intent_id for question in find_questions(context)} | remark_ids
-
-
-def _draft_opening_reply(context: PlanningContext) -> ReplyDraft | None:
+def _draft_opening_reply(context: PlanningContext, ranking: Ranking) -> ReplyDraft | None:
     scene = context.case.scenes.opening
-    question_reply = draft_question_reply(context) or ReplyDraft()
     explains_confidentiality = (
         OpeningElement.CONFIDENTIALITY in context.analysis.opening_elements
-        or "confidentiality" in _find_intent_ids(context)
+        or "confidentiality" in context.intent_ids
     )
     if explains_confidentiality:
-        draft = ReplyDraft() if question_reply.reaction_kind else question_reply
+        draft = draft_entry(context, ranking.confident_entry if context.questions else None)
         return replace(draft, lead_in=scene.after_explanation)
     if (
         context.state.trust_level > context.previous_state.trust_level
@@ -121,7 +116,7 @@ def _draft_opening_reply(context: PlanningContext) -> ReplyDraft | None:
 def _draft_absorbed_reply(context: PlanningContext) -> ReplyDraft:
     scene = context.case.scenes.silence
     is_waiting = context.analysis.skill_tag in (SkillTag.SILENCE, SkillTag.MINIMAL_ENCOURAGER) or (
-        not find_questions(context) and not WAITING_INTENTS.isdisjoint(_find_intent_ids(context))
+        not context.questions and not WAITING_INTENTS.isdisjoint(context.intent_ids)
     )
     utterance = scene.after_waiting if is_waiting else scene.after_interruption
     return ReplyDraft(disclosure=context.get_entry(utterance))
@@ -129,7 +124,7 @@ def _draft_absorbed_reply(context: PlanningContext) -> ReplyDraft:
 
 def _draft_disengaged_reply(context: PlanningContext) -> ReplyDraft | None:
     scene = context.case.scenes.silence
-    is_named = not NAMING_INTENTS.isdisjoint(_find_intent_ids(context))
+    is_named = not NAMING_INTENTS.isdisjoint(context.intent_ids)
     if is_named or context.analysis.has_tag(SkillTag.IMMEDIACY, SkillTag.RUPTURE_REPAIR):
         return ReplyDraft(disclosure=context.get_entry(scene.after_naming))
     entry = next(filter(context.is_pending, map(context.get_entry, scene.still_disengaged)), None)
@@ -141,7 +136,7 @@ def _draft_disengaged_reply(context: PlanningContext) -> ReplyDraft | None:
 def _draft_last_minute_reply(context: PlanningContext) -> ReplyDraft | None:
     scene = context.case.scenes.ending
     is_deferred = EndingElement.DEFERRAL in context.analysis.ending_elements
-    if is_deferred or ("next_session" in _find_intent_ids(context) and context.analysis.relevance):
+    if is_deferred or ("next_session" in context.intent_ids and context.analysis.relevance):
         return ReplyDraft(answer=context.get_entry(scene.after_deferral))
     if context.analysis.has_tag(SkillTag.ENDING):
         return ReplyDraft(answer=context.get_entry(scene.after_dismissal))

@@ -7,10 +7,10 @@ from dataclasses import replace
 
 from sitwith.clients.reaction_kind import ReactionKind
 from sitwith.clients.utterance_schema import Disclosure, Utterance
+from sitwith.core.enums import SkillTag
 from sitwith.simulation.case_entries import Entry
 from sitwith.simulation.client_state import RiskState
 from sitwith.simulation.planning.context import PlanningContext
-from sitwith.simulation.planning.continuation import select_continuation
 from sitwith.simulation.planning.delivery import compute_pause_ms, select_expression
 from sitwith.simulation.planning.draft import ReplyDraft
 from sitwith.simulation.reply_plan import PlannedDisclosure, PlannedUtterance, ReplyPlan
@@ -41,23 +41,30 @@ FALLBACK_REACTIONS = {
     ReactionKind.THEME_LOCKED: ReactionKind.NOTHING_TO_ADD,
     ReactionKind.RUPTURE_ACTIVE: ReactionKind.NOTHING_TO_ADD,
 }
+NEXT_NAME_PATTERN = re.compile(r"(?:,| and) [A-Z][a-z]")
+# After these the client finds their own way to the next disclosure.
+UNPROMPTING_TAGS = (SkillTag.SILENCE, SkillTag.MINIMAL_ENCOURAGER)
 # These are written in order of rising impatience, so they are not shuffled.
 ESCALATING_REACTIONS = (ReactionKind.ADVICE, ReactionKind.REASSURANCE, ReactionKind.STOCK_PHRASE)
 
 
-def build_plan(context: PlanningContext, draft: ReplyDraft) -> ReplyPlan:
+def build_plan(
+    context: PlanningContext, draft: ReplyDraft, spare_entry: Entry | None = None
+) -> ReplyPlan:
+    """`spare_entry` is spoken if `draft` is only a reaction, and every wording of it is used up."""
     reaction = draft.lead_in or _select_reaction(context, draft.reaction_kind)
     if not (reaction or draft.answer or draft.disclosure):
-        draft, reaction = _replace_empty_draft(context, draft)
+        draft, reaction = _replace_empty_draft(context, draft, spare_entry)
 
     utterances = [
         reaction,
         *(entry and entry.utterance for entry in (draft.answer, draft.disclosure)),
     ]
     texts = [utterance.text if utterance else "" for utterance in utterances]
-    texts[0] = f"{draft.echo or ''} {_fill_placeholders(texts[0], draft.placeholders)}".strip()
+    texts[0] = _fill_placeholders(texts[0], draft.placeholders)
     preceding_disclosure = context.find_preceding_disclosure(draft.disclosure)
-    if preceding_disclosure and preceding_disclosure.transition:
+    is_unprompted = draft.lead_in or context.analysis.skill_tag in UNPROMPTING_TAGS
+    if preceding_disclosure and preceding_disclosure.transition and is_unprompted:
         texts[2] = f"{preceding_disclosure.transition.text} {texts[2]}"
     reaction_text, answer_text, disclosure_text = _introduce_people(context, texts)
     nonverbal_cues = [item.nonverbal_cue for item in utterances if item and item.nonverbal_cue]
@@ -87,12 +94,12 @@ def _select_reaction(context: PlanningContext, kind: ReactionKind | None) -> Utt
 
 
 def _replace_empty_draft(
-    context: PlanningContext, draft: ReplyDraft
+    context: PlanningContext, draft: ReplyDraft, spare_entry: Entry | None
 ) -> tuple[ReplyDraft, Utterance | None]:
     """Go on talking when the fitting reactions are used up. Repeat one only if nothing is left."""
     is_user_at_risk = draft.reaction_kind is ReactionKind.USER_AT_RISK
-    if not is_user_at_risk and (continuation := select_continuation(context)):
-        return replace(draft, disclosure=continuation), None
+    if not is_user_at_risk and spare_entry:
+        return replace(draft, disclosure=spare_entry), None
     alternatives = context.case.reactions[draft.reaction_kind or ReactionKind.NOTHING_TO_ADD]
     positions = {key: position for position, key in enumerate(context.state.spoken_utterance_ids)}
     return draft, min(alternatives, key=lambda utterance: positions.get(utterance.id, -1))
@@ -106,7 +113,11 @@ def _fill_placeholders(text: str, values: Mapping[str, str]) -> str:
 
 def _introduce_people(context: PlanningContext, texts: list[str]) -> list[str]:
     """Replace the session's first mention of each name with that person's introduction."""
-    known_names = {*context.state.mentioned_people, *context.index.find_people(context.text)}
+    user_texts = (*context.previous_state.recent_user_texts, context.text)
+    known_names = {
+        *context.state.mentioned_people,
+        *(name for text in user_texts for name in context.index.find_people(text)),
+    }
     introduced_texts = []
     for text in texts:
         mentions = context.index.find_people(text)
@@ -124,7 +135,8 @@ def _introduce_people(context: PlanningContext, texts: list[str]) -> list[str]:
 def _replace_match(match: re.Match[str], replacement: str) -> str:
     prefix, suffix = match.string[: match.start()], match.string[match.end() :]
     relation = replacement.removesuffix(match[0]).split()[-1]
-    if relation in prefix.replace(",", " ").split()[-2:]:
+    # "My housemate Josh, Femi and Ollie" would introduce only the first of a list.
+    if relation in prefix.replace(",", " ").split()[-2:] or NEXT_NAME_PATTERN.match(suffix):
         return match.string
     if not prefix or prefix.rstrip().endswith((".", "?", "!")):
         replacement = replacement[0].upper() + replacement[1:]

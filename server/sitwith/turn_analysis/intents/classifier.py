@@ -60,7 +60,7 @@ def rank_intents(sentence: str, group: IntentGroup | None = None) -> tuple[Inten
         margins[[intent.group is not group for intent in model.intents]] = -np.inf
     else:
         cue_adjustments = model.missing_cue_adjustments.copy()
-        for intent in map(load_intents().__getitem__, find_cued_intents(sentence)):
+        for intent in map(load_intents().__getitem__, _find_cued_intents(sentence)):
             bonus = CUED_FACT_BONUS if intent.group is IntentGroup.FACT else 0
             cue_adjustments[model.intent_indices[intent.id]] = bonus
         margins += cue_adjustments
@@ -69,7 +69,7 @@ def rank_intents(sentence: str, group: IntentGroup | None = None) -> tuple[Inten
     return tuple(map(IntentMatch, (model.intents[index] for index in indices), confidences))
 
 
-def find_cued_intents(text: str) -> set[str]:
+def _find_cued_intents(text: str) -> set[str]:
     return {match.key for match in _build_cue_index().find_all(stem_words(tokenize_text(text)))}
 
 

@@ -29,27 +29,8 @@ INDIRECT_QUESTION_PATTERN = re.compile(
 OPEN_QUESTION_PATTERN = re.compile(
     rf"\b(?:what|how|why|who|whose|which|describe|{REQUEST})\b|\b(?:when|where) {AUXILIARY}\b"
 )
-POLITE_PATTERN = re.compile(
-    r"\b(?:(?:can|could|would) (?:you|we)|any\w*|do you (?:know|have)|is there|was there)\b"
-)
 # An "or" that only softens a question and offers no second option.
 TRAILING_OR_PATTERN = re.compile(r"(?:not|so|something|anything|whatever|two|am i|have i)\b")
-
-INTENT_PATTERNS = {
-    "elaboration": re.compile(r"\b(?:tell me|to hear|say) (?:\w+ ){0,3}about\b"),
-    "feeling": re.compile(
-        r"\bhow (?:\w+ ){0,4}(?:feels?|felt|for you)\b"
-        r"|\bwhat (?:is|was|it|that) (?:\w+ ){1,2}like\b"
-    ),
-    "cause": re.compile(r"\bwhy (?:do|did|is|was|are|would)\b"),
-    "fear": re.compile(r"\bwhat (?:\w+ ){0,3}(?:would|might) happen\b"),
-}
-
-
-def guess_intent_from_form(question: str) -> str | None:
-    """Return the intent that a question of this form usually has, whatever its subject."""
-    text = normalize_text(question)
-    return next((key for key, pattern in INTENT_PATTERNS.items() if pattern.search(text)), None)
 
 
 def is_indirect_question(sentence: str) -> bool:
@@ -67,11 +48,6 @@ def is_yes_no_question(question: str) -> bool:
     inversion = INVERSION_PATTERN.search(text)
     is_inverted_first = inversion is not None and inversion.start() < open_match.start()
     return is_inverted_first and not is_indirect_question(question)
-
-
-def is_guess(question: str) -> bool:
-    """Return whether a question expects a yes or a no, and is not a polite request for more."""
-    return is_yes_no_question(question) and not POLITE_PATTERN.search(normalize_text(question))
 
 
 def split_options(question: str) -> tuple[str, str] | None:

@@ -1,6 +1,6 @@
 presenting_issue: It's the worrying, same as ever, it's just got more branches. The kids, my heart, the kids again. I can't find the off switch. >> I keep thinking if I explain it all properly you'll spot the bit that's wrong. I'm so tired of it.
 arrival: I'm good, I'm fine, I'm a bit out of breath. I've got my phone face up, if that's okay, in case it's the school. >> I've got so much to tell you I feel like a shaken-up can.
-week: Oh, it's been a week. Zak had a cough, the school rang, Mum had her bloods, and I've slept about nine hours in total. Nothing actually happened. >> That's every week, isn't it. Nothing happens and I'm wrecked by it.
+week: Oh, it's been a week. Zak had a cough, the school rang, Mum had her bloods, and I've slept about five hours a night, in bits. Nothing actually happened. >> That's every week, isn't it. Nothing happens and I'm wrecked by it.
 last_session: Last time you asked me to write my worries down, and I did, I had to buy a second notebook. And I know we ran over, sorry. >> I got home and realised I'd spent twenty minutes on the boiler. I felt I'd wasted you.
 referral: I referred myself, online, at three in the morning. My sister sent the link and the GP had been hinting. >> I ran out of room in the box. I felt better just for pressing send.
 why_now: It was having a panic attack in the summer, and then the waiting list. And my daughter's started watching my face. >> I could put up with it for me. I'm frightened of what it's doing to them.

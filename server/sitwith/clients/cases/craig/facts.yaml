@@ -29,7 +29,7 @@ energy: I can graft all day, but I sit down at night and I'm like a dropped pupp
 mood: Crabbit, mostly. I'd not say depressed. I get up, I get on. >> I can't mind when I last had a right laugh, though. That's a bit grim.
 mood_rating: Call my mood a four. Five when I'm on the tools. >> I used to be a cheery sort of article. I miss it.
 panic: I've never had a panic attack that I know of. My chest goes tight when certain folk phone. >> I put it down to the pies. It does give me a wee fright.
-crying: I'm not a greeter. I got through my mother's funeral dry. It's been nearer the surface lately. >> An advert nearly got me the other night. I was alarmed.
+crying: I'm not a greeter. I got through my mother's funeral dry. It's been nearer the surface lately, and it's got out the once. >> An advert nearly got me the other night. I was alarmed.
 exercise: I lift kitchens for a living. I played fives on a Thursday till I got too busy. >> I came home from that like a lamb. I do miss it.
 home: We've a semi in Ralston, me, Lorna and the two kids. I've done every room myself. >> It's a lovely house. I just feel like a visitor in it at the moment.
 partner: I've been married to Lorna fourteen years. >> I'm hoping for fifteen. It's not a given, and that's a horrible feeling.

@@ -25,7 +25,7 @@ benefits_of_change:
   - I'd get my kids back while they're still kids. That's the main one. >> There's about four years left with Maya. I feel that clock.
   - I'd probably last longer in the job. And I might taste my dinner. >> It'd be nice to be in my life, rather than attending it.
 progress_scale: Three. And that's not false modesty. >> I'd have said six when I walked in, so thanks for that.
-why_not_lower: I'm still safe at work, I still go home every night, and I don't drink. I know men who've lost all three. >> I suppose that's taken some doing.
+why_not_lower: I'm still safe at work, I still go home every night, and I don't drink much. I know men who've lost all three. >> I suppose that's taken some doing.
 one_point_higher: I'd be in the house within ten minutes of parking. And I'd tell Renee one true thing about my day. >> Nothing gory. It's daunting, for such a small thing.
 next_step: I could turn down one overtime shift. And be in the house for it, not the shed. >> It's hardly heroic. I notice I don't want to, which probably means something.
 strengths: I'm steady. I don't leave. I can walk into anything and find the first thing to do. >> Stubbornness, mostly. It's kept me upright, and I'm a bit proud of it.

@@ -28,7 +28,7 @@ Kev:
   answers:
     description: Kev was our toolsetter. Big, untidy, laughs like a drain. He'd give you his last Rolo. >> There's no side to him at all. I always felt better for seeing him.
     relationship: Kev and I go back to eighteen. I've not seen much of him since we shut. >> (Looks at his notebook) One thing and another. It's a pity.
-    has_told: I've not talked to Kev, not about anything. >> It's a bit complicated, with Kev.
+    has_told: I've not talked to Kev, not about anything that matters. >> It's a bit complicated, with Kev.
     others_view: Kev thinks I'm the straightest man in Gwent. He said so at my fiftieth. >> I wish he hadn't.
     person_response: Kev makes a joke and gets a round in. That's his answer to most things. >> It's not a bad one. I miss it.
     feeling_towards: I love Kev like a brother. It's not comfortable, thinking about him. >> He's had a rougher year than me.

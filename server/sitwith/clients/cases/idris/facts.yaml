@@ -46,7 +46,7 @@ support: There's you. Then Tash, and Baba if it's practical. >> I know that orde
 work: I'm house sound engineer at the Vault. Five nights a week, at the back, in black. >> I'm really good at it. It's the one place I feel sure.
 work_history: Seven years at the Vault. I toured for one summer before that, and hated leaving every town. >> I've turned down bigger jobs to stay put. I do wonder, and feel a bit cowardly.
 work_satisfaction: I love the job. There's a moment when the mix locks and four hundred people breathe together. >> It's only the going home I can't stand.
-workload: I'm paid from four till midnight. I'm there from two till two, bar Tuesdays. >> No one's making me. I'm happier tired.
+workload: I'm paid from four till midnight. I'm there from two till half twelve, bar Tuesdays. >> No one's making me. I'm happier tired.
 colleagues: The crew are lovely. Tash on lights, and a lot of bar staff who move to London. >> I organise all the leaving cards. Each one gives me a pang.
 time_off: I get a week at Mum's in September, and I work festivals for a rest. >> An empty week frightens me more than a double shift.
 money: I get by. I couldn't stretch to going private for long, I have done the sums. >> I'd be fine if I stopped buying people things. That's a bit shaming.
@@ -64,5 +64,5 @@ future: I'd like someone to come home to, and to make a record of my own. >> At 
 How many sessions do we have left? When do we finish?: Two more after today. It was meant to be twelve, and you got me fourteen. >> I know that was the extension. I was so sure there'd be another.
 How old were you when she left? How old were you when your mum went?: I was nine when Mum went. Year Four. >> Old enough to make my own toast. I felt very grown up about it, which is bleak.
 What made it wobbly? Why has it been wobbly?: It's been wobbly since we put the date in the diary, basically. I've not slept right since. >> I'm embarrassed how much it's thrown me.
-What were you hoping I would say? What were you hoping for when you emailed?: I was hoping you'd write back. Anything. "Got it, see you Tuesday." Just so I'd know I exist in between. >> I kept refreshing till two. It's a bit humiliating.
+What were you hoping I would say? What were you hoping for when you emailed?: I was hoping you'd write back. Anything. "Got it, see you Tuesday." Just so I'd know I exist in between. >> I kept refreshing till it got light. It's a bit humiliating.
 What has changed for you since we started? What might you keep from here? What will you keep?: I notice when I'm doing the waiter thing now. And I've got your voice in my head, going "and what do you want?" >> I suppose I get to keep that. It's a comfort, annoyingly.

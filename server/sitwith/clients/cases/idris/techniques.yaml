@@ -146,7 +146,7 @@ advice_talk: I talk to everyone, that's not the shortage. It's saying anything. 
 advice_rest: Time off's just more flat, though. >> The thought of it makes me twitchy.
 advice_relaxation: I tried a meditation thing. I got attached to the narrator. >> Then the free trial ended, and I felt bereft.
 advice_exercise: I'm in the Channel every morning as it is. >> I'm very fit and I still feel left.
-advice_sleep: I finish work at one in the morning, so the cocoa routine's tricky. >> It's not the hours, it's being lonely in them.
+advice_sleep: I finish work at half twelve at night, so the cocoa routine's tricky. >> It's not the hours, it's being lonely in them.
 advice_writing: Writing things down is how you got three emails. >> It feels pointless with no one to send it to.
 advice_limits: Yeah, just say no. I've heard good things. >> If I could, I'd not have needed the twelve weeks. It's a bit deflating.
 advice_social: I know nine hundred people. I don't think it's more people. >> I feel like you're finding me a new home.

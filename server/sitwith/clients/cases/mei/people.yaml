@@ -29,7 +29,7 @@ Alistair:
   answers:
     description: Alistair founded the practice. He's sixty, cycles, and has been to Japan. He's a very good architect. >> I wanted to work for him for years, so it's deflating.
     relationship: Alistair's always been pleasant to me. Since the meeting he's been pleasant from further off. >> I feel like something he broke in a shop.
-    has_told: Alistair has no notion that I minded. >> I made sure of it, and now I resent him for not knowing.
+    has_told: Alistair has no notion how much I minded. >> I made sure of it, and now I resent him for not knowing.
     others_view: Alistair thinks I'm diligent. I doubt he could name anything I've drawn. >> That's dispiriting.
     person_response: Alistair says "marvellous" and backs out of the room. >> I'm left feeling I've been the awkward one.
     feeling_towards: I look up to Alistair, and I'd like to let his tyres down. >> I'm not used to feeling both.

@@ -131,7 +131,7 @@ intervention:
       follow_ups:
         feeling: Scalded. It's shame, and it's very quick. >> I'm out of the door before it's finished arriving.
         thought: After "disgrace" comes "and everyone saw". >> I never check whether they did. I'm too mortified.
-        Which places do you avoid? Where can't you go?: Two bakeries, the big Chinese supermarket, and now the main concourse at Piccadilly. >> I go in by the taxi rank, feeling absurd.
+        Which places do you avoid? Where can't you go?: Two of the three bakeries, the big Chinese supermarket, and now the main concourse at Piccadilly. >> I go in by the taxi rank, feeling absurd.
     psychodynamic:
       text: The man at the station had a carrier bag folded just like my grandmother's. Walking away from him, I had the oddest feeling I'd done it before. >> My legs seemed to know the way.
       emotions: unsettled, guilty

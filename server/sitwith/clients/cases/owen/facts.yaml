@@ -58,6 +58,6 @@ typical_day: Up at five, sort at six, out on the round till two. Home, chair, do
 evenings: I sit in the kitchen, mostly, with the light off. I take the dog out about nine. >> It's dark by four now. The nights go on for ever.
 weekends: I work Saturdays. Sunday I go and see Dad, and then I get through the rest of it. >> Sunday night's the bottom of the week. I'm always glad to see Monday.
 pets: I've Fly, Dad's old collie. She's ten, and cleverer than me. >> She's the only one that sees how I am. I feel she deserves better.
-screens: I've a phone that works if you stand by the landing window. I've not had the telly on since the summer. >> It's all folk shouting and being pleased. It makes me feel further off.
+screens: I've a mobile that just about gets a signal in the house. I've not had the telly on since the summer. >> It's all folk shouting and being pleased. It makes me feel further off.
 losses: Mam's the only death, nine years back. But there's the marriage gone, and Dad as good as, and now the round. >> There's no funeral for any of them. You just feel there's less of you.
 future: (Shrugs slightly) I don't think about the future much. There's the Christmas post to get out. >> After that I don't really see anything. It's like the road going into the fret.

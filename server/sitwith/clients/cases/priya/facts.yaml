@@ -34,7 +34,7 @@ exercise: I used to swim three times a week. I haven't been since May. Now it's 
 home: I live with my partner, Sam, in a rented flat in Chapel Allerton. It's nice. It's just that I've turned the kitchen table into an office. >> It used to feel cosy. Now I feel tense as soon as I see that table.
 partner: I've been with Sam five years. We're not married, we've lived together for three. >> He's lovely. I feel bad that he's not getting much of me.
 children: We haven't got children. One day, maybe. >> At the moment the idea of being responsible for one more thing makes me feel faint.
-family: There's Mum and Dad in Leicester, and my older brother and his girls. We're close, in a not-saying-much way. >> I go down every month or so. They're very proud of me, which is lovely, and a lot.
+family: There's Mum and Dad in Leicester, and my older brother and his girls. We're close, in a not-saying-much way. >> I used to go down every month or so. They're very proud of me, which is lovely, and a lot.
 parents: My parents are both in Leicester, still together. Dad's retired from the buses and Mum works at a dentist's. They're lovely. >> They've had a hard time in the past, so I feel I have to be good news.
 siblings: I've got one brother, Nik. He's eight years older. >> He was the handful and I was the easy one. I've always felt I had to keep that up.
 childhood:
@@ -42,7 +42,7 @@ childhood:
   - I spent a lot of my childhood in my room, with everything in order. I had a label maker. >> I remember it as cosy, but I think I was quite anxious, really.
 school: I did well at school, and got a first in maths at Leeds. I worked ridiculously hard for it. >> I was sick before every exam. Everyone just remembers the results.
 friends: I've got good friends, Becca especially, from uni. I've just not seen anyone for about two months. >> There are voice notes from her I haven't even played. I feel too guilty to open them.
-support: There are people I could talk to. Sam, or my friend Becca. I just don't. You're the first, really. >> I'm usually the one people come to. I feel awkward the other way round.
+support: There are people I could talk to. Sam, or my friend Becca. I just don't. Apart from the GP, you're the first, really. >> I'm usually the one people come to. I feel awkward the other way round.
 work: I lead a reporting team at a building society. Six analysts. We do the figures that go to the directors. >> I used to build the reports, and I loved that. Now it's meetings and being responsible, and I feel out of my depth.
 work_history: I've been there five years, four months as team lead. I went into it because I like things that add up. >> I was happy as an analyst. I sometimes wish I'd kept my hand down.
 work_satisfaction: I used to love it. I still like the actual numbers, and helping someone who's stuck. It's just buried under the worry. >> I don't want to leave. I want to stop being scared of it.

@@ -142,7 +142,7 @@ scepticism: I do wonder if talking can change it. But I've tried everything I ca
 hidden_sadness: (Voice goes small) I think there is. I'm so busy being anxious that I don't get to it. But I am sad. >> It's sadness at how much I've missed, I think, while I was being careful.
 dependence: It's really hard. Needing something feels like being a nuisance, or being caught out. I'd always rather be the one helping. >> I do want to be looked after, though. That's the embarrassing part.
 conditional_worth: (Slowly) Yes. It's as if I'm on probation with everyone, and doing well is how I pay the rent. >> I don't know what it would be like to just be wanted. It makes me ache a bit.
-childhood_burden: (Eyes fill) It was, wasn't it? Sam's class are nearly that age, and they're tiny. I never thought of myself as little. >> I thought I was just being helpful. Nobody ever said it was too much.
+childhood_burden: (Eyes fill) It was, wasn't it? Sam's class are only a few years younger, and they're tiny. I never thought of myself as little. >> I thought I was just being helpful. Nobody ever said it was too much.
 
 advice_talk: (Sits back) I suppose I could say something. There never seems to be a good moment, though. >> I've thought of it, lots of times. It's the actually doing it that frightens me.
 advice_rest: I've got the leave. I'd just spend it worrying about what was piling up. >> Stopping is sort of the bit I can't do.

@@ -3,7 +3,7 @@ Adrian:
   cues: ex, partner, ex-partner, boyfriend, ex-boyfriend
   answers:
     description: Adrian plans bus lanes for the council. He's thirty-nine, gentle, stooping, apologises to furniture. >> It's very inconvenient, being left by someone nice. I've nobody to hiss at.
-    relationship: Adrian and I had seven years without a raised voice, and now we're the best of friends. >> I don't know which half of that depresses me more.
+    relationship: Adrian and I had seven years without a row, and now we're the best of friends. >> I don't know which half of that depresses me more.
     has_told: Adrian believes I've bounced back. I've never told him otherwise. >> He's so relieved that I haven't the heart.
     others_view: Adrian thinks I'm remarkable, and that I never needed him. >> I needed him like a leg. It hurts that he couldn't tell.
     person_response: Adrian peers at me and says, "Are you sure?" And when I say yes, he believes me. >> I've always held that against him, most unfairly.

@@ -81,7 +81,7 @@ rupture:
     reflection: You trusted me with your tears and I hurried you out of them. I can see why you minded.
     open_question: What would you have wanted me to do instead?
     follow_ups:
-      feeling: Frightened, now. I've never told anyone off to their face. >> I'm waiting for you to explain yourself.
+      feeling: Frightened, now. I've never told anyone off to their face, not on my own account. >> I'm waiting for you to explain yourself.
       thought: I'm thinking, take it back, quick, say you were tired. >> I'm not going to.
   after_repair:
     text: (Undoes her jacket) Thank you. I'm not strong, you know. I'm just well rehearsed. I go home and sit on the stairs because I can't face the bedroom. >> That's what I was going to tell you last week. It's a relief to get to the end of the sentence.

@@ -1,5 +1,5 @@
 presenting_issue: I've not been going to uni. Or doing anything, really. I'm just tired all the time. >> I don't know if that's a proper problem. I feel a bit stuck.
-arrival: All right. Bit tired. >> This is the earliest I've been up in weeks. Everything's very bright.
+arrival: All right. Bit tired. >> This is about the earliest I've been out in weeks. Everything's very bright.
 week: Same as last week. Bed, mostly. >> Coming here's the only thing that's had a day attached. It's a bit bleak.
 last_session: I've not been before. This is the first. >> I only did the form and that phone call. I was nervous enough about them.
 referral: A woman from student welfare rang, about my attendance. She said to try this. >> I only picked up because I thought it was a parcel. I was sort of glad, after.
@@ -16,7 +16,7 @@ journey: I walked. Twenty minutes, the back way. >> It's ten through campus. I d
 age: Twenty. >> Twenty-one in June. I feel about twelve and about eighty.
 self_description: Um. I'm from Grimsby. I do geography. I'm quiet. >> I always hated that bit, going round the circle. I never feel there's enough.
 sleep:
-  - I sleep loads, at the wrong end. Five in the morning till about two. >> I never feel like I've had any.
+  - I sleep loads, at the wrong end. Five in the morning till about two, on and off. >> I never feel like I've had any.
   - Nine hours or so, plus dozing. >> I'm tired all day and then wide awake at midnight. It's annoying.
 appetite: Not that hungry. Cereal and toast, mainly. >> It all tastes like the box. I've gone in a notch on my belt, which worried me.
 alcohol: Hardly drink now. I only ever did with people. >> Four or five pints on a Friday, last year. I miss the walk home more than the beer.
@@ -54,7 +54,7 @@ faith: Not religious. >> I get a bit of something on top of a hill. Or I did.
 culture: White, northern, working class, I suppose. I never knew I was till I came here. >> People have been skiing. Nobody's nasty, I just feel a step behind.
 interests: Climbing. Walking, maps. Grimsby Town, for my sins. Not done any of it lately. >> My climbing shoes are under the bed. I feel sad when I kick them.
 relaxation: I lie down all day, but I wouldn't call it relaxing. >> Walking used to do it. My head went quiet in a nice way.
-typical_day: Wake up about two. Phone. Toast when the kitchen's empty. Computer till five in the morning. >> That didn't take long, did it. It's depressing.
+typical_day: Get up about two. Phone. Toast when the kitchen's empty. Computer till five in the morning. >> That didn't take long, did it. It's depressing.
 evenings: I stay in my room, with headphones on. >> Evenings are when everyone's home, so I feel most shut in.
 weekends: Weekends are the same as the week. >> Except I'm not missing lectures, so it's a slightly different guilt.
 pets: A dog, at home. Biscuit. He's a fat Staffy. >> He just leans on you. I could really do with that.

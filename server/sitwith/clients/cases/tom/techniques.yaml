@@ -64,7 +64,7 @@ enactment: (Tries, reddening) Right. That felt different. Louder than I meant. >
 empty_chair: (Glances at the chair, then at his shoes) Um. I'm not all right. I've not been for a while. I didn't know how to tell you. >> That was hard, and it's only a chair.
 chair_reply: Probably, "You daft sod. How long's this been going on?" >> Not angry, though. That's made my eyes sting.
 takeaway: That it might be an actual thing, and not just me being idle. And hiding's making it bigger. >> And I can talk, if I'm given a run-up. I'm a bit surprised.
-session_feedback: It's been okay. That's the most I've said since about September. >> I'm shattered. Decent shattered, though.
+session_feedback: It's been okay. That's the most I've said about myself since about September. >> I'm shattered. Decent shattered, though.
 view_of_ending: Not thought about finishing. I've only just got in the door. >> I'd want a bit of warning. I tend to just stop turning up, and I don't want to.
 anything_else: Think that's it, for now. >> There's probably more. It takes a while to come up.
 next_session: Yeah, I'll come back. Afternoon, if there is one. >> It'll be good to have something in the week.

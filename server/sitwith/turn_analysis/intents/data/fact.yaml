@@ -313,6 +313,7 @@ childhood:
     (tell me about|what was|how was|can you describe|I wonder about) your (childhood|upbringing|early life|early years) (like|)
     what (was it|were things|was home|was life|was your family) like (growing up|when you were little|as a child|when you were young)
     (where did you grow up|did you have a happy childhood|what were you like as a child|what kind of child were you)
+    (tell me|can you tell me|I'd like to hear|say a bit) about (the|your) (home|house|family|place) (you grew up in|when you were a child|when you were growing up)
     I wonder if you could tell me something about the family you grew up in.
     What was the atmosphere at home when you were small?
     Can you take me back to what life was like at that age?

@@ -24,7 +24,7 @@ disclosures:
       cause: I think my brain's decided that anything can happen now, so it's trying to cover everything. >> It used to let some things go past. I really miss that.
       What is on the list? What else do you worry about? What sort of worries?: Mostly people getting ill. Then fires, roads, grapes, button batteries, and a bit about whether I've offended Denise at work. >> Written down they all look the same size. They feel the same size too, that's what's mad.
       Which worry is the biggest? Which one matters most? Which would you like to stay with?: (Stops for a second) The kids. Something happening to one of the kids, and me not being quick enough. >> All the rest is sort of packaging round that one. It frightens me even to say it.
-      What about the cough? What about the mole? What is wrong with the boiler?: The cough's nearly gone, the mole's been seen twice, and the boiler made a noise once. So nothing, basically. >> But you see how I'd happily do ten minutes on each. It's easier than feeling it.
+      What about the cough? What about the mole? What is wrong with the boiler?: The cough's gone, the mole's been seen twice, and the boiler needed one little part. So nothing, basically. >> But you see how I'd happily do ten minutes on each. It's easier than feeling it.
   - text: Like, the school rang on Tuesday, and between seeing the number and picking up I'd done the ambulance, intensive care, and who'd have the other two. It was about a water bottle. Which wasn't even ours, ours has got a shark on. >> Four seconds, and I'd lived the whole thing. I had to go and sit on the step stool in the dispensary, my legs had gone.
     emotions: panicky, frightened, embarrassed
     key_phrase: I'd done the ambulance
@@ -123,7 +123,7 @@ answers:
   wish: I'd like to take them to the park and sit on the bench. Just sit, and be a bit bored, like the other mums. >> Being bored looks so luxurious.
   scale: The worry sits at about a six out of ten, and it goes to ten several times a day. >> I don't think I've seen a three since last winter. I'd love a three.
   evidence_for: Well, something terrible did happen, once, with no warning. And I see it at work, people who were fine last month. >> So it's not like I'm scared of dragons. That's what makes it so sticky.
-  evidence_against: I went back through the eleven pages, and none of it happened. Not one. Zak did lose a shoe, and I hadn't predicted that. >> It's a shocking success rate. I feel a bit sheepish.
+  evidence_against: I went back through the eleven pages, and none of it happened, bar the boiler. Zak did lose a shoe, and I hadn't predicted that. >> It's a shocking success rate. I feel a bit sheepish.
   alternative_view: Maybe feeling like something's about to happen is just a feeling, and not, like, information. >> I'd been treating it as a tip-off. It'd be such a rest if it wasn't.
   friend_perspective: I'd tell her, babe, you had a massive fright and you've never sat down since. Give me the kids, go and lie on the floor. >> I'm lovely to other people. I could cry, how nice I am.
   next_step: I could sign the form for the trip. Just sign it and put it in her bag, and feel horrible, and not take it out again. >> My hands have gone sweaty. But her face would be worth it.

@@ -34,7 +34,7 @@ disclosures:
     follow_ups:
       feeling: Going in, it's dread, every single time. Then I feel his breath and I go weak with relief. >> I'm sort of hooked on that second. It's the only peace I get.
       thought: Outside his door I think, he's too quiet. And if he makes a noise I think, what's that noise? >> There's no right way for the poor child to sleep.
-      meaning: It means I've not had more than two hours in a row since February. It's like having a newborn who never gets older. >> I'm so tired I could weep.
+      meaning: It means I've hardly ever had more than two hours in a row since February. It's like having a newborn who never gets older. >> I'm so tired I could weep.
       cause: If it happened in the night, nobody would see. That's what I can't get past. >> It was so silent, you'd think there'd be a scream. That haunts me.
       What would happen if you did not check? Have you ever missed a check? Have you tried not checking?: I slept through the two o'clock once, and woke up and ran in so fast I broke my toe on the door. He was fine. >> You'd think that would prove something. I just felt I'd got away with it.
       Does it wake him? Does he notice? How does he react to the checking?: He turns his head for the thermometer in his sleep now. And he does his teddy's temperature. >> Everyone thinks that's so cute. It makes me feel ill.

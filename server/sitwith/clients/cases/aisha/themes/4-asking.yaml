@@ -74,7 +74,7 @@ disclosures:
     transition: And I'd nothing to give her, that's the thing.
     follow_ups:
       feeling: I've never felt guilt like it. All that guarding, and the thing that got to her was me. >> I went and cried in the airing cupboard.
-      thought: I thought, oh no. Not you. You were meant to be the one who got to be a kid. >> It's the first worry I've had all year that's actually come true.
+      thought: I thought, oh no. Not you. You were meant to be the one who got to be a kid. >> It's the first big worry I've had all year that's actually come true.
       meaning: It means I've got to sort this out. I could put up with it when it was only ruining me. >> I feel more determined than I have, actually. Under the guilt.
       cause: She watches me all the time. Eldest girl. She sees me feel his head and she looks at my face for the result. >> I know that job. I hate that she's got it.
       What did you say to her? Did you promise? How did you respond to her?: I promised, obviously. And she was back down in ten minutes, asking if I was sure. >> Ten minutes, same as me. I felt sick.

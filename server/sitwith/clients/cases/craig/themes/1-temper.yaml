@@ -111,7 +111,7 @@ answers:
   meaning: The worst of the temper is it wipes out everything else. A month of being decent, gone in two minutes. >> It's disheartening. You wonder why you bothered with the month.
   self_view: It says I'm a man that can't control himself. And I've no time for men like that. >> I'd not employ me. That's an uncomfortable thing to know.
   onset: I've always been quick, but it was a couple of times a year. It's the last eight months it's got away from me. >> I used to be able to laugh after. I miss that.
-  frequency: Before I came here I was blowing up twice a week. Since then there's been the one, and about a hundred I've swallowed. >> Nobody counts the swallowed ones. They take it out of you, though.
+  frequency: Before the cupboard door I was blowing up twice a week. Since then there's been the one, and about a hundred I've swallowed. >> Nobody counts the swallowed ones. They take it out of you, though.
   trigger: Waste sets me off. Something spoiled that's going to cost money. That, and being told to calm down. >> A shrug will do it as well. I feel like I'm being laughed at.
   impact: The radio goes off when I walk onto a job. The boys have started hiding mistakes from me. >> We used to have a great laugh. I feel like the weather now.
   behaviour: I shout, I point, I get sarcastic. I've slammed things. Then I walk out. >> I've never lifted my hands to anybody. I know that's not much of a boast.
@@ -137,6 +137,6 @@ answers:
   has_told: I've not mentioned Tuesday at home. You and the ones who were there, that's who knows. >> It's sitting in me like a bad pie.
   What happened with the cupboard door? How did you break the door? What happened six weeks ago?: Finn knocked his milk over my invoices at teatime. I roared, and slammed a cupboard that hard it came off the hinges. >> Nobody was touched. It landed about a yard from him, and I go cold when I think of that yard.
   Do you get angry when driving? Do you get road rage?: I give a running commentary in the van, with the windows up. I've never got out. >> I arrive places already raging, which doesn't help anybody.
-  Have you been in trouble with the police? Have you been in fights? Has it ever got physical?: I've never had the police at my door, and my last fight was in third year at school. >> It's all mouth and joinery. I used to think that made it harmless.
+  Have you been in trouble with the police? Have you been in fights? Has it ever got physical?: I've never had the police at my door, and I've not been near a fight since third year at school. >> It's all mouth and joinery. I used to think that made it harmless.
   Do you shout at customers? Can you control it with some people?: I've never once shouted at a customer, and some have begged for it. >> So I can hold it when there's a cheque involved. That's not a nice thing to realise.
   Have you tried counting to ten? Have you tried walking away? What have you tried for the anger?: I've counted to ten. All that happens is I'm raging at eleven. Getting outside is better, if I go early enough. >> It's annoying how seldom I go early enough.

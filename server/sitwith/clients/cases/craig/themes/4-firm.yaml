@@ -130,7 +130,7 @@ answers:
   friend_perspective: I'd say, get to your accountant on Monday and tell your wife tonight. It's only money. >> I'd think he was daft to be ashamed. Funny, that.
   next_step: I could take the envelopes out of the van and go and see the accountant. She's left three messages. >> It's an hour of my life. I'm dreading it, but I could.
   prediction: I expect the accountant would take her glasses off and ask why I didn't come sooner. >> Then there'd maybe be a plan. I'm nearly scared to hope.
-  has_told: Lorna knows there's a slow payer. Nobody knows the size of it but me and the bank. >> It's a heavy thing to have to yourself.
+  has_told: Lorna knows there's a slow payer. Nobody knows the size of it but me, the bank and a solicitor. >> It's a heavy thing to have to yourself.
   How long have you had the business? How did you start the firm?: Eleven years. I started with a second-hand Transit and a card in the chip shop. >> I was never happier than that first year. I'm proud of it yet.
   Who is Drummond? What is the developer like?: Drummond does up old mills into flats. Gilet, good teeth, remembers your children's names. >> I liked him. That's what galls me.
   Have you had debt advice? Have you spoken to the bank? Have you seen your accountant?: I've been dodging the accountant since the summer, and the bank's just an app. >> I know there's helplines. I'd feel like a charity case.

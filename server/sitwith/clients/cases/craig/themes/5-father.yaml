@@ -114,7 +114,7 @@ answers:
   frequency: When I was wee it was maybe one night a week. But you didn't know which, so it was every night. >> It's the waiting that wears a child out.
   trigger: Anybody saying I'm like him. My auntie said it about how I stir my tea, and I had to leave the room. >> It goes right to the nerve.
   impact: He's left me so I can't be criticised. I hear a wee remark and I'm fighting for my life. >> You've maybe noticed. It's embarrassing.
-  behaviour: At my father's I keep busy. I talk about the football and look for things to fix. >> I've never once just sat down. I'd feel too exposed.
+  behaviour: At my father's I keep busy. I talk about the football and look for things to fix. >> I've hardly ever just sat down. I'd feel too exposed.
   coping: I keep him in a box marked Sunday. >> The lid's not been fitting so well lately, and that unsettles me.
   aftermath: After I've been at his, I'm no use to anybody. I drive the long way home by the reservoir. >> Sunday teatime's never good in our house. I feel bad about that.
   fear:

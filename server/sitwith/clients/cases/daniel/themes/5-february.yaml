@@ -110,7 +110,7 @@ answers:
   impact: That's when everything went off. I came out of that house and I've not really felt anything since. >> I think I shut the lot down to keep that one in.
   behaviour: I go through the timings. Where we were, which route. It turns it back into a problem. >> It always comes out the same, and I feel no better.
   coping: I don't think about it. It takes a fair amount of effort. >> More than the job does, probably. I'm very tired.
-  aftermath: We were offered a debrief and I said I was fine. We did four more jobs. >> I went home and checked my son's breathing. I felt nothing, and I stood there an hour.
+  aftermath: We were offered a debrief and I said I was fine. We did two more jobs. >> I went home and checked my son's breathing. I felt nothing, and I stood there an hour.
   fear:
     - That if I really went into it, I'd make a noise I couldn't stop. >> I've heard that noise from other people. It frightens me.
     - That I'd find I only ever did this job for one reason, and the reason's gone. >> Then I don't know what I'm for.

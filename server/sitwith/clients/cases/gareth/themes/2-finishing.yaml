@@ -36,7 +36,7 @@ disclosures:
       thought: I think, who'll I tell now? >> I'll be going round with a pocketful of things and nowhere to put them down.
       meaning: It turns out I've an inside. I'd thought I was solid right through. >> It's late to find out, but I'm not sorry.
       cause: You never once told me it was an opportunity. Everybody else did. >> You let it be a bad thing. That was a great relief.
-      What has changed? What is different now? What progress have you made?: I'm dressed by eight. I can say "redundant" without coughing. And I told Lynne one night that I was sad. >> She nearly dropped the iron. I was quite proud.
+      What has changed? What is different now? What progress have you made?: I'm dressed by eight. I can say "redundant" without coughing. And I told Lynne one night that I was sad. >> She nearly dropped her chips. I was quite proud.
       What has helped most? What has been useful about coming?: The third week, when I talked about the last day and you didn't hurry me. >> I slept nine hours after. I've never understood why.
   - text: I wondered about an extension. Two or three more, say, just to see me bedded in. I'd pay. Or I could ring you now and then, with an update. >> I know we said six. I'd have told any contractor the same. It's only that it's come round so quick.
     emotions: anxious, hopeful, embarrassed

@@ -20,7 +20,7 @@ disclosures:
     follow_ups:
       feeling: Deflated. A whole day, that took me. >> And I knew by dinnertime it was a mistake, but I'd got the pans out by then.
       thought: I thought, I'll save her forty steps a day. >> I'd counted them. It sounds cracked, now.
-      meaning: It's been her kitchen thirty-two years. I'm a visitor who won't go home. >> There's not a room I'm needed in.
+      meaning: It's been her kitchen twenty-six years. I'm a visitor who won't go home. >> There's not a room I'm needed in.
       cause: I see a thing running badly and I can't leave it. And there's nothing else to run. >> It's that or sit down, and I daren't sit down.
       What did she say? How did Lynne react?: She said, "I am not one of your lines, Gareth." Very quiet. >> Then she had her tea in the bath. I felt about so high.
       Have you put it back? Did you apologise?: I put it all back next day. I'd taken photographs, luckily. >> I didn't say sorry as such. I descaled the kettle.
@@ -127,7 +127,7 @@ answers:
   friend_perspective: I'd say, leave her cupboards alone and take her dancing, you silly article. >> It's plain as day from across the road.
   next_step: When she comes in tonight I could say, "I missed you." Before I've looked at the clock. >> She'll think I've pranged the car. I'm nervous already.
   prediction: She'd look at me over her glasses. Then I think she might have a little cry. >> I'd not know where to put myself, but I'd stay.
-  has_told: Only you know how it's been at home. You don't discuss your wife. >> I've felt a bit disloyal, even here.
+  has_told: Only you have heard from me how it's been at home. You don't discuss your wife. >> I've felt a bit disloyal, even here.
   How long have you been married? How did you meet Lynne?: Thirty-two years. We met at a dance in Caerleon, and I mended her shoe. >> I've been mending things at her ever since.
   What does Lynne want you to do? Which job does your wife prefer? Have you asked Lynne?: She says it's my decision and she'll back me. She did leave the college prospectus on my pillow. >> I've not asked her outright. I'm afraid she'd be noble.
   Do you do things together? Do you spend time as a couple?: The big shop, and my mother's on a Sunday. >> We always said we'd do things when I had time. I feel I've been called on it.

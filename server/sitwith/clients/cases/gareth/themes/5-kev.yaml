@@ -131,7 +131,7 @@ answers:
   next_step: I could text Kev and ask him for a walk. Not the pub, just us. >> Side by side is easier. My mouth's gone dry.
   prediction: He'd call me something, and go quiet for a month. After that I don't know. >> He's never kept anything up longer than a month. There's some hope in that.
   has_told: I've told no one I knew. Not even Lynne. >> She thought I had an ulcer. It's a relief to have one person.
-  Does Lynne know that you knew? Did you tell your wife at the time?: Lynne doesn't know. She's friendly with his wife, so I couldn't put it on her. >> It's the only thing I've ever kept from her, bar the odd drive.
+  Does Lynne know that you knew? Did you tell your wife at the time?: Lynne doesn't know. She's friendly with his wife, so I couldn't put it on her. >> It's the worst thing I've ever kept from her, by a long way.
   Do you want to tell him? Are you going to tell Kev?: I want to have told him. It's the telling I don't fancy. >> I'd ask you if I should, only I know what you'd say.
   When did you last see Kev? Have you seen him since?: The last day, across the yard. He put his thumb up. >> Seven months. We'd never gone a fortnight, and I feel every week.
   Did you have a choice? What else could you have done?: I could have said, "I'd hold off till spring." That's all it needed. >> It might have cost everybody, or nobody. I'll never know, and that's the torment.

@@ -105,7 +105,7 @@ answers:
   trigger: Quarter to eight in the morning sets me off. That's when her night shift ended. >> I still wake up to go and get her, and then I feel useless.
   impact: Hanging on to Cass means I've not so much as had a drink with anyone else. Half the wardrobe's still empty. >> I'm living like a caretaker, and it's lonely.
   behaviour: When I miss her I find something of hers to return. I've been rationing them. >> I'm down to a colander. It's getting desperate.
-  coping: I do what we worked out. Wait an hour, get in the sea, ring Tash. >> It does work, and I'm a bit chuffed when it does.
+  coping: I do what we worked out. Wait an hour, get in the sea, text Tash. >> It does work, and I'm a bit chuffed when it does.
   aftermath: After I've seen Cass I'm high till teatime, then flat for two days. >> It's a terrible exchange rate.
   fear:
     - I'm afraid that once she doesn't need anything, I'll just never hear from her again. >> And I'll know that's all it was.

@@ -50,7 +50,7 @@ disclosures:
     transition: And it's not as though I haven't legislated.
     follow_ups:
       feeling: Sordid, slightly. Cold feet, dry mouth, still in my office skirt. >> I tiptoe up to bed, in an empty house. That's how ashamed I am.
-      thought: I think, right, that's the last time. I'm entirely sincere. >> I've been sincere about four hundred nights running. It's disheartening.
+      thought: I think, right, that's the last time. I'm entirely sincere. >> I've been sincere about three hundred nights running. It's disheartening.
       meaning: It rather undermines my argument that I do it for pleasure. >> I don't like to think what I do it for, after nine o'clock.
       cause: By the third glass the person who was going to stop has gone home. And it seems untidy to leave an inch. >> There's no decision that I can find. That's what worries me.
       Do you have blackouts? Do you forget things? Do you remember the evening?: I wouldn't say blackouts. The end of the evening is just rather lightly pencilled. >> A garlic press arrived that I've no memory of ordering. I laughed, and then I felt frightened.
@@ -106,7 +106,7 @@ answers:
     - I think, I can't get through the evening without it, and I've earned it anyway. >> It arrives as settled law. I feel mutinous if anyone questions it.
     - I think, I'll deal with it after this completion, or after Easter. >> There's always a date, and it's always comfortably far off.
   body: At about five there's a tightness round my ribs, and my mouth actually waters. >> It's a restless, leaning-forward sensation. I dislike being so obviously an animal.
-  example: On Monday I'd resolved on a night off. I made a pot of tea, looked at it, and was holding a glass by ten past seven. >> I don't recall crossing the kitchen. I felt defeated and delighted at once.
+  example: A fortnight ago I'd resolved on a night off. I made a pot of tea, looked at it, and was holding a glass by seven. >> I don't recall crossing the kitchen. I felt defeated and delighted at once.
   meaning: The difficulty is that it's both the worst thing in my life and the nicest. >> People only ever want to hear about one of those, and I feel unheard either way.
   self_view: I'm either a civilised woman who likes wine or a drunk with a pension. It depends what time you ask. >> I'd give a good deal for a third option.
   onset: It was a glass with supper for twenty years. It became half a bottle after the divorce, and a whole one when my daughter left. >> There was never a day when it changed. I feel I've been encroached upon.
@@ -127,7 +127,7 @@ answers:
   others_view: People think I'm a good sport who knows about wine. I get given tea towels with jokes on. >> I've four of them now. I've begun to find that rather chilling.
   wish: I'd like to be someone who has two glasses on a Friday and forgets the bottle's there. >> I don't want to stop. I want not to care, and I envy people who don't.
   scale: The pull, at ten to seven, is eight out of ten. At ten in the morning it's nil. >> So I'm always making plans in the wrong state. It's exasperating.
-  evidence_for: Every time I've planned a night off this year, I've folded by half past seven. >> It's a consistent line of authority. I find it very lowering.
+  evidence_for: Every time I've planned a night off this year, I've folded by half past eight. >> It's a consistent line of authority. I find it very lowering.
   evidence_against: I did nine days last January. The evenings were long, but I did get to the end of each one. >> So "can't" is overstating it. I'm almost sorry to concede that.
   alternative_view: Perhaps I can get through an evening, and it's just that the first hour is horrid. >> An hour is a different proposition. I feel less daunted by an hour.
   friend_perspective: I'd say, darling, that's a great deal, and you don't seem to be enjoying it. What's the matter? >> I shouldn't think her weak at all. I'd just be worried.

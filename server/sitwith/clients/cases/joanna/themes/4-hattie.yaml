@@ -126,7 +126,7 @@ answers:
   wish: I'd like her to ring at eleven at night about nothing, and to be there. >> And to have the car keys on the hook, meaning something. I long for that.
   scale: How much I mind about Hattie is ten out of ten. Nothing else gets above six. >> That's rather clarifying, said aloud.
   evidence_for: She's stopped asking my advice, and she doesn't bring friends home. >> She used to show me off, rather. It's a painful change.
-  evidence_against: She sends me her essays, still. And she's never missed a Sunday. >> One doesn't do that for somebody one despises. It's some consolation.
+  evidence_against: She sends me her essays, still. And she's hardly missed a Sunday. >> One doesn't do that for somebody one despises. It's some consolation.
   alternative_view: Perhaps she hasn't lost respect. Perhaps she's just frightened, and misses me. >> That's harder to bear, in a way. But one could do something about it.
   friend_perspective: I'd say, the child already knows. All you're keeping from her is that you know too. >> That's annoyingly good. I feel it go home.
   next_step: I could ring Hattie one evening at nine, having had only the one glass. Without announcing anything. >> She'd hear it straight away. I feel quite fluttery at the idea.

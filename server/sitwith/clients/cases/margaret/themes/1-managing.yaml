@@ -129,7 +129,7 @@ answers:
   next_step: I might take my tea into the sitting room one afternoon, and leave the list, and just think about him. >> A quarter of an hour. I feel apprehensive, but I could set the pinger.
   prediction: If I sat still with it, I expect it would hurt very much, and then it would be time to do the curtains. >> Put like that, it sounds survivable.
   has_told: I've told no one what it's like in that house. I say it's a bit quiet, and they say it must be. >> You're the only one who's had the rest.
-  How long were you married? How long were you together?: Forty-four years last November, and two years courting before that. >> I was twenty-four when we married. I can hardly remember being anybody else.
+  How long were you married? How long were you together?: Forty-four years last November, and two years courting before that. >> I was twenty-three when we married. I can hardly remember being anybody else.
   How did you meet? Where did you meet Colin?: At a bus stop in Shrewsbury, in the rain. He told me the timetable was out of date, and then held his umbrella over me for fifty minutes. >> He was wet through down one side. It still makes me smile.
   What was your marriage like? Were you happy together?: We were happy, in an unremarkable way. We bickered about the thermostat. I was always glad to hear his key. >> I don't think I ever said so. I hope it was obvious.
   Do you talk to him? Do you ever feel him near? Do you sense his presence?: I say good night to Colin, and I tell him when I'm going out. Once I was sure I smelt his soap in the hall. >> It didn't alarm me. I stood quite still so as not to use it up.

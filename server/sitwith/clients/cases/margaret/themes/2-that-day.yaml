@@ -48,7 +48,7 @@ disclosures:
     follow_ups:
       feeling: I feel sick with guilt about that breakfast. I was so brisk with him. >> He said, "I expect you're right." He always did expect I was right.
       thought: I think, you had a first aid certificate for twenty-six years. There was a poster on your own office wall. >> I can see the little man on it, holding his arm. It torments me.
-      meaning: It means he told me. He never complained, and the one time he did, I sent him off with a peppermint. >> I can't find any way round that.
+      meaning: It means he told me. He never made a fuss, and the one time it mattered, I sent him off with two Rennies. >> I can't find any way round that.
       cause: He often had indigestion, and he had eaten the onions. And I wanted to catch the nine-forty. >> It's the last part that I hold against myself.
       What did he say? Did he seem ill? Was he worried himself?: He only said, "That's sitting a bit heavy." He finished his toast. He was a little grey, or I've painted that in since. >> I've handled the memory so much that I can't tell any more, and that frightens me.
       Could you have known? Would anyone have realised? What did the doctor say about it?: Dr Rao says plenty of doctors would have said indigestion too. >> I thanked her. It went in one ear and lay there.

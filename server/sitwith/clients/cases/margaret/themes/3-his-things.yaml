@@ -115,7 +115,7 @@ answers:
   cause: He looked after things. He had the same trowel for forty years. It would seem so rude to bundle them out. >> I feel they're bereaved as well.
   function: While his things are out, I needn't believe it all the time. I can have a few seconds off. >> I rely on those seconds more than I like to say.
   barrier: I can't give away his shoes. I get that far and think, but how will he manage? >> I'm not confused. It's only that some part of me won't be told.
-  exception: I gave our grandson his tape measure, and that didn't hurt at all. The child went round measuring everything. >> It felt like Colin going on, rather than going. I was quite cheered.
+  exception: Neil gave our grandson Colin's tape measure, and that didn't hurt at all. The child went round measuring everything. >> It felt like Colin going on, rather than going. I was quite cheered.
   origin: My mother cleared my father out in a day. I came home from school and even his peg had been unscrewed. >> I hadn't so much as a button. I've minded that for sixty years.
   others_view: My daughter thinks it's morbid to leave everything out. She doesn't say so, she says "whenever you're ready". >> I feel her eyes go to that back door, and I bristle.
   wish: I'd like to have a few things of his because I love them, and not all of them because I daren't do otherwise. >> That would feel more like a marriage and less like a duty.

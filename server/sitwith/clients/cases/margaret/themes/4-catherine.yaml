@@ -77,7 +77,7 @@ disclosures:
       thought: I thought, if I hold her we shall both go down, and there are the caterers to pay. >> It seemed like strength. It looks more like fright from here.
       meaning: It means it's been handed on, like the fish knives. She'll do it to her own two. >> I should be so sorry if that were what I left her.
       cause: I can't touch her grief without setting off my own. They're on the same fuse. >> So I keep my distance from my own child. It's horrible.
-      What did your mother do? How was your mother when your father died?: My mother sent me to school on the day of his funeral, with a clean hanky. She never spoke of him again. >> I thought she didn't mind. I was lonely for years on the strength of that mistake.
+      What did your mother do? How was your mother when your father died?: My mother sent me next door on the day of his funeral, with a clean hanky. She never spoke of him again. >> I thought she didn't mind. I was lonely for years on the strength of that mistake.
   - text: A mother's there to be leaned on. If I lean on her, I'm not her mother any more, I'm just a burden with a spare key. And I don't see why she'd want me. >> I've only ever been loved for being useful. Except by Colin, and I never understood what he was thinking of.
     level: core_belief
     emotions: afraid, unworthy, sad

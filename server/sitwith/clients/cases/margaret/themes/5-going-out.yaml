@@ -89,7 +89,7 @@ disclosures:
       feeling: It's a blank sort of fear, like a new exercise book. >> I never liked the first page. I was always afraid of spoiling it.
       thought: I think, I don't even know what I like. I stood in front of the marmalade and only knew which was his. >> I came away without any. I felt such a nobody.
       meaning: It means I'd have to begin, and not merely carry on. I'm good at carrying on. >> Beginning frightens the life out of me.
-      cause: I was twenty-two when I met him. I grew round him, like a tree round a railing. >> I don't regret it. But it's left me a very odd shape.
+      cause: I was twenty-one when I met him. I grew round him, like a tree round a railing. >> I don't regret it. But it's left me a very odd shape.
       Who were you before Colin? What did you like before you married? What was just yours?: There was a girl who sang alto, and wanted to learn Italian. I haven't thought of her for years. >> I feel a little curious about her. I don't suppose she's kept.
 answers:
   feeling:

@@ -58,7 +58,7 @@ disclosures:
     confirmation: I wanted to, and it wouldn't come.
     transition: And now I see Hannah getting the same look.
     follow_ups:
-      feeling: It's regret, like a cold stone I've swallowed. >> Twenty-five years, and she only wanted four words.
+      feeling: It's regret, like a cold stone I've swallowed. >> Twenty-five years, and she only wanted the one word.
       thought: I thought, she'll be happier away, and it'd be selfish to ask. >> She is happier. So I feel I was right, and that's the worst of it.
       meaning: It showed me that folk pick up once they're clear of me. She's had her hair cut. She goes to Portugal. >> I'm glad for her, and it goes through me like a knife.
       cause: When it matters most, my throat shuts. It always has. >> Folk think there's nothing going on in there. It's that there's too much.
@@ -102,7 +102,7 @@ answers:
   meaning: Hannah's the one thing I ever had a hand in that came out right. >> I'm terrified of marking it.
   self_view: I think I was a fair dad to a little lass, and I'm no good to a grown one. >> Gates and piggybacks I could do. I feel useless now it's talking.
   onset: I started keeping out of her way about August. We used to speak every other day. >> I told myself it was till I felt better. It's got to be a habit, and a miserable one.
-  frequency: She rings five nights out of seven, and I answer maybe one, for a minute. I think about her all the time. >> She'd never guess it. That's the pity.
+  frequency: She rings five nights out of seven, and I've not answered for a month, bar the once, for a minute. I think about her all the time. >> She'd never guess it. That's the pity.
   trigger: It's when she talks about next summer. Me pushing the pram by the river, and that. >> I say, "Aye, we'll see," and feel like a liar.
   impact: She thinks I'm not bothered about the baby. Her mam told me that. >> It's the last thing I meant. It made me feel sick.
   behaviour: I do things for her instead of speaking. Logs, tyres, a bit of money in her account. >> I leave them and go. It's like I'm delivering to my own daughter.
@@ -123,7 +123,7 @@ answers:
   evidence_against: She keeps on ringing. She asked if she could call the baby Nancy, for my mam. She said she wants her to know the valley. >> You'd not say that to somebody you wanted rid of. It unsettles my sums.
   alternative_view: It might be the shutting her out that's wearing her down, and not me as such. >> That's what her mam always said. It's a painful thought, but there's a bit of daylight in it.
   friend_perspective: I'd tell another man his lass would sooner have him poorly than not at all. >> (Goes quiet) I'd be certain of it, for him.
-  next_step: I could pick up, next time she rings. Just say I've not been so grand. >> My heart's thumping at the thought. It's only six words.
+  next_step: I could pick up, next time she rings. Just say I've not been so grand. >> My heart's thumping at the thought. It's only five words.
   prediction: She'd say, "I know, Dad," and have a cry, and be up the road by dinner time. >> I'd feel terrible. And I'd be that glad to see the car.
   has_told: Hannah knows I've been to the doctor. She doesn't know I come here, or how bad it's been. >> I've told her it's my sleep. I hate fobbing her off.
   How do you feel about becoming a grandfather? Are you looking forward to the baby?: I always thought I'd make a canny granda. I had it all planned, once, the pet lambs and that. >> Now I can't get myself into the picture, and it grieves me.

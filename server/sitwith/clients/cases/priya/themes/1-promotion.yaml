@@ -142,7 +142,7 @@ answers:
   friend_perspective: I'd say, they've known you five years, they're not idiots, they picked you on purpose. >> It's so obvious when it's someone else. I feel a bit cheated.
   next_step: I could say "I don't know, what do you think?" once, in Monday's meeting. Maybe even to Martin. >> My stomach's just turned over, so it's probably the right size.
   prediction: I'd expect a horrible silence, and people looking at each other. Seventy per cent sure. >> Though when other people do it, someone just answers. I'm nervous even so.
-  has_told: Nobody knows I feel like this. Not at work, not even at home, really. You're the first. >> It's been a lonely four months.
+  has_told: Nobody knows I feel like this. Not at work, not even at home, really. Apart from the GP, you're the first. >> It's been a lonely four months.
   When were you promoted? How long have you been team lead? How long have you been in the new role?: Four months ago, at the start of May. >> It feels like about four years. I'm so tired.
   Did you get any training? Have you had support with the new role? Do you have a mentor?: There was a half-day course on approving holidays. Otherwise you just pick it up. >> I was offered a mentor and said I was fine. I could kick myself.
   Has anyone criticised you? Has anyone complained about your work? What feedback have you had?: Nobody's criticised me at all. The feedback's all been good. >> That's what makes me feel mad. It's all coming from me.

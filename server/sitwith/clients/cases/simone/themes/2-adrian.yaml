@@ -37,7 +37,7 @@ disclosures:
       meaning: He drove away believing I didn't much care. I'd supplied the evidence in marker pen. >> That grieves me more than almost anything.
       cause: He was crying, and somebody had to find the tape. >> There's only ever room for one, and I never get there first.
       Why did you give him the colander? What else did he take?: He does more pasta. He took very little, really, he felt so guilty. >> I think about that colander daily, with real fury.
-      Did you see it coming? Was it a shock? Were there any signs?: I had no idea. I'd just booked us Lisbon. >> We'd never had a cross word, so I thought we were safe. I feel such a fool.
+      Did you see it coming? Was it a shock? Were there any signs?: I had no idea. I'd just booked us Lisbon. >> We'd never had a row, so I thought we were safe. I feel such a fool.
   - text: He said that in seven years he'd never once known when he'd upset me. He said it was like living with a wonderful hostess. >> He said he could feel me going cold and could never find out why. I told him that was a really fair point.
     emotions: hurt, ashamed, exposed
     key_phrase: a wonderful hostess

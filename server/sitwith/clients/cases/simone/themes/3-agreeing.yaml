@@ -128,7 +128,7 @@ answers:
   next_step: I could say, "Let me think about that." It isn't even a no. >> I'd have to rehearse. I feel jittery already.
   prediction: I'd expect a startled pause, and to be asked if everything's all right at home. >> I might survive a pause. I do teach them.
   has_told: Nobody knows I mind things. That's rather the point of the exercise. >> It feels indecent, telling you.
-  Do you ever say no? When did you last say no? Can you refuse things?: I said no to a store card in January. I apologised twice. >> I honestly can't think of another. How mortifying.
+  Do you ever say no? When did you last say no? Can you refuse things?: I said no to a store card in January. I apologised twice. >> There haven't been many others. How mortifying.
   Do you do that with me? Do you agree with me when you do not mean it?: I've done it here once or twice. That book you mentioned, I said it sounded fascinating. >> It's unnerving to own up. I shan't be reading it.
   What is your school like? Are you supported at school?: A big comprehensive, always short of money. I'm the whole drama department, and one of two Black teachers. >> They're fond of me. It's not the same as being backed.
   What happens when there is conflict? How do you handle disagreements?: I dissolve it. I make a joke and find everyone a biscuit. >> I'm admired for it, and I come away feeling rubbed out.

@@ -23,7 +23,7 @@ disclosures:
       meaning: Going to lectures is the only thing I'm here to do. So I'm just a bloke in a room. >> Feels daft calling myself a student.
       cause: I was tired, and then I was behind, and then it'd been too long. >> I wish I had a better reason. It sounds so feeble.
       What do you mean by sort of? Have you stopped completely? Do you go to any?: I've stopped completely. I just say sort of. >> It sounds less bad with that in front.
-      What happens in the mornings? What happens when you try to go?: Alarm goes at eight. I look at the ceiling till it's too late to make it. >> Once it's gone nine I feel better for a minute. Then a lot worse.
+      What happens in the mornings? What happens when you try to go?: Alarm goes at eight and wakes me for a bit. I look at the ceiling till it's too late to make it. >> Once it's gone nine I feel better for a minute. Then a lot worse.
   - text: I had a cold, so I missed a Tuesday. Then I didn't get the Thursday one, because of missing Tuesday. It just piled up. >> It's like running for a bus that's already pulled out. After a bit you feel stupid running.
     emotions: overwhelmed, discouraged, stuck
     key_phrase: It just piled up
@@ -109,7 +109,7 @@ answers:
   self_view: That I'm a waster, basically. One of them students people moan about. >> I used to moan about them. It's not nice being one.
   onset: I stopped going six weeks ago. Middle of October. >> I'd been dragging myself there since September, though. It already felt uphill.
   frequency: I've got eleven hours a week, and I've missed all of them. >> That's sixty-odd hours. I wish I hadn't worked that out.
-  trigger: Hearing the others leave in the morning. The front door goes three times. >> Then it's dead quiet, and I feel like I've been left on the coach.
+  trigger: Being woken by the others leaving in the morning. The front door goes three times. >> Then it's dead quiet, and I feel like I've been left on the coach.
   impact: I've missed two hand-ins. And I can't go near campus, in case I see someone. >> That's half of Sheffield I'm nervous of.
   behaviour: I turn the alarm off and roll over. Then I put a video on so I can't hear myself. >> I don't really watch it. It's just something to be behind.
   coping: I make catch-up timetables, about three in the morning. >> I feel all right while I'm making them. I've done about nine.
@@ -131,7 +131,7 @@ answers:
   friend_perspective: I'd tell him nobody's looking, they're all half asleep. And I'd walk in with him. >> I wouldn't think he was a waster. I'd just feel sorry he'd been on his own with it.
   next_step: I could open one email from my tutor. The oldest, it's probably the nicest. >> Not answer it, just open it. Even that makes my hands sweat.
   prediction: I reckon I'd get told off, and go red, and not be able to talk. >> I'm fairly sure. Then again, I'm too nervous ever to have checked.
-  has_told: Only the welfare woman knows I've stopped, and she had it on a screen already. >> You're the first one I've told with my mouth. It's weird.
+  has_told: Only the welfare woman and my tutor know I've stopped, and they had it on a screen already. >> You're the first one I've told with my mouth. It's weird.
   What are you studying? What course are you on? What is your subject?: Geography. >> The rivers and rocks end of it. I used to go on about it, by my standards.
   How was first year? How were your marks? Did you go to lectures last year?: First year was good. Got a sixty-four, hardly missed anything. >> That's why I don't get it. It's the same me.
   Do you want to stay on the course? Have you thought of dropping out? Is it the right course?: I want to stay. It's not the course that's wrong. >> It'd be simpler if I hated it. I'd be gutted to leave.

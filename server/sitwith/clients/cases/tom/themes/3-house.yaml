@@ -95,7 +95,7 @@ disclosures:
 answers:
   feeling:
     - Round the lads I feel awkward. Like a lodger they've inherited. >> I used to feel easy with them. I hate that it's gone.
-    - Lonely, I suppose. Which is daft, with four of us and one bathroom. >> I can go three days without using my voice.
+    - Lonely, I suppose. Which is daft, with four of us and one bathroom. >> I can go three days without using my voice, if nobody rings.
   thought:
     - I think, they're sick of me, they just won't say. >> So I stay out of the way, as a favour. It feels rotten.
     - That I'd bring the mood down if I went in. >> I'd be sat there like a wet coat. I couldn't stand that.

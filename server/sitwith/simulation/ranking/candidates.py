@@ -1,0 +1,114 @@
+"""Shortlists the entries that might answer a turn, and describes each to the scoring network."""
+
+from collections.abc import Sequence
+from typing import NamedTuple
+
+import numpy as np
+
+from sitwith.simulation.planning.context import PlanningContext
+from sitwith.simulation.ranking.entry_table import ABSENT, IndexArray, Mask
+from sitwith.simulation.ranking.intent_features import match_intents
+from sitwith.simulation.ranking.position_features import SessionPosition
+from sitwith.simulation.ranking.precedents import VOTE_EXPONENT
+from sitwith.simulation.ranking.ranking_index import RankingIndex
+from sitwith.simulation.ranking.terms import extract_terms, find_focus_sentence
+from sitwith.simulation.ranking.text_encoder import weigh_context_terms, weigh_turn_terms
+from sitwith.turn_analysis.linear_model import FloatArray
+
+SHORTLIST_LENGTH = 64
+# In reciprocal rank fusion, a larger offset gives lower ranks more say.
+RANK_OFFSET = 3
+RANK_WEIGHTS = 1 / (np.arange(SHORTLIST_LENGTH) + RANK_OFFSET)
+EARLIER_TEXT_COUNT = 3
+
+
+class Candidates(NamedTuple):
+    rows: IndexArray
+    # One row per candidate.
+    features: FloatArray
+
+
+def find_candidates(
+    context: PlanningContext,
+    index: RankingIndex,
+    position: SessionPosition,
+    is_available: Mask,
+    hidden_session_index: int = ABSENT,
+) -> Candidates:
+    table = index.table
+    turn_vector = index.encoder.encode(weigh_turn_terms(context.text))
+    context_vector = index.encoder.encode(
+        weigh_context_terms(context.state.previous_client_text or "")
+    )
+    meaning, continuity = np.array([turn_vector, context_vector]) @ index.vectors.T / 5
+    words = _compare_words(context, index)
+    prompts = _compare_prompts(context.text, turn_vector, index)
+    intents = match_intents(context, table)
+    precedents = index.precedents.compare_turn(
+        context.text, turn_vector, position.last_row, hidden_session_index
+    )
+    closeness = position.closeness
+    guides = (
+        meaning + continuity + closeness,
+        meaning + closeness / 3,
+        words[0] + words[1] + closeness / 8,
+        prompts[-1] + closeness / 10,
+        intents[0] + intents[1] + closeness,
+        precedents[0] + closeness / 10,
+        closeness + meaning / 10,
+    )
+    rows = _fuse_rankings(guides, is_available)
+
+    matches = np.vstack([meaning, continuity, words, prompts, intents, precedents])
+    # How far the turn is about what a candidate follows, and about its disclosure.
+    subject_matches = np.vstack([meaning, words[0], words[1], words[2], prompts[-1], precedents[0]])
+    previous_rows = table.previous_rows[rows]
+    features = (
+        matches[:, rows],
+        (matches[:, rows].T - matches[:, rows].max(axis=1)).T,
+        subject_matches[:, previous_rows] * (previous_rows != ABSENT),
+        subject_matches[:, table.subject_rows[rows]],
+        position.describe_rows(rows),
+        table.static_features[rows].T,
+    )
+    return Candidates(rows, np.vstack(features, dtype=np.float32).T)
+
+
+def _compare_words(context: PlanningContext, index: RankingIndex) -> FloatArray:
+    """Compare each entry's words with the turn's, and with what the client has just said."""
+    turn = extract_terms(context.text)
+    client_subjects = [extract_terms(text).subject for text in context.state.recent_client_texts]
+    last_subject = client_subjects[-1] if client_subjects else frozenset()
+    earlier_subject = frozenset().union(*client_subjects[-1 - EARLIER_TEXT_COUNT : -1])
+    previous_turn = "".join(context.previous_state.recent_user_texts[-1:])
+    measure_subjects = index.subjects.measure_similarities
+    return np.array(
+        [
+            measure_subjects(turn.subject),
+            measure_subjects(extract_terms(find_focus_sentence(context.text)).subject),
+            index.phrases.measure_similarities(turn.phrases),
+            measure_subjects(turn.subject - last_subject),
+            measure_subjects(last_subject),
+            measure_subjects(earlier_subject),
+            measure_subjects(extract_terms(previous_turn).subject),
+        ]
+    )
+
+
+def _compare_prompts(text: str, vector: FloatArray, index: RankingIndex) -> FloatArray:
+    """Compare the turn with the prompts written for each entry."""
+    similarities = index.prompts.measure_similarities(text, vector)
+    votes = (2 * similarities[-1]) ** VOTE_EXPONENT
+    links = index.prompt_links
+    return np.array([links.sum_values(votes), *map(links.find_maxima, similarities)])
+
+
+def _fuse_rankings(guides: Sequence[FloatArray], is_available: Mask) -> IndexArray:
+    """Return the available rows that rank highest over all of `guides`."""
+    available_rows = np.flatnonzero(is_available)
+    rankings = np.argsort(-np.array(guides, dtype=np.float32)[:, available_rows])[
+        :, :SHORTLIST_LENGTH
+    ]
+    weights = np.tile(RANK_WEIGHTS[: rankings.shape[1]], len(guides))
+    totals = np.bincount(rankings.ravel(), weights, len(available_rows))
+    return available_rows[np.argsort(-totals)[:SHORTLIST_LENGTH]]

@@ -1,0 +1,67 @@
+"""Evidence from labelled turns: an utterance that fitted a similar turn is likely to fit again."""
+
+from collections.abc import Sequence
+
+import numpy as np
+
+from sitwith.clients.labelled_sessions import LabelledSession
+from sitwith.simulation.ranking.entry_table import ABSENT, EntryTable
+from sitwith.simulation.ranking.links import Links
+from sitwith.simulation.ranking.text_encoder import TextEncoder
+from sitwith.simulation.ranking.turn_index import TurnIndex
+from sitwith.turn_analysis.linear_model import FloatArray
+
+# Similarities are raised to this power before they are summed, so that close turns dominate.
+VOTE_EXPONENT = 3
+
+
+class Precedents:
+    def __init__(
+        self, sessions: Sequence[LabelledSession], table: EntryTable, encoder: TextEncoder
+    ) -> None:
+        turns = [turn for session in sessions for turn in session.turns]
+        self._turns = TurnIndex([turn.text for turn in turns], encoder)
+        self._session_indexes = np.repeat(
+            range(len(sessions)), [len(session.turns) for session in sessions]
+        )
+        self._last_rows = np.array(
+            [row for session in sessions for row in _list_last_rows(session, table)], dtype=np.intp
+        )
+        self._subject_rows = np.append(table.subject_rows, ABSENT)
+        entry_count = len(table.entries)
+        self._fits = Links([table.find_rows(turn.fit_ids) for turn in turns], entry_count)
+        self._misses = Links([table.find_rows(turn.miss_ids) for turn in turns], entry_count)
+
+    def compare_turn(
+        self, text: str, vector: FloatArray, last_row: int, hidden_session_index: int
+    ) -> FloatArray:
+        """Return one row per measure, the most telling first, and one column per entry.
+
+        Training hides a turn's own session, so that the turn is not its own precedent.
+        """
+        is_visible = (self._session_indexes != hidden_session_index).astype(np.float32)
+        similarities = self._turns.measure_similarities(text, vector) * is_visible
+        overall = similarities[-1]
+        is_same_moment = is_visible * (self._last_rows == last_row)
+        is_same_subject = is_visible * (
+            self._subject_rows[self._last_rows] == self._subject_rows[last_row]
+        )
+        votes = (2 * overall) ** VOTE_EXPONENT * (1 + is_same_subject + is_same_moment)
+        return np.array(
+            [
+                *map(self._fits.sum_values, (votes, is_visible, is_same_moment, is_same_subject)),
+                *map(self._fits.find_maxima, similarities),
+                self._fits.find_maxima(overall * is_same_moment),
+                self._fits.find_maxima(overall * is_same_subject),
+                *map(self._misses.sum_values, (votes, is_visible, is_same_moment)),
+                self._misses.find_maxima(overall),
+            ]
+        )
+
+
+def _list_last_rows(session: LabelledSession, table: EntryTable) -> list[int]:
+    """Return, for each turn, the row of the entry that the client had last spoken."""
+    rows = [ABSENT]
+    for turn in session.turns[:-1]:
+        rows.append([rows[-1], *table.find_rows(turn.spoken_ids)][-1])
+    return rows
