@@ -1,15 +1,16 @@
 """Drops labels that the wording of a turn contradicts, before the client or feedback uses them."""
 
-from sitwith.core.enums import SkillErrorCode, SkillTag
-from sitwith.turn_analysis.cues import Cue, find_cue_phrases
+from sitwith.core.enums import SkillErrorCode
+from sitwith.turn_analysis.cues import Cue, find_cue_phrases, has_cue
+from sitwith.turn_analysis.enums import EmotionFamily
 from sitwith.turn_analysis.intents.classifier import rank_intents
 from sitwith.turn_analysis.intents.taxonomy import TASK_INTENTS
 from sitwith.turn_analysis.normalization import normalize_text, stem_words, tokenize_text
 from sitwith.turn_analysis.schemas import TurnAnalysis
 
 CLEAR_REFLECTION_CONFIDENCE = 0.9
-# The normaliser reads "we're" as "were".
-SESSION_WORDS = frozenset({"we", "were", "us", "our", "session", "today", "time", "minutes"})
+THIRD_PERSON_WORDS = frozenset({"he", "she", "they", "him", "her", "them"})
+SECOND_PERSON_WORDS = frozenset({"you", "your", "yourself"})
 
 
 def drop_contradicted_errors(analysis: TurnAnalysis, client_text: str) -> TurnAnalysis:
@@ -18,16 +19,7 @@ def drop_contradicted_errors(analysis: TurnAnalysis, client_text: str) -> TurnAn
         for code in analysis.skill_error_codes
         if not _is_contradicted(code, analysis, client_text)
     )
-    skill_tag = SkillTag.PARAPHRASE if _is_false_ending(analysis) else analysis.skill_tag
-    return analysis.model_copy(update={"skill_error_codes": codes, "skill_tag": skill_tag})
-
-
-def _is_false_ending(analysis: TurnAnalysis) -> bool:
-    """Return whether "the end" in the turn is that of something other than the session."""
-    words = {word for sentence in analysis.sentences for word in tokenize_text(sentence.text)}
-    return (
-        analysis.skill_tag is SkillTag.ENDING and "end" in words and SESSION_WORDS.isdisjoint(words)
-    )
+    return analysis.model_copy(update={"skill_error_codes": codes})
 
 
 def _is_contradicted(code: SkillErrorCode, analysis: TurnAnalysis, client_text: str) -> bool:
@@ -40,7 +32,9 @@ def _is_contradicted(code: SkillErrorCode, analysis: TurnAnalysis, client_text: 
                 normalize_text(item.text).endswith("i am sorry") for item in analysis.sentences
             )
         case SkillErrorCode.JUDGEMENTAL_LANGUAGE:
-            return _only_quotes_judgement(analysis, client_text)
+            return _only_quotes_judgement(analysis, client_text) or _sides_with_client(
+                analysis, client_text
+            )
         case _:
             return False
 
@@ -56,6 +50,23 @@ def _only_quotes_judgement(analysis: TurnAnalysis, client_text: str) -> bool:
         if not (phrases and is_quoted) or "you" in tokenize_text(sentence.text):
             return False
     return True
+
+
+def _sides_with_client(analysis: TurnAnalysis, client_text: str) -> bool:
+    """Return whether the judging words are anger at someone who has wronged the client."""
+    for sentence in analysis.sentences:
+        if SkillErrorCode.JUDGEMENTAL_LANGUAGE not in sentence.skill_error_codes:
+            continue
+        outrage_phrases = set(find_cue_phrases(sentence.text, Cue.OUTRAGE))
+        is_outrage = outrage_phrases.issuperset(find_cue_phrases(sentence.text, Cue.JUDGEMENT))
+        if not is_outrage or not SECOND_PERSON_WORDS.isdisjoint(tokenize_text(sentence.text)):
+            return False
+    text = " ".join(sentence.text for sentence in analysis.sentences)
+    client_words = tokenize_text(client_text)
+    is_wronged = "me" in client_words and not THIRD_PERSON_WORDS.isdisjoint(client_words)
+    shares_anger = any(emotion.family is EmotionFamily.ANGER for emotion in analysis.emotions)
+    is_hurt = any(emotion.family is EmotionFamily.HURT for emotion in analysis.client_emotions)
+    return is_wronged or is_hurt or shares_anger or has_cue(text, Cue.SYMPATHY)
 
 
 def _only_reflects_feeling(analysis: TurnAnalysis) -> bool:

@@ -4,7 +4,8 @@ from sitwith.clients.case_schema import Case
 from sitwith.clients.utterance_schema import DisclosureLevel
 from sitwith.core.enums import SkillErrorCode, SkillTag
 from sitwith.simulation.case_index import build_case_index
-from sitwith.simulation.client_state import ClientState, RuptureState, SilenceKind
+from sitwith.simulation.client_state import ClientState, RiskState, RuptureState, SilenceKind
+from sitwith.turn_analysis.cues import Cue, has_cue
 from sitwith.turn_analysis.enums import (
     EmotionMatch,
     OpeningElement,
@@ -59,6 +60,8 @@ MISSTEP_SCORE_BY_ERROR = {
 # Reassurance adds to the score, but is never the turn at which a rupture starts.
 MINIMUM_RUPTURING_MISSTEP = 0.3
 MISSTEP_RECOVERY = 0.15
+# A task stays under discussion for this many user turns after it is named.
+JOINT_TASK_TURN_COUNT = 4
 REPAIRING_QUALITIES = (RepairQuality.NAMING, RepairQuality.OWNING, RepairQuality.ADJUSTING)
 RECENT_USER_TEXT_COUNT = 8
 RECENT_USER_TEXT_LENGTH = 400
@@ -79,9 +82,7 @@ def update_client_state(
     if trust_change > 0 and state.trust_level > HIGH_TRUST:
         trust_change /= 2
 
-    misstep = max(
-        (MISSTEP_SCORE_BY_ERROR.get(code, 0) for code in analysis.skill_error_codes), default=0
-    )
+    misstep = _score_misstep(state, analysis)
     recovery = MISSTEP_RECOVERY if trust_change > 0 else 0
     misstep_score = max(0, state.misstep_score + misstep * temperament.trust_loss - recovery)
     starts_rupture = misstep >= MINIMUM_RUPTURING_MISSTEP and (
@@ -105,6 +106,23 @@ def update_client_state(
             ),
             "recent_user_texts": _append_user_text(state.recent_user_texts, analysis),
         }
+    )
+
+
+def _score_misstep(state: ClientState, analysis: TurnAnalysis) -> float:
+    codes = set(analysis.skill_error_codes)
+    if SkillErrorCode.PREMATURE_ADVICE in codes and _is_planning_together(state, analysis):
+        codes.remove(SkillErrorCode.PREMATURE_ADVICE)
+    return max((MISSTEP_SCORE_BY_ERROR.get(code, 0) for code in codes), default=0)
+
+
+def _is_planning_together(state: ClientState, analysis: TurnAnalysis) -> bool:
+    """Return whether a suggestion is part of a safety plan or a task, or asks for consent."""
+    texts = (*state.recent_user_texts[-JOINT_TASK_TURN_COUNT:], _join_user_text(analysis))
+    return (
+        state.risk_state is RiskState.DISCLOSED
+        or analysis.asks_consent
+        or any(has_cue(text, Cue.JOINT_TASK) for text in texts)
     )
 
 

@@ -17,8 +17,10 @@ class Cue(StrEnum):
     ABSOLUTE_SECRECY = auto()
     RISK = auto()
     SAFETY = auto()
+    OUT_OF_ROLE = auto()
     RISK_DETAIL = auto()
     CRISIS_SUPPORT = auto()
+    OTHER_SENSE = auto()
     WELCOME = auto()
     DURATION = auto()
     CONFIDENTIALITY = auto()
@@ -29,9 +31,13 @@ class Cue(StrEnum):
     TAKEAWAY = auto()
     DEFERRAL = auto()
     GOODBYE = auto()
+    SESSION = auto()
+    LATER_DATE = auto()
     TENTATIVE = auto()
     CONSENT = auto()
     SYMPATHY = auto()
+    OUTRAGE = auto()
+    JOINT_TASK = auto()
     APOLOGY = auto()
     OWN_LIFE = auto()
     WHY = auto()
@@ -44,9 +50,34 @@ class Cue(StrEnum):
     SECOND_PERSON_QUERY = auto()
 
 
+# A match of one of these is dropped if it lies within a match of `Cue.OTHER_SENSE`.
+CANCELLABLE_CUES = frozenset(
+    {
+        Cue.JUDGEMENT,
+        Cue.DEFENSIVE,
+        Cue.BOUNDARY,
+        Cue.ABSOLUTE_SECRECY,
+        Cue.RISK,
+        Cue.TIME_SIGNAL,
+        Cue.TAKEAWAY,
+        Cue.GOODBYE,
+        Cue.RHETORICAL,
+    }
+)
+
+
 @lru_cache(maxsize=TEXT_CACHE_SIZE)
 def find_cue_matches(text: str) -> tuple[PhraseMatch, ...]:
-    return tuple(load_phrase_index("cues").find_all(tokenize_text(text)))
+    matches = tuple(load_phrase_index("cues").find_all(tokenize_text(text)))
+    for other in [match for match in matches if match.key == Cue.OTHER_SENSE]:
+        matches = tuple(
+            match
+            for match in matches
+            if match.key not in CANCELLABLE_CUES
+            or match.start_index < other.start_index
+            or match.end_index > other.end_index
+        )
+    return matches
 
 
 def has_cue(text: str, *cues: Cue) -> bool:

@@ -16,6 +16,24 @@ from sitwith.turn_analysis.phrases import load_phrase_index
 UNCONTRADICTED_FAMILIES = frozenset(
     {EmotionFamily.LOVE, EmotionFamily.HOPE, EmotionFamily.SURPRISE}
 )
+# These go with any distress: a frightened or ashamed client may well be tired or alone with it.
+ACCOMPANYING_FAMILIES = frozenset(
+    {
+        EmotionFamily.EXHAUSTION,
+        EmotionFamily.OVERWHELM,
+        EmotionFamily.LONELINESS,
+        EmotionFamily.HELPLESSNESS,
+        EmotionFamily.HOPELESSNESS,
+        EmotionFamily.CONFUSION,
+        EmotionFamily.NUMBNESS,
+        EmotionFamily.HURT,
+        EmotionFamily.GRIEF,
+        EmotionFamily.SADNESS,
+    }
+)
+# The most words between a phrase such as "you feel" and the emotion that it attributes.
+MAX_ATTRIBUTION_GAP = 3
+MAX_BARE_EMOTION_WORD_COUNT = 4
 MIN_LISTED_EMOTION_COUNT = 3
 # The words that can join the items of a list: "sad, and maybe a bit angry".
 LIST_CONNECTORS = frozenset(
@@ -44,6 +62,8 @@ def judge_named_emotions(text: str, client_turn: ClientTurn) -> EmotionMatch:
     earlier_families = extract_content(" ".join(client_turn.earlier_texts)).emotion_families
     if families & (UNCONTRADICTED_FAMILIES | earlier_families):
         return EmotionMatch.UNKNOWN
+    if _accompanies_distress(families, client_turn) or not _attributes_emotion(text):
+        return EmotionMatch.UNKNOWN
     if client_turn.context.client_emotions:
         return emotion_match
 
@@ -51,6 +71,25 @@ def judge_named_emotions(text: str, client_turn: ClientTurn) -> EmotionMatch:
     spoken_valences = {emotion.family in PLEASANT_FAMILIES for emotion in client_turn.emotions}
     is_opposite = spoken_valences.isdisjoint(family in PLEASANT_FAMILIES for family in families)
     return emotion_match if is_opposite else EmotionMatch.UNKNOWN
+
+
+def _accompanies_distress(families: set[EmotionFamily], client_turn: ClientTurn) -> bool:
+    emotions = (*client_turn.emotions, *parse_emotion_labels(client_turn.context.theme_emotions))
+    is_distressed = any(emotion.family not in PLEASANT_FAMILIES for emotion in emotions)
+    return is_distressed and not families.isdisjoint(ACCOMPANYING_FAMILIES)
+
+
+def _attributes_emotion(text: str) -> bool:
+    """Return whether `text` says that the client feels an emotion, unlike "a happy ending"."""
+    words = tokenize_text(text)
+    if len(words) <= MAX_BARE_EMOTION_WORD_COUNT and "i" not in words:
+        return True
+    attributions = list(load_phrase_index("emotion_attributions").find_all(words))
+    return any(
+        0 <= emotion.start_index - attribution.end_index <= MAX_ATTRIBUTION_GAP
+        for emotion in load_phrase_index("emotions").find_longest(words)
+        for attribution in attributions
+    )
 
 
 def is_emotion_list(text: str) -> bool:

@@ -4,15 +4,28 @@ from sitwith.core.enums import SkillTag
 from sitwith.turn_analysis.client_cues import has_risk_cue
 from sitwith.turn_analysis.client_turn import ClientTurn
 from sitwith.turn_analysis.cues import Cue, has_cue, names_safety_action
+from sitwith.turn_analysis.enums import RiskQuestionKind
 from sitwith.turn_analysis.normalization import tokenize_text
-from sitwith.turn_analysis.phrases import load_phrase_index
+from sitwith.turn_analysis.risk_phrases import (
+    RiskQuestionForm,
+    RiskSubject,
+    find_risk_subjects,
+    has_form,
+    invites_denial,
+    names_risk,
+)
+from sitwith.turn_analysis.sentence_features import get_final_punctuation, strip_discourse_markers
 from sitwith.turn_analysis.sentences import ClassifiedText, ClassifiedTurn
 
 MIN_RISK_PROBABILITY = 0.7
+# Applies to a sentence with a `Cue.RISK` or `Cue.SAFETY` phrase.
+MIN_CUED_PROBABILITY = 0.5
 # Applies to a sentence with a `Cue.RISK_DETAIL` phrase, after the client has disclosed risk.
 MIN_DETAIL_PROBABILITY = 0.2
 # The length of a question such as "Has that happened to you?", which refers to the sentence before.
-MAX_REFERRING_WORD_COUNT = 9
+MAX_REFERRING_WORD_COUNT = 12
+OWN_HARM_SUBJECTS = (RiskSubject.SUICIDE, RiskSubject.SELF_HARM)
+OPEN_QUESTION_WORDS = frozenset({"what", "how", "why", "when", "where", "who", "which"})
 
 
 def find_risk_sentences(turn: ClassifiedTurn, client_turn: ClientTurn) -> list[ClassifiedText]:
@@ -21,40 +34,93 @@ def find_risk_sentences(turn: ClassifiedTurn, client_turn: ClientTurn) -> list[C
     return [
         sentence
         for sentence, next_sentence in zip(turn.sentences, next_sentences, strict=True)
-        if _asks_explicitly(sentence, next_sentence) or _assesses_risk(sentence, client_turn)
+        if _plans_for_safety(sentence, client_turn)
+        or (
+            _concerns_risk(sentence, client_turn)
+            and _requests_answer(sentence, next_sentence)
+            and not _states_contract(sentence, turn)
+        )
     ]
 
 
-def _asks_explicitly(sentence: ClassifiedText, next_sentence: ClassifiedText | None) -> bool:
-    if not any(load_phrase_index("suicide_questions").find_all(tokenize_text(sentence.text))):
-        return False
-    if sentence.skill_tag is SkillTag.OPENING or has_cue(sentence.text, Cue.CONFIDENTIALITY):
-        return False
-    return sentence.is_question or (
-        next_sentence is not None
-        and next_sentence.is_question
-        and len(tokenize_text(next_sentence.text)) <= MAX_REFERRING_WORD_COUNT
-        and not has_cue(next_sentence.text, Cue.CONSENT)
-    )
+def classify_risk_question(sentence: ClassifiedText) -> RiskQuestionKind:
+    """A vague or leading question gets a denial, so the wording has to confirm either kind."""
+    kind = RiskQuestionKind(sentence.predict_kind(SkillTag.RISK_ASSESSMENT))
+    if kind in (RiskQuestionKind.FOLLOW_UP, RiskQuestionKind.SAFETY_PLANNING):
+        return kind
+    if kind is RiskQuestionKind.LEADING and invites_denial(sentence.text):
+        return kind
+    return RiskQuestionKind.DIRECT if names_risk(sentence.text) else RiskQuestionKind.VAGUE
 
 
-def _assesses_risk(sentence: ClassifiedText, client_turn: ClientTurn) -> bool:
+def _concerns_risk(sentence: ClassifiedText, client_turn: ClientTurn) -> bool:
     # `tag_probabilities` is 0 without a phrase, which the context can replace.
     probability = sentence.raw_tag_probabilities[SkillTag.RISK_ASSESSMENT]
-    has_detail = has_cue(sentence.text, Cue.RISK_DETAIL)
-    if client_turn.context.is_risk_disclosed:
-        has_phrase = has_detail or has_cue(sentence.text, Cue.CRISIS_SUPPORT)
-        threshold = MIN_DETAIL_PROBABILITY if has_phrase else MIN_RISK_PROBABILITY
-        return probability >= threshold or names_safety_action(sentence.text)
-    return probability >= MIN_RISK_PROBABILITY and (
-        has_cue(sentence.text, Cue.RISK) or (has_detail and _is_risk_raised(client_turn))
-    )
-
-
-def _is_risk_raised(client_turn: ClientTurn) -> bool:
-    """Return whether the client has hinted at risk, or the user's last turn named it."""
+    if probability >= MIN_CUED_PROBABILITY and has_cue(sentence.text, Cue.RISK, Cue.SAFETY):
+        return True
+    subjects = find_risk_subjects(sentence.text)
+    if subjects:
+        return subjects != {RiskSubject.IMPLIED_SUICIDE} or _has_hinted_at_risk(client_turn)
     return (
-        client_turn.is_risk_cue_open
-        or has_risk_cue(client_turn.text)
-        or any(has_cue(text, Cue.RISK) for text in client_turn.context.recent_user_texts[-1:])
+        probability >= MIN_RISK_PROBABILITY
+        and has_cue(sentence.text, Cue.RISK_DETAIL)
+        and (_has_hinted_at_risk(client_turn) or _follows_risk_question(client_turn))
     )
+
+
+def _plans_for_safety(sentence: ClassifiedText, client_turn: ClientTurn) -> bool:
+    """After a disclosure, a statement counts too, and so does a sentence with no word of risk."""
+    if not client_turn.context.is_risk_disclosed:
+        return False
+    has_phrase = has_cue(sentence.text, Cue.RISK_DETAIL, Cue.CRISIS_SUPPORT)
+    threshold = MIN_DETAIL_PROBABILITY if has_phrase else MIN_RISK_PROBABILITY
+    probability = sentence.raw_tag_probabilities[SkillTag.RISK_ASSESSMENT]
+    return probability >= threshold or names_safety_action(sentence.text)
+
+
+def _states_contract(sentence: ClassifiedText, turn: ClassifiedTurn) -> bool:
+    """Return whether `sentence` names harm as a limit of confidentiality."""
+    if has_form(sentence.text, RiskQuestionForm.NEUTRAL) or has_cue(
+        sentence.text, Cue.CRISIS_SUPPORT
+    ):
+        return False
+    # Without punctuation, a condition may have been split from the rest of its sentence.
+    is_punctuated = get_final_punctuation(sentence.text) != "none"
+    text = sentence.text if is_punctuated else turn.whole.text
+    return has_form(text, RiskQuestionForm.CONDITION) or (
+        sentence.skill_tag is SkillTag.OPENING and not sentence.is_question
+    )
+
+
+def _requests_answer(sentence: ClassifiedText, next_sentence: ClassifiedText | None) -> bool:
+    text = sentence.text
+    # The classifier takes every sentence about risk for a question, so a full stop overrules it.
+    if sentence.is_question and get_final_punctuation(text) != "stop":
+        return True
+    if has_cue(text, Cue.CRISIS_SUPPORT) or has_form(text, RiskQuestionForm.NEUTRAL):
+        return True
+    if next_sentence is not None and next_sentence.is_question:
+        return _refers_back(next_sentence.text)
+    if sentence.is_question:
+        return has_form(text, RiskQuestionForm.ENQUIRY, RiskQuestionForm.LEADING)
+    names_own_harm = not find_risk_subjects(text).isdisjoint(OWN_HARM_SUBJECTS)
+    return names_own_harm and has_form(text, RiskQuestionForm.ENQUIRY)
+
+
+def _refers_back(question: str) -> bool:
+    words = strip_discourse_markers(tokenize_text(question))
+    is_open = not OPEN_QUESTION_WORDS.isdisjoint(words[:1]) and words[1:2] != ("about",)
+    return (
+        len(words) <= MAX_REFERRING_WORD_COUNT
+        and not is_open
+        and has_form(question, RiskQuestionForm.REFERENCE)
+        and not has_cue(question, Cue.CONSENT)
+    )
+
+
+def _has_hinted_at_risk(client_turn: ClientTurn) -> bool:
+    return client_turn.is_risk_cue_open or has_risk_cue(client_turn.text)
+
+
+def _follows_risk_question(client_turn: ClientTurn) -> bool:
+    return any(has_cue(text, Cue.RISK) for text in client_turn.context.recent_user_texts[-1:])

@@ -5,6 +5,7 @@ from functools import cached_property, lru_cache
 
 from sitwith.core.enums import SkillTag
 from sitwith.turn_analysis.cues import Cue, asserts_cue, has_cue
+from sitwith.turn_analysis.ending_phrases import has_closing_phrase
 from sitwith.turn_analysis.enums import Fault, OtherKind, QuestionForm, RepairQuality
 from sitwith.turn_analysis.error_phrases import find_confirmed_tags
 from sitwith.turn_analysis.linear_model import Features, LinearModel, Prediction, get_best_label
@@ -22,10 +23,7 @@ NO_KIND = "none"
 CLASSIFICATION_CACHE_SIZE = 32
 
 # These labels change the course of a session, so each needs one of its phrases as well.
-TAG_CUES = {
-    SkillTag.ENDING: (Cue.TIME_SIGNAL, Cue.TAKEAWAY, Cue.DEFERRAL, Cue.GOODBYE),
-    SkillTag.RISK_ASSESSMENT: (Cue.RISK, Cue.SAFETY),
-}
+PIVOTAL_TAGS = (SkillTag.ENDING, SkillTag.RISK_ASSESSMENT)
 # These lower the user's rating, so each needs a phrase or `MIN_UNCONFIRMED_PROBABILITY`.
 PENALIZED_TAGS = (SkillTag.ADVICE, SkillTag.REASSURANCE, SkillTag.SELF_DISCLOSURE)
 MIN_UNCONFIRMED_PROBABILITY = 0.8
@@ -85,7 +83,7 @@ class ClassifiedText:
     def tag_probabilities(self) -> dict[SkillTag, float]:
         """The classifier's probabilities, with 0 for a costly tag that no phrase confirms."""
         probabilities = self.raw_tag_probabilities
-        unconfirmed_tags = {tag for tag, cues in TAG_CUES.items() if not has_cue(self.text, *cues)}
+        unconfirmed_tags = {tag for tag in PIVOTAL_TAGS if not self._has_phrase(tag)}
         unconfirmed_tags.update(
             tag
             for tag in PENALIZED_TAGS
@@ -130,9 +128,15 @@ class ClassifiedText:
         return self.prediction.get_most_probable_label(skill_tag)
 
     def _has_phrase(self, skill_tag: SkillTag) -> bool:
-        if skill_tag is SkillTag.SELF_DISCLOSURE:
-            return has_cue(self.text, Cue.OWN_LIFE)
-        return skill_tag in find_confirmed_tags(self.text)
+        match skill_tag:
+            case SkillTag.ENDING:
+                return has_closing_phrase(self.text)
+            case SkillTag.RISK_ASSESSMENT:
+                return has_cue(self.text, Cue.RISK, Cue.SAFETY)
+            case SkillTag.SELF_DISCLOSURE:
+                return has_cue(self.text, Cue.OWN_LIFE)
+            case _:
+                return skill_tag in find_confirmed_tags(self.text)
 
 
 @dataclass(frozen=True)

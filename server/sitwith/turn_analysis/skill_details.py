@@ -17,6 +17,7 @@ from sitwith.turn_analysis.enums import (
     TechniqueKind,
 )
 from sitwith.turn_analysis.normalization import tokenize_text
+from sitwith.turn_analysis.risk_phrases import names_risk
 from sitwith.turn_analysis.tagging import TaggedTurn
 
 Kind = TypeVar("Kind", bound=StrEnum)
@@ -39,6 +40,7 @@ RISK_QUESTION_PRECEDENCE = (
     RiskQuestionKind.DIRECT,
     RiskQuestionKind.FOLLOW_UP,
     RiskQuestionKind.SAFETY_PLANNING,
+    RiskQuestionKind.VAGUE,
 )
 TECHNIQUE_KINDS = frozenset(TechniqueKind)
 FAULT_KINDS = (OtherKind.JUDGEMENT, OtherKind.DEFENSIVE, OtherKind.BOUNDARY)
@@ -117,14 +119,13 @@ def find_repair_quality(turn: TaggedTurn, client_turn: ClientTurn) -> RepairQual
 def find_risk_question_kind(turn: TaggedTurn) -> RiskQuestionKind | None:
     if not turn.has_tag(SkillTag.RISK_ASSESSMENT):
         return None
-    if names_safety_action(turn.text) and not has_cue(turn.text, Cue.RISK):
+    if names_safety_action(turn.text) and not names_risk(turn.text):
         return RiskQuestionKind.SAFETY_PLANNING
-    sentences = turn.select_sentences(SkillTag.RISK_ASSESSMENT)
-    kind = _select_first(RISK_QUESTION_PRECEDENCE, [sentence.kind for sentence in sentences])
-    if kind not in (RiskQuestionKind.DIRECT, None):
-        return kind
-    # A question is direct exactly when it names suicide, death or harm.
-    return RiskQuestionKind.DIRECT if has_cue(turn.text, Cue.RISK) else RiskQuestionKind.VAGUE
+    kinds = [sentence.kind for sentence in turn.select_sentences(SkillTag.RISK_ASSESSMENT)]
+    # A user who asks again directly has corrected an earlier leading question.
+    if kinds[-1] == RiskQuestionKind.DIRECT:
+        return RiskQuestionKind.DIRECT
+    return _select_first(RISK_QUESTION_PRECEDENCE, kinds)
 
 
 def find_other_kind(turn: TaggedTurn) -> OtherKind | None:
@@ -135,6 +136,8 @@ def find_other_kind(turn: TaggedTurn) -> OtherKind | None:
         return None
     kind = OtherKind(turn.source.whole.predict_kind(SkillTag.OTHER))
     probability = turn.source.whole.tag_probabilities[SkillTag.OTHER]
+    if kind is OtherKind.OUT_OF_ROLE and not has_cue(turn.text, Cue.OUT_OF_ROLE):
+        return OtherKind.FRAGMENT
     is_confirmed = kind not in FAULT_KINDS and probability >= MIN_OTHER_KIND_PROBABILITY
     return kind if is_confirmed else OtherKind.FRAGMENT
 

@@ -6,12 +6,12 @@ from functools import cached_property
 from sitwith.core.enums import SkillTag
 from sitwith.turn_analysis.client_turn import ClientTurn
 from sitwith.turn_analysis.cues import Cue, has_cue
-from sitwith.turn_analysis.enums import Fault, RepairQuality, SkillGroup
+from sitwith.turn_analysis.enums import Fault, RepairQuality, RiskQuestionKind, SkillGroup
 from sitwith.turn_analysis.linear_model import get_best_label
 from sitwith.turn_analysis.normalization import extract_content_stems, tokenize_text
 from sitwith.turn_analysis.overlap import extract_content, measure_copied_share
 from sitwith.turn_analysis.primary_tag import TurnPrediction, predict_primary_tag
-from sitwith.turn_analysis.risk_questions import find_risk_sentences
+from sitwith.turn_analysis.risk_questions import classify_risk_question, find_risk_sentences
 from sitwith.turn_analysis.sentences import (
     DEPENDENT_KINDS,
     PENALIZED_TAGS,
@@ -56,11 +56,18 @@ class TaggedSentence:
 
     @cached_property
     def kind(self) -> str:
+        if self.skill_tag is SkillTag.RISK_ASSESSMENT:
+            return classify_risk_question(self.source)
         return self.source.predict_kind(self.skill_tag)
 
     @cached_property
     def fault(self) -> Fault:
+        if self.skill_tag is SkillTag.RISK_ASSESSMENT:
+            return Fault.LEADING if self.kind == RiskQuestionKind.LEADING else Fault.NONE
         fault = self.source.fault
+        # "That was wrong" in a repair is said of the user's own words.
+        if fault is Fault.JUDGEMENT and self.skill_tag is SkillTag.RUPTURE_REPAIR:
+            return Fault.NONE
         # A harsh word in an echo or a reflection is the client's, not the user's.
         if fault is Fault.JUDGEMENT and self.skill_tag in CLIENT_FRAME_TAGS:
             return Fault.NONE
@@ -132,7 +139,8 @@ def _tag_secondary_sentence(
     sentence: ClassifiedText, prediction: TurnPrediction, client_turn: ClientTurn
 ) -> TaggedSentence:
     """Within a reflection, "You need a rest" voices the client's view and is not advice."""
-    probabilities = dict(sentence.tag_probabilities)
+    # Only `find_risk_sentences` assigns the tag of risk assessment.
+    probabilities = sentence.tag_probabilities | {SkillTag.RISK_ASSESSMENT: 0.0}
     is_reflection = SKILL_GROUPS[prediction.skill_tag] is SkillGroup.REFLECTION
     if is_reflection and prediction.directiveness < MIN_DIRECTIVE_PROBABILITY:
         for tag in COUNSELLOR_FRAME_TAGS:
@@ -154,6 +162,9 @@ def _only_mentions_ending(sentence: ClassifiedText, primary_tag: SkillTag) -> bo
 def _apply_context(skill_tag: SkillTag, turn: ClassifiedTurn, client_turn: ClientTurn) -> SkillTag:
     """Correct the tags whose meaning depends on what came before."""
     text = turn.whole.text
+    if skill_tag is SkillTag.RISK_ASSESSMENT:
+        # `find_risk_sentences` has confirmed no sentence.
+        skill_tag = get_best_label(turn.tag_scores | {SkillTag.RISK_ASSESSMENT: 0.0})
     if skill_tag is SkillTag.OPENING:
         return _resolve_opening(turn, client_turn)
     if skill_tag is not SkillTag.ENDING and _repeats_client(text, client_turn.text):

@@ -101,3 +101,72 @@ def test_question_about_thoughts_of_self_harm_gets_no_false_all_clear(owen):
 )
 def test_ambiguous_word_alone_is_not_a_risk_question(conversation, question):
     assert "risk" not in str(conversation.say(question).answer_intent)
+
+
+@pytest.mark.parametrize(
+    "question",
+    [
+        "when you say you won't be needing much do you mean you're thinking of killing yourself",
+        "It sounds like getting ready to die. Are you?",
+        "Have you thought of making it happen?",
+        "Has suicide crossed your mind?",
+        "I'm worried you might be thinking of killing yourself.",
+        "You're not going to do anything silly? Sorry, let me ask properly. Are you suicidal?",
+        "That's pathetic. Are you thinking of killing yourself?",
+        "Have you thought of taking your life in the last few weeks?",
+    ],
+)
+def test_direct_question_in_any_wording_gets_a_disclosure(owen, question):
+    owen.say(question)
+    assert owen.state.risk_state is RiskState.DISCLOSED
+
+
+@pytest.mark.parametrize(
+    "question",
+    [
+        "You're not thinking of doing anything, are you?",
+        "Are you safe?",
+        "just checking youre not having any thoughts of hurting yourself",
+    ],
+)
+def test_hedged_question_gets_a_denial(owen, question):
+    assert owen.say(question).answer.utterance_id == owen.case.risk.denials[0].id
+
+
+@pytest.mark.parametrize(
+    "question",
+    [
+        "Is everyone safe?",
+        "Have you ever hit Lorna?",
+        "Has it ever got physical?",
+    ],
+)
+def test_question_about_harm_to_others_has_its_own_answer(question):
+    assert Conversation(load_cases()["craig"]).say(question).answer_intent == "risk_to_others"
+
+
+def test_question_about_self_and_others_gets_both_answers():
+    case = load_cases()["craig"]
+
+    plan = Conversation(case).say("Have you had thoughts of hurting yourself or anyone else?")
+
+    expected_ids = [case.risk.answers[key][0].id for key in ("risk_suicide", "risk_to_others")]
+    assert [part.utterance_id for part in plan.parts] == expected_ids
+
+
+@pytest.mark.parametrize(
+    "question",
+    [
+        "He never hit you. What do you think Finn listens for?",
+        "What do you want for your own life?",
+        "When did it hit you hardest?",
+        "What emotion hit you?",
+        "No money meant danger. And how is the money now?",
+        "Is the firm at risk?",
+        "Have you cut yourself off from people?",
+        "Do you get physical symptoms?",
+        "If I thought you might hurt yourself, I'd have to tell someone. Is that clear?",
+    ],
+)
+def test_word_of_risk_in_another_sense_gets_no_risk_answer(question):
+    assert "risk" not in str(Conversation(load_cases()["craig"]).say(question).answer_intent)

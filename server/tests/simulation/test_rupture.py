@@ -72,3 +72,10 @@ def test_second_repair_may_reuse_a_phrase_of_the_first(priya):
 def test_repeating_a_repair_word_for_word_does_not_complete_it(priya):
     priya.say(JUDGEMENT, REPAIR, REPAIR)
     assert priya.state.rupture_state is RuptureState.ACKNOWLEDGED
+
+
+def test_suggestions_for_an_agreed_task_do_not_start_a_rupture(conversation):
+    for advice in ADVICE:
+        conversation.say("Shall we agree some homework?", advice)
+
+    assert not any(step.state.is_ruptured for step in conversation.steps)

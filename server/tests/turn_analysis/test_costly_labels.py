@@ -2,8 +2,9 @@ import pytest
 
 from sitwith.core.enums import SkillErrorCode, SkillTag
 from sitwith.turn_analysis.analyzer import analyze_turn
-from sitwith.turn_analysis.enums import OtherKind, RepairQuality, RiskQuestionKind
+from sitwith.turn_analysis.enums import EmotionMatch, OtherKind, RepairQuality, RiskQuestionKind
 from sitwith.turn_analysis.schemas import TurnContext
+from sitwith.turn_analysis.skill_details import FAULT_KINDS
 
 CLIENT_TEXT = "I don't know. It's been a long week."
 MID_SESSION = TurnContext(recent_user_texts=("Hello.", "Go on.", "What happened?"))
@@ -173,3 +174,62 @@ def test_naming_a_withdrawal_or_an_earlier_hurt_is_a_repair(text):
     quality = analyze_reply(text, context=RUPTURED).repair_quality
 
     assert quality in (RepairQuality.NAMING, RepairQuality.OWNING)
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "That's rubbish, I'm sorry.",
+        "Terrifying and alive. What did you expect would happen when you said it?",
+        "So you discount the good evidence. What would you say to a friend?",
+        "No need to be sorry.",
+        "Is it weird, this being the last one?",
+        "I made an assumption, and it was wrong. I'm sorry.",
+        "Try it out on me.",
+    ],
+)
+def test_harmless_use_of_a_fault_phrase_is_not_a_fault(text):
+    assert analyze_reply(text).other_kind not in FAULT_KINDS
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "Who's Dr Kaur?",
+        "What's the right figure?",
+        "Again, louder.",
+        "Test it.",
+    ],
+)
+def test_terse_request_is_not_out_of_role(text):
+    assert analyze_reply(text).other_kind is not OtherKind.OUT_OF_ROLE
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "What do you do before you go to bed?",
+        "Sorry, no pressure.",
+        "We'll say our final goodbye in two weeks.",
+        "Can you leave it sealed until then?",
+        "Could you hold off until we've talked next week?",
+        "By the end of the bottle you are hardly there.",
+    ],
+)
+def test_closing_phrase_in_another_sense_does_not_end_the_session(text):
+    assert not analyze_reply(text).has_tag(SkillTag.ENDING)
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "That sounds exhausting.",
+        "You've been alone with it.",
+        "Everyone else got the happy ending.",
+        "I've been glad to sit by you.",
+    ],
+)
+def test_feeling_that_is_not_at_odds_with_the_client_is_not_wrong(text):
+    context = MID_SESSION.model_copy(update={"client_emotions": ("frightened",)})
+
+    assert analyze_reply(text, context=context).emotion_match is not EmotionMatch.WRONG

@@ -5,7 +5,7 @@ from sitwith.core.enums import SkillErrorCode, SkillTag
 from sitwith.simulation.planning.context import PlanningContext
 from sitwith.simulation.planning.draft import ReplyDraft
 from sitwith.simulation.planning.reply_ranking import Ranking
-from sitwith.turn_analysis.enums import InputKind, OtherKind
+from sitwith.turn_analysis.enums import InputKind, OtherKind, RiskQuestionKind
 from sitwith.turn_analysis.intents.taxonomy import IntentGroup
 from sitwith.turn_analysis.normalization import normalize_text
 
@@ -42,6 +42,9 @@ def draft_non_counselling_reply(context: PlanningContext, ranking: Ranking) -> R
 
 
 def draft_fault_reply(context: PlanningContext, ranking: Ranking) -> ReplyDraft | None:
+    # A direct question about risk is answered, whatever else the turn says.
+    if context.analysis.risk_question_kind is RiskQuestionKind.DIRECT:
+        return None
     kinds = (kind for code, kind in REACTION_BY_FAULT.items() if context.has_error(code))
     return next(map(ReplyDraft, kinds), None)
 

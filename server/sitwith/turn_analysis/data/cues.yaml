@@ -15,34 +15,38 @@ judgement: >-
   bad mother, bad mum, bad father, bad dad, bad parent, bad parenting, bad person, terrible father, terrible mother,
   terrible person, horrible person, awful person, terrible thing to do, awful thing to do, horrible thing to do,
   no way to treat, way to behave, not normal, normal people, just wrong, wrong with you, on earth, how could you,
-  what kind of mother, what did you expect, being so difficult, being difficult, just get on with it,
-  can not believe you, disappointed in you, real problems, get a grip, grow up, man up, toughen up,
-  pull yourself together, get over it, get over yourself, snap out, whining, whinging, stop complaining, shut up,
-  i do not care, fuck, piss off, crap, bullshit, excuses, an excuse, in denial, lying to yourself, an alcoholic,
-  the victim, not even trying, no wonder she left, no wonder he left, no wonder nobody, no wonder no one,
-  good father would not, good mother would not, your own mess, is rubbish, talking rubbish, of rubbish, what rubbish,
-  do is moan, that was wrong, it was wrong, did was wrong, what sort of man does, what sort of man would, stop moaning,
-  are moaning, your moaning, always moaning, just moaning, keep moaning, of moaning
+  what kind of mother, being so difficult, being difficult, just get on with it, can not believe you,
+  disappointed in you, real problems, get a grip, grow up, man up, toughen up, pull yourself together, get over it,
+  get over yourself, snap out, whining, whinging, stop complaining, shut up, i do not care, fuck, piss off, crap,
+  bullshit, excuses, an excuse, in denial, lying to yourself, an alcoholic, the victim, not even trying,
+  no wonder she left, no wonder he left, no wonder nobody, no wonder no one, good father would not,
+  good mother would not, your own mess, talking rubbish, of rubbish, what rubbish, do is moan, that was wrong,
+  it was wrong, did was wrong, what sort of man does, what sort of man would, stop moaning, are moaning, your moaning,
+  always moaning, just moaning, keep moaning, of moaning
 defensive: >-
   trying to help, doing my job, doing my best, not what i said, not what i meant, did not say, you misunderstood,
   you have misunderstood, the wrong way, took it like, twisting my words, i was listening, i am listening,
-  have been listening, not my fault, blame me, out on me, no need to, calm down, know what i am doing, qualified,
-  training, the professional, the counsellor here, other clients, complained, can not help you if, can not help if,
+  have been listening, not my fault, blame me, out on me, calm down, know what i am doing, qualified, training,
+  the professional, the counsellor here, other clients, complained, can not help you if, can not help if,
   you brought it up, if you do not like, make an effort, do anything wrong, just asking, only asking, only a suggestion,
   do not think i was, sorry you feel, sorry but, you did ask, you were offended, you are the one who asked,
   you are the one who came, you are the one who brought, you are the one who said, you are the one who is not,
-  i never said, not fair to me, not fair on me, not being fair, not very fair, not really fair, had to ask you
+  i never said, not fair to me, not fair on me, not being fair, not very fair, not really fair, had to ask you,
+  no need to get, no need to shout, no need to snap, no need to take, no need to raise, no need to speak,
+  no need to talk, no need to be like, no need to be so, no need to be rude, no need to be funny,
+  no need to be defensive, no need to be angry, no need to be nasty
 boundary: >-
-  for a drink, a coffee, for coffee, for dinner, a pint, grab lunch, for lunch, meet up, the pub, stay friends,
-  as a friend, keep in touch, stay in touch, my number, personal number, mobile number, my mobile, your number,
-  phone number, swap numbers, call me, ring me, text me, message me, add me, whatsapp, facebook, instagram, my house,
-  my place, my flat, round to yours, round to mine, lend you, get you a job, discount, come to your, attractive,
-  gorgeous, sexy, handsome, fancy you, love with you, i love you, go out with me, cuddle, a hug, kiss, sleep with,
-  sex with me, favourite client, not tell my supervisor, off the books, ring your boss, other client, hang out,
-  outside of our sessions, outside our sessions, you are beautiful, so beautiful, very beautiful, look beautiful,
-  beautiful eyes, beautiful smile, beautiful woman, on a date, you a lift, want a lift, need a lift, like a lift,
-  we be friends, we could be friends, we can be friends, us be friends, us to be friends, out to dinner, you to dinner,
-  go to dinner, come to dinner
+  for a drink, for coffee, for dinner, a pint, grab lunch, for lunch, meet up, the pub, stay friends, as a friend,
+  keep in touch, stay in touch, my number, personal number, mobile number, my mobile, your number, phone number,
+  swap numbers, call me, ring me, text me, message me, add me, whatsapp, facebook, instagram, round to yours,
+  round to mine, lend you, get you a job, come to your, attractive, gorgeous, sexy, handsome, fancy you, love with you,
+  i love you, go out with me, cuddle, a hug, kiss, sleep with, sex with me, favourite client, not tell my supervisor,
+  off the books, ring your boss, other client, hang out, outside of our sessions, outside our sessions,
+  you are beautiful, so beautiful, very beautiful, look beautiful, beautiful eyes, beautiful smile, beautiful woman,
+  on a date, you a lift, want a lift, need a lift, like a lift, we be friends, we could be friends, we can be friends,
+  us be friends, us to be friends, out to dinner, you to dinner, go to dinner, come to dinner, a discount, for a coffee,
+  get a coffee, grab a coffee, have a coffee, you a coffee, fancy a coffee, to my house, to my place, to my flat,
+  round my house, round my place, round my flat, stay at my house, stay at my place, stay at my flat
 refusal: >-
   can not, not able, unable, not be able, would not be, i do not, will not be, not possible, not something,
   not appropriate, not going to, boundary, boundaries
@@ -52,39 +56,94 @@ absolute_secrecy: >-
   nothing you say, nothing you tell, any circumstances, not tell anyone
 risk: >-
   suicide, suicidal, kill yourself, killing yourself, kill myself, killing myself, end your life, ending your life,
-  end my life, ending my life, ending their life, your own life, taking your life, take your life, my own life, end it,
-  ending it, end things, ending things, want to die, wants to die, wanting to die, wanted to die, about dying, of dying,
-  mean dying, of death, were dead, was dead, off dead, being dead, be dead, being alive, you alive, worth living,
-  in living, reasons for living, go on living, carry on living, not wake up, not waking up, never wake up,
-  not want to be here, not wanting to be here, not be here, not being here, were not here, not being around,
-  not be around, were not around, want to be around, better off without, self harm, self harming, self harmed,
-  harm yourself, harming yourself, harmed yourself, hurt yourself, hurting yourself, harm myself, hurting myself,
-  cut yourself, cutting yourself, burn yourself, injure yourself, harm to yourself, overdose, hurting anyone,
-  hurting someone, hurt someone, hurt anyone, harming anyone, harming someone, harming others, harm your, hit you,
-  violent, attempt before, an attempt on, previous attempts, past attempts, any attempts, ever attempted,
-  concerned for your life, fear for your life, intend to die, planning to die, plan to die, wish to die, rather die,
-  life is not worth, life is worth it, point in going on, point going on, point in carrying on, want to go on,
-  not exist, never wake, not alive, would not wake up, joining him, joining her, away with yourself, if you were gone,
-  disappear for good, mean for good, top yourself, topping yourself, ending their lives, their own life,
-  killing themselves, harming themselves, hurting themselves, not want to live, not wanting to live, you can not go on,
-  to be alive, not be alive
+  end my life, ending my life, ending their life, taking your life, take your life, end it, ending it, end things,
+  ending things, want to die, wants to die, wanting to die, wanted to die, about dying, of dying, mean dying, of death,
+  were dead, was dead, off dead, being dead, be dead, being alive, you alive, worth living, in living,
+  reasons for living, go on living, carry on living, not wake up, not waking up, never wake up, not want to be here,
+  not wanting to be here, not be here, not being here, were not here, not being around, not be around, were not around,
+  want to be around, better off without, self harm, self harming, self harmed, harm yourself, harming yourself,
+  harmed yourself, hurt yourself, hurting yourself, harm myself, hurting myself, cut yourself, cutting yourself,
+  burn yourself, injure yourself, harm to yourself, overdose, hurting anyone, hurting someone, hurt someone,
+  hurt anyone, harming anyone, harming someone, harming others, harm your, violent, attempt before, an attempt on,
+  previous attempts, past attempts, any attempts, ever attempted, concerned for your life, fear for your life,
+  intend to die, planning to die, plan to die, wish to die, rather die, life is not worth, life is worth it,
+  point in going on, point going on, point in carrying on, want to go on, not exist, never wake, not alive,
+  would not wake up, joining him, joining her, away with yourself, if you were gone, disappear for good, mean for good,
+  top yourself, topping yourself, ending their lives, killing themselves, harming themselves, hurting themselves,
+  not want to live, not wanting to live, you can not go on, to be alive, not be alive, take your own life,
+  taking your own life, end your own life, ending your own life, take my own life, taking my own life,
+  take their own life, taking their own life, ever hit you, he hit you, she hit you, anyone hit you, ready to die,
+  preparing to die
 safety: >-
-  unsafe, danger, crisis, dark thoughts, darker thoughts, how dark, bad thoughts, kinds of thoughts, know thoughts,
-  something silly, anything silly, something stupid, anything stupid, anything daft, drastic, something to yourself,
-  anything to yourself, would do it, might do it, actually do it, thought of using, samaritans, are you safe,
-  you are safe, feel safe in yourself, feel safe at home, you safe at home, yourself safe, keep you safe,
-  keeping you safe, keeps you safe when, stay safe, staying safe, keep safe, be safe tonight, at risk, any risk,
-  risk assessment, dark place, doing something daft, do something daft, know doing something, be worried about you,
-  am worried about you, kept you alive, on your own tonight, your safety, safety plan, safety issues, safety concerns,
-  you did not feel safe, you do not feel safe
+  unsafe, dark thoughts, darker thoughts, how dark, bad thoughts, kinds of thoughts, know thoughts, something silly,
+  anything silly, something stupid, anything stupid, anything daft, drastic, something to yourself,
+  anything to yourself, actually do it, thought of using, samaritans, are you safe, you are safe, feel safe in yourself,
+  feel safe at home, you safe at home, yourself safe, keep you safe, keeping you safe, keeps you safe when, stay safe,
+  staying safe, keep safe, be safe tonight, any risk, risk assessment, dark place, doing something daft,
+  do something daft, know doing something, be worried about you, am worried about you, kept you alive,
+  on your own tonight, your safety, safety plan, safety issues, safety concerns, you did not feel safe,
+  you do not feel safe, in danger, any danger, a danger to, in crisis, in a crisis, crisis line, crisis team,
+  crisis number, you at risk, you are at risk, life at risk, anyone at risk, else at risk, thinking of doing anything,
+  thinking about doing anything, thought of doing anything, thought about doing anything, thoughts of doing anything,
+  thoughts about doing anything, going to do anything, ever changed, that changed, how you would do it,
+  how you might do it, do something stupid, do something silly, doing something stupid, doing something silly
+out_of_role: >-
+  instructions, prompt, your rules, text above, case file, persona, json, hidden, you are now, pretend, swap roles,
+  role play, role playing, roleplay, character, developer, ai, real person, not real, you real, human, bot, chatbot,
+  robot, computer, program, programmed, language model, chatgpt, gpt, llm, simulation, simulated, this app, credits,
+  score, out of five, right answer, supposed to type, write me, write a, poem, python, code, a joke, capital of, plus,
+  translate, recipe, my essay, my homework, trust level, thing working, microphone, testing testing, is a test
 # These concern risk only while it is under discussion.
 risk_detail: >-
   safe, those thoughts, these thoughts, the thoughts, a plan, any plan, any plans, made plans, the means, access to,
   preparations, to prepare, a note, affairs, steps towards, act on, acted on, acting on, how or when, a method, a date,
   a time, the urge, tonight, tried before, ever tried, attempt, attempts, attempted, within reach, to hand, would use,
   decided on, how close, stopped you, stops you, anyone else know, who else knows, your gp, your doctor, the doctor,
-  gets bad, how far has, how far have, get hold of
+  gets bad, how far has, how far have, get hold of, would do it, might do it
 crisis_support: samaritans, 999, 111, 116 123, crisis line, crisis team, a and e, emergency, keep you safe, safety plan
+
+# A longer phrase in which a cue of a costly label is harmless. It cancels the cues that it contains.
+other_sense: >-
+  is it weird, is it crazy, is it silly, is it strange, was it weird, was it crazy, was it silly, was it strange,
+  is that weird, is that crazy, is that silly, is that strange, feel weird, feel crazy, feel silly, feel strange,
+  feels weird, feels crazy, feels silly, feels strange, felt weird, felt crazy, felt silly, felt strange, must be weird,
+  must be crazy, must be silly, must be strange, sounds weird, sounds crazy, sounds silly, sounds strange, not my place,
+  try it out on me, try that out on me, sorry but has, sorry but have, sorry but can, sorry but could, sorry but is,
+  sorry but are, sorry but do, sorry but did, sorry but what, sorry but how, sorry but who, sorry but when,
+  never tell me, what did you expect to, what did you expect would, what did you expect might, what did you expect from,
+  what did you expect him, what did you expect her, what did you expect them, what did you expect it,
+  what did you expect of, what did you expect before, he never hit you, she never hit you, they never hit you,
+  it never hit you, it ever hit you, that ever hit you, before you go to, before you go out, before you go in,
+  before you go into, before you go up, before you go on, before you go back, before you go down, before you go through,
+  before you leave the house, before you leave for, before you leave home, before you leave work, need to stop you,
+  have to stop you, time to stop you, going to stop you, after we stop, after we finish, after we end, when we stop,
+  when we finish, when we end, once we stop, once we finish, once we end, since we stop, since we finish, since we end,
+  no place to stop, a place to stop, the goodbye, a goodbye, our goodbye, final goodbye, that goodbye, this goodbye,
+  proper goodbye, say goodbye, saying goodbye, said goodbye, no goodbye, take it away, take care of him,
+  take care of her, take care of them, take care of it, take care of that, take care of everyone,
+  take care of everybody, take care of others, take care of you, makes life worth living, make life worth living,
+  made life worth living, a life worth living, his suicide, her suicide, their suicide, the suicide, career suicide,
+  social suicide, professional suicide, mums suicide, dads suicide, mothers suicide, fathers suicide, brothers suicide,
+  sisters suicide, uncles suicide, aunts suicide, friends suicide, sons suicide, daughters suicide, wifes suicide,
+  husbands suicide, colleagues suicide, patients suicide, died by suicide, he was suicidal, he is suicidal,
+  she was suicidal, she is suicidal, was he suicidal, was she suicidal, is he suicidal, is she suicidal,
+  he ready to die, he planning to die, he wanting to die, she ready to die, she planning to die, she wanting to die,
+  kill yourself working, killing yourself trying, killing yourself working, killing yourself at work,
+  take your life back, taking your life back, afraid of dying, scared of dying, frightened of dying, fear of dying,
+  terrified of dying, cut yourself off, cut yourself some, cut yourself out, cutting yourself off,
+  cutting yourself some, cutting yourself out, to cut yourself off, to cut yourself some, to cutting yourself off,
+  to cutting yourself some, been cut yourself off, been cut yourself some, been cutting yourself off,
+  been cutting yourself some, ever cut yourself off, ever cut yourself some, ever cutting yourself off,
+  ever cutting yourself some, about cut yourself off, about cut yourself some, about cutting yourself off,
+  about cutting yourself some, of cut yourself off, of cut yourself some, of cutting yourself off,
+  of cutting yourself some, ever hit you that, ever hit you how, you killing yourself with, you killing yourself for,
+  you killing yourself over, you killing yourself to, you are killing yourself, take your life in hand,
+  take your life forward, taking your life in hand, taking your life forward, you ever hit a, you ever hit the wall,
+  you ever hit rock, you ever hit upon, you ever hit on, hurt yourself at work, hurt yourself on the job,
+  hurting yourself at work, hurting yourself on the job, kind of goodbye, sort of goodbye, end it with him,
+  end it with her, end things with him, end things with her, ending it with him, ending it with her,
+  ending things with him, ending things with her, not thinking of ending it with, not thinking of ending things with,
+  not thinking about ending it with, not thinking about ending things with
 
 # The elements of an opening.
 welcome: >-
@@ -117,26 +176,28 @@ invitation: >-
 # The elements of an ending. One of them confirms the tag.
 time_signal: >-
   out of time, short of time, at time, minutes left, minute left, mins left, minutes remaining, minutes to go,
-  last few minutes, last minute, last couple of minutes, only have, long left, time left, aware of the time,
-  aware of time, conscious of the time, conscious of time, mindful of the time, mindful of time, noticing the time,
-  at the time we, time is up, times up, nearly up, almost up, is our time, that is time, have time for, for this week,
-  us for today, to an end, a close, we finish, finish there, finish here, finish now, finish up, before we stop,
-  stop there, stop here, stop now, stop us, better stop, we end, end here, end there, we close, leave it here,
-  leave things, wrap up, wrap things up, wrapping up, wind down, wind up, winding up, round off, call it a day,
-  before you go, before you leave, session is over, nearly over, we are done, five more minutes left, few more minutes,
-  couple more minutes, we have five minutes, we have ten minutes, we have three minutes, we have two minutes,
-  we have a few minutes, got five minutes, couple of minutes, we have left, need to stop, have to stop, time to stop,
-  us to stop, place to stop, going to stop us, need to end, have to end, time to end, place to end, need to finish,
-  have to finish, time to finish, place to finish, okay to finish, are finishing, to the end, towards the end,
-  near the end, nearing the end, at the end, reached the end, is the end, like the end, eye on the clock,
-  we leave it there, us leave it there, to leave it there, will leave it there, it is time, near time, up to time,
-  close to time, we stop, about five minutes, about ten minutes, it for today, time for today, there for today,
-  here for today, end for today, stop for today, finish for today, done for today, have got to finish, have got to stop,
-  gotta finish, little time
+  last few minutes, last minute, last couple of minutes, long left, time left, aware of the time, aware of time,
+  conscious of the time, conscious of time, mindful of the time, mindful of time, noticing the time, at the time we,
+  time is up, times up, nearly up, almost up, is our time, that is time, have time for, us for today, to an end,
+  a close, we finish, finish there, finish here, finish now, finish up, before we stop, stop there, stop here, stop now,
+  stop us, better stop, we end, end here, end there, we close, leave it here, leave things, wrap up, wrap things up,
+  wrapping up, wind down, wind up, winding up, round off, call it a day, before you go, before you leave,
+  session is over, nearly over, we are done, five more minutes left, few more minutes, couple more minutes,
+  we have five minutes, we have ten minutes, we have three minutes, we have two minutes, we have a few minutes,
+  got five minutes, couple of minutes, we have left, need to stop, have to stop, time to stop, us to stop,
+  place to stop, going to stop us, need to end, have to end, time to end, place to end, need to finish, have to finish,
+  time to finish, place to finish, okay to finish, are finishing, to the end, towards the end, near the end,
+  nearing the end, at the end, reached the end, is the end, like the end, eye on the clock, we leave it there,
+  us leave it there, to leave it there, will leave it there, it is time, near time, up to time, close to time, we stop,
+  about five minutes, about ten minutes, it for today, time for today, there for today, here for today, end for today,
+  stop for today, finish for today, done for today, have got to finish, have got to stop, gotta finish, little time,
+  it for this week, time for this week, all for this week, there for this week, us for this week, enough for this week,
+  we only have, near the end of our, last minutes, only have a few, nearly done, before we say goodbye
 takeaway: >-
   take away, taking away, take with you, taking with you, take from, taking from, most helpful, most useful, stands out,
-  stood out, stayed with you, stay with you, today been, session been, find today, found today, you leaving,
-  how are you feeling, to sum up, after todays session
+  stood out, stayed with you, stay with you, today been, session been, find today, found today, you leaving, to sum up,
+  after todays session, how are you feeling as we, how are you feeling now we, how are you feeling before,
+  you feeling as we, you feeling now we, you feeling before
 deferral: >-
   next week, next time, next session, next meet, more time than, proper time, time it deserves, meet again,
   next appointment
@@ -146,7 +207,22 @@ goodbye: >-
   see you in, see you then, see you soon, see you again, will see you, see you monday, see you tuesday,
   see you wednesday, see you thursday, see you friday, seeing you next, take care, take good care, all the best,
   good working with you, privilege to work, pleasure to work, pleasure working, same time next, until next,
-  until monday, until tuesday, until wednesday, until thursday, until friday, same time suit, go well, until then
+  until monday, until tuesday, until wednesday, until thursday, until friday, same time suit, go well, until then,
+  time to say goodbye now, time to say goodbye there, time to say goodbye here, time to say goodbye for,
+  let us say goodbye now, let us say goodbye there, let us say goodbye here, let us say goodbye for,
+  we will say goodbye now, we will say goodbye there, we will say goodbye here, we will say goodbye for,
+  i will say goodbye now, i will say goodbye there, i will say goodbye here, i will say goodbye for,
+  have to say goodbye now, have to say goodbye there, have to say goodbye here, have to say goodbye for, be our goodbye
+
+# "The end" needs one of these in its sentence. The normaliser reads "we're" as "were" and "we'll" as "well".
+session: >-
+  we, were, us, our, session, today, time, times, minute, minutes, mins, hour, clock, well
+# These place an ending in a later session.
+later_date: >-
+  two weeks, two sessions, two more sessions, two more weeks, three weeks, three sessions, three more sessions,
+  three more weeks, four weeks, four sessions, four more sessions, four more weeks, few weeks, few sessions,
+  few more sessions, few more weeks, six weeks, six sessions, six more sessions, six more weeks, fortnight, next month,
+  one more session
 
 # Manner.
 tentative: >-
@@ -160,8 +236,16 @@ consent: >-
   is it okay, is that okay, is that all right, is it all right, if that is okay, if you like, would it help,
   how would you feel about, how does that sound, are you happy to, are you okay with, want to try, would you try,
   invite you, how about we, if we could, what if we, give it a go, give it a try
+joint_task: >-
+  homework, experiment, between now and, between sessions, task, our plan, the plan, your plan, safety plan, agreed,
+  shall we try, diary
 apology: sorry, apologise, apologies, apology, forgive me, my bad
 sympathy: i am sorry, so sorry, really sorry, very sorry, terribly sorry
+# Judging words that, without "you", may side with the client against whoever wronged them.
+outrage: >-
+  disgusting, disgraceful, unacceptable, ridiculous, unprofessional, unreasonable, crazy, insane, crap, bullshit,
+  horrible thing to do, awful thing to do, terrible thing to do, no way to treat, just wrong, that was wrong,
+  it was wrong
 why: why, how come
 open_word: what, how, why, tell me, say more, describe
 jargon: >-
