@@ -2,6 +2,8 @@
 
 from dataclasses import dataclass
 
+from threadpoolctl import threadpool_limits
+
 from sitwith.accounts.mail import Mailer, SmtpMailer
 from sitwith.billing.stores.configuration import build_store_verifiers
 from sitwith.billing.stores.verifier import StoreVerifiers
@@ -46,6 +48,8 @@ def build_language_model(settings: Settings) -> LanguageModel | None:
 
 
 def build_services(settings: Settings) -> Services:
+    # The models' matrices are small, and OpenBLAS's other threads busy-wait after each product.
+    threadpool_limits(limits=1, user_api="blas")
     clock = SystemClock()
     language_model = build_language_model(settings)
     return Services(
