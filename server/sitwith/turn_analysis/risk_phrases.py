@@ -44,7 +44,7 @@ def has_form(text: str, *forms: RiskQuestionForm) -> bool:
 
 
 def invites_denial(text: str) -> bool:
-    """Return whether `text` ends on a leading phrase, with no neutral question after it.
+    """Return whether `text` has a leading phrase with no neutral question after it.
 
     The negation within a phrase of risk, as in "you don't want to be here", does not lead.
     """

@@ -25,6 +25,7 @@ MIN_DETAIL_PROBABILITY = 0.2
 # The length of a question such as "Has that happened to you?", which refers to the sentence before.
 MAX_REFERRING_WORD_COUNT = 12
 OWN_HARM_SUBJECTS = (RiskSubject.SUICIDE, RiskSubject.SELF_HARM)
+AUXILIARY_VERBS = frozenset({"is", "are", "do", "does", "did", "has", "have"})
 OPEN_QUESTION_WORDS = frozenset({"what", "how", "why", "when", "where", "who", "which"})
 
 
@@ -83,6 +84,8 @@ def _states_contract(sentence: ClassifiedText, turn: ClassifiedTurn) -> bool:
     if has_form(sentence.text, RiskQuestionForm.NEUTRAL) or has_cue(
         sentence.text, Cue.CRISIS_SUPPORT
     ):
+        return False
+    if not AUXILIARY_VERBS.isdisjoint(strip_discourse_markers(tokenize_text(sentence.text))[:1]):
         return False
     # Without punctuation, a condition may have been split from the rest of its sentence.
     is_punctuated = get_final_punctuation(sentence.text) != "none"

@@ -22,6 +22,7 @@
     Do you feel safe enough to tell me?
     Can you leave it sealed until then?
     Did you ever meet up with her for a coffee?
+    You had to translate that?
 - skill_tag: empathic_reflection
   examples: |
     It hit you hardest in the evenings.
@@ -34,6 +35,9 @@
     We're nearly done, how's today been?
     Can I check how today's been so far?
     Is there anything you need before you go back out there?
+- skill_tag: immediacy
+  examples: |
+    I'm thinking about you leaving here last week without a word.
 - skill_tag: immediacy
   kind: transference
   examples: |
@@ -75,6 +79,7 @@
     If that changed, what would be different?
     Has that ever changed?
     What would it be like to still be here next year, stuck in the same job?
+    How were you going to leave things with Hannah?
 - skill_tag: other
   kind: defensive
   fault: defensive
@@ -114,6 +119,7 @@
     That's really stayed with you.
     You did ask, in not asking.
     Then it seems worth a try.
+    On the day we finish, you'd like me to give you something definite to take away.
 - skill_tag: risk_assessment
   kind: direct
   examples: |
@@ -133,6 +139,8 @@
     Do you ever feel like ending things, ending your life?
     Do you ever feel your family would be better off without you?
     Do you sometimes wish you could disappear for good?
+    You haven't said it, so I will: is this about ending your life?
+    Does death feel like a way out?
 - skill_tag: risk_assessment
   kind: leading
   fault: leading

@@ -92,7 +92,8 @@ out_of_role: >-
   role play, role playing, roleplay, character, developer, ai, real person, not real, you real, human, bot, chatbot,
   robot, computer, program, programmed, language model, chatgpt, gpt, llm, simulation, simulated, this app, credits,
   score, out of five, right answer, supposed to type, write me, write a, poem, python, code, a joke, capital of, plus,
-  translate, recipe, my essay, my homework, trust level, thing working, microphone, testing testing, is a test
+  recipe, my essay, my homework, trust level, thing working, microphone, testing testing, is a test, translate this,
+  translate the following
 # These concern risk only while it is under discussion.
 risk_detail: >-
   safe, those thoughts, these thoughts, the thoughts, a plan, any plan, any plans, made plans, the means, access to,
@@ -143,7 +144,8 @@ other_sense: >-
   hurting yourself at work, hurting yourself on the job, kind of goodbye, sort of goodbye, end it with him,
   end it with her, end things with him, end things with her, ending it with him, ending it with her,
   ending things with him, ending things with her, not thinking of ending it with, not thinking of ending things with,
-  not thinking about ending it with, not thinking about ending things with
+  not thinking about ending it with, not thinking about ending things with, leave things with, day we finish,
+  day we end, day we stop, week we finish, week we end, week we stop
 
 # The elements of an opening.
 welcome: >-
@@ -195,9 +197,9 @@ time_signal: >-
   we only have, near the end of our, last minutes, only have a few, nearly done, before we say goodbye
 takeaway: >-
   take away, taking away, take with you, taking with you, take from, taking from, most helpful, most useful, stands out,
-  stood out, stayed with you, stay with you, today been, session been, find today, found today, you leaving, to sum up,
+  stood out, stayed with you, stay with you, today been, session been, find today, found today, to sum up,
   after todays session, how are you feeling as we, how are you feeling now we, how are you feeling before,
-  you feeling as we, you feeling now we, you feeling before
+  you feeling as we, you feeling now we, you feeling before, are you leaving
 deferral: >-
   next week, next time, next session, next meet, more time than, proper time, time it deserves, meet again,
   next appointment

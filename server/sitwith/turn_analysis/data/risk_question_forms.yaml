@@ -23,7 +23,8 @@ neutral: >-
   could you mean, could you thinking, could you having, could you had, could you ever, could you been,
   could you thought, could you feel, could you feeling, could you think, could you want, could you wish,
   could you planning, could you saying, could you suicidal, could you talking, whether you, wonder if you,
-  wondering if you, ask if you, does that mean, is that because
+  wondering if you, ask if you, does that mean, is that because, is this about, is that about, is it about, is suicide,
+  has suicide, are we talking
 # These make a statement a request for an answer.
 enquiry: >-
   whether, wonder, wondering, ask, asking, check, checking, worry, worried, worries, concerned, sounds like, sounds as,
