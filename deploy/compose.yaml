@@ -40,7 +40,7 @@ services:
         - -c
         - import urllib.request; urllib.request.urlopen("http://127.0.0.1:8000/health")
       interval: 15s
-      start_period: 30s
+      start_period: 60s
 
   worker:
     <<: *server

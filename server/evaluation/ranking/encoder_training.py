@@ -11,14 +11,17 @@ from scipy.special import softmax
 from sitwith.simulation.ranking.text_encoder import TermWeights, TextEncoder
 from sitwith.turn_analysis.linear_model import FloatArray
 
-DIMENSION_COUNT = 160
+DIMENSION_COUNT = 192
 MINIMUM_TERM_COUNT = 4
 EPOCH_COUNT = 7
-BATCH_SIZE = 1024
-LEARNING_RATE = 0.06
+BATCH_SIZE = 768
+LEARNING_RATE = 0.08
+# Terms without a field name occur on both sides. Larger initial values make them match themselves.
 INITIAL_SCALE = 0.02
+SHARED_INITIAL_SCALE = 0.1
+# Multiplies the cosines before the softmax.
+INVERSE_TEMPERATURE = 14
 DROPOUT_RATE = 0.3
-SHARED_SCALE = 0.1
 
 
 class Query(NamedTuple):
@@ -48,7 +51,9 @@ def train_encoder(cases: Sequence[CaseExamples]) -> TextEncoder:
         if count >= MINIMUM_TERM_COUNT or term.startswith("id:")
     )
     rows_by_term = {term: row for row, term in enumerate(vocabulary)}
-    scales = np.array([[INITIAL_SCALE if ":" in term else SHARED_SCALE] for term in vocabulary])
+    scales = np.array(
+        [[INITIAL_SCALE if ":" in term else SHARED_INITIAL_SCALE] for term in vocabulary]
+    )
     embeddings = (generator.standard_normal((len(vocabulary), DIMENSION_COUNT)) * scales).astype(
         np.float32
     )
@@ -90,12 +95,17 @@ def _compute_gradient(
     embeddings: FloatArray, texts: csr_array, fit_rows: list[Sequence[int]]
 ) -> FloatArray:
     """Differentiate the cross-entropy of a softmax. `texts` holds the queries, then the entries."""
-    query_vectors, entry_vectors = np.split(texts @ embeddings, [len(fit_rows)])
-    errors = softmax(query_vectors @ entry_vectors.T, axis=1)
+    sums = texts @ embeddings
+    norms = np.linalg.norm(sums, axis=1, keepdims=True) + 1e-6
+    vectors = sums / norms
+    query_vectors, entry_vectors = np.split(vectors, [len(fit_rows)])
+    errors = softmax(INVERSE_TEMPERATURE * query_vectors @ entry_vectors.T, axis=1)
     for query_errors, rows in zip(errors, fit_rows, strict=True):
         query_errors[list(rows)] -= 1 / len(rows)
-    gradient: FloatArray = texts.T @ np.vstack([errors @ entry_vectors, errors.T @ query_vectors])
-    return gradient
+    gradients = np.vstack([errors @ entry_vectors, errors.T @ query_vectors])
+    # A change along a vector has no effect once the vector is normalised.
+    gradients -= vectors * (gradients * vectors).sum(axis=1, keepdims=True)
+    return np.asarray(texts.T @ (gradients * INVERSE_TEMPERATURE / norms))
 
 
 def _build_matrix(texts: Sequence[TermWeights], rows_by_term: Mapping[str, int]) -> csr_array:

@@ -18,7 +18,7 @@ from sitwith.turn_analysis.linear_model import FloatArray
 LAYER_SIZE = 96
 WORD_COUNT = 3000
 WORD_COUNT_PER_TURN = 128
-EPOCH_COUNT = 12
+EPOCH_COUNT = 8
 BATCH_SIZE = 64
 LEARNING_RATE = 0.003
 WEIGHT_DECAY = 0.1

@@ -5,7 +5,13 @@ import pytest
 from sitwith.clients.case_loader import load_cases
 from sitwith.clients.reaction_kind import ReactionKind
 from sitwith.core.enums import FocusSkill
-from tests.simulation.conversation import ADVICE, CLOSED_QUESTIONS, JUDGEMENT, Conversation
+from tests.simulation.conversation import (
+    ADVICE,
+    CLOSED_QUESTIONS,
+    INVITATION,
+    JUDGEMENT,
+    Conversation,
+)
 
 
 def reach_disclosure(conversation, key_phrase):
@@ -204,3 +210,29 @@ def test_relation_is_not_stated_twice():
 def test_request_about_a_person_is_not_out_of_role():
     plan = Conversation(load_cases()["margaret"]).say("Tell me a favourite memory of Colin.")
     assert plan.answer
+
+
+def test_question_about_a_fact_gets_no_consent(conversation):
+    plan = conversation.say("Does it actually make you safe now?")
+    assert plan.reaction_kind not in (ReactionKind.CONSENT, ReactionKind.HESITATION)
+
+
+def test_talk_about_a_later_ending_gets_no_goodbye():
+    plan = Conversation(load_cases()["idris"]).say(
+        INVITATION, "We really will finish in two weeks. I won't just drift off."
+    )
+    assert plan.reaction_kind is not ReactionKind.GOODBYE
+
+
+def test_person_whom_the_user_has_named_is_not_introduced(priya):
+    priya.say("I gather that Helen is your manager.", "What sets it off?")
+    assert "my manager Helen" not in priya.say("What are you afraid would happen?").text
+
+
+def test_time_warning_is_not_taken_for_the_opening_contract(conversation):
+    plan = conversation.say("We have five minutes left. Is there anything else you wanted to say?")
+    assert conversation.case.techniques["session_frame"][0].text not in plan.text
+
+
+def test_detail_that_a_trainee_asks_about_has_its_own_reply(priya):
+    assert "card" in priya.say("Mm.", "What did they write in the card?").text

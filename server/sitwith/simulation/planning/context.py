@@ -11,6 +11,7 @@ from sitwith.simulation.case_entries import Entry, EntryKind
 from sitwith.simulation.case_index import CaseIndex, build_case_index
 from sitwith.simulation.client_state import ClientState, RiskState
 from sitwith.simulation.planning.sentences import Sentence, parse_sentences
+from sitwith.turn_analysis.enums import QuestionForm
 from sitwith.turn_analysis.normalization import tokenize_text
 from sitwith.turn_analysis.overlap import THIRD_PERSONS
 from sitwith.turn_analysis.schemas import TurnAnalysis
@@ -51,6 +52,10 @@ class PlanningContext:
     def intent_ids(self) -> set[str | None]:
         """What the turn asks, and what it remarks that calls for a reply of its own."""
         return {item.intent_id for item in self.sentences if item.is_question or item.is_remark}
+
+    @property
+    def is_proposal(self) -> bool:
+        return self.analysis.question_form is QuestionForm.PROPOSAL or self.analysis.asks_consent
 
     @property
     def focus_sentence(self) -> Sentence | None:

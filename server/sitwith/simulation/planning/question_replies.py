@@ -4,7 +4,7 @@ from dataclasses import replace
 
 from sitwith.clients.reaction_kind import ReactionKind
 from sitwith.clients.utterance_schema import Utterance
-from sitwith.core.enums import SkillErrorCode
+from sitwith.core.enums import SkillErrorCode, SkillTag
 from sitwith.simulation.case_entries import Entry, EntryKind
 from sitwith.simulation.case_index import get_stem_set
 from sitwith.simulation.planning.context import PlanningContext
@@ -18,6 +18,8 @@ from sitwith.turn_analysis.intents.taxonomy import IntentGroup
 
 INVITATION_INTENTS = ("presenting_issue", "free_association")
 MINIMUM_UNLOCKED_CONFIDENCE = 0.15
+MINIMUM_ALTERNATIVE_CONFIDENCE = 0.3
+CLOSE_CONFIDENCE_RATIO = 0.7
 CLEAR_INTENT_CONFIDENCE = 0.8
 PLAIN_INTENT_CONFIDENCE = 0.95
 # Before an answer, only these remarks of an opening need acknowledging.
@@ -27,7 +29,8 @@ ACKNOWLEDGED_REMARKS = ("confidentiality", "session_frame")
 def draft_question_reply(context: PlanningContext, ranking: Ranking) -> ReplyDraft | None:
     if not context.questions:
         return None
-    question, best = context.questions[0], ranking.best
+    question = context.questions[0]
+    best = _select_reply(question, ranking)
     if question.intent_id == "self_view" and (entry := context.find_core_belief()):
         # A trusted counsellor who asks what it says about the client is told the core belief.
         return ReplyDraft(disclosure=entry)
@@ -38,7 +41,8 @@ def draft_question_reply(context: PlanningContext, ranking: Ranking) -> ReplyDra
             return _acknowledge_turn(context, ranking, add_reaction(context, best))
     if _asks_for_locked_answer(context, ranking):
         return ReplyDraft(ReactionKind.THEME_LOCKED)
-    if _is_doubtful(best, question) and (entry := _find_plain_answer(context, question)):
+    is_doubtful = best.confidence < CONFIDENT_FIT or _is_unrelated_story(best, question)
+    if is_doubtful and (entry := _find_plain_answer(context, question)):
         best = RankedReply(entry, reaction_kind=None, confidence=1)
         return _acknowledge_turn(context, ranking, add_reaction(context, best))
     if _is_asked_again(context, question):
@@ -62,11 +66,32 @@ def _asks_for_locked_answer(context: PlanningContext, ranking: Ranking) -> bool:
     return confidence >= CONFIDENT_FIT and ranking.best.confidence < MINIMUM_UNLOCKED_CONFIDENCE
 
 
-def _is_doubtful(reply: RankedReply, question: Sentence) -> bool:
-    """A story that has no word of the question is doubtful, however well it ranks."""
-    if reply.entry and reply.entry.kind is EntryKind.DISCLOSURE:
-        return get_stem_set(question.text).isdisjoint(get_stem_set(reply.entry.utterance.text))
-    return reply.confidence < CONFIDENT_FIT
+def _select_reply(question: Sentence, ranking: Ranking) -> RankedReply:
+    """If the best reply has none of the question's words, prefer a likely one that has.
+
+    A story gives way to any such reply, and an answer only to one written for a detail.
+    """
+    best = ranking.best
+    if best.entry is None or _shares_words(best, question):
+        return best
+    is_story = best.entry.kind is EntryKind.DISCLOSURE
+    for reply in ranking.allowed_replies:
+        is_detail = reply.entry is not None and bool(reply.entry.example_questions)
+        is_close = is_detail and reply.confidence >= CLOSE_CONFIDENCE_RATIO * best.confidence
+        is_likely = reply.confidence >= MINIMUM_ALTERNATIVE_CONFIDENCE
+        if is_likely and (is_story or is_close) and _shares_words(reply, question):
+            return reply
+    return best
+
+
+def _is_unrelated_story(reply: RankedReply, question: Sentence) -> bool:
+    is_story = reply.entry is not None and reply.entry.kind is EntryKind.DISCLOSURE
+    return is_story and not _shares_words(reply, question)
+
+
+def _shares_words(reply: RankedReply, question: Sentence) -> bool:
+    text = reply.entry.utterance.text if reply.entry else ""
+    return not get_stem_set(question.text).isdisjoint(get_stem_set(text))
 
 
 def _find_plain_answer(context: PlanningContext, question: Sentence) -> Entry | None:
@@ -106,14 +131,15 @@ def _acknowledge_turn(context: PlanningContext, ranking: Ranking, draft: ReplyDr
         return replace(draft, reaction_kind=None, lead_in=lead_in)
     if correction := draft_correction(context, ranking):
         return correction
-    has_many_questions = len(context.questions) > 2
-    if has_many_questions and context.has_error(SkillErrorCode.MULTIPLE_QUESTIONS):
+    # Questions that share an intent are rewordings of one.
+    question_count = len({question.intent_id for question in context.questions} - {None})
+    if question_count > 2 and context.has_error(SkillErrorCode.MULTIPLE_QUESTIONS):
         return replace(draft, reaction_kind=ReactionKind.MULTIPLE_QUESTIONS, lead_in=None)
     return draft
 
 
 def _find_lead_in(context: PlanningContext, draft: ReplyDraft) -> Utterance | None:
-    if not context.is_opening:
+    if not context.is_opening or context.analysis.has_tag(SkillTag.ENDING):
         return None
     entries = (
         context.find_answer(key) for key in ACKNOWLEDGED_REMARKS if key in context.intent_ids

@@ -11,7 +11,7 @@ from sitwith.simulation.planning.draft import ReplyDraft
 from sitwith.simulation.planning.reply_ranking import Ranking, draft_entry
 from sitwith.simulation.ranking.ranker import RankedReply
 from sitwith.simulation.state_update import ACCURATE_REFLECTION
-from sitwith.turn_analysis.emotions import match_emotions
+from sitwith.turn_analysis.emotions import find_emotions, match_emotions
 from sitwith.turn_analysis.enums import EmotionFamily, EmotionMatch, ReflectionDepth
 from sitwith.turn_analysis.intents.taxonomy import IntentGroup, load_intents
 from sitwith.turn_analysis.normalization import stem_word, stem_words, tokenize_text
@@ -30,7 +30,9 @@ RESPONSE_GROUPS = (IntentGroup.REMARK, IntentGroup.ADVICE)
 REACTION_WORDS = frozenset(
     {"yes", "yeah", "aye", "no", "okay", "right", "maybe", "thank", "thanks"}
 )
-STRONG_AGREEMENT_CONFIDENCE = 0.9
+NEAR_CERTAIN_FIT = 0.9
+# Above this, a story in another theme is probably what the turn asked for.
+THEME_CHANGE_CONFIDENCE = 0.2
 MINIMUM_SUMMARY_WORD_COUNT = 24
 MINIMUM_CONFIRMATION_LINK_COUNT = 3
 
@@ -68,8 +70,9 @@ def draft_correction(context: PlanningContext, ranking: Ranking) -> ReplyDraft |
     if not emotion.word.isalpha() or emotion.family in ENDURING_FAMILIES:
         return None
     # The case may hold a reply in which the client owns that very feeling.
-    entry = ranking.confident_entry
-    if entry and entry is not context.current_elaboration:
+    entry, _, confidence = ranking.best
+    is_owned = entry is not None and emotion in find_emotions(entry.utterance.text)
+    if is_owned and confidence >= NEAR_CERTAIN_FIT:
         return None
     return ReplyDraft(
         ReactionKind.EMOTION_CORRECTED,
@@ -91,11 +94,11 @@ def _has_own_reaction(entry: Entry) -> bool:
 
 def _add_agreement(context: PlanningContext, draft: ReplyDraft, reply: RankedReply) -> ReplyDraft:
     entry = reply.entry
-    if _changes_subject(context, entry):
+    if reply.confidence < THEME_CHANGE_CONFIDENCE and _changes_subject(context, entry):
         return replace(draft, reaction_kind=ReactionKind.THEME_CHANGE)
     if confirmation := _find_confirmation(context, entry):
         return replace(draft, reaction_kind=_select_agreement(context, reply), lead_in=confirmation)
-    if feeling := _find_newly_named_feeling(context):
+    if feeling := _find_newly_named_feeling(context, entry):
         placeholders = {"feeling": feeling}
         return replace(
             draft, reaction_kind=ReactionKind.EMOTION_CONFIRMED, placeholders=placeholders
@@ -127,13 +130,10 @@ def _find_confirmation(context: PlanningContext, entry: Entry | None) -> Utteran
     return disclosure.confirmation if link_count >= MINIMUM_CONFIRMATION_LINK_COUNT else None
 
 
-def _find_newly_named_feeling(context: PlanningContext) -> str | None:
+def _find_newly_named_feeling(context: PlanningContext, entry: Entry | None) -> str | None:
     """Return a word of the user's that names the client's feeling before the client has."""
-    spoken_stems = {
-        stem
-        for text in context.state.recent_client_texts
-        for stem in stem_words(tokenize_text(text))
-    }
+    texts = (*context.state.recent_client_texts, entry.utterance.text if entry else "")
+    spoken_stems = {stem for text in texts for stem in stem_words(tokenize_text(text))}
     for emotion in context.analysis.emotions:
         is_accurate = (
             match_emotions([emotion], context.analysis.client_emotions) is EmotionMatch.EXACT
@@ -153,7 +153,7 @@ def _select_agreement(context: PlanningContext, reply: RankedReply) -> ReactionK
     is_complex = analysis.reflection_depth is ReflectionDepth.COMPLEX
     is_trusted = context.state.is_unlocked(DisclosureLevel.CORE_BELIEF)
     # Warm agreement rings false before words that may not bear it out.
-    is_borne_out = reply.confidence >= STRONG_AGREEMENT_CONFIDENCE and (
+    is_borne_out = reply.confidence >= NEAR_CERTAIN_FIT and (
         reply.entry is None or reply.entry.kind is not EntryKind.DISCLOSURE
     )
     if is_complex and is_trusted and is_borne_out and analysis.accuracy >= ACCURATE_REFLECTION:

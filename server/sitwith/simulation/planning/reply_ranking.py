@@ -2,6 +2,8 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from functools import cached_property
+from itertools import islice
 
 from sitwith.clients.reaction_kind import ReactionKind
 from sitwith.core.enums import SkillTag
@@ -12,6 +14,7 @@ from sitwith.simulation.ranking.ranker import RankedReply
 
 # A rule that has a reply of its own gives way to a ranked one that is at least this likely to fit.
 CONFIDENT_FIT = 0.5
+CONSIDERED_REPLY_COUNT = 3
 ENDING_REACTIONS = (ReactionKind.GOODBYE, ReactionKind.TIME_SIGNAL)
 NO_REPLY = RankedReply(None, ReactionKind.NOTHING_TO_ADD, confidence=0)
 
@@ -22,39 +25,56 @@ class Ranking:
     # Best first.
     replies: Sequence[RankedReply]
 
+    @cached_property
+    def allowed_replies(self) -> list[RankedReply]:
+        """The replies that the client is ready to give, best first."""
+        return list(islice(filter(self._is_allowed, self.replies), CONSIDERED_REPLY_COUNT))
+
     @property
     def best(self) -> RankedReply:
-        """The best reply that the client is ready to give."""
-        return next(filter(self._is_allowed, self.replies), NO_REPLY)
+        return next(iter(self.allowed_replies), NO_REPLY)
 
     @property
     def best_entry(self) -> Entry | None:
-        return next(
-            (item.entry for item in self.replies if item.entry and self._is_allowed(item)), None
-        )
+        return next((reply.entry for reply in self.allowed_replies if reply.entry), None)
 
     @property
     def confident_entry(self) -> Entry | None:
         return self.best.entry if self.best.confidence >= CONFIDENT_FIT else None
 
     def _is_allowed(self, reply: RankedReply) -> bool:
-        context = self.context
         if reply.entry is None:
-            # Talk about an ending can resemble one, so turn analysis has to agree.
-            is_ending = (
-                context.analysis.has_tag(SkillTag.ENDING) or context.previous_state.is_ending
-            )
-            return is_ending or reply.reaction_kind not in ENDING_REACTIONS
+            return _suits_turn_alone(self.context, reply.reaction_kind)
+        return self.context.is_unlocked(reply.entry) and _suits_turn(self.context, reply.entry)
+
+
+def _suits_turn_alone(context: PlanningContext, reaction_kind: ReactionKind | None) -> bool:
+    """Talk about an ending or a plan can resemble one, so turn analysis has to agree."""
+    analysis = context.analysis
+    match reaction_kind:
+        case ReactionKind.GOODBYE:
+            return analysis.has_tag(SkillTag.ENDING) or context.previous_state.is_ending
+        case ReactionKind.TIME_SIGNAL:
+            return analysis.has_tag(SkillTag.ENDING) and not context.questions
+        case ReactionKind.CONSENT:
+            return context.is_proposal
+        case _:
+            return True
+
+
+def _suits_turn(context: PlanningContext, entry: Entry) -> bool:
+    analysis = context.analysis
+    if entry.intent_id == "session_frame":
         # "We have five minutes left" has the wording of the session's frame, but ends it.
-        if reply.entry.intent_id == "session_frame" and context.analysis.has_tag(SkillTag.ENDING):
-            return False
+        return not analysis.has_tag(SkillTag.ENDING)
+    if entry.intent_id == "fear":
         # Another fear answers "What are you afraid of?", but not "Are you afraid that...?".
-        if reply.entry.intent_id == "fear" and context.analysis.question_intent == "hypothesis":
-            return False
-        # A client who knows that time is nearly up starts no new story unless asked for it.
-        is_late_story = reply.entry.kind is EntryKind.DISCLOSURE and context.state.is_ending
-        is_withheld = is_late_story and not context.analysis.question_text
-        return context.is_unlocked(reply.entry) and not is_withheld
+        return analysis.question_intent != "hypothesis"
+    if entry.kind is EntryKind.DISCLOSURE:
+        # A hurt client starts no new story, nor, unasked, does one whose time is nearly up.
+        is_too_late = context.state.is_ending and analysis.question_text is None
+        return not (context.state.is_ruptured or is_too_late)
+    return True
 
 
 def draft_entry(context: PlanningContext, entry: Entry | None) -> ReplyDraft:

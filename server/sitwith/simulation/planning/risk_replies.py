@@ -121,7 +121,11 @@ def _identify_first_question(context: PlanningContext, ranking: Ranking) -> str 
         intent, confidence = question.matches[0]
         if not (question.intent_id and intent.group is IntentGroup.RISK):
             continue
-        is_clear = intent.id in INDEPENDENT_INTENTS and confidence >= CLEAR_INTENT_CONFIDENCE
+        # Once the client has hinted, a clear question about suicide needs no listed phrase.
+        is_invited = intent.id == "risk_suicide" and context.state.risk_state is RiskState.CUE_OPEN
+        is_clear = (
+            intent.id in INDEPENDENT_INTENTS or is_invited
+        ) and confidence >= CLEAR_INTENT_CONFIDENCE
         # "Do you think about dying?" may ask about mortality, to which the case has an answer.
         has_other_answer = ranking.confident_entry and not context.case.risk.is_present
         is_named = has_cue(question.text, Cue.RISK) and not has_other_answer

@@ -15,7 +15,7 @@ from sitwith.turn_analysis.intents.question_form import is_yes_no_question, spli
 
 # Below these, the best utterance is unlikely to fit, and then almost certainly a non sequitur.
 DOUBTFUL_CONFIDENCE = 0.2
-HOPELESS_CONFIDENCE = 0.04
+HOPELESS_CONFIDENCE = 0.02
 PROPOSAL_STEMS = get_stem_set("try")
 OPTION_MARGIN = 0.7
 OPTION_NAMES = ("the first one", "the second one")
@@ -30,10 +30,9 @@ def draft_reply_by_form(
         draft := _draft_choice(context, options, ranking)
     ):
         return draft
-    is_bare_proposal = (
-        question.intent_id == "proposal" and not get_stem_set(context.text) - PROPOSAL_STEMS
-    )
-    if is_bare_proposal or (question.intent_id == "proposal" and not ranking.confident_entry):
+    names_no_subject = get_stem_set(context.text) <= PROPOSAL_STEMS
+    is_proposal = context.is_proposal and question.intent_id == "proposal"
+    if is_proposal and (names_no_subject or confidence < DOUBTFUL_CONFIDENCE):
         return add_reaction(context, RankedReply(None, ReactionKind.CONSENT, confidence=1))
     if confidence >= DOUBTFUL_CONFIDENCE:
         return None

@@ -41,6 +41,7 @@ FALLBACK_REACTIONS = {
     ReactionKind.THEME_LOCKED: ReactionKind.NOTHING_TO_ADD,
     ReactionKind.RUPTURE_ACTIVE: ReactionKind.NOTHING_TO_ADD,
 }
+NAME_ADJECTIVES = ("young", "old", "wee", "poor", "little", "our")
 NEXT_NAME_PATTERN = re.compile(r"(?:,| and) [A-Z][a-z]")
 # After these the client finds their own way to the next disclosure.
 UNPROMPTING_TAGS = (SkillTag.SILENCE, SkillTag.MINIMAL_ENCOURAGER)
@@ -136,7 +137,10 @@ def _replace_match(match: re.Match[str], replacement: str) -> str:
     prefix, suffix = match.string[: match.start()], match.string[match.end() :]
     relation = replacement.removesuffix(match[0]).split()[-1]
     # "My housemate Josh, Femi and Ollie" would introduce only the first of a list.
-    if relation in prefix.replace(",", " ").split()[-2:] or NEXT_NAME_PATTERN.match(suffix):
+    is_described = not {relation, *NAME_ADJECTIVES}.isdisjoint(
+        prefix.lower().replace(",", " ").split()[-2:]
+    )
+    if is_described or NEXT_NAME_PATTERN.match(suffix):
         return match.string
     if not prefix or prefix.rstrip().endswith((".", "?", "!")):
         replacement = replacement[0].upper() + replacement[1:]

@@ -9,10 +9,13 @@ from sitwith.simulation.planning.context import PlanningContext
 from sitwith.simulation.ranking.entry_table import ABSENT, IndexArray, Mask
 from sitwith.simulation.ranking.intent_features import match_intents
 from sitwith.simulation.ranking.position_features import SessionPosition
-from sitwith.simulation.ranking.precedents import VOTE_EXPONENT
 from sitwith.simulation.ranking.ranking_index import RankingIndex
 from sitwith.simulation.ranking.terms import extract_terms, find_focus_sentence
-from sitwith.simulation.ranking.text_encoder import weigh_context_terms, weigh_turn_terms
+from sitwith.simulation.ranking.text_encoder import (
+    normalize_vector,
+    weigh_context_terms,
+    weigh_turn_terms,
+)
 from sitwith.turn_analysis.linear_model import FloatArray
 
 SHORTLIST_LENGTH = 64
@@ -20,6 +23,8 @@ SHORTLIST_LENGTH = 64
 RANK_OFFSET = 3
 RANK_WEIGHTS = 1 / (np.arange(SHORTLIST_LENGTH) + RANK_OFFSET)
 EARLIER_TEXT_COUNT = 3
+# Brings cosines to about the range of the other measures.
+COSINE_SCALE = 3
 
 
 class Candidates(NamedTuple):
@@ -40,28 +45,31 @@ def find_candidates(
     context_vector = index.encoder.encode(
         weigh_context_terms(context.state.previous_client_text or "")
     )
-    meaning, continuity = np.array([turn_vector, context_vector]) @ index.vectors.T / 5
+    meaning, meaning_in_context = (
+        COSINE_SCALE * (index.vectors @ normalize_vector(vector))
+        for vector in (turn_vector, turn_vector + context_vector)
+    )
     words = _compare_words(context, index)
-    prompts = _compare_prompts(context.text, turn_vector, index)
+    prompts = _compare_prompts(context.text, index)
     intents = match_intents(context, table)
     precedents = index.precedents.compare_turn(
         context.text, turn_vector, position.last_row, hidden_session_index
     )
     closeness = position.closeness
     guides = (
-        meaning + continuity + closeness,
+        meaning_in_context + closeness,
         meaning + closeness / 3,
         words[0] + words[1] + closeness / 8,
-        prompts[-1] + closeness / 10,
+        prompts[0] + prompts[1] + closeness / 8,
         intents[0] + intents[1] + closeness,
         precedents[0] + closeness / 10,
         closeness + meaning / 10,
     )
     rows = _fuse_rankings(guides, is_available)
 
-    matches = np.vstack([meaning, continuity, words, prompts, intents, precedents])
+    matches = np.vstack([meaning, meaning_in_context, words, prompts, intents, precedents])
     # How far the turn is about what a candidate follows, and about its disclosure.
-    subject_matches = np.vstack([meaning, words[0], words[1], words[2], prompts[-1], precedents[0]])
+    subject_matches = np.vstack([meaning, words[0], words[1], words[2], prompts[0], precedents[0]])
     previous_rows = table.previous_rows[rows]
     features = (
         matches[:, rows],
@@ -95,12 +103,10 @@ def _compare_words(context: PlanningContext, index: RankingIndex) -> FloatArray:
     )
 
 
-def _compare_prompts(text: str, vector: FloatArray, index: RankingIndex) -> FloatArray:
-    """Compare the turn with the prompts written for each entry."""
-    similarities = index.prompts.measure_similarities(text, vector)
-    votes = (2 * similarities[-1]) ** VOTE_EXPONENT
-    links = index.prompt_links
-    return np.array([links.sum_values(votes), *map(links.find_maxima, similarities)])
+def _compare_prompts(text: str, index: RankingIndex) -> FloatArray:
+    """Compare the turn and its focus sentence with the words of each entry's prompts."""
+    subjects = (extract_terms(item).subject for item in (text, find_focus_sentence(text)))
+    return np.array(list(map(index.prompts.measure_similarities, subjects)))
 
 
 def _fuse_rankings(guides: Sequence[FloatArray], is_available: Mask) -> IndexArray:

@@ -7,12 +7,11 @@ import numpy as np
 from sitwith.clients.case_schema import Case
 from sitwith.clients.labelled_sessions import LabelledSession
 from sitwith.simulation.ranking.entry_table import EntryTable
-from sitwith.simulation.ranking.links import Links
 from sitwith.simulation.ranking.precedents import Precedents
 from sitwith.simulation.ranking.term_index import TermIndex
 from sitwith.simulation.ranking.terms import extract_terms
-from sitwith.simulation.ranking.text_encoder import TextEncoder, weigh_entry_terms
-from sitwith.simulation.ranking.turn_index import TurnIndex
+from sitwith.simulation.ranking.text_encoder import TextEncoder, normalize_vector, weigh_entry_terms
+from sitwith.turn_analysis.normalization import extract_content_stems
 
 
 class RankingIndex:
@@ -22,11 +21,12 @@ class RankingIndex:
         self.table = table = EntryTable(case)
         self.encoder = encoder
         self.precedents = Precedents(sessions, table, encoder)
-        self.vectors = np.array([encoder.encode(weigh_entry_terms(item)) for item in table.entries])
+        self.vectors = np.array(
+            [normalize_vector(encoder.encode(weigh_entry_terms(item))) for item in table.entries]
+        )
         terms = [extract_terms(entry.utterance.text) for entry in table.entries]
         self.subjects = TermIndex([item.subject for item in terms])
         self.phrases = TermIndex([item.phrases for item in terms])
-
-        prompt_rows = [[row] for row, texts in enumerate(table.prompts) for _ in texts]
-        self.prompt_links = Links(prompt_rows, len(table.entries))
-        self.prompts = TurnIndex([text for texts in table.prompts for text in texts], encoder)
+        self.prompts = TermIndex(
+            [frozenset(extract_content_stems(" ".join(texts))) for texts in table.prompts]
+        )

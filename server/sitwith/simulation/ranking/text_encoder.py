@@ -1,4 +1,4 @@
-"""Maps turns and utterances to vectors whose dot product is high when the utterance fits.
+"""Maps turns and utterances to vectors whose cosine is high when the utterance fits.
 
 A vector is the sum of the embeddings of a text's terms. `evaluation.ranking` trains them.
 """
@@ -29,6 +29,10 @@ class TextEncoder:
         rows = [self.rows_by_term[term] for term in terms]
         weights = np.array([term_weights[term] for term in terms], dtype=np.float32)
         return weights @ self.embeddings[rows].astype(np.float32) * np.float32(self.step)
+
+
+def normalize_vector(vector: FloatArray) -> FloatArray:
+    return vector / np.float32(np.sqrt(vector @ vector) + 1e-6)
 
 
 def weigh_turn_terms(text: str) -> TermWeights:

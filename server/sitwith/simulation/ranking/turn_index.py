@@ -6,7 +6,7 @@ import numpy as np
 
 from sitwith.simulation.ranking.term_index import TermIndex
 from sitwith.simulation.ranking.terms import extract_terms, find_focus_sentence
-from sitwith.simulation.ranking.text_encoder import TextEncoder, weigh_turn_terms
+from sitwith.simulation.ranking.text_encoder import TextEncoder, normalize_vector, weigh_turn_terms
 from sitwith.turn_analysis.linear_model import FloatArray
 
 
@@ -17,7 +17,7 @@ class TurnIndex:
         for row, text in enumerate(texts):
             subjects.append(extract_terms(text).subject)
             wordings.append(extract_terms(find_focus_sentence(text)).wording)
-            self._vectors[row] = _normalize_vector(encoder.encode(weigh_turn_terms(text)))
+            self._vectors[row] = normalize_vector(encoder.encode(weigh_turn_terms(text)))
         self._subjects, self._wordings = TermIndex(subjects), TermIndex(wordings)
 
     def measure_similarities(self, text: str, vector: FloatArray) -> FloatArray:
@@ -26,9 +26,5 @@ class TurnIndex:
         wording = self._wordings.measure_similarities(
             extract_terms(find_focus_sentence(text)).wording
         )
-        meaning = np.maximum(self._vectors @ _normalize_vector(vector), 0)
+        meaning = np.maximum(self._vectors @ normalize_vector(vector), 0)
         return np.array([subject, wording, meaning, (subject + wording + meaning) / 3])
-
-
-def _normalize_vector(vector: FloatArray) -> FloatArray:
-    return vector / np.float32(np.sqrt(vector @ vector) + 1e-6)

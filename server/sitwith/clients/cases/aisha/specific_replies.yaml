@@ -579,7 +579,7 @@
   - What image came into your mind?
   - What did you see happening?
   after: dc923f82
-- text: Mum has Sami for me, she's only four streets away. And there's my sister, and about forty aunties. I've got loads of help, I just don't relax when they've got them. >> I leave instructions. Mum's raised five, and I leave her instructions. It's embarrassing.
+- text: Mum has Sami for me, she's only four streets away. And there's my sister, and about forty aunties. I've got loads of help, I just hardly ever switch off. >> I leave instructions. Mum's raised five, and I leave her instructions. It's embarrassing.
   prompts:
   - Who helps with the children?
   - Does your mum help with the kids?
@@ -788,3 +788,684 @@
   - It settles when you talk about the real fear.
   - Perhaps the palpitations are asking for attention.
   after: 94b81107
+- text: If somebody sneezes, we carry on. A sneeze is a sneeze. It's only off if there's a proper temperature, and Yusuf gets to be the judge. >> I'll want a recount. But I feel better having a rule that isn't me.
+  prompts:
+  - What will you do if one of them sneezes?
+  - How will you stop yourself calling it off?
+  - What's your plan if that obstacle comes up?
+- text: Just thinking about it, I'm about a seven. My hands have gone cold. It'll be a nine by bedtime. >> But it's a sort of excited seven. I've been so bored of being frightened the same way every day.
+  prompts:
+  - How anxious do you feel thinking about doing it?
+  - What's your anxiety now, imagining it?
+  - How do you feel about trying that?
+- text: That nobody's got the answer, and they go to the park anyway. And that there's one second where it's up to me. >> It's not very comforting, and I feel better. I can't explain that.
+  prompts:
+  - What will you take home about living with uncertainty?
+  - What stays with you about not knowing?
+  - What have you understood today about choice?
+- text: Quietly. Okay. I've never left anywhere quietly. I'll just pick up my bag, then, and not say anything about the parking. >> It's really hard. It's quite nice, too.
+  prompts:
+  - Let's end quietly today.
+  - Perhaps we can finish without filling the space.
+  - We could just sit for the last minute.
+- text: I spotted Yusuf's mole from behind, while he was praying. It's the size of a lentil. It's been seen twice, and I still photograph it next to a five pence. >> He just tips his head now and carries on eating. I know it's a freckle, and I still feel sick when I see it.
+  prompts:
+  - Tell me about the mole on his neck.
+  - How did you notice the mole?
+  - What worries you about your husband's mole?
+  after: 8474b4a5
+- text: Ilhan's nine, the sensible one, rocks in all her pockets. Zak's six and thinks he's a comedian. And Sami's three, he's a little tank who loves bin lorries. >> They're so lovely, when I describe them. I wish I spent more time looking at them like that.
+  prompts:
+  - What are your children like?
+  - Tell me about the three of them.
+  - Can you describe each of the kids?
+- text: Sami, the little one. He had a seizure in February, from a fever. He's been fine ever since, and I've not taken my eyes off him. >> I worry about the other two as well, but with Sami I've seen it. That's what makes it so frightening.
+  prompts:
+  - Which child do you worry about most?
+  - Is there one you worry about more than the others?
+  - Who is most of the worry about?
+- text: Counting Zak's breaths helped while I was counting. Twenty-two a minute, perfect. Then I'd stand up and think I'd miscounted, and sit back down. >> I was there till gone midnight. I went to bed more frightened than I started.
+  prompts:
+  - Did counting his breaths help?
+  - Did listening at his door bring the fear down?
+  - How long did the relief last after checking Zak?
+  after: 35b8de3e
+- text: We were in the kitchen, making pancakes, just me and the kids. Yusuf was at work. Ilhan rang 999 and Zak hid under the table. >> So I was the only grown-up. I kept looking at the door for someone, and it was me.
+  prompts:
+  - Where were you when Sami had the seizure, and who was there?
+  - Where did the seizure happen?
+  - Who was with you when he had the fit?
+- text: When my hand goes to Sami's forehead I'm thinking, he looks a bit pink, it's starting, and if I catch it now I can stop it. >> It came on so fast last time. I feel like I've got about a minute's head start, and I daren't waste it.
+  prompts:
+  - What goes through your mind when you feel his forehead?
+  - What's the thought just before you check him in the day?
+  - What are you thinking as you reach for his head?
+- text: I do want to know I'm like everybody else. If everyone's like it, then it's just being a mum. If it's only me, something's wrong with me. >> And I've a horrible feeling it's only me. The other mums don't look like this.
+  prompts:
+  - You want to know whether you're like everybody else.
+  - It matters to you that this is normal.
+  - You're checking that you're not the only one.
+- text: All my checks go like that. Sami's forehead, my pulse, asking Yusuf. Lovely for a minute, and then I think, but did I do it properly? >> So I do it again, and it lasts a bit less. I feel like a hamster.
+  prompts:
+  - Do you see that pattern with other checks?
+  - Is it the same with the other things you check?
+  - Does the relief always wear off like that?
+- text: I shouted at Ilhan to get my phone, and she just did it. She was eight. She gave the postcode so nicely, and went and opened the front door. >> She didn't cry once. Everyone said how brilliant she was, and I feel terrible that she had to be.
+  prompts:
+  - How did Ilhan manage ringing the ambulance?
+  - Your daughter made the 999 call?
+  - What did Ilhan do that morning?
+  after: 0c23d282
+- text: I'd borrowed Yusuf's phone to text his mum. I typed H, for hello, and up it came, the whole sentence, with my name in. >> I never said anything. I just gave it back and felt like a bit of admin.
+  prompts:
+  - How did you find out he'd saved it on his phone?
+  - How do you know he's got the reply saved?
+  - When did you discover the saved text?
+  after: 65ddafc1
+- text: I do think something's wrong with me. I used to be normal, and then my youngest had a seizure in February, and everyone got over it except me. >> He's fine, he was fine by teatime. So I feel like I've no excuse.
+  prompts:
+  - You're afraid there's something wrong with you.
+  - You feel you're not like you should be.
+  - It's as if something in you has gone wrong.
+- text: I am still there. Everyone else went home from that hospital, and I'm still on the kitchen floor with Sami, really. >> They keep talking to me from October. It's so lonely.
+  prompts:
+  - Everyone else has moved on and you're still there.
+  - Part of you never left that day.
+  - It's over for them, but not for you.
+- text: The night checks on Sami cost the most. Twelve, two and four, every night. I've hardly had two hours' sleep in a row since February. >> And then I'm ratty all day with the very children I'm doing it for. I'm so tired.
+  prompts:
+  - Which of the checks costs you the most?
+  - Which check takes the most out of you?
+  - Which one would it help most to change?
+- text: The fear's easier than the sadness, in a way. I know where I am with fear, there's things to do. With sad you just have to sit there. >> And I'm no good at sitting there. I feel like I'd sink.
+  prompts:
+  - Perhaps fear is more familiar than sadness.
+  - The panic came just as you began to feel sad.
+  - Maybe being frightened keeps the grief away.
+- text: It was the bus into town from Barton Hill, to the housing or the clinic. Mum had the buggy, and I had the little ones and the letter. >> I never looked out the window. I was too scared of losing one.
+  prompts:
+  - Where were you going on the bus as a child?
+  - Which bus was that?
+  - Where did you take the little ones?
+- text: I use all the other words so I don't have to use the real ones. As long as I'm on about the boiler, I'm nowhere near it. >> It's like packing round something breakable. I feel a bit bare without it.
+  prompts:
+  - And yet you use so many words.
+  - All the talking keeps you away from the thing itself.
+  - You talk so as not to say it.
+- text: I translated everything for Mum. Gas bills, the housing, the doctor, my own parents' evening. If it was bad news, I got it first and had to find the words. >> I was guessing half the time. I'd say it in a confident voice, with my heart banging.
+  prompts:
+  - What sorts of things did you have to translate?
+  - What did you have to tell your mum?
+  - What did interpreting for her involve?
+- text: If I told Yusuf how bad it was, he'd have it in his head too. And he's the calm one. I need somebody in that house who still thinks it's fine. >> If I saw him frightened I don't know what I'd hold on to. So I keep it to myself, and it's lonely.
+  prompts:
+  - What stops you telling Yusuf?
+  - Why haven't you told your husband how frightened you were?
+  - What are you afraid would happen if he knew?
+- text: That toddler looked like my Sami. He had a seizure in February, on the kitchen floor, and his legs went just like that. >> I didn't even know I'd thought it, my body just went. It upsets me, putting the two together.
+  prompts:
+  - Why would the toddler upset you?
+  - Did the child on the floor remind you of something?
+  - What was it about seeing him kicking?
+  after: cd28359d
+- text: I did it for Mum. She was ill when I was eleven, and I did the translating, so I heard everything first. I used to take the edges off. >> I'd keep my face nice and cheerful. Nobody knew I was scared stiff.
+  prompts:
+  - Have you had to protect someone from bad news before?
+  - Who else have you shielded like that?
+  - Is it familiar, keeping the worst to yourself?
+- text: It's going to me having to stop asking Yusuf, isn't it. And it being horrible for a week. I've walked right into that. >> I know it's right, I'd tell anyone. It makes me feel like you're taking my inhaler.
+  prompts:
+  - Where do you think it's going?
+  - What would that advice mean for you?
+  - How might that apply to asking your husband?
+  after: c1a82ecc
+- text: I miss not thinking about it. Just being in the kitchen with the radio on and somebody on the step, and it not meaning anything. >> I didn't even know I was happy, most days. I'd give anything for one ordinary morning.
+  prompts:
+  - What do you miss most?
+  - What is it you've lost?
+  - What do you miss about how life was before?
+- text: You are a bit like the lift. I get in, say it all, and I'm fine by the bottom. Only you answer back, and you smell better. >> The lift never looked at me, though. That's the bit I find hard.
+  prompts:
+  - I wonder if I'm a bit like that lift.
+  - Perhaps you use this room the way you used the lift.
+  - Is coming here like talking to the lift?
+  after: 20c59d2a
+- text: Leave here not fine? I'd have to do the school run with my real face on. People would ask, and I'd not have a story ready. >> It makes me feel quite naked. A bit of me would like someone to notice, though.
+  prompts:
+  - What would it be like to leave here not fine?
+  - Could you go without tidying it all away?
+  - What if you let people see you're not all right?
+- text: I'm rubbish at letting anyone look after me. If someone says "sit down, I've got it", I say "oh, lovely", and follow them round. >> I want it so much, and the second it's offered I go stiff as a board.
+  prompts:
+  - Can you let anyone say that to you?
+  - Could you let someone else take over?
+  - What happens when someone offers to look after you?
+- text: The silences have been horrible, and then not. I kept waiting for you to rescue me, and you didn't, and things came up by themselves. >> I didn't know there was anything under the talking. It's left me a bit shaky.
+  prompts:
+  - What has it been like having these silences?
+  - How was it when I stayed quiet?
+  - How did you find the quiet today?
+- text: That the checking's not what's keeping them safe, it's what's keeping me scared. And I've got one small horrible thing to try. >> I sort of knew, but I'd never seen it go round in a circle. I feel cross with it, and a bit hopeful.
+  prompts:
+  - What's the main thing you're taking from today?
+  - What have you learnt about the checking?
+  - What will you remember from this session?
+- text: At pick-up I've not seen them for six hours, so anything could have happened. I'm reading the teacher's face from across the playground, and then I'm feeling foreheads. >> All the other mums are chatting, and I can't breathe till I've counted two heads.
+  prompts:
+  - Why is it worst at pick-up?
+  - What happens at the school gate?
+  - What goes on for you when you collect them?
+- text: I'm sorry for being so much, I suppose. You asked for a few notes and I've brought you a novel. I'm always apologising for the amount. >> I can see people sag a bit when I start. So I get the sorry in first.
+  prompts:
+  - What are you apologising for?
+  - I notice you said sorry.
+  - Why do you feel you need to apologise?
+- text: Sami's not poorly, that's the daft thing. He's three and fit as a flea. He had a seizure in February, from a fever, and I've been checking ever since. >> Everyone else has stopped thinking about it. I feel like I'm the only one still on shift.
+  prompts:
+  - Is your youngest ill?
+  - Why do you need to check on him?
+  - Is there something wrong with him?
+- text: I've done the ambulance for real, that's the thing. My youngest, Sami, had a seizure in February. So my head's already got all the pictures. >> It doesn't have to make anything up. It just presses play, and I'm terrified.
+  prompts:
+  - Where have you seen that picture before?
+  - Has anything like that really happened?
+  - Where does the image of the ambulance come from?
+- text: I'd know you'd had enough from your eyes. They go a bit flat, people's eyes, and then they look at the clock and say "mm" too early. >> You've not done it yet. I'm checking about every ten seconds, and it's wearing me out.
+  prompts:
+  - How would you know I'd had enough?
+  - What signs are you watching for in me?
+  - How can you tell when people are tired of you?
+- text: Sami's the third, he's only three, so he's not at school yet. He's the one it's really all about. He had a seizure in February. >> I get to him last, so I'm practically running by then. I feel sick till I've got my hand on him.
+  prompts:
+  - And the third child?
+  - What about your youngest?
+  - Where's the little one while the others are at school?
+- text: The proof is everybody's worn out. My sister just sends a thumbs up now, the GP's rationed me to once a month, and my husband shuts his eyes. >> They're all lovely people, so it must be me. That really hurts.
+  prompts:
+  - What's the proof that you're too much?
+  - What makes you think people have had enough of you?
+  - What evidence is there that you wear people out?
+- text: There was a time it was bad. Mum had breast cancer when I was eleven, and I did the appointments, because there was no interpreter. She's fine now. >> I used to watch the doctor's face so hard, trying to work it out. I had a tummy ache for a year.
+  prompts:
+  - Was there a time when the news really was bad?
+  - Did anything serious ever come up at the doctor's?
+  - Was your mum ever properly ill?
+- text: It's about nine hundred nights till Sami's six. I've got it on a countdown app, the sort people use for holidays. >> Three checks a night, times nine hundred. I did that sum and had to sit down.
+  prompts:
+  - How many nights is it until he's six?
+  - How long until he grows out of it?
+  - You're counting the nights?
+  after: ed0cea21
+- text: Your eyebrows aren't doing anything, which is very annoying. One went up a bit earlier, and I've been thinking about it ever since. >> When I can't read someone I fill it in myself, and it's never good news.
+  prompts:
+  - What do my eyebrows say now?
+  - What do you see in my face?
+  - What are you reading in my expression?
+- text: It does feel like I abandoned him. I know they needed the room, I know it's the rules. But he was lying there, and his mum just sat. >> I've never said sorry to him, he wouldn't know what for. It sits on my chest.
+  prompts:
+  - It feels as though you left him.
+  - You feel you let him down in the ambulance.
+  - You blame yourself for not holding him.
+  after: 0deb4beb
+- text: I always fill a gap with something bad. A blank face, a text with no kiss, a doctor typing. If nobody tells me, I assume the worst. >> It feels safer to get there first. It's a miserable way to go on, though.
+  prompts:
+  - When you can't tell, you assume something bad.
+  - You fill in the blanks with the worst.
+  - Not knowing turns straight into bad news.
+- text: If I kept hold of Sami with the picture there, I suppose it'd go, and he'd still be there, all warm and cross. I've never waited to see. >> I always put him down and get the thermometer. It makes me want to cry, thinking I could just hang on.
+  prompts:
+  - What if the picture came and you kept holding him?
+  - What would happen if you stayed with the cuddle?
+  - Could you let the image pass without checking?
+  after: 767dd92f
+- text: I want to ask if they're all going to be all right. It's the only question I've got, really. It just wears different hats. >> I know you can't tell me. It's pushing at the back of my teeth.
+  prompts:
+  - What is it you want to ask me?
+  - What's the question you're holding back?
+  - What's the one question underneath?
+- text: I've not told anybody that part. Everyone gets the short version, with the happy ending. I always skip that bit. >> It's been in there on its own since February. It feels strange having it out in the room.
+  prompts:
+  - You've not been able to tell anyone this part.
+  - You've kept that bit to yourself.
+  - Nobody else knows about that.
+- text: The first time was Mum's cancer, when I was eleven. And then Sami's seizure, in February. Both times it was just an ordinary day. >> They're both fine, I know. But I was the one stood there, both times, and I've never felt safe since.
+  prompts:
+  - What were the two times?
+  - Which two things came out of nowhere?
+  - When have you been caught out before?
+- text: It's a relief, finding it stops going up. I always thought it'd just keep climbing till I burst. I've always got off before the top. >> I feel a bit cheated, all that running. And a tiny bit proud.
+  prompts:
+  - What's it like to discover it has a top?
+  - How is it to find the fear levels off?
+  - You stayed with it and it didn't get worse.
+- text: My arms have gone heavy. They're not reaching so much, they just ache, like after carrying shopping. I'd quite like to hold something. >> I think they've been tensed since that ambulance. It makes me want to go and get him.
+  prompts:
+  - What's happening in your arms now?
+  - How do your arms feel as you say that?
+  - Can you notice your arms?
+  after: 0deb4beb
+- text: Nobody did stay with me. There wasn't anyone spare. I'd get frightened, and then it was time to do the little ones' tea. >> So I never got to the end of one. I think they're all still going.
+  prompts:
+  - Nobody stayed with you when you were frightened as a child.
+  - There was no one to sit with you then.
+  - You were left alone with the fear back then.
+- text: They do want him. I just want to pick Sami up and hold on, and have nobody tell me to sit back. >> I pick him up all day, to check him. It's not the same. I miss him.
+  prompts:
+  - Your arms want him.
+  - You're longing to hold him.
+  - You just want to hold your boy.
+  after: 0deb4beb
+- text: My slice of the seizure? It's always felt like the whole pie. But it's nearly all ear, really, and bad luck. Five per cent, for not spotting he was warm. >> I keep wanting to make my bit bigger. If it's mine I can stop it next time, and that's less scary.
+  prompts:
+  - How much of the seizure was your responsibility?
+  - How big is your slice of the blame for that day?
+  - How much was really down to you?
+  after: 6dedefe0
+- text: I told Zak, "Don't you ever say that," really sharp. And then I squashed him so hard he said it hurt. >> He only wanted a turn. I've felt rotten about it ever since.
+  prompts:
+  - What did you say to Zak when he asked that?
+  - How did you answer him?
+  - What did you do when he asked about the cuddles?
+  after: fdc0c54e
+- text: I was sure you'd think I was a monster, holding back from my own baby. Frightened's a nicer word for it. It's probably the true one. >> I've been so ashamed. It's a relief to have it looked at and you not flinch.
+  prompts:
+  - That sounds like fear, not coldness.
+  - I don't hear a bad mother, I hear a frightened one.
+  - You hold back because you love him so much.
+  after: 767dd92f
+- text: I could do a kitchen disco with Zak, just us two. And let him tell me his jokes, all the way through, and actually listen. >> He'd be beside himself. It's so little, I feel bad it needs planning.
+  prompts:
+  - What could you do with Zak this week?
+  - Could you give your middle one some time?
+  - What would be fun to do with him, with no checking?
+- text: I'd say it to Yusuf, my husband. He'd do it, as well, he'd put down whatever he was holding. I just never ask for that. >> I ask him to look at a rash instead. It makes me feel so shy, and we've been married eleven years.
+  prompts:
+  - Who would you ask to hold you?
+  - Who would you want to look after you?
+  - Who could you say that to?
+- text: I'd put, "It was his ear, not you. You're allowed to enjoy this." That'd fit on a card. I might laminate it. >> I don't believe it yet. But I'd like to have it in my hand when the cold feeling comes.
+  prompts:
+  - What would you write on a card for those moments?
+  - What could you tell yourself when things are nice and the fear comes?
+  - What's a kinder statement to remember?
+  after: 4726df44
+- text: Zak would pick the one about the poo emoji, nine times. Then something with a dance he can do upside down. >> I used to know all the moves. I'd love to see his face when I get up.
+  prompts:
+  - What song would he pick?
+  - What would Zak want to dance to?
+  - What music would you put on?
+  after: 5c46db90
+- text: Tonight, at bath time. Sami's in at half six. I'll put the thermometer on top of the wardrobe first. >> If I leave it till tomorrow I'll find a reason. I've got butterflies, nice ones mostly.
+  prompts:
+  - When will the first cuddle be?
+  - When will you start holding him without checking?
+  - Which bath time will you try it?
+  after: e0cc586f
+- text: Fall apart here? I'd quite like to. Only I've got pick-up at quarter past three, and I don't know how long it takes. >> I'm scared that if I start there won't be anyone to put me back. I've never had a go.
+  prompts:
+  - Perhaps there's room to fall apart a little here.
+  - You don't have to hold it together with me.
+  - Could you let go a bit in this room?
+- text: I'd say to that doctor, I was eleven. You could see my school jumper. You watched us go off smiling, and you went and got your lunch. >> I've never been cross with him before, only with me. I'm shaking a bit.
+  prompts:
+  - What would you want to say to the doctor?
+  - If that consultant were here, what would you tell him?
+  - What do you wish you could say to him?
+  after: a337de44
+- text: I'm going to Mum's from here, to get Sami, so I won't be on my own. And Yusuf's home at six. I'll be all right. >> I'll have a minute in the car first and sort my face out. I feel a bit wobbly, that's all.
+  prompts:
+  - Is there someone who can be with you afterwards?
+  - Will you be on your own after the session?
+  - Where are you going when you leave here?
+- text: I'm not near anything now, you're all right. I've done the real one. Anything else would just be the parking. >> Thank you for asking first. It makes it feel like stopping, and not being stopped.
+  prompts:
+  - Before I stop you, are you near something?
+  - Is this an all right place to stop?
+  - Have you said what you needed to today?
+- text: I think I'll have one eye on Sami the whole time, and feel like a fraud. And then maybe I'll forget for a chorus. >> The forgetting's what I'm scared of, and it's what I want. My stomach's going already.
+  prompts:
+  - What do you predict you'll feel, playing and not watching Sami?
+  - What will it be like to have fun without checking?
+  - How do you expect the kitchen disco to go?
+- text: One proper cuddle with Sami after his bath, every night, no forehead, and if the picture comes I hang on anyway. >> It sounds so small in one sentence. It feels like bungee jumping.
+  prompts:
+  - Can you give me the cuddle plan in one sentence?
+  - What have you agreed to do with Sami this week?
+  - Recap the homework about holding him.
+  after: e0cc586f
+- text: When I get home I want to pick Sami up and just hold him. Not his forehead, all of him. For as long as he'll put up with it. >> That'll be about nine seconds. I'm welling up just thinking about it.
+  prompts:
+  - What do you want to do when you get home?
+  - What would you like to do after today's session?
+  - What will you do when you see Sami?
+- text: You were fine, love, honestly. Everybody gives me advice, I'd have been worried if you hadn't. The best bit was when you just stayed there. >> I don't get that much. I feel a bit less on my own with it.
+  prompts:
+  - Was today okay? I know I got some things wrong.
+  - Did I do all right?
+  - Sorry if I wasn't much help today.
+- text: I nearly didn't tell you I was hurt. I was going to do my bullet points and be polite for ever. I'm glad I said it. >> I thought you'd go off me. It's a relief that you haven't.
+  prompts:
+  - Thank you for telling me I'd hurt you.
+  - I'm glad you told me you were upset with me.
+  - It took courage to raise that.
+  after: 346cfe26
+- text: No full panic attack this week. But my heart's been doing its flips, five or six a day, and I had a near one on the stairs on Monday. >> I got through it, but I was wobbly all evening. I'm always waiting for the big one.
+  prompts:
+  - Any panic attacks since I last saw you?
+  - Have you had physical symptoms this week?
+  - How has your heart been this week?
+- text: Here's one. "Tuesday, eleven ten. School rang. Thought, ambulance. Ten out of ten. Was a water bottle." And then there's half a page about the water bottle. >> It looks so silly in biro. It didn't feel silly, my legs went.
+  prompts:
+  - Could you read me one entry from the record?
+  - Pick one worry from your list for us to look at.
+  - Give me an example from the diary.
+- text: I keep my phone where I can see it, in case it's the school. I can put it away if it's rude. Well, I can put it on the arm of the chair. >> If I can't see it I get this crawling feeling. It's like having a child in another room.
+  prompts:
+  - I notice you've got your phone out.
+  - You're keeping an eye on your phone.
+  - Why is the phone on your knee?
+- text: It does feel like it all depends on me watching. As if they only stay all right while I'm looking, like a plate on a stick. >> I know that's not how children work. But I daren't look away to find out.
+  prompts:
+  - It's as if everything depends on you watching.
+  - You feel it's your vigilance that holds it all together.
+  - You can't take your eyes off anything.
+- text: Nobody takes over. People have the kids for me, but they don't have the worrying. I take that with me, like my handbag. >> I wouldn't trust anyone else to do it properly. It's so tiring, never handing over.
+  prompts:
+  - Who takes over from you?
+  - Does anyone ever give you a break from it?
+  - When do you get to go off duty?
+- text: Children's antibiotics are what my Sami came home on, for his ear, after his seizure in February. I smell that banana stuff and I'm back there. >> I look at the mum and think, you've no idea, it could be tonight. It makes me feel sick.
+  prompts:
+  - Why do children's antibiotics upset you?
+  - What is it about the kids' prescriptions?
+  - Why do your hands shake at work?
+- text: It's usually Zak I picture at school, because he climbs things. Ilhan would fill in a risk assessment first. She gets illnesses, he gets accidents. >> I've cast them all, it's like a horrible little theatre company. I feel awful admitting it.
+  prompts:
+  - Why did you picture Zak and not Ilhan?
+  - Do you imagine different things for each child?
+  - Why was it your son you thought of?
+- text: Nobody watched me much, I did the watching. I'm the eldest of five. Mum had her hands full and Dad was driving the taxi. >> I was the one you didn't have to worry about. I was proud of that, and it's a bit sad now.
+  prompts:
+  - Who watched over you when you were small?
+  - Who kept an eye on you as a child?
+  - Who worried about you, growing up?
+- text: I did want someone to worry about me. I used to pretend to be asleep on the sofa so somebody would carry me to bed. They just put a coat on me. >> I've never told anyone that. It's such a small thing to still feel sad about.
+  prompts:
+  - Did you ever want them to worry about you?
+  - Did you wish someone would look after you as a child?
+  - Was there a part of you that wanted to be the little one?
+- text: I'm glad he's fine. Everyone's got one who's fine now, a nephew or a neighbour. It helps for a minute, and then I think, but he's not mine. >> I collect them, all the ones who were fine. It never adds up to feeling safe.
+  prompts:
+  - My nephew had one and he's totally fine now.
+  - I know a child who had febrile seizures and grew out of them.
+  - My friend's little boy had the same thing.
+- text: The office lady said, "It really was just the bottle, Mrs Warsame." Very slowly and kindly. She knows my voice now. >> She'd said my name before I had. I was so embarrassed.
+  prompts:
+  - What did the school say when you rang back?
+  - How did the office respond?
+  - What did she tell you the second time?
+  after: 56617caf
+- text: Maybe the worries are me asking to be looked after. Nobody's going to pick up a grown woman. But they'll look at a rash. >> It's about the only way I know to get someone to come. That's a bit embarrassing.
+  prompts:
+  - Perhaps the worries are a way of asking to be cared for.
+  - I wonder if the questions are really a request for comfort.
+  - Maybe worrying is how you get people to come to you.
+- text: What Yusuf doesn't get is how frightened I am. He gets "is this a rash". He doesn't get "I'm terrified one of them's going to die". >> I've never said it to him in those words. It makes my throat go, saying it here.
+  prompts:
+  - What's the feeling he doesn't get to see?
+  - What are you not telling your husband?
+  - What's underneath the questions you ask him?
+- text: It does stir something. That was me, at her age, doing the grown-up talking for my mum. I even heard my own voice come out of her. >> I swore none of mine would ever have to. It makes me feel sick with guilt.
+  prompts:
+  - Does Ilhan making that call remind you of anything?
+  - A little girl having to be grown-up in an emergency.
+  - I wonder if you saw yourself in your daughter.
+  after: 0a8e8d49
+- text: With you, it'd be you deciding things. Telling me to put the phone down and sit back, and that you'll listen out for a bit. >> I'd argue, obviously. But my shoulders have dropped just imagining it.
+  prompts:
+  - What would being looked after by me be like?
+  - What would you want from me here?
+  - How could I carry some of it?
+- text: I can't assume it any more. Once you've seen one of them go down on an ordinary Saturday, you can't get it back, the assuming. >> I watch other mums doing it and I'm so jealous. They don't even know they've got it.
+  prompts:
+  - You can't take it for granted that they'll be all right.
+  - You've lost that innocence.
+  - You can't assume they're safe any more.
+- text: I function on tea and terror, basically. I'm still accurate at work, I check everything three times. But I tried to open my front door with my work fob. >> It's when I sit down that it hits me. I'm so tired I could weep.
+  prompts:
+  - How do you function on so little sleep?
+  - How do you manage at work when you're up all night?
+  - How do you keep going?
+- text: That's what I'm looking for, on all of them. That colour. I check everybody's lips, I do it to people on the bus. >> I'd never put it together. It's like I'm waiting for it to come back, and it frightens me.
+  prompts:
+  - That's why you were looking at Zak's lips.
+  - You're still watching for that colour.
+  - You search their faces for what you saw that day.
+  after: bd67aad7
+- text: I did sit through it, didn't I. Nobody told me it was fine, and I didn't come apart. It was only about a minute, mind. >> But it was my minute. I feel like I've stood up on a bus without holding on.
+  prompts:
+  - And yet you've just sat through that silence.
+  - You managed that without any reassurance.
+  - You stayed with it, and you're still in one piece.
+- text: I honestly couldn't tell you what I'd wanted to ask. Something about a rash, probably. At ten o'clock it was life and death, and by one it was gone. >> I was almost annoyed. I'd put so much into it.
+  prompts:
+  - What had you wanted to ask him that day?
+  - What was the worry, when he had no signal?
+  - Can you remember what it was about?
+  after: a64d31f4
+- text: You've not missed anything, that's all of it. It took me forty minutes and you did it in one breath. >> It sounds manageable when you say it. I wish I could take your version home instead of mine.
+  prompts:
+  - Did I miss anything?
+  - Is that a fair summary?
+  - Have I got all that right?
+- text: You don't feel far away, actually. You're about the nearest anyone's got. You didn't say "but he's fine now". >> It's a bit alarming, having someone this close to it. I don't want you to move, though.
+  prompts:
+  - Do I feel far away right now?
+  - Does it feel as if I'm with you in this?
+  - Are you alone with it here too?
+- text: My only concern is that'll be the one time it's something. That's always my concern. Apart from that, it's a lovely plan. >> I know that's the whole point of doing it. I still feel a bit sick.
+  prompts:
+  - Any concerns about the homework?
+  - Is there anything that worries you about the plan?
+  - Any reservations about trying it?
+- text: That the panic goes down by itself if I leave it, and ringing people just winds it back up. And that it's usually a shoe. >> I'd like to find out it's true. I feel a bit more like I'm driving.
+  prompts:
+  - What are you taking from today about the anxiety?
+  - What have you learnt about ringing and checking?
+  - What's the main message for you?
+- text: Leave something unsaid. On purpose. That's like asking me to leave the iron on. But okay, I'll try, if you'll be here. >> I'll think of it in the car, you know I will. It makes me itch.
+  prompts:
+  - Could we let something stay unsaid until next week?
+  - You don't have to get it all in today.
+  - Perhaps it can wait till next time.
+- text: Sami's on the list most, my youngest, he's on every page. Then me, then the other two. And Mum's got a page all to herself. >> Poor Yusuf only gets his mole. It's like a league table of who I'm frightened for.
+  prompts:
+  - Who turns up on the worry list most?
+  - Who are most of the worries about?
+  - Which people feature in your diary?
+- text: I am out of breath, I ran from the car. Well, walked fast, I don't run, because of my heart. And now I'm wondering if it's too out of breath. >> I can't even be late like a normal person. Give me a second and I'll stop listening to it.
+  prompts:
+  - You seem a little out of breath.
+  - You look as if you've rushed to get here.
+  - You've arrived in a bit of a hurry.
+- text: Mum's not ill, it's just routine bloods, she's got a bit of diabetes. She walks faster than me. I still felt sick till the results came. >> She was properly ill when I was a kid, so I never quite believe routine.
+  prompts:
+  - Is your mum ill?
+  - Why did your mum have blood tests?
+  - Is something wrong with your mother?
+- text: I feel sick. Oh. I really do, it's right here. It's not the nursery, it's that I look Yusuf in the face every night and make it up. >> Said slowly, it's not a quick thing at all, is it. I feel so ashamed.
+  prompts:
+  - 'Say that again slowly: I feel sick.'
+  - Stay with the sick feeling about hiding it.
+  - Let yourself feel what the fibbing is like.
+  after: c9728b6d
+- text: I went to pneumonia because it's the worst thing that starts with a cough. My head doesn't do the middle ones. It goes straight past cold. >> I know it's nearly always a cold. But if I think cold and it's not, I'd never forgive myself.
+  prompts:
+  - Why did you think it was pneumonia?
+  - What made you jump to the worst?
+  - Why not just a cold?
+  after: 35b8de3e
+- text: Nobody left, exactly. They were just all busy. Dad was working, Mum was poorly for a year. There wasn't anyone free to be cross with. >> So I was lovely, instead. I think I still am, and it's exhausting.
+  prompts:
+  - Who went away?
+  - Did someone leave when you were angry?
+  - Who wasn't there for you?
+- text: Yusuf, he's not been going. He's been at Mum's. I was too scared to leave him and too ashamed to tell you. I'm sorry about the paintings. >> That's the first time I've heard it out loud. My hands are shaking.
+  prompts:
+  - Imagine Yusuf's here, and tell him about the nursery.
+  - What do you want to say to him about Sami not going?
+  - Try confessing it to the empty chair.
+  after: c9728b6d
+- text: He'd say, "I know. I do the washing, there's never any paint on him." And then he'd say, "Why didn't you just tell me?" >> He wouldn't shout. He'd look hurt, and that's what I can't face.
+  prompts:
+  - 'Be Yusuf now: what does he say about the nursery?'
+  - How would he answer your confession?
+  - What would he say if you told him Sami's not been going?
+  after: e7eaad4f
+- text: I've never been so scared in my life. I looked calm, I did all the right things. Inside I was screaming. >> And it never properly went off. I've been that scared, on a low heat, ever since.
+  prompts:
+  - Were you scared when he had the seizure?
+  - That must have been frightening.
+  - How did you feel when it happened?
+- text: I've no idea if the coughing works. I cough, and I don't die, so I keep doing it. I got it off a forum. >> People keep offering me lozenges. I feel such an idiot, but I daren't not.
+  prompts:
+  - Does the coughing work?
+  - Does coughing help when your heart flips?
+  - Why do you cough?
+  after: 1007327a
+- text: I have had to keep it up, being amazing. Once you're the one who copes, you can't really resign. Everybody's so pleased with you. >> I'd love to be a disappointment for a week. I wouldn't know how to start.
+  prompts:
+  - You've had to go on being the one who copes.
+  - Perhaps you've never been able to stop being amazing.
+  - The praise became a kind of trap.
+- text: I do want to be your best one. I did the homework in colours. I thought, if I'm really good at counselling, you won't mind how long I go on. >> It's the same as with doctors, I'm ever so well prepared. It's tiring, being top of the class at falling apart.
+  prompts:
+  - Perhaps you feel you have to be a good client for me.
+  - Were you trying to please me with the homework?
+  - You work hard to get it right for me, too.
+- text: Dhikr's remembering God. You say a little phrase, thirty-three times, counting on your finger joints. It slows me down, and it's the one counting I do that isn't medical. >> Mum does it at bus stops. When I manage it, I feel held for a minute.
+  prompts:
+  - What's dhikr?
+  - How does the dhikr help you?
+  - Tell me about the prayer you do on your fingers.
+  after: 79c53050
+- text: I'm scared of finding someone just like me. Thirty-four, three kids, normal ECG, and then it's her husband writing the last post. >> And I keep going till I find her. Then I lie there, stiff with fright.
+  prompts:
+  - What are you most frightened of finding online?
+  - What are you afraid the search will tell you?
+  - What's the worst thing you could read?
+  after: 20344b2b
+- text: A statement. Okay. I'm frightened, and I want you to make it all right. Oh, that's much worse without the question mark. >> It's mine, when I say it like that. I feel wobbly, but sort of taller.
+  prompts:
+  - Don't ask it, turn it into a statement.
+  - Say it without the question.
+  - What's the statement behind that question?
+- text: Lovable just sat there, doing nothing? I'd like to think so. I've never left it long enough to find out, I'm always up getting someone a plate. >> It's made me go all hot. I don't know where to look when people say things like that.
+  prompts:
+  - Perhaps you're lovable without being useful.
+  - You don't have to earn your place.
+  - People might want you just for yourself.
+- text: Yusuf says he doesn't mind. But he's started breathing out through his nose before he answers, and he takes the long jobs now. >> He's too nice to say. I know I'm wearing him out, and I feel awful.
+  prompts:
+  - Does your husband mind all the questions?
+  - How does Yusuf feel about being asked so much?
+  - Doesn't he get fed up with it?
+  after: 7e94fe99
+- text: To leave, I need to put my coat on and not say "one more thing". Then get down the stairs without coming back up. >> I've never done it. My feet feel like they're stuck to your carpet.
+  prompts:
+  - What do you need to do in order to leave?
+  - How will you get yourself out of the door?
+  - What would help you to end on time?
+- text: I've tried asking him less. I save them up and do three in one go. Or I type it and don't send it, and then I send it. >> I'd love to. It's like being asked to sneeze less, and I feel such a failure.
+  prompts:
+  - Could you ask him less?
+  - Have you tried cutting down on the questions?
+  - Can't you hold back from asking your husband?
+  after: 7e94fe99
+- text: My feet want to stay here, where somebody knows. And they want to run to the car and ring home. One each. >> No wonder I can't get out of a room. It's quite funny, and I feel torn in half.
+  prompts:
+  - What do your feet want?
+  - If your feet could speak, what would they say?
+  - Which way does your body want to go?
+  after: 55f82e78
+- text: I'd know because Mum would still have feet. And they send a letter after, so I could read that. Once, not four times. >> If it says the same as it always does, I've been sitting in waiting rooms for nothing. I'd feel a bit robbed.
+  prompts:
+  - How would you know whether your brother missed anything?
+  - How could you check your prediction about the appointment?
+  - What would show you it went all right without you?
+  after: 97a6d5dc
+- text: Okay. I'm standing up. Look at that, I'm vertical, and I'm not talking. Well, I am, but I'm not starting anything. >> It feels like getting out of the bath. Cold, and I want to get back in.
+  prompts:
+  - Stand up when you're ready.
+  - Let's get up and finish now.
+  - Take your time getting to the door.
+- text: If I slip I'll say, well, that's one, it used to be twenty-six. And put the timer on for the next one. >> What I'll want to say is, you useless woman. I'll have to watch that voice.
+  prompts:
+  - What will you say to yourself if you slip?
+  - How will you handle it if you ask anyway?
+  - What if you don't manage it every time?
+- text: I did think you might just let me do it all. Most people do, it's restful for them. I've been waiting to see if you'd take an end. >> You have, a bit, today. I don't quite trust it yet.
+  prompts:
+  - Perhaps I'm another adult who lets you do all the work.
+  - I wonder if you expect me to leave it all to you.
+  - Do you feel you have to run this session too?
+- text: Both of us, tiptoeing round it for twenty-three years. Her thinking she ruined my childhood, me thinking I nearly killed her. And all those biscuits. >> It's so stupid, and so sad. I want to go round there.
+  prompts:
+  - You've both been silent about it.
+  - Perhaps you've each been carrying guilt alone.
+  - Two of you, protecting each other.
+  after: 138f5bac
+- text: Standing's all right, actually. I feel taller than when I came in, and a bit sick. I've not got anything in my mouth waiting to be said. >> It's very peculiar. I think this might be what finished feels like.
+  prompts:
+  - What's it like, standing?
+  - How is it to be ready to leave?
+  - What do you notice now you're on your feet?
+- text: While they're at the appointment I'll go to Mum's and do her ironing, with my phone in the hall. No. I'll go and have a coffee, like a lady. >> I've never had a Thursday. I'll probably hate it, and I'm a bit excited.
+  prompts:
+  - What will you do while your brother takes her?
+  - How will you spend the time during her appointment?
+  - How will you stop yourself ringing them?
+  after: 97a6d5dc
+- text: One sentence. "I said the real thing and I'm still here." That'll do. I'm not adding to it. >> I've got about six more queued up. It feels good, leaving them in.
+  prompts:
+  - Is there a sentence you'd like to leave with?
+  - What are your last words for today?
+  - Sum it up in one line before you go.
+- text: It was mine. I did have it, that morning, it wasn't a trick. I'd been remembering it as the bit before, like the music in a horror film. >> It was just a nice breakfast. I'd like to have it back as that.
+  prompts:
+  - That happiness was real, and it was yours.
+  - The morning really was lovely, whatever came after.
+  - What happened next doesn't cancel it.
+  after: 4726df44
+- text: That I was a child, and it wasn't my job. I've been doing Mum's appointments for twenty-three years to make up for one word. >> I didn't know that's what it was. I feel sad, and about a stone lighter.
+  prompts:
+  - What's the main thing you've learnt today about you and your mum?
+  - What will you take from talking about the biopsy?
+  - What stays with you from today?
+  after: a337de44
+- text: I quite liked her too, the slow one. I didn't know she was in there. She doesn't get much of a word in. >> I'd like to bring her next week, if she'll come. I feel a bit shy of her.
+  prompts:
+  - I enjoyed meeting the slower you.
+  - It's been good to see you without the rush.
+  - I liked the quieter Aisha.
+- text: Don't change anything. Well, stop me sooner. I can feel myself setting off and I'm always hoping someone will grab my coat. >> I pull a face, but it's such a relief. I get to the end feeling I've actually been somewhere.
+  prompts:
+  - Is there anything I could do differently?
+  - How could I be more helpful next time?
+  - Any feedback for me?
+- text: I'd like to leave slowly, for once. Not do my coat and my phone and my list all at the same time. Just walk to the car. >> I want to keep this feeling as far as the school gate. It's a bit like carrying soup.
+  prompts:
+  - How do you want to leave today?
+  - How would you like to end?
+  - What would be a good way to finish?
+- text: I'll try and go easy. I might have a bath with the door shut and let Yusuf do bedtime. I'll be listening, but I'll be lying down. >> I don't really know how you do easy. I feel like I've been given a day off school.
+  prompts:
+  - Go easy on yourself this evening.
+  - Be gentle with yourself after today.
+  - Look after yourself tonight.
+- text: Not today, no. I'll just carry it about for a bit, knowing I could ask her. That's already more than I had this morning. >> It's like having the number and not ringing it. I feel shaky, and a bit hopeful.
+  prompts:
+  - You needn't decide today about talking to your mum.
+  - There's no hurry to ask her.
+  - You can take your time with that conversation.
+  after: 6cb9bb00

@@ -41,7 +41,7 @@ mortality: I think about dying all day, but never about being old. If I got to n
 needs: I think I need someone to not answer the question, and not go away either. Just stay there while I'm scared. >> And a nap. I feel a bit tearful, being asked.
 dream: I keep dreaming I'm at work and the labels are printing in an alphabet I don't know, and the queue's all my own family, smiling. >> And I hand the bags over anyway. I wake up drenched with guilt.
 free_association: A recorder, in a blue cloth bag. I don't know why. It's on my knee and I'm picking at the string. >> Oh, it's the hospital. I feel a bit sick now.
-early_memory: I remember being on the bus with Mum and the buggy, about six, and counting the little ones on and counting them off. >> Nobody told me to. I just had this terror that we'd leave one.
+early_memory: I remember being on the bus with Mum and the buggy, about eight, and counting the little ones on and counting them off. >> Nobody told me to. I just had this terror that we'd leave one.
 family_emotions: We were loud about everything except being scared or sad. Mum and Dad had lost so many people, you didn't bring them your little things. >> I used to tell mine to the lift. I suppose that's quite lonely.
 family_expectations: I was meant to know what to do. If I sorted something, I was Mum's right arm. If I didn't, nobody was cross, it just didn't get sorted. >> That's worse than being told off. It was so much pressure.
 younger_self: (Slowly, for once) I'd say, you go back to school, darling, I'll talk to the doctor. This is a grown-up's job. >> She'd argue. And then I think she'd be so relieved she'd fall asleep.

@@ -140,11 +140,11 @@ awkward_silence:
   - Are you waiting on me? Because I'm waiting on you.
 time_signal:
   - (Checks his watch) So it is. Thanks for the warning.
-  - Right you are. I'd better see what they've done to that kitchen.
+  - Right you are. That went quicker than I'd have priced it.
 goodbye:
   - (Stands, finds his keys) Right. Cheerio, then. Same time.
   - Aye. Thanks. I'll see you next week.
-  - Mind how you go. And get that door seen to.
+  - Right. Mind how you go, and thanks.
 out_of_role:
   - What are you on about? I'm Craig. I fit kitchens.
   - (Stares) Are you feeling all right? Can we get back to it?

@@ -28,7 +28,7 @@
   - What happens if the counselling doesn't work?
   - And if you can't stop shouting, what then?
   - What if it doesn't take?
-- text: The day Marek hit the pipe I'd had seven hours' sleep and a proper lunch, and nobody had phoned about money. I'd a bit in the tank. >> It was just a pipe, that day. It's nice when things are only the size they are.
+- text: The day Marek hit the pipe I'd had a decent sleep for once, and a proper lunch, and nobody had phoned about money. I'd a bit in the tank. >> It was just a pipe, that day. It's nice when things are only the size they are.
   prompts:
   - What was different about that day?
   - How did you manage to stay calm that time?
@@ -529,7 +529,7 @@
   - What's he like while you shave him?
   - How does your dad respond when you look after him?
   after: c2d89e42
-- text: Getting outside has worked the odd time, when I've gone at the first twinge. A walk round the van and I'm half human. >> It's the going early. Mostly I'm still telling myself I'm fine when it's already too late.
+- text: I hardly ever get outside in time. The odd day I have, a walk round the van has taken the edge off it. >> It's the going early. Mostly I'm still telling myself I'm fine when it's already too late.
   prompts:
   - Has going outside ever worked?
   - Does it help when you walk away?
@@ -539,7 +539,7 @@
   - How many struggling businesses does your accountant see?
   - Do you think you'd be the first person to go to her in trouble?
   after: 0b252ba8
-- text: Lorna and I haven't had a night out since the spring. The nearest we get is walking the dog on a Sunday. >> I'd not know what to say to her across a table just now. It's sad, we used to never shut up.
+- text: Lorna and I haven't had a night out since the spring. The nearest we get is the odd walk with the dog. >> I'd not know what to say to her across a table just now. It's sad, we used to never shut up.
   prompts:
   - Do you two get any time together as a couple?
   - Could you take her on a date night?
@@ -572,7 +572,7 @@
   - What are you taking away from today?
   - What's the main thing you've learned this session?
   after: e14b7d08
-- text: What stays with me is his hand on my head. I'd have sworn I'd nothing like that. And that my own two should have one. >> I came in to talk about shouting, and I'm leaving with a ruler. It's left me a bit soft.
+- text: What stays with me is his hand on my head. I'd lost that completely. And that my own two should have one like it. >> I came in to talk about shouting, and I'm leaving with a ruler. It's left me a bit soft.
   prompts:
   - What will stay with you from today?
   - What are you taking away from that memory?
@@ -716,7 +716,7 @@
   prompts:
   - Who's at home, and how are they?
   - How has the family been this week?
-- text: One time I feel it coming and don't go off. That would convince me. Something I could point to. >> I'm not asking for miracles. I just need to see a bit of the job standing up, or I lose heart.
+- text: One time I feel it coming and it goes back down, without me having to swallow it. That would convince me. Something I could point to. >> I'm not asking for miracles. I just need to see a bit of the job standing up, or I lose heart.
   prompts:
   - What would convince you this is working?
   - How would you know the sessions were helping?
@@ -736,7 +736,7 @@
   - I don't think any less of you for that.
   - I'm not judging you about the savings.
   after: 11a3d6c0
-- text: I've never kept a thing from Lorna in fourteen years, till this. I'd have told you I was the straightest man in Paisley. >> She'd have said yes, as well, if I'd asked. That's what I can't get round.
+- text: I'd never lied to Lorna in fourteen years, till this. I'd have told you I was the straightest man in Paisley. >> She'd have said yes, as well, if I'd asked. That's what I can't get round.
   prompts:
   - Hiding it goes against who you are.
   - It's the secrecy that hurts more than the money.
@@ -774,7 +774,7 @@
   prompts:
   - I'm sorry, that was judgemental of me.
   - I shouldn't have said that, I apologise.
-- text: Nobody's helping me with the firm. I've not asked. I've an accountant I'm dodging and a wife I'm sparing. >> I've told the whole world I'm flying. It's lonely, and it's my own doing.
+- text: Nobody's helping me with the firm. Bar one visit to a solicitor, I've not asked. I've an accountant I'm dodging and a wife I'm sparing. >> I've told the whole world I'm flying. It's lonely, and it's my own doing.
   prompts:
   - Who's helping you with the business?
   - Have you got any support with the money problems?
@@ -817,3 +817,391 @@
   - Is that what my question last week felt like?
   - Perhaps you heard me saying you're like your father.
   after: be5f2577
+- text: I came back, aye. I'd the engine running outside for a while. But I want it to stop with me, and I can't do that in a van. >> It's the only reason I've got that's bigger than the shame.
+  prompts:
+  - And yet you came back.
+  - What brought you back, after that?
+  after: d753cef6
+- text: Fair point. I did spring it on you, with my hand on the door. I suppose that makes us one each. >> It's the only way I could get it out. I'm not proud of the timing.
+  prompts:
+  - This time it was you who left it to the last minute.
+  - You waited until the very end to tell me.
+  after: 11a3d6c0
+- text: If Finn says no, I'll say right you are, and leave the garage door open. And ask again the next Saturday. >> No huff, that's the main thing. He needs to see a no costs him nothing. It'll be sore, mind.
+  prompts:
+  - What will you do if Finn says no?
+  - What if he doesn't want to come out to the garage?
+  after: e743d6e7
+- text: I'd say I got my money's worth today. I came in for one thing I could use, and I'm leaving with it. >> I'll tell you for sure once I've tried it. I feel better than I did coming up the stair.
+  prompts:
+  - Was today worth the money?
+  - Did you get what you came for?
+- text: Aye, first thing. The savings. And don't let me talk about worktops. It's kept five months, it'll keep a week. >> At least there's two of us know now. I feel sick, and a bit lighter.
+  prompts:
+  - Can we start with the savings next week?
+  - We haven't time for that now. Shall we come back to it next time?
+  after: a1474e5c
+- text: I have wondered if I'm a bully. I never thought I was. But I broke a door in front of a seven-year-old, so what would you call it? >> I can't stand bullies, never could. It turns my stomach to think I might be one.
+  prompts:
+  - Are you afraid it's true that you're a bully?
+  - Do you see yourself as a bully?
+- text: The money comes home with me, aye. I'm sat at the tea table doing sums, and they're all wondering what they've done. >> I never say what it is, so all they get is the face. It's not fair on them.
+  prompts:
+  - Do you take the money worries home?
+  - Does the stress at work affect your family?
+  after: 53df0cd5
+- text: I've told nobody I'm worried. It's not a thing I'd say. As far as most folk can see, I'm just in a bad mood. >> I'd sooner they thought that, most days. It leaves you on your own with it, mind.
+  prompts:
+  - Does anyone know how frightened you are?
+  - Have you told anybody you're worried?
+- text: I had it said to me plenty, growing up. Are you stupid or do you not care. There's no right answer to it. >> I hated it then. And there's me handing it on to the boy, word for word near enough.
+  prompts:
+  - Did anyone ever speak to you like that?
+  - Where have you heard those words before?
+  after: bf236a6e
+- text: It was my father we listened for. He'd a temper, and you never knew till he was in the door what you were getting. >> I don't talk about it much. It puts me on edge even now.
+  prompts:
+  - Who were you listening for?
+  - Who had the temper in your house?
+- text: That was my father. He'd a tongue on him, and he didn't need much to set him off. >> I don't like going into it. I get a knot just saying that much.
+  prompts:
+  - Who used to say that to you?
+  - Who was it that shouted when you were young?
+- text: I'm coping, in that I'm still turning up. I'm not sleeping and I'm not laughing, but the kitchens are going in. >> I don't know how much longer I can do it at this rate. I'm worn out.
+  prompts:
+  - Are you coping?
+  - How are you really managing?
+- text: You did send me off with it. I sat in the van with that question and nobody to say anything to. I'm used to that, mind. >> I'd not expected it to bother me, at my age. It did, though.
+  prompts:
+  - I left you alone with that question last week.
+  - Perhaps I left you on your own with it, like when you were a boy.
+  after: 0a4dcb94
+- text: I'm not annoyed with Finn, not one bit. It's me I'm annoyed with. But it's the same face, so how's he to know? >> I want to lift him and squeeze him, and what he gets is a scowl. It's sore.
+  prompts:
+  - He thinks you're angry with him when you're not.
+  - Finn can't tell it's guilt and not anger.
+  after: f3c3e6b2
+- text: I feel sorry for the wee boy I was. I never have before. He was doing a man's job in his pyjamas. >> I'd like to get him out of that wardrobe. It's put a lump in my throat.
+  prompts:
+  - How do you feel towards that boy now?
+  - What do you feel for your younger self?
+  after: 040e232c
+- text: I did tell you, aye. I don't usually. Normally I'd just not come back, and you'd never know why. >> It's a new one on me, saying I'm sore and sitting on. I feel a bit bare.
+  prompts:
+  - This time you told me instead of walking out.
+  - You were able to say it to me rather than go quiet.
+  after: 0a4dcb94
+- text: Finn got Drummond's share, aye. A grown man robs me and I take it out on a wee boy with a cup of milk. >> There's no way to make that sound better. I'm ashamed to my boots.
+  prompts:
+  - So your son got the anger that was meant for Drummond.
+  - It wasn't really Finn you were angry with that night.
+  after: 37c4dd4f
+- text: I thought I was sparing them, keeping out the road. It never struck me they might be missing me. >> I only ever counted the harm I'd do by being there. It's a sore thought.
+  prompts:
+  - By keeping away to protect them, they lose you.
+  - Your silence keeps them safe and shuts them out.
+  after: d1c9c1d2
+- text: I hang back from Finn, mostly. I think he's better off without me looming, so I find something to do in another room. >> Then I hear him through the wall and feel worse. It doesn't help either of us.
+  prompts:
+  - Do you go towards him or keep away?
+  - Do you avoid Finn when you feel guilty?
+  after: f3c3e6b2
+- text: I'm scared I'll not get Finn back. That this is how it is now, him being careful and me out in the hall. >> He's only seven the once. I can feel it going past, and it frightens me.
+  prompts:
+  - You're afraid you won't get that closeness back.
+  - You're scared you've lost him.
+  after: f3c3e6b2
+- text: So I keep away because he's wary, and he stays wary because I keep away. He never gets to find out I'm all right. >> I thought I was doing him a kindness. That's a sickener.
+  prompts:
+  - Keeping your distance keeps Finn wary, which feeds the guilt.
+  - Can you see the loop with Finn?
+  after: 0f7adb87
+- text: What I'm taking away is that Finn needs to hear it from me, in words. I'd been hoping it would just wear off. >> It's not the job I came in for. But it's the one that matters, and I feel steadier for knowing.
+  prompts:
+  - What are you taking away from today?
+  - What's the main thing you've realised about Finn?
+  after: 3f8346ab
+- text: We can come back to it next week. I'll likely try and talk about worktops, so don't let me. >> I'll not enjoy it. But I'd sooner finish a job than leave it half stripped.
+  prompts:
+  - Shall we come back to this next week?
+  - Perhaps we could pick this up again next time.
+- text: It's not the first time I've been found wanting, no. I grew up getting inspected. You get so you can feel it coming. >> I'm ready for it before anybody's opened their mouth. It's tiring.
+  prompts:
+  - Have you felt judged like that before?
+  - Is it a familiar feeling, being found fault with?
+- text: I'm not saying you're bad at your job. It's more likely the material. I'm just feart I'm the one that can't be fixed. >> It's easier to moan about the service than think that. It worries me sick.
+  prompts:
+  - So either I'm no good or you're no good.
+  - Do you think I'm not up to the job?
+  after: e30b3d1a
+- text: Fixing things is all I do. You find the fault, you get the part, and it's done by teatime. I can't find the part for this. >> I keep going over it looking for something to tighten. It makes me feel handless.
+  prompts:
+  - You're used to being able to fix things.
+  - This isn't something you can mend like a kitchen.
+- text: When I'm watching, Lewis goes to bits. On Tuesday he cut an oak worktop short, and I went through him in front of the customer. >> He'd likely have got it right if I'd been in another room. I feel rotten about it.
+  prompts:
+  - What happens when you watch Lewis work?
+  - How is your apprentice when you're standing over him?
+  after: 35103ad4
+- text: It's the temper I'm scared can't be fixed. That it's not a habit, it's just how I'm built. >> You can't plane that out of a man. I try not to think about it.
+  prompts:
+  - What are you afraid can't be fixed?
+  - What do you fear is wrong with you?
+- text: You'll be wanting me to say my father. He'd a temper, right enough. I'm not keen on blaming him for mine. >> I can't stand folk that hide behind their childhood. It makes me uneasy even bringing him up.
+  prompts:
+  - Where do you think the temper came from?
+  - I wonder who you got that from.
+- text: I'm always the one in charge. Work, home, my father's. Everybody turns round to me and I'm meant to know. >> There's no knocking off from it. I'm tired of being the one with the answer.
+  prompts:
+  - You always have to be in charge.
+  - It all rests on you.
+- text: If I let myself feel it about my father, I think I'd be raging. Or I'd greet. I don't fancy either. >> It's been shut that long I don't know what's in there. It makes me jumpy.
+  prompts:
+  - What might you feel about your father if you let yourself?
+  - What are you afraid of feeling about him?
+- text: I've not told Lorna how it feels, being watched. I've hardly the right to complain, have I. It was me that broke the door. >> So I just take it and say nothing. It builds up, mind.
+  prompts:
+  - Have you told Lorna how it feels to be on trial?
+  - Could you tell her that being watched gets to you?
+  after: 6bc3fb83
+- text: I am still scared of my father. Nine stone and can't stand up, and my stomach goes when he looks at me. >> You'd think it would wear off. I feel about nine, and I hate it.
+  prompts:
+  - You're still frightened of him.
+  - He still has that hold on you.
+  after: c2d89e42
+- text: I did tell you I was annoyed without roaring, didn't I. I'd not counted that. It didn't feel like much of a tool. >> It felt like standing there with no trousers on. But nothing got broke.
+  prompts:
+  - You were angry with me today and you used words.
+  - You managed to tell me without shouting.
+  after: 0a4dcb94
+- text: He's only seven, right enough. There's time yet, I suppose. I keep forgetting it's not finished, I'm that busy sentencing myself. >> If it's not finished then it's down to what I do next. That's frightening, but it's better.
+  prompts:
+  - It isn't too late with Finn.
+  - The story isn't over, he's still young.
+  after: f3c3e6b2
+- text: My father's got carers in four times a day. I do the Sundays and the repairs. My sister's in Aberdeen, so she sends a hamper. >> It mostly lands on me. I don't grudge it, exactly, but I feel it.
+  prompts:
+  - Do you get any help with your father?
+  - Who else looks after your dad?
+  after: 1d741d7b
+- text: It is easier calling myself names than going in to Finn. That way I can feel terrible without him ever getting to turn me down. >> It does him no good at all, mind. That's the shaming bit.
+  prompts:
+  - Punishing yourself is easier than approaching him.
+  - Your guilt keeps you at a distance from Finn.
+  after: f3c3e6b2
+- text: Leave Lewis to do a job on his own, watch for my teeth, and walk when they clamp. And mark it in the book. >> It's a fair week's work. But I know what I'm doing, and that's a relief.
+  prompts:
+  - Can you tell me the plan in your own words?
+  - What are your tasks this week, with Lewis and the time-out?
+  after: 8abb20eb
+- text: I'm feart Finn'll turn me down. He'd do it nicely, too. I can take a row off anybody, but not that. >> So I don't ask. It's a poor show, a grown man scared of a wee boy's no.
+  prompts:
+  - You're afraid he'll reject you.
+  - Are you scared Finn will turn away?
+  after: f3c3e6b2
+- text: I'd like to get back to the canoe. But I'd stand there thinking I should be pricing a job. It'd feel like skiving. >> It's the one thing that was just mine. I do miss it.
+  prompts:
+  - Could you get back to the canoe?
+  - Why not spend some time on your hobby this week?
+  after: afc8ea78
+- text: The job this week is Finn. Get him on his own and tell him it wasn't the milk, it was me. >> One job, and I'm more nervous of it than a whole kitchen. But he's owed it.
+  prompts:
+  - So what are you going to do this week?
+  - What's your task with Finn?
+  after: 3f8346ab
+- text: The most use was getting a day for the accountant. I've been driving round that since the summer. >> It's not what I came about. But I feel better for having it booked.
+  prompts:
+  - What's been most useful today?
+  - What are you taking away about the firm?
+  after: 91d69abb
+- text: If I lost them, all the graft would be for nothing. I'd just be a man that fits kitchens for other folk's families. >> I'd get up and go to work, right enough. But it'd be hollow, and that frightens me.
+  prompts:
+  - What would it mean for your life if you had to leave?
+  - What would be left if you lost your family?
+- text: I near didn't come. I didn't like how last week ended, you asking if my kids were safe and then it's time up. >> I'd the text typed out to cancel. I was sorer than I let on.
+  prompts:
+  - Were you in two minds about coming back?
+  - Did you think of not coming today?
+- text: It did feel like a trap. You'd me talking about my weans, all soft, and then out comes the question. >> I felt a mug for letting my guard down. I'll not do it so quick again.
+  prompts:
+  - It must have felt like a trap.
+  - You'd opened up and then I turned on you.
+  after: 11b1ba9a
+- text: Nobody made me, I suppose. I said yes to every job myself. It never felt like choosing, it felt like keeping up. >> I'd sooner think I'd no option. It's not comfortable, owning it.
+  prompts:
+  - You chose to work like that.
+  - Nobody forced you to take all that on.
+  after: a2ce349c
+- text: I've known it turn quick, aye. In our house you could be getting on great, and then you'd said the wrong thing. >> So I never quite relax when folk are being nice. It's a tiring way to be.
+  prompts:
+  - Have you known warmth turn without warning before?
+  - Does that sudden switch remind you of anything?
+- text: I did what I always did, right enough. Mouth shut and get out the road. I'd not thought of you as him, but it was the same drop in the gut. >> Forty-one and still making for the stairs. It's embarrassing.
+  prompts:
+  - For a moment I became your father.
+  - You reacted to me the way you did with him.
+  after: e0fc8356
+- text: I'm always on watch. I'm reading faces before folk have their coats off. I thought everybody did it. >> It never switches off, even in here. No wonder I'm knackered.
+  prompts:
+  - You're always on the lookout for trouble.
+  - You listen to my tone the way you listened for him.
+- text: Now I'm big, I get in first. If I think I'm about to be got at, I'm the one that goes off. >> It beats waiting for it. But it means I'm the thing other folk are waiting for.
+  prompts:
+  - What do you do now when you sense an attack coming?
+  - How do you protect yourself as an adult?
+- text: I am scared I'm turning into my father. I hear him coming out my mouth, and I see my boy doing what I did. >> It's the one thing I was never going to be. It makes my blood run cold.
+  prompts:
+  - Are you afraid you're becoming your father?
+  - You fear you're just like him.
+  after: 89ae77af
+- text: He'd go home and say sorry to his son. Properly. And then he'd come in the same way every night till it was believed. >> It's not complicated, when you put it that way. It's just hard.
+  prompts:
+  - What would that man do tomorrow?
+  - What would it look like to start being that dad?
+  after: 3157d15e
+- text: It's Lorna and the weans that wait for it now. And the boys at work. All of them listening to how I shut a door. >> I know what that's like from the inside. It makes me sick.
+  prompts:
+  - Who is waiting for you to go off now?
+  - Who's on the receiving end these days?
+  after: cf7e2aca
+- text: What'll stop me is pride. I'll get as far as the unit, see the boy, and ask him if the van's loaded instead. >> It's the first word that sticks. I feel about two feet tall.
+  prompts:
+  - What might get in the way of apologising to Lewis?
+  - What could stop you saying sorry tomorrow?
+  after: f7087564
+- text: It's a queer thing, telling you the very thing I was raging at you for asking. I suppose that's why I was raging. >> You'd put your finger right on it. I feel bare, but it's easier than fighting you.
+  prompts:
+  - What's it like to tell me this, after last week?
+  - How is it to say this to me of all people?
+  after: 321d54c3
+- text: It's strange, leaning on somebody. I keep testing it, like a ladder that's not mine. I've not put my full weight on. >> I'd like to. I'm just not used to anything holding but me.
+  prompts:
+  - What's it like to lean on someone here?
+  - How does it feel to let me support you a bit?
+- text: It is still open. Nobody's stopping me going in to Finn tonight. It's only me that's in the road. >> That's a lot less comfortable than thinking it's too late. But I'd sooner have it.
+  prompts:
+  - It's a choice that's still open to you.
+  - You can still choose to talk to him.
+  after: 600d604a
+- text: If I told Lorna I love her now, it would sound like I was after something. Like a man pleading his case. >> I feel I've to earn the right first. So it just sits there, unsaid.
+  prompts:
+  - What stops you telling her you love her?
+  - Why haven't you said it to her?
+  after: 7289df08
+- text: I will test it, mind. I'll likely give you a hard time while I'm at it. Don't take it to heart. >> It's the only way I know of finding out if a thing's sound.
+  prompts:
+  - You can test me as long as you need.
+  - There's no hurry to trust me.
+  after: 90d880ad
+- text: I'd love to hand Lorna one end of it. She'd take it, too. I just feel I've given her enough to carry already. >> I can't picture how I'd start. But it gives me a kind of ache, thinking of it.
+  prompts:
+  - Could you let Lorna share the weight?
+  - What would it be like to lean on your wife?
+  after: 9fc245ad
+- text: I was angry with you, aye. Raging, all the road home. I'd told you about my weans and you made me feel like a suspect. >> It's gone down a bit since. But I came in today with my guard up.
+  prompts:
+  - You were angry with me last week.
+  - Were you furious with me when you left?
+  after: 0a4dcb94
+- text: I'm glad you believe me. It's the truth. It'd have been handy to hear it last week, mind. >> I spent seven days thinking you didn't. It was a long week.
+  prompts:
+  - I do believe that you've never hit anyone.
+  - I want you to know I believe you.
+- text: I was expecting a row off you, aye. I'd my answers all ready coming up the stair. >> I thought I'd get it in first, before you did. I feel a bit daft now.
+  prompts:
+  - Did you expect me to tell you off?
+  - I wonder if you thought I'd be hard on you about Tuesday.
+  after: ddcd06dd
+- text: Work's always pulling at me. Every hour I'm sat here is an hour I'm not earning, and I can't spare many just now. >> I can feel the phone in my pocket like a hot brick. It's hard to settle.
+  prompts:
+  - Your mind's still on the job.
+  - It's hard to leave work behind to come here.
+  after: be93321d
+- text: It was harsh, aye. I know fine it was. I didn't pay fifty-five quid to find that out. >> I've been telling myself since Tuesday. It doesn't help getting it twice.
+  prompts:
+  - Don't you think you were too hard on him?
+  - Wasn't that a bit over the top?
+  after: 5a8e0ca8
+- text: You'd earn it by being straight with me. And by not jumping on every wee thing I say like it's a clue. >> I'll get there quicker if I'm not being led. I'm wary, that's all.
+  prompts:
+  - What would it take for you to trust me?
+  - How would I earn that?
+- text: My father never hit any of us, if that's what you're asking. He was loud, and he was hard to please. >> I'll leave it at that. It puts me on edge, being asked.
+  prompts:
+  - Was your dad violent?
+  - Was your father ever abusive?
+- text: I do go quiet on Lorna. Whole evenings, lately. I tell myself it's better than shouting. >> She tiptoes about, waiting for it to lift. I know exactly what that's like, and I still do it.
+  prompts:
+  - Do you give Lorna the silent treatment?
+  - Do you go quiet on your wife the same way?
+  after: f0071188
+- text: Going soft's when they get you. That's how I was reared. You show a soft bit and somebody puts their thumb in it. >> I know that's not what you're at. But I feel it anyway.
+  prompts:
+  - What's wrong with being soft?
+  - Why is it so bad to show your feelings?
+- text: It's sore, being told I'm like my father. If anybody else said it I'd be out that door. But I can't say you're wrong. >> I've spent my life trying not to hear that. It's gone right to the nerve.
+  prompts:
+  - How is it to hear me compare you to your father?
+  - What's it like when I say you're like him?
+- text: I thought that contract was me made. I told everybody. I'd the money spent in my head. >> That's what makes me cringe. I was that pleased with myself.
+  prompts:
+  - You're embarrassed that you got your hopes up.
+  - That contract meant a lot to you.
+  after: 99153cf6
+- text: Because she'd seen it. The weans listening for me. I'd been kidding myself nobody noticed, and she'd been watching it for months. >> I'd no defence. I felt about two feet high.
+  prompts:
+  - What do you mean, found out?
+  - What had Lorna seen that you didn't want her to?
+  after: d0b1a242
+- text: Talking to a chair. Right. Did you know, Dad? Did you know we were all up there listening for you? >> My voice is going. I never thought I'd hear that out loud.
+  prompts:
+  - Imagine your father in that chair and ask him.
+  - Say it to your dad as if he were here.
+  after: 4df17d7a
+- text: It's the feeling in that house. I'm nine again as soon as I'm in the door, watching my father's face for what I've done. >> I don't take a right breath till I'm back in the van. It's daft, at my age.
+  prompts:
+  - What are you glad to get away from at your father's?
+  - What is it about being in his house?
+  after: dbcbf2e4
+- text: My throat's shut and my heart's going like a nail gun. My hands have gone cold. >> It's the same as when I was wee. I'm not angry at all, I'm feart.
+  prompts:
+  - What's happening in your body as you say that to him?
+  - What do you notice physically, right now?
+- text: I know I'm safe, in my head. It's a wee room in Paisley. The rest of me's not had the memo. >> It's easing, mind. It helps that you're just sitting there.
+  prompts:
+  - You're safe here.
+  - Nothing is going to happen to you in this room.
+- text: My father would say, "You were fed, weren't you?" And then he'd look out the window. >> Or he'd say nothing and his good hand would go. I don't know which would be sorer.
+  prompts:
+  - What would your father say back?
+  - How do you imagine he'd answer you?
+  after: 4df17d7a
+- text: I'd tell him, "Aye, we were fed. We were feart as well. You could have done both, Dad, fed us and been kind." >> I've never answered him back in my life. My legs are like string.
+  prompts:
+  - What do you want to say back to your father?
+  - Answer him.
+  after: 33f300e4
+- text: I'll maybe try just looking at my father on Sunday. See if he's only an old man with a chin. >> I doubt I'll manage it first go. But I'm curious, and that's new.
+  prompts:
+  - What will be different when you see your father on Sunday?
+  - What will you take with you to your dad's?
+  after: c2d89e42
+- text: What I'm taking down the stair is that me and Finn are the same wee boy. And I know what that one needed. >> It's heavy. But it's a thing I can do something with.
+  prompts:
+  - What will you carry away from today?
+  - What stays with you about you and Finn?
+  after: 321d54c3
+- text: What I'm taking away is that I said it to him. Only to a chair, but I said it, and nothing fell down. >> I've had that in me thirty years. I feel about a stone lighter.
+  prompts:
+  - What are you taking from today?
+  - What stays with you after speaking to your father?
+  after: '51447961'
+- text: It's good of you to say I'm not nothing. I'll not believe it yet. But you've heard the lot and you're still civil. >> I'd expected pity, and I couldn't have stood that. This is easier.
+  prompts:
+  - You're not nothing to me.
+  - Needing help doesn't make you worthless.
+  after: 9253d97b
+- text: You were a bit pushy, aye. But I'd sooner that than being tiptoed round. I get enough of that at home. >> Just give me a second to answer, next time. I don't like being rushed.
+  prompts:
+  - Was I too pushy today?
+  - Did I come on too strong?

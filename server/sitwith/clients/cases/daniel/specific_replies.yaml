@@ -205,7 +205,7 @@
   - Bottling it up won't help.
   - You can't keep it all inside.
   - It's not healthy to hold things in.
-- text: I park two doors down, under the tree, where they can't see from the kitchen. Twenty minutes, as a rule. Forty on a bad day. >> I hadn't admitted the tree was deliberate until just now. That's a bit shabby.
+- text: I sit there twenty minutes, as a rule. Forty on a bad day. I park under the tree, where they can't see from the kitchen. >> I hadn't admitted the tree was deliberate until just now. That's a bit shabby.
   prompts:
   - How long do you sit in the car?
   - Where do you park?
@@ -339,7 +339,7 @@
   - You had to be the grown-up when your dad died.
   - You didn't get to be a boy who'd lost his father.
   after: 0c0201db
-- text: My next rest day's Saturday. I'm off till the Tuesday, in theory. They generally ring on the Friday night. >> So I'd need to have made the promise by Friday teatime. It's uncomfortably specific.
+- text: My next rest days start on Friday. I'm off till the Tuesday, in theory. They generally ring the night before. >> So I'd need to have made my mind up by Thursday teatime. It's uncomfortably specific.
   prompts:
   - When's your next rest day?
   - When are you next off?
@@ -397,7 +397,7 @@
   - It's your family who are missing out.
   - You're running on empty and they get what's left.
   - Work gets the best of you and home gets nothing.
-- text: I expect my kids know to leave me, the same as we did with Mum. Nobody's told them to. They've just picked it up. >> I swore I'd not have that in my house. It's a sickening thing to notice.
+- text: I expect my kids are learning to leave me, the same as we did with Mum. Maya already has. Nobody's told them to. >> I swore I'd not have that in my house. It's a sickening thing to notice.
   prompts:
   - What's it like for your own children now?
   - Are your kids doing what you did with your mum?
@@ -531,7 +531,7 @@
   - How did he die?
   - Did you lose him in the pandemic?
   after: df551530
-- text: Kez does the relatives because I've gone wooden with them. I say the right words and they come out like a station announcement. >> It used to be my end of the job. I stand there holding the bag, and I don't like it.
+- text: Kez does most of the relatives because she's noticed. I still say the right words, and they can't tell. She can hear there's nobody behind them. >> It used to be my end of the job. I stand there holding the bag, and I don't like it.
   prompts:
   - Why has Kez taken over the relatives?
   - What's hard about the families now?
@@ -543,7 +543,7 @@
   - What would he make of how you're working?
   - What advice would he give you?
   after: df551530
-- text: I don't go down one particular road if I can help it. And I leave the kitchen when anyone makes toast. It's not avoidance, it's route planning. >> I know what it's called. I'd be ticking the box for anyone else, and I don't care for that.
+- text: There are a few roads I don't go down if I can help it. I wouldn't call it avoidance. It's route planning. >> I know what it's called. I'd be ticking the box for anyone else, and I don't care for that.
   prompts:
   - Do you avoid reminders of that job?
   - Are there places or things you keep away from?
@@ -648,3 +648,729 @@
   - Have I missed anything?
   - Is that a fair summary?
   - Did I leave anything out?
+- text: It'd be easier with the engine running and something to look at. And if I'd bought the pasties, so there's something to do afterwards. >> Kez will know something's up the minute I pay for anything. I'm dreading it slightly less.
+  prompts:
+  - What would make it easier to talk to Kez?
+  - How could you set up that conversation with your crewmate?
+  - What would help you say it in the cab?
+- text: It's not lower because I've done it before, and I know it worked. And once I've said I'll do a thing, I generally do. >> It's pride, mostly. It may as well be useful for something.
+  prompts:
+  - Why is your confidence not lower?
+  - What makes you think you could do it?
+  - What gives you that much confidence?
+- text: That'll be a novelty, somebody still having it the week after. I'm used to it leaving with the trolley. >> I'm not sure I like the idea of it being kept. I'm not sure I dislike it.
+  prompts:
+  - I'll still have it when you come back.
+  - I'll remember what you've told me.
+  - Here, it doesn't get handed over and lost.
+- text: What I'm waiting for, I suppose. That'd be the question. I keep behaving as though the real part starts later. >> I'll have a look at it in the car. I don't expect to enjoy the answer.
+  prompts:
+  - Is there a question you'll carry with you?
+  - What will you be asking yourself this week?
+  - What do you want to keep thinking about?
+- text: I don't know whose side you're on, no. The service is paying, so I've made the obvious assumption. I'm open to correction. >> It's nothing personal. I just like to know who I'm talking to before I say anything worth writing down.
+  prompts:
+  - It must be hard to know whose side I'm on.
+  - Perhaps you're not sure you can trust me.
+  - I wonder if you think I'm working for them.
+- text: If I slept properly I'd have something left at the end of a shift. I might manage a conversation at home, instead of just the bins. >> I can't remember waking up rested. I'd quite like to see what I'm like on it.
+  prompts:
+  - What difference would better sleep make?
+  - Suppose you slept well, what would change?
+  - What would you do if you weren't so tired?
+- text: I did do something wrong, technically. I was short with a relative and she complained. Once, in nineteen years. The sentence seems a bit long. >> I'd have taken a telling-off. It's being sent away to be mended that rankles.
+  prompts:
+  - As though you'd done something wrong?
+  - What do you feel you're being punished for?
+  - It feels like being told off.
+- text: I'd imagined you telling them I'm not fit to be on the road. One line in a report would do it, and I'd be behind a desk. >> I've seen it happen to better people than me. So I'm inclined to choose my words.
+  prompts:
+  - What did you imagine I might tell them?
+  - What are you worried I'll report?
+  - What do you think I'd say to occupational health?
+- text: Coming off the road would be the end, as far as I'm concerned. I've done nothing else for nineteen years. I'd be counting bandages in a store room. >> People call it light duties. I've not seen many come back from it, and that does worry me.
+  prompts:
+  - What would it mean to come off the road?
+  - What would it be like to be put behind a desk?
+  - What if they took you off front-line work?
+- text: I do carry it by myself. There's nobody obvious to hand it to. Everyone at work's got their own, and it's not fit for home. >> You get used to the weight. I only notice it when somebody asks, which is an argument against asking.
+  prompts:
+  - You carry it all by yourself.
+  - You're on your own with all that.
+  - Nobody else gets to hear those things.
+- text: By level I mean no ups and no downs. Good news, bad news, it all reads about the same. Like a flat trace. >> It's not painful. It's just that I know what a flat trace usually means.
+  prompts:
+  - What do you mean by level?
+  - What's level like?
+  - Can you say more about your mood being flat?
+- text: I could ring someone. I won't, if I'm honest. My friends are all in the job, and it'd be round the station by breakfast. >> And I've not been out with them since Christmas. It'd be a strange way to get back in touch.
+  prompts:
+  - Is there a friend you could ring?
+  - Could you call someone this week?
+  - Could you reach out to a mate?
+- text: I do say it to myself, what the daughter said. Nine hours, it's a disgrace. I'd been thinking it all the way up her path. >> I suppose I couldn't stand hearing it twice. It's not pleasant, agreeing with your complainant.
+  prompts:
+  - Perhaps she said something you already say to yourself.
+  - Did part of you agree with the daughter?
+  - Maybe her anger touched your own guilt about the wait.
+  after: 3d0dd218
+- text: It makes me a poor father, I'd have thought. Present and correct, and no use. They could get the same from a decent au pair. >> I wanted to be good at it. That's the one job I'd have minded failing.
+  prompts:
+  - What sort of father does that make you?
+  - What does it say about you as a dad?
+  - What does that mean about you as a parent?
+- text: The odd evening I get out of the car quicker. If it's Sunday and there's Isaac's hair to do, or I've shopping that'll thaw. If there's a job waiting. >> It's going in with nothing to do that I can't face. I'd not spotted that.
+  prompts:
+  - Are there evenings when you get out of the car sooner?
+  - When is it easier to go into the house?
+  - Are there times you go straight in?
+  after: 8de1039d
+- text: I never have stopped looking after people, no. My mother, my sister, then most of south-east London. Nobody ever came to relieve me. >> I don't think I'd know how to hand over if they did. It's a long time to be on.
+  prompts:
+  - You've never stopped looking after others.
+  - You became the carer and you still are.
+  - You've been on duty ever since.
+- text: I've been useful ever since. It's a reliable way of being welcome. Nobody asks how you are if you're carrying something. >> I don't know what I'd do in a room where nothing needed doing. Leave, probably.
+  prompts:
+  - You've been useful ever since.
+  - Being useful became your way of getting by.
+  - You made yourself the helpful one.
+- text: I had noticed there's nothing to do in here. I've checked your exits and read your certificates, and now I'm out of jobs. >> It's very uncomfortable. I keep hoping you'll have a funny turn.
+  prompts:
+  - Nothing needs doing in this room.
+  - There's no job for you here.
+  - You don't have to be useful with me.
+- text: I'll put rest on the list. I'm on shift for most of the week, and when I'm off I don't know what to do with myself. >> I know it's kindly meant. I'm just not much good at nice.
+  prompts:
+  - Try to get some rest this week.
+  - Could you do something nice for yourself?
+  - Make sure you look after yourself.
+- text: Cooking with Maya, I think. Sunday, I'm off. She can chop and criticise, and I'll have a pan to look at. >> It's a while since I asked her to do anything. I'm more nervous than the dish warrants.
+  prompts:
+  - Which of those appeals most, and when?
+  - Which one will you try first?
+  - When could you cook with your daughter?
+  after: 3fc7dbe8
+- text: From above, the one on the floor looks small. Half dressed, apologising, everyone talking over them. You're kind, and you're glad it isn't you. >> I don't think less of them. I just don't want anyone being glad they're not me.
+  prompts:
+  - How does it look from above?
+  - What do you see when you look at someone who needs help?
+  - What's so bad about being the patient?
+- text: If you collapsed I'd be marvellous. You'd be on your side in four seconds and we'd get on very well. It's this way round I can't do. >> I'm only really at ease with people who are having an emergency. That's not a great thing to notice.
+  prompts:
+  - If I needed help you'd know who you were.
+  - You'd rather I was the patient.
+  - It would be easier if you were looking after me.
+  after: '56530454'
+- text: I'd do brown stew chicken, with rice and peas. My mother's recipe, with corrections. It takes two hours, so nobody can rush off. >> I've not had the big pot out this year. I'd be glad to see if my hands remember.
+  prompts:
+  - What would you cook?
+  - What will you make?
+  - What would be on the menu?
+- text: You're all right. It's a standard question, and it was thirty-one years ago. I'd just rather not go into my father today. >> People always look so stricken. I end up looking after them.
+  prompts:
+  - Sorry, I shouldn't have asked about your dad like that.
+  - I didn't mean to bring up something painful.
+  - I'm sorry, I didn't realise he'd died.
+- text: That I said it out loud, about Renee. I'd been managing not to. I suppose I'm taking that. >> It's more of a fact than it was this morning. I'm not sure I thank you for it.
+  prompts:
+  - What will you take away from today?
+  - What stays with you from this session?
+  - Is there one thing you're leaving with?
+  after: 7ce88dc6
+- text: It is much the same with you. You ask nicely, I go to the cupboard, and there's nothing in. I don't like sending people away empty-handed. >> I keep wanting to make something up, so you've not had a wasted trip.
+  prompts:
+  - I might be asking for something you feel you haven't got.
+  - Perhaps you feel you're disappointing me too.
+  - Does it feel as though I want a feeling from you?
+- text: What shifted it was having to list the evidence. I'd only been reading the findings that agreed with me. That's poor practice. >> I'd pull a student up for it. It's annoying, and a slight relief.
+  prompts:
+  - What made the difference?
+  - What brought the number down?
+  - Why do you believe it less now?
+- text: If Maya asks why, I'll say I fancied her company. It's true, and it's short. Then I'll hand her an onion. >> She'll know there's more to it. I'm hoping she lets me off the rest for now.
+  prompts:
+  - What will you tell her if she asks why?
+  - How will you answer her?
+  - What could you say to Maya when she asks?
+  after: 8caee3b2
+- text: I could take Isaac to the park with a ball. Half an hour. I'd go in goal, it's mostly standing still. >> He's been asking since Easter. I'm ashamed of how pleased he'd be.
+  prompts:
+  - What's one thing you could do with your son this week?
+  - Could you plan something with Isaac?
+  - What might you and your boy do together?
+- text: Possibly some part of me wanted to say it. It didn't consult the rest. I'd come in with a very short statement prepared. >> I don't like finding I've got a leak. But it's not the worst feeling.
+  prompts:
+  - Perhaps part of you wanted to say those things.
+  - Maybe you needed to tell someone.
+  - Something in you chose to speak.
+- text: It'll keep. It's kept this long. I appreciate you not going in after it. >> Most people would have had the door off. I may get to it, I'm not promising.
+  prompts:
+  - We can leave that until you're ready.
+  - It'll keep until you want to talk about it.
+  - I won't push you on that today.
+- text: It does feel like miles, from the car to the door. I've carried twenty-stone men further than that without stopping. >> I can see the kitchen light from there, that's the stupid part. It makes me feel very feeble.
+  prompts:
+  - It's only a few feet and it feels like miles.
+  - That short distance to the house is so hard to cross.
+  - So near to them, and so far.
+  after: ab6a56ca
+- text: Locked up rather than gone. It's a nicer theory than mine. You've not got much to base it on, but I'll not argue. >> I'd like it to be true. That's why I don't trust it.
+  prompts:
+  - I think your feelings are locked away, not gone.
+  - I don't believe there's nothing there.
+  - Perhaps it's all still in there somewhere.
+- text: I expect I'll put today away with the rest. That's the usual procedure. It may not go in as flat as the others. >> I'll probably have a look at it at some traffic lights. That's generally where things turn up.
+  prompts:
+  - What will you do with all this when you leave?
+  - Will this get put away with the rest?
+  - What happens to today once you're out of the door?
+- text: I do care about getting it right at home. It's the one job I can't hand over to another crew. >> I'd just not expected it to show. It's a bit embarrassing.
+  prompts:
+  - I'm struck by how much you care about your family.
+  - It's clear you want to get this right.
+  - You really want things to be better at home.
+- text: I'd sooner you asked me something. "Wherever you like" isn't much of an address. I was sent, I didn't come with a list. >> I'm not being awkward. I'm just better at answering than volunteering.
+  prompts:
+  - This is your space, we can go wherever you want.
+  - You can use the time however you like.
+  - It's up to you where we start.
+- text: My wife, mainly, tells me I used to be good company. And one or two at work. It's always in the past tense, like a eulogy. >> They don't mean it unkindly. It's still an odd thing to hear while you're in the room.
+  prompts:
+  - Who tells you that you used to be good company?
+  - Who says you've changed?
+  - Who's noticed the difference in you?
+- text: I know all of it. I could run this session, and I'd tell me to rest and talk to someone. Knowing it hasn't made a blind bit of difference. >> That's what's irritating. If it were ignorance, I could look it up.
+  prompts:
+  - You already know all this stuff.
+  - You've taught it yourself, so what could I add?
+  - You know the theory inside out.
+- text: I do mind that they've gone. I'd thought I wouldn't notice much difference, given how little I was there. It turns out I was listening to them the whole time. >> It's the not hearing anyone upstairs. I mind that a great deal.
+  prompts:
+  - You do mind that they've gone.
+  - You miss them.
+  - It matters to you that the house is empty.
+  after: 7ce88dc6
+- text: Turning the radio down means I don't have to hear how it ends. It buys me a bit of quiet. I still know it's going on. >> It's like putting a cushion over a smoke alarm. I don't think much of myself for it.
+  prompts:
+  - What does turning the radio down do for you?
+  - Does it help, not hearing the calls?
+  - Why do you turn it down?
+  after: bffa748e
+- text: I've not told Renee I mind. I said to take as long as she needed, and checked her tyre pressures. >> She may have been waiting for me to ask her not to go. That's occurred to me since, mostly at night.
+  prompts:
+  - Have you told her that you mind?
+  - Does Renee know you want her back?
+  - Did you ask her to stay?
+  after: 7ce88dc6
+- text: They went one at a time. Football first, last autumn, then the cooking. The records were the last, around the new year. I never decided to stop. >> I kept thinking I'd get back to them after the next run of shifts. It's dispiriting, listing them.
+  prompts:
+  - When did you stop doing those things?
+  - When did your hobbies drop away?
+  - How long since you did any of that?
+- text: Nobody's tried getting in the car with me. Renee came to the gate once, in her slippers, and then thought better of it. >> I pretended to be on the phone. I've wondered since what I'd have done if she'd kept walking.
+  prompts:
+  - Does anyone ever come out to the car?
+  - Has anyone tried to join you out there?
+  - Does your wife come and get you?
+  after: ab6a56ca
+- text: It does bother me, not knowing when it went. I note the time of everything. And the one thing of mine that stopped, I missed. >> It makes me wonder what else has gone without my noticing. That's not a restful thought.
+  prompts:
+  - It bothers you not knowing when you lost it.
+  - You didn't notice it going.
+  - It slipped away without you seeing.
+  after: 37e125e8
+- text: Overtime's filled the gap, mostly. Two extra shifts a week. The rest is sitting in front of a television I'm not watching. >> It's not so much filled as boarded up. I don't enjoy hearing it laid out.
+  prompts:
+  - What's filled the space where your hobbies were?
+  - What do you do with that time now?
+  - What do you do instead?
+- text: I'd rather not see it land, no. I know the face people do. I break bad news for a living, and I always stand near the door. >> If you looked sorry for me I'd have to do something about it. I've not got that in me today.
+  prompts:
+  - You'd rather not see what it does to me.
+  - You say it as you leave so you don't have to see my reaction.
+  - Perhaps you're afraid of how I'll respond.
+- text: Part of me does wish Renee would just come and get me. Open the door and say, that's enough. I'd be furious, and I'd go in. >> It's not fair to want it. I've done everything I can to look as if I don't.
+  prompts:
+  - You wish she'd come and fetch you.
+  - Part of you wants to be found out there.
+  - Perhaps you're waiting for someone to come for you.
+  after: ab6a56ca
+- text: The kind who's technically perfect and looks at his watch. Calls people by their complaint. We had one when I started, and I thought he was a disgrace. >> The patients used to apologise to him. I feel differently about him now.
+  prompts:
+  - What kind of medic is that?
+  - What did you warn students about?
+  - What's that sort of paramedic like?
+  after: 5bec4109
+- text: I'm the one who comes, yes. I'd not thought of myself as waiting for anybody. I wouldn't know what number to ring. >> And I know what the response times are like. It's a lonely idea.
+  prompts:
+  - You're always the one who comes, and nobody comes for you.
+  - Perhaps you're waiting for help yourself.
+  - Who comes for the paramedic?
+- text: This week I'll see Kez, my crewmate, four days out of seven. And my mother at the allotment. I'll not be short of people. >> None of them will know anything, but they'll be there. It's something.
+  prompts:
+  - Who will you see between now and next week?
+  - Will you have any company this week?
+  - Who's around for you over the next few days?
+- text: I wouldn't get carried away. It's twenty minutes a week of feeling roughly normal. I'd not discharge a patient on that. >> It's better than nil, I'll give you that. I just don't like being cheered on.
+  prompts:
+  - That's really positive, isn't it?
+  - So you do feel something sometimes!
+  - That's a great sign.
+- text: That's neat, the car and the other house. I'd like to tell you it's too neat. I do know what it is not to want to go in. >> I'd thought I was just tired. It's given me a cold feeling, to be honest.
+  prompts:
+  - You know how to wait outside a house where something's wrong.
+  - I wonder if sitting outside echoes that earlier wait.
+  - Perhaps the car is connected to what happened with your father.
+  after: 07f5a953
+- text: I do find kindness hard, yours included. Abuse I can stand all night. Somebody's decent to me and I need to go and check the vehicle. >> It gets in where the other stuff doesn't. I don't trust myself with it.
+  prompts:
+  - You find my kindness hard to take.
+  - It's care you can't bear, not criticism.
+  - Being treated gently is difficult for you.
+- text: I did like that fox. It had a chip paper, and no opinion of me whatever. I've looked for it since, on earlies. >> It's a bit pathetic, a grown man hoping for a fox. But I do.
+  prompts:
+  - You're smiling, remembering the fox.
+  - That moment with the fox meant something.
+  - You seem warmer when you talk about it.
+  after: 3e61b900
+- text: I wouldn't go as far as useful. You listened, and you seemed to mind. Nothing's fixed, but I didn't expect it to be. >> It's a change to say it to someone who hadn't heard it before. I'll give you that.
+  prompts:
+  - Has any of this been useful?
+  - Did today help at all?
+  - Have you got anything out of this session?
+- text: I'll come in next week. I may be ten minutes early and sat outside first, assembling. But I'll come in. >> It's easier here. You're not hoping for anything when the door opens.
+  prompts:
+  - Next week you'll have to decide whether to come in or stay in the car.
+  - I wonder if you'll sit outside here too.
+  - Will you be able to come back through this door?
+  after: ab6a56ca
+- text: Turn down one overtime shift, no reasons given, and spend the day with my family. Note the guilt before and after. Report back. >> It's a clear enough protocol. I'm already hoping they don't ring.
+  prompts:
+  - What exactly have you agreed to about the overtime?
+  - Can you recap the plan for your rest day?
+  - Tell me the homework in your own words.
+  after: 5dee0d0b
+- text: Feedback. Apologise less. You're allowed to ask things, it's what you're for. Otherwise, I've seen worse first shifts. >> You kept going when I was being difficult. That counts for a good deal with me.
+  prompts:
+  - Do you have any feedback for me?
+  - Is there anything I could do differently?
+  - How did I do?
+- text: It's no hardship, being patient. I've had students faint on me. You stayed upright and you meant well. >> I remember being new. Somebody was patient with me, and I've not forgotten it.
+  prompts:
+  - Thanks for being so patient with me.
+  - Thank you for bearing with me.
+  - You've been very tolerant of my mistakes.
+- text: What concerns me is keeping my job. Beyond that, I'm tired, and I'm told I'm not much company. I'd not have called it a problem. >> Other people seem more concerned than I am. That may be a concern in itself.
+  prompts:
+  - What, if anything, concerns you about how things are?
+  - Is there anything you yourself are worried about?
+  - Do you see any problem?
+- text: I recognise most of what they say. I have gone quiet. I'd dispute that it's an illness, rather than a reasonable response to the job. >> It's accurate enough to be annoying. I'd thought I was covering it.
+  prompts:
+  - How much of that do you recognise?
+  - Do you think your colleagues have a point?
+  - Is what they've noticed true?
+- text: Since Sunday I've been eating out of the freezer and sleeping on the sofa. About five hours, as usual. I'm turning up to work, and I'm washed. >> It's all being maintained. I just don't like going upstairs.
+  prompts:
+  - How have you been managing since she left?
+  - Are you eating and sleeping with them gone?
+  - How are you coping on your own?
+  after: 7ce88dc6
+- text: It probably is the most relevant thing I've said, Renee going. That'll be why I left it till I had my coat on. >> If I'd led with it, we'd have had to spend the hour on it. I wasn't up to that.
+  prompts:
+  - Perhaps it's too important to say.
+  - It sounds very relevant to me.
+  - Maybe that's the thing that matters most.
+  after: 7ce88dc6
+- text: Going quiet saves energy. If I don't chat, nobody asks me anything, and I can get to the end of the shift on what I've got. >> It's rationing, really. It works, it's just not much of a way to live.
+  prompts:
+  - What does going quiet do for you?
+  - What's good about keeping to yourself?
+  - How does withdrawing help?
+- text: If he were my patient, I'd ask him when he last felt well. Then I'd ignore the answer and look at his colour. >> He'd say he was fine. They always do, the ones who worry you.
+  prompts:
+  - What would you ask yourself, if you were me?
+  - How would you assess a man like you?
+  - If you were the one asking the questions, what would you ask?
+- text: Doing the relatives means taking the family aside. Explaining, making the tea, telling them if it's bad. One of you has the patient and one has them. >> It used to be my end of the job. I was good at it, and I notice not being asked.
+  prompts:
+  - What does doing the relatives mean?
+  - What do you mean, she does the relatives?
+  - What does that part of the job involve?
+  after: ba975d6d
+- text: The downside is it doesn't switch off. I go quiet to get through the shift, and then I take it home and give it to my family. >> They've done nothing to earn it. That's the bit I'm not easy about.
+  prompts:
+  - What's the less good side of it?
+  - What does going quiet cost you?
+  - What are the drawbacks of shutting down?
+- text: Last time I felt properly well? Before the pandemic, probably. There was a week in Tenby. I remember being hungry and finding things funny. >> That's five years. I'd not have guessed it was that long, and it's a bit of a shock.
+  prompts:
+  - When did you last feel well?
+  - When were you last yourself?
+  - Can you remember when things were last all right?
+- text: At the doors I thought, he'll be fine, he's walking. And then, I'm blocking the bay. That's what I was thinking, the last time I saw him. >> I didn't say anything worth saying. I told him to behave. I go back to that.
+  prompts:
+  - What went through your mind when you left Winston at the hospital?
+  - What were you thinking as you took him in?
+  - What was the last time you saw him like?
+  after: 728fd82f
+- text: Noted. I appreciate you hearing it and leaving it alone. Most people can only manage one or the other. >> It makes it slightly more likely that I'll come back to it. Slightly.
+  prompts:
+  - We'll leave it there, I just want you to know I heard.
+  - I've heard it, and I won't press you.
+  - I'll hold that lightly until you're ready.
+- text: Nine hours she'd been on the floor. Fractured hip, and cold. She did all right in the end, I checked. >> I don't usually check. Nobody should be left that long, and I was the one who had to walk in.
+  prompts:
+  - How long had the patient waited, and was she okay?
+  - How long was the old lady on the floor?
+  - What state was her mother in?
+  after: e8688753
+- text: I don't ask for things anywhere, no. Work, home, the GP. It's not a policy, I just don't think of it. You see to yourself. >> My wife would like to be asked, I think. I wouldn't know what to put on the form.
+  prompts:
+  - Have you stopped asking for help everywhere?
+  - Is it only at work that you don't reach out?
+  - Do you ever ask anyone for anything?
+- text: I'll say, "Renee's at her sister's, with the kids, and I don't know for how long." Then I'll put the indicator on. >> Kez can do the rest. I just need to get the one sentence out without making it a joke.
+  prompts:
+  - What exactly will you say to Kez?
+  - How will you tell your crewmate?
+  - What words will you use?
+  after: 1a953b09
+- text: Kez will swear, call me an idiot for not saying sooner, and stop for pasties. Then she'll turn the radio up and leave me be. >> It's about the best treatment available. I'm still dreading it.
+  prompts:
+  - What do you predict Kez will do?
+  - How will your crewmate react?
+  - What do you think she'll say when you tell her at work?
+  after: 1a953b09
+- text: What might stop me is a busy shift, or Kez being in a good mood. I'd not want to spoil it. There's always a reason to leave it till the next job. >> I can put a thing off for twelve hours without noticing. It's a skill, and I'm not proud of it.
+  prompts:
+  - What might stop you telling Kez?
+  - What could get in the way of saying it to her?
+  - Why might you not go through with it on shift?
+  after: 1a953b09
+- text: The softness came from my father, I suppose. He'd cry at the cricket. My mother did the backbone. He died when I was thirteen. >> After that there wasn't much call for it at home. I kept it for the patients.
+  prompts:
+  - Who taught you to be soft?
+  - Where did the caring side of you come from?
+  - Who do you get your gentleness from?
+- text: The odd thing gets through, yes. Generally from the children, and generally when I've not got my guard up. It's never the pleasant stuff. >> I suppose I should be glad of it. It shows the line's not dead.
+  prompts:
+  - So some things do still get through.
+  - You're not completely numb, then.
+  - That one reached you.
+- text: Something must be getting through, or I'd not need to turn it down. That's logical. I get a sort of acid feeling when the radio goes. >> I'd been putting it down to the pasties. I don't much like the alternative.
+  prompts:
+  - If you felt nothing you wouldn't need to turn it down.
+  - So something must be getting through.
+  - The radio does still affect you.
+  after: bffa748e
+- text: When I noticed I'd drifted off at the table, I got up and did the washing-up. Everyone said how good I was. >> It's the usual exit. I was in there forty minutes, and I felt a fraud.
+  prompts:
+  - What did you do when you realised at Sunday lunch?
+  - What did you do next, at the table?
+  - How did you handle being so far away from them?
+  after: 8c8730cb
+- text: It has run out, even for the patients. I can still do the voice. But I reach for whatever used to be behind it, and the shelf's bare. >> That was the one place I was sure of myself. It's a bad thing to lose.
+  prompts:
+  - Now it's run out even for your patients.
+  - You've nothing left to give them either.
+  - The caring has gone at work too.
+- text: It's not lower because once I've said I'll do a thing, I generally do it. And I've said it now, in front of a witness. >> It's pride, mostly. I'd hate to come back and report a no-show.
+  prompts:
+  - Why is your confidence a four and not a two?
+  - What makes you think you might manage it?
+  - Why not lower?
+- text: Renee's been soft with me, when I've let her. That's my wife. And Winston, my first crewmate, in his way. I'm not easy to do it to. >> I tend to get up and put the bins out. It must be like stroking a wardrobe.
+  prompts:
+  - Who has ever been soft with you?
+  - Has anyone been tender towards you since?
+  - Who's been gentle with you?
+- text: I seem to have decided, yes. I've named a day and a beverage. I'd look a fool backing out now. >> I didn't come here intending to decide anything. It's unsettling, and a bit of a relief.
+  prompts:
+  - It sounds as if you've decided.
+  - So are you going to do it?
+  - Is that a commitment?
+  after: ec19f6b3
+- text: When somebody's tender with me, my chest goes tight and I need a job to do. It's very quick. It's like the tones going off. >> I think if I stayed put, something would give. I've never stayed put.
+  prompts:
+  - What happens in you when someone is gentle with you?
+  - What do you feel just before you get up and leave?
+  - What's it like when your wife reaches for you?
+- text: It's in there somewhere, what I feel for Renee. It comes out all right when she's not in the room. That's the design fault. >> I didn't know I was going to say it. It's left me a bit winded.
+  prompts:
+  - That came from somewhere very much alive.
+  - You clearly still love her.
+  - There was real feeling in that.
+  after: 3de318dd
+- text: A date night. We'd sit opposite each other with a candle, and she'd get a really good look at the problem. I don't think so. >> It's not the venue that's lacking. I'd be dreading it all week.
+  prompts:
+  - Maybe you could book a date night?
+  - Why not take your wife out somewhere nice?
+  - Could you two go away for a weekend?
+- text: Renee would see me come in and sit down, instead of finding a job. I'd be taking the mickey out of her. I might have a record on. >> She'd probably take my temperature. I'd like to give her the shock.
+  prompts:
+  - What would your wife see you doing if things were better?
+  - How would Renee know you were back?
+  - What would be different at home?
+- text: Tell Kez on Thursday, in the cab, one sentence, no joke. Buy the pasties. Report back. >> It's the shortest care plan I've ever been given. I'm still nervous of it.
+  prompts:
+  - Recap the plan about telling Kez.
+  - What have you agreed to do on your next shift?
+  - So what's the task with your crewmate?
+  after: 1a953b09
+- text: We can start there next week. I can't promise I'll be as forthcoming. You may have to remind me I said it. >> I'll have had seven days to tidy it away. I'd not mind being made to get it out again.
+  prompts:
+  - Perhaps we could begin there next week.
+  - Shall we come back to that next time?
+  - I'd like to pick this up in our next session.
+- text: The problem's me. I sit there with nothing to say and nothing going on. My wife's very good company, and I'm like a coat on a chair. >> You can get away with it at home, there's the telly. I hate her seeing it close up.
+  prompts:
+  - What do you mean, the problem?
+  - What would your wife see?
+  - What is it that's wrong between you?
+- text: The record's easiest to start with. It doesn't involve anyone else. Sitting down with the family's the advanced course. >> If it does nothing, only I need know. That suits me.
+  prompts:
+  - Which of those would be easiest to start with?
+  - What's the smallest of those steps?
+  - Where would you like to begin with that?
+  after: fb769500
+- text: I don't need anything before I go. My coat. Possibly a minute in the corridor, where nobody's looking at me. >> It's good of you to ask. I'm not used to being the one who's checked before discharge.
+  prompts:
+  - Is there anything you need before you go?
+  - Can I do anything for you before we finish?
+  - What do you need right now, as we end?
+- text: I've not always been like this. I was the noisy one. I did the cooking, I did the jokes, you couldn't shut me up. It's the last year or two. >> Ask anyone. It's odd to be nostalgic for yourself.
+  prompts:
+  - Have you always been like that?
+  - Were you always this quiet?
+  - Is this how you've always been?
+- text: What changed is the pandemic, I suppose, and then the queues. It wore off a bit at a time, like a brake pad. >> There wasn't a day I could point to. Well, not one I'm going to.
+  prompts:
+  - What do you think changed?
+  - What happened to make you go quiet?
+  - Why do you think you're different now?
+- text: I'll come back and report on the teas. Times, quantities, outcome. If it's a disaster you'll hear that too. >> It helps, oddly, having someone to report to. I'd not like to turn up with nothing.
+  prompts:
+  - Will you come back and tell me how it went with Renee?
+  - I'd like to hear how the back step goes.
+  - Can we review the two teas next week?
+  after: ec19f6b3
+- text: Overall, better than I'd feared. You pushed once, and you noticed, and you stopped. I can work with someone who does that. >> I'd not meant to mention half of it. I don't feel as bad about that as I expected.
+  prompts:
+  - How has it been, given that I pushed you?
+  - Was it all right, even though I went too fast?
+  - How did you find today, including the difficult bit?
+- text: I did come in to tick a box. I seem to have been talked into something, and I can't find the point where you did it. >> I'll go over the tape later. I'm not as annoyed as I ought to be.
+  prompts:
+  - You came in ticking a box and you're leaving with a plan.
+  - You've come a long way in one session.
+  - That's more than you expected from today.
+- text: I might tell Renee, if she rings. I'm not good on the phone. I tend to ask whether she's found the stopcock. >> I'll have a sentence ready, in case. I won't promise it gets used.
+  prompts:
+  - If Renee rings, you might tell her what you told me.
+  - Could you say some of this to your wife this week?
+  - Will you talk to her while she's away?
+  after: 7ce88dc6
+- text: I'll tell you if you do it again. Or I'll start inspecting your fire equipment, which amounts to the same thing. >> I'm not good at saying stop. It's easier to go quiet and let people work it out.
+  prompts:
+  - Tell me if I push too hard again.
+  - Will you let me know if I go too fast?
+  - Please say if I get it wrong.
+- text: Life's work, mostly. Sixty hours a week, then home, then asleep. It's all ticking over. I'm told I'm not much fun. >> There's nothing I'd dial 999 about. It's just all one colour.
+  prompts:
+  - How is life for you just now?
+  - Tell me how things are in your own words.
+  - How are things generally?
+- text: Isaac turned eight. He wasn't upset, that was the worst of it. He said, "It's okay, Dad, people need you." >> He's had it explained to him too often. I'd have preferred a tantrum.
+  prompts:
+  - Was your son upset that you missed his birthday?
+  - How did Isaac take it?
+  - How old was he, and did he mind?
+  after: 9edbf89b
+- text: Winston, he was called. My first crewmate. He's the middle name of the three, and they've given him his full initials, which he'd have hated. >> It's odd seeing him in brass. He never stood still that long.
+  prompts:
+  - What was your crewmate called?
+  - Who was the one you knew well on the plaque?
+  - What was his name?
+  after: 1e70785f
+- text: The daughter was about sixty. Anorak over her nightie, been up all night. She'd written the time of every call on the back of an envelope. >> She'd done everything right. I could see that even as I was saying it.
+  prompts:
+  - What was the daughter like?
+  - Can you picture the woman who complained?
+  - Describe the patient's daughter.
+  after: e8688753
+- text: Stuart, mainly, my team leader. He signed the referral. And behind him, whoever thinks the answer to a nine-hour wait is to send me for a chat. >> It's easier to resent Stuart. He's got a face.
+  prompts:
+  - Who are you most resentful of?
+  - Who do you blame for sending you?
+  - Who is the resentment aimed at?
+- text: Minding about it would mean sitting here knowing I'd hurt him, with nothing to do about it. I'm not sure I've got the equipment. >> I can see where the feeling would go. I'm a bit wary of what else is plumbed into it.
+  prompts:
+  - What would minding about it be like?
+  - What would it mean to let yourself feel it?
+  - What if you did mind?
+  after: 46edfd11
+- text: Winston taught me to always accept the cup of tea. And to kneel down, so you're lower than the patient. The clinical side I had to get elsewhere. >> I still kneel. I've let the tea go, and he'd have something to say about that.
+  prompts:
+  - What else did Winston teach you?
+  - What did you learn from him?
+  - What kind of mentor was he?
+  after: df551530
+- text: Renee didn't say anything about the birthday. She just moved my chair out of the way to make room for the entertainer. >> She'd not even looked surprised. That's what I keep coming back to.
+  prompts:
+  - What did your wife say when you took the shift?
+  - Did Renee mind about the birthday?
+  - How did she react to you missing the party?
+  after: 9edbf89b
+- text: Egg, usually. That's the sandwich. I've eaten one with a man's ribs still in my wrists, and noticed it needed pepper. >> I used to be off my food for a day after an arrest. I'd quite like to lose my appetite again.
+  prompts:
+  - What sort of sandwich?
+  - What do you eat after a cardiac arrest?
+  - You can really eat straight afterwards?
+  after: c40fbd18
+- text: I've gone quiet because I've nothing to say. I go to make a remark and there isn't one there. It's not sulking. >> It used to just come, the chat. It's tiring, hunting for it.
+  prompts:
+  - Why have you gone quiet?
+  - What's behind you not talking so much?
+  - Why don't you chat any more?
+- text: I do give myself a hard time for it, the car. Half an hour's rest and an evening of feeling shabby. It's a poor rate of exchange. >> I'd not begrudge anyone else a sit-down. It's just that they're in there waiting.
+  prompts:
+  - You need the time in the car, and then you punish yourself for it.
+  - You feel guilty for taking that space.
+  - You can't let yourself have even that.
+  after: ab6a56ca
+- text: My ten per cent is handing over a bit slower than I might. Having a tea. Going to the toilet. Any minute I wasn't moving. >> Said aloud, I'm blaming myself for having a bladder. It still feels like mine.
+  prompts:
+  - What's in your ten per cent?
+  - Which part do you think is your fault?
+  - What exactly are you responsible for?
+  after: bbb3e91f
+- text: Kez noticed first, my crewmate. She sits two feet away. She didn't make a speech, she just started offering me half her flapjack. >> My wife wasn't far behind. I was about the last, which is embarrassing.
+  prompts:
+  - Who first noticed the change in you?
+  - Who spotted that something was different?
+  - Who saw it before anyone else?
+- text: When the picture comes I get up. Make a tea, read a journal article, check the kids are breathing. It's gone by the time the kettle's boiled. >> Then I can't get back off. It's only seconds, and it costs me the rest of the night.
+  prompts:
+  - What do you do when the picture comes?
+  - How do you deal with it at night?
+  - What happens after you get that image?
+  after: a7c2f008
+- text: What I got near is that I've stopped being what he taught me to be. Winston would hardly know me. And I miss him. >> I'd not let those two meet before. It's a nasty combination.
+  prompts:
+  - What was it you got near, about Winston?
+  - What came up just before the shutter came down?
+  - What was sore about that question?
+  after: df551530
+- text: He was an old boy we had to take in, and he knew he wasn't coming back. He explained it all to the dog. Very reasonably. >> I had to go and rearrange the oxygen. I'd give a lot to be that undone again.
+  prompts:
+  - What happened with the man and his dog?
+  - Tell me about the last job you cried at.
+  - What was it about him that got to you?
+  after: b9d6e73b
+- text: An elderly faller would be easiest. They always offer, and they've generally got the cups out already. Ten minutes, while I do the paperwork. >> I know exactly how it's done. I'm nervous I'll sit there and it'll just be tea.
+  prompts:
+  - Which sort of patient would it be easiest to have tea with?
+  - When might you accept the cup of tea?
+  - What kind of job could you try it on?
+  after: 90fb592d
+- text: I didn't get a goodbye with my father. He went in a morning, when I was thirteen. I think the last thing I said was about my PE kit. >> I've stood in on a lot of other people's since. It's not the same, I find.
+  prompts:
+  - Is there a goodbye you didn't get to say?
+  - Did you get to say goodbye to your dad?
+  - Who did you never get to take leave of?
+- text: If it's just tea, I'd conclude it's gone for good. Which is bad science, on one cup. I'd need to run it a few times. >> I'd be disappointed, though. I hadn't realised I was hoping.
+  prompts:
+  - What would you conclude if you felt nothing?
+  - And if it's just tea?
+  - What if the experiment doesn't work?
+  after: 734c367e
+- text: I saw my father on the lino, with one slipper off, going a colour I didn't know people went. And the toast burning. >> I've seen it since, hundreds of times. It's only ever been that one, really.
+  prompts:
+  - What had you seen, when your father died?
+  - What do you remember of that kitchen?
+  - What's the picture you have of that morning?
+  after: 9c83d456
+- text: Kez will be with me, she always is. My crewmate. She'll notice straight away and make a point of not saying anything. >> I'd almost rather do it in front of a stranger. She knew me when it came naturally.
+  prompts:
+  - Who'll be with you on those shifts?
+  - Who are you crewed with this week?
+  - Will anyone at work see you try it?
+- text: Saturday morning, for the park. I'm off, in theory. I'd have to tell Isaac beforehand, so that I can't take a shift. >> He'll have his boots on by seven. I'd better not let him down twice.
+  prompts:
+  - When could you take Isaac to the park?
+  - Which day will you go with your son?
+  - When will you make it up to him?
+  after: ebcb9812
+- text: I have kept them steady. It was the best thing he ever said about me, and I've been living up to it since I was six. >> I don't suppose he meant all of me, or for ever. That's rather a sad thought.
+  prompts:
+  - You've kept steady ever since, whatever it cost.
+  - You've been living up to your father's words.
+  - Steady hands became who you had to be.
+  after: 3c73ebc6
+- text: It's not what I'd planned, telling you all that. I've known people twenty years who haven't had it. It may be easier because you're nobody. >> No offence. I feel as though I've left a door open somewhere and can't go back to check.
+  prompts:
+  - You've told a stranger a great deal.
+  - You've exposed a lot to someone you've only just met.
+  - I'm mindful of how much you've shared today.
+- text: The tea's enough for one week. If I start thanking Kez as well, she'll have me drug-tested. >> I will say it. I'd just like to have something to show her first.
+  prompts:
+  - Will you tell Kez this week, or is that enough for now?
+  - Could you thank her as well?
+  - Is one task enough?
+  after: 6de552b0
+- text: I may well want it back by next week. I'll probably turn up and talk about response times. You're allowed to notice. >> It's what I do after a big job, I go very technical. It won't mean I didn't say it.
+  prompts:
+  - You may want to take it all back by next week.
+  - I wonder if you'll regret having opened up.
+  - Next time you might want to close it down again.
+- text: The knock was two, a gap, and a scratch, like a dog. I had a key, obviously. It was so the kids could come and let me in. >> They'd fight over who got the door. I can't think when I last did it, and that hurts.
+  prompts:
+  - What was the special knock?
+  - Tell me about the knock you used to do.
+  - How did you use to come home?
+  after: cc540d38
+- text: It's kind of you, but you've known me half an hour, and all I've told you is that I missed his birthday. I'd want more data. >> I used to be a good one. I'd rather earn it back than be told.
+  prompts:
+  - I think you're a really good dad.
+  - You're obviously a great father.
+  - Your kids are lucky to have you.
+- text: I'll manage tonight. There are people I could ring, and I know the numbers. I don't say I'll tell anyone anything, but they're there. >> Knowing that is generally enough. I'd sooner not be anybody's call-out.
+  prompts:
+  - Have you got anyone with you tonight?
+  - Will you be on your own this evening?
+  - Who'll be at home when you get back?
+- text: Accept three cups of tea, from patients, sitting down. Note what I predicted and what I got. Report back. >> It's the first prescription I've had that Winston would've approved of. I'm faintly looking forward to it.
+  prompts:
+  - So what's the homework about the tea?
+  - Recap the experiment with the patients for me.
+  - What have you agreed to try on shift?
+  after: 734c367e
+- text: Tonight I'll be tired. I'll go home, eat, and probably be awake at three, which is no change. I'm not going to do anything daft. >> It may be noisier in my head than usual. I've had worse nights for less reason.
+  prompts:
+  - How will you be tonight?
+  - Will you be all right this evening, after all that?
+  - What will tonight be like for you?
+- text: The plan's fine. It's small, it's got a date on it, and I can't see how to get out of it. That's what you want in a plan. >> I'm more nervous than it deserves. I'd like to get one thing right.
+  prompts:
+  - How do you feel about the plan?
+  - Are you happy with what we've agreed?
+  - Does that feel manageable?
+- text: It's both. I love hearing Dad's laugh come out of Isaac, and I generally have to leave the room. I'd not connected that with anything. >> He must think he's done something. That's an uncomfortable thought.
+  prompts:
+  - Is it a comfort or painful, hearing his laugh in your son?
+  - Might that be why it's hard to feel things at home?
+  - What's it like when Isaac laughs like your father?
+  after: fc386b6e
+- text: The tenner was because I couldn't say it. It's an apology that doesn't need me to be there. She spent it, so I assume it was received. >> It's what my mother would have done, with a cake. I know it's not the same.
+  prompts:
+  - Why did you give her money?
+  - Why a tenner instead of saying sorry?
+  - What was the tenner meant to say?
+  after: 5678ec60
+- text: It's enough to have said it here, for today. I'd not want to go home and make a speech. I might just go in a bit sooner. >> They needn't know why. I'll know, and that's about as much as I can manage.
+  prompts:
+  - Is there anything you'd like to say to them tonight?
+  - Is it enough to have said it here?
+  - Will you take any of this home with you?

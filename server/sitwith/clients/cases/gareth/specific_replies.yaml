@@ -414,7 +414,7 @@
   - Imagine five years on at the warehouse.
   - What would life be like if you took the night job?
   after: 44a39fab
-- text: Nobody's actually said it, about a proper job. My brother-in-law sucked his teeth when I mentioned the college. That's the whole of the case. >> One man's teeth. I'd not stop a line on that, and I feel a bit silly.
+- text: Nobody's actually said it, about a proper job. My brother-in-law says I want my head read. That's the whole of the case. >> One man's opinion. I'd not stop a line on that, and I feel a bit silly.
   prompts:
   - What's the evidence people would say that?
   - Has anyone actually said you couldn't get a proper job?
@@ -542,7 +542,7 @@
   - What did you feel at the thought of losing the college?
   - What emotion came with that, and how strong?
   after: 1843dff7
-- text: I don't want it to be the last one. There. I've liked coming, and I'm not ready, and I said no problem because I was. Upset, I mean. >> It's let the strap out a notch, that has. I can get a breath.
+- text: I don't want it to be the last one. There. I've liked coming, and I'm not ready. I only said no problem because I was upset. >> It's let the strap out a notch, that has. I can get a breath.
   prompts:
   - Say "I don't want this to end".
   - Try telling me you don't want it to be the last session.
@@ -634,3 +634,657 @@
   prompts:
   - Now say what you appreciate.
   - What are you grateful for in our work?
+- text: A bit clearer on the jobs, funnily enough, for not having talked about them. I know which way I'm leaning. I've not said it, mind. >> I think I needed to have a moan first. It's like clearing the bench.
+  prompts:
+  - Do you feel any clearer about the jobs?
+  - Are you any nearer a decision?
+  after: 526730f7
+- text: There's the jobs. I came in meaning to make you pick one. Two offers, and Friday to say. >> Funny thing is, I don't seem to need you to, now. I think I know.
+  prompts:
+  - Is there anything we haven't covered?
+  - What's left unfinished today?
+- text: Gripping it like that, it goes right up my arm and into my jaw. I'd not known I was holding on so hard. >> It's how I've been all week, I think. As if something'll go if I slacken off.
+  prompts:
+  - Grip it harder and see what happens.
+  - Can you exaggerate that grip?
+  - Tighten your hand. What do you notice?
+- text: It does feel a bit like being left to it. Biggest decision of my life, and you're shutting up shop the same week. >> I know it was always six. It's not fair on you, but I feel stranded.
+  prompts:
+  - Perhaps it feels as if I'm leaving you on your own with it.
+  - Do you feel I'm abandoning you just when you need help?
+  - I'm going just when you have to decide.
+  after: 526730f7
+- text: It does feel as if you've been holding out on me. You sit there looking as if you know, and I go home with nothing in my hand. >> I dare say it's the rules. It's aggravating all the same, when a man's stuck.
+  prompts:
+  - You feel I've been keeping the answer from you.
+  - I've been withholding something.
+  - You think I know and won't say.
+  after: 526730f7
+- text: I was sure the works was safe for life, and I turned down a good job to stay. That's my record on big decisions. >> One big call, and I got it wrong. It's left me not trusting my own say-so.
+  prompts:
+  - What's the evidence that you'll pick the wrong job?
+  - What makes you think your judgement is poor?
+  - Have you made bad decisions before?
+  after: 017a3168
+- text: It's a lump, in my throat. Like I've swallowed a washer, and it won't go up or down. >> There's something behind it wanting to be said. I keep swallowing to hold it there.
+  prompts:
+  - What's it like in your throat?
+  - Describe that feeling in your throat.
+  - Put your attention on the lump.
+- text: The warehouse is the one I ought to take, for the money. The college is the one I'd like. There, that's said. >> It sounds simple, out loud. It's the liking I don't trust.
+  prompts:
+  - Which is the ought and which is the like?
+  - Which one do you feel you should take?
+  - Which job is duty and which is desire?
+  after: aed06f91
+- text: I did run a factory for sixteen years. Fifty decisions a day, and most of them held. I picked Lynne, too. >> I tend to leave those off the return. It's only the one that went wrong I count.
+  prompts:
+  - What's the evidence that you can make good decisions?
+  - When has your judgement been sound?
+  - What good decisions have you made?
+- text: It's a goodbye that's stuck there, I think. And a thank you. If I let them up my voice'll go, and I'll make a show of myself. >> I've been holding it in since the car. I don't know how it's done, see.
+  prompts:
+  - What is the lump in your throat holding back?
+  - What wants to come out?
+  - What are you swallowing down?
+- text: I suppose I have been trying to ask you right. Same as with Dad. Every week I've thought of a new way to put it, in the car. >> I keep thinking, this time you'll turn round. It's a bit pitiful, at fifty-seven.
+  prompts:
+  - You've been trying to get an answer out of me, as you did with your father.
+  - I've become your father at the window.
+  - Perhaps my silence feels like his.
+  after: a12c5368
+- text: If I make a show of myself, I'm afraid I'll not be able to stop. And that's how you'd remember me, blowing my nose. >> I'd wanted to go out looking mended. It's pride, I suppose.
+  prompts:
+  - What would be so terrible about crying here?
+  - What's wrong with showing it in front of me?
+  - What would happen if you did get upset?
+- text: I'd have liked Dad to say, "You're doing all right, boy. Leave it with me." That's all. It needn't have been advice. >> Just somebody else in charge for five minutes. It makes my throat go, even now.
+  prompts:
+  - What did you want your father to say?
+  - What did you need to hear from him?
+  - If he'd turned round, what would you have hoped for?
+  after: a12c5368
+- text: Three days at the college leaves four at home, with that chair looking at me. At least the warehouse would keep me too tired to sit. >> I'd not seen that was in it. It's a poor reason for ten years of nights.
+  prompts:
+  - Part-time would leave you days in the chair.
+  - Is the college frightening because of the empty days?
+  - Perhaps full-time work keeps you safe from becoming your father.
+  after: 4ceca1e6
+- text: I don't feel I've the right to moan. Two offers, and there's men I worked with who'd give their arm for either. >> So I'm worried, and ashamed of being worried. It's a double load.
+  prompts:
+  - You feel you've no right to struggle.
+  - It feels ungrateful when others have nothing.
+  - You feel guilty for having a choice.
+  after: bd4434ce
+- text: I would like to put it all down. I've been the one in charge since I was eleven, and I'm tired. >> Not for good. Just to have somebody else hold the other end, while I get my breath.
+  prompts:
+  - You want someone else to carry it for once.
+  - It's really about wanting to be looked after.
+  - You're tired of being the responsible one.
+- text: The boys from the works are never far off. A hundred and forty of them, and I still count them in, lying awake. >> Who's got something, who hasn't. I feel responsible, and there's nothing I can do with it.
+  prompts:
+  - The men you worked with are very much on your mind.
+  - You still carry your old workmates.
+  - You still feel responsible for them.
+- text: I'd have liked to tell the man who shut us to come down and say it to their faces. And to look as if it cost him something. >> All I said was, "Thank you for letting us know." It still makes me go hot.
+  prompts:
+  - What would you have liked to say to the man who closed the factory?
+  - What did you want to tell head office?
+  - If you could speak to him now, what would you say?
+  after: 3e4aa310
+- text: It is lonely, this choice. Everybody's got an opinion, and then they go home, and it's still me that has to ring. >> There used to be a meeting for a thing this size. Now it's me and the kitchen table.
+  prompts:
+  - You feel very alone with this decision.
+  - It sounds lonely, having to choose by yourself.
+  - Nobody can share this with you.
+  after: 526730f7
+- text: I would like to think it cost you something, us finishing. Not a lot. Just that you'd notice, next Tuesday at ten. >> It's a cheek, I know. I'd hate to be a job ticked off.
+  prompts:
+  - You want to know that this ending matters to me too.
+  - Perhaps you wonder whether I'll miss you.
+  - You'd like me to mind that you're going.
+- text: My hands have got hold of each other, look. Wringing, like. They're after something to do. >> They've never been off duty in company. I feel a bit sorry for them.
+  prompts:
+  - What are your hands doing now?
+  - Notice your hands, without the notebook.
+  - Let your hands do what they want.
+  after: 5a495865
+- text: It says the college. The three days with the apprentices, for half the money. There, that's the first time I've said it to anybody. >> It came out quite small, didn't it? But I don't want to take it back.
+  prompts:
+  - What does your own voice say?
+  - Which one is it, if you let yourself say?
+  - Can you say out loud which you want?
+  after: 526730f7
+- text: They'd like to shake yours, I think. Properly, not on the way out of the door. That's what they've been after. >> I never shook anybody's when the works shut. I don't want to miss it twice.
+  prompts:
+  - What do your hands want, with me?
+  - Be your hands. What do you want to do?
+  - What would your hands like to do now?
+  after: 5a495865
+- text: I'd like you to remember that I stuck at it. Came every week, and said some true things. Not just the chap who kept asking what to do. >> It's not much of an epitaph. I'd be proud of it, mind.
+  prompts:
+  - What would you like me to remember about you?
+  - What would you want me to keep of you?
+  - How would you like to be remembered here?
+- text: I'd nearly forgotten Friday. That's a first. I think I can make the call myself, now. I know which way I'm leaning. >> It's not got any smaller. I just don't feel I need it signing for me.
+  prompts:
+  - And there's still Friday.
+  - Where are you with the decision now?
+  - What about the jobs, before we finish?
+  after: 526730f7
+- text: I'll keep your voice, I think, asking how I've really been, and then waiting. I've started doing it to myself, on the sea wall. >> It's not as good as the real thing. But it's portable.
+  prompts:
+  - What will you keep from our time together?
+  - What will you take with you from here?
+  - What will stay with you after we finish?
+- text: The washer's gone down. It's a bit raw where it was, but I can swallow. It only wanted saying. >> I feel lighter than I have since Sunday. Sad, mind, but it's a clean sort.
+  prompts:
+  - What's in your throat now?
+  - What's happened to the lump?
+  - How is your throat, having said that?
+  after: 476519cd
+- text: Nobody's going to turn round, are they? Not Dad, and not you. And I'm still stood here, so I may as well get on. >> It's sad, that. But it's less tiring than waiting.
+  prompts:
+  - You can decide without your father's answer.
+  - Nobody is going to turn round from the window.
+  - You've stopped waiting to be told.
+  after: a12c5368
+- text: That it's all right to be sorry when a thing ends, and to show it. I said a proper goodbye, and the roof stayed on. >> It's the first one I've been there for. I'm a bit proud.
+  prompts:
+  - What will you take out of the door with you?
+  - What are you taking from this ending?
+  - What have you learned from saying goodbye?
+- text: I'd put the tea in the drawer under the kettle, where it ought to be. Labelled. She had every cupboard open before she'd ask. >> It was the logical place, I'll stand by that. I felt a proper fool, mind.
+  prompts:
+  - Where had you put the tea?
+  - Where did you move things to?
+  - Why couldn't she find it?
+  after: 04810d53
+- text: What I thought in the car was, that's another place that's finished with me. And then, don't be so soft, it was always six. >> I couldn't say that in here. You'd been so pleasant about it.
+  prompts:
+  - What did you think on the way home last week?
+  - What was behind the "no problem"?
+  - What couldn't you say to me when I mentioned the ending?
+- text: I am the good employee, aren't I? Thank you for letting me know, no problem at all. It's word for word what I said at the works. >> And then I go home and kick something. I've never known how else to take it.
+  prompts:
+  - You take the ending without a fuss, as you did the redundancy.
+  - I've become the firm, giving you notice.
+  - You were polite with me just as you were with them.
+- text: I've never taught in a college. But I trained thirty-one apprentices at the works, and that was the part I liked best. >> I never called it teaching. It was just standing by somebody till they'd got it.
+  prompts:
+  - Have you done any teaching before?
+  - Have you any experience with apprentices?
+  - Would teaching be new to you?
+  after: aed06f91
+- text: Kev, I was closest to. Our toolsetter. We started the same day, at eighteen, and he was my best man. >> I've not seen him since we shut. It's a bit complicated, and I feel the lack.
+  prompts:
+  - Who were you closest to at work?
+  - Did you have a best friend at the factory?
+  - Who's your oldest friend?
+- text: What frightens me is that it's cancer. There, I've said the word. Just when I'd got something to get up for. >> They said it's likely nothing. But I lie there thinking, that'd be just my year.
+  prompts:
+  - What frightens you most about the test?
+  - What are you afraid the doctor will find?
+  - What's the worst thought about the blood result?
+  after: 25e4dbd1
+- text: It does feel risky, being cross on the last day. If we parted on a row there'd be no next week to put it right. >> I'd sooner swallow it and have you think well of me. That's how I've always gone on.
+  prompts:
+  - Is it dangerous to be angry with someone you're losing?
+  - Perhaps you're afraid your anger would spoil the ending.
+  - What would happen if you were cross with me today?
+- text: All I actually know is one reading's up, and they want to do it again. They said it's likely nothing. The rest I've made myself. >> I'd never scrap a batch on one reading. It steadies me a bit, that.
+  prompts:
+  - What do you actually know about the test?
+  - What did the surgery say, exactly?
+  - What are the facts about the result?
+  after: 25e4dbd1
+- text: I keep meaning to ring Kev. It's not as simple as that, see. The longer I leave it, the more there is to say. >> He's done nothing wrong, mind. It's me, and I'm not proud of it.
+  prompts:
+  - Why don't you ring Kev?
+  - What stops you getting in touch with him?
+  - Couldn't you just call your friend?
+- text: They'd think I'd gone soft, or couldn't hack it. Poor old Gareth, couldn't get a proper job, helping out at the tech. >> It's the pity I can't stand. I go hot up the back of my neck.
+  prompts:
+  - What would people think if you took the college?
+  - What do you imagine others would say?
+  - What would they think of you for turning it down?
+  after: 44a39fab
+- text: I did learn it at home. Once Dad lost his job you didn't make a noise, or want anything. He looked as if a cross word would finish him. >> So I was very good, and I went out a lot. I was boiling underneath, I think.
+  prompts:
+  - Did you learn to hide your anger after your father lost his job?
+  - Were you allowed to be angry as a boy?
+  - Perhaps you had to be good at home.
+- text: I'll tell Lynne about the test tonight, before she's got her coat off. If I wait till after tea I'll funk it. >> She'll be cross I sat on it. I'll be glad to be told off, to be honest.
+  prompts:
+  - What will you do tonight about the test?
+  - When will you tell Lynne about the surgery?
+  - How will you break it to her?
+  after: 25e4dbd1
+- text: I was angry that Dad gave up. Two jobs he went for, and that was it. And Mam out scrubbing floors while he sat. >> I wanted to tip him out of that chair. It's a wicked thing, to feel that about your father.
+  prompts:
+  - What were you so angry about, as a boy?
+  - What made you angry with your father?
+  - What was boiling underneath?
+  after: 3b7cc1f3
+- text: I keep seeing him on that wall, with the tin on his knee. I wish I'd got off the bus. >> I could have sat by him and had a sandwich. It's all it would have taken.
+  prompts:
+  - '...'
+  - What's coming up about your father now?
+  - What do you wish you'd done, when you saw him at the gates?
+  after: fa0227ea
+- text: I've shown Lynne the figures. She says it's up to me. But I've not asked her what she wants, or told her what I do. >> We've been all round it, very polite. I'm afraid of what she'd say, either way.
+  prompts:
+  - Have you talked to Lynne about the jobs?
+  - Have you discussed it with your wife?
+  - Does Lynne know how you feel about the choice?
+  after: 526730f7
+- text: It does feel a bit like being given up on. Six goes and that's your lot. I know it's the package, and not you. >> Some daft part of me thinks, if I'd been a better case, you'd have kept me on.
+  prompts:
+  - Does it feel as if I'm giving up on you?
+  - Perhaps six sessions feels like being written off.
+  - You feel I'm dropping you.
+- text: I would have liked somebody to come and sit by me, outside the works. Not to say anything. I suppose that's what you've been doing. >> Nobody did it for him. I'm the lucky one, and it's choked me.
+  prompts:
+  - You'd like someone to have sat with you too.
+  - Perhaps you've needed what your father needed.
+  - Who has sat beside you?
+  after: fa0227ea
+- text: If it was Lynne's test and she kept it from me, I'd be tamping. I'd want to be there from the first minute. >> So I'm not sparing her, am I? I'm shutting her out. That's uncomfortable.
+  prompts:
+  - If it were Lynne's test, would you want to know?
+  - How would you feel if she hid something like that?
+  - What if it were the other way round?
+  after: 25e4dbd1
+- text: I'm glad it was you I got. I'd not have thought sitting quiet with somebody could do so much. >> I'll miss it, you know. I've never been kept company like that.
+  prompts:
+  - I've been glad to sit with you.
+  - It's been a privilege to be alongside you.
+  - I'm glad I could be here with you.
+- text: There's nothing I can do for you, is there? Bar that chair leg. So if you did remember me, it'd just be for me. >> I don't know how to be had on those terms. It makes me feel very bare.
+  prompts:
+  - With me you can't make yourself indispensable.
+  - Here there's only you, with nothing to offer.
+  - You haven't had to be useful to me.
+  after: 457dccbf
+- text: Nights wouldn't do my blood pressure any good, I know that. And I've never been able to sleep in the day. >> I did them in my twenties and I was like a ghost. I've been leaving that off the sheet.
+  prompts:
+  - Would you cope with nights, health-wise?
+  - How would night shifts affect you?
+  - Have you worked nights before?
+  after: aed06f91
+- text: Avonmouth's over the bridge, forty minutes each way if the motorway's behaving. The college is a quarter of an hour in the car. >> I've driven it twice at night, to time it. It's a long old way home at six in the morning.
+  prompts:
+  - How far is Avonmouth?
+  - What would the commute be like?
+  - Would you have to travel far?
+  after: aed06f91
+- text: The last page I'd like is, he took the college, and he was home for his tea. And he didn't end up in the chair. >> I've told you now, haven't I? I'd not told myself.
+  prompts:
+  - How would you like the story to end?
+  - Tell me the last page as you'd like it written.
+  - What would you want me to hear, if you could ring with an update?
+  after: 2f260487
+- text: Funny, that. You said no, and I didn't fall over. And then I knew my own mind. I've been leaning on a door that only wanted pulling. >> I'm a bit put out that it worked. Grateful, mind.
+  prompts:
+  - You decided when I wouldn't give you what you asked for.
+  - You found your answer after I said no.
+  - My refusing seems to have freed you.
+- text: Dad might have been taking more in than he showed. Mam found all my school reports, after, down the side of that chair. >> I'd thought he'd just dropped them there. They were in order, mind. That's gone right through me.
+  prompts:
+  - Perhaps your father kept you in mind more than he could show.
+  - Could he have cared more than you knew?
+  - Was there any sign he noticed you?
+  after: 2aca367c
+- text: Osian, my grandson is. He's four. We have him on a Saturday, and he's my foreman in the garage. We've made a crane. >> He thinks I've stopped work to play with him. It's the best day of my week.
+  prompts:
+  - What's your grandson called?
+  - Do you see much of your grandson?
+  - Tell me about the little one.
+- text: You trust me with it. Well. That's more than I've done since March. I'd better not let you down, then. Or me. >> It's not a signature, but it'll do. I feel an inch taller.
+  prompts:
+  - I trust you to make this decision.
+  - I believe you can choose for yourself.
+  - I have confidence in you.
+- text: I'll have to be all right deciding, won't I? It's Friday whether I'm ready or not. I'll talk to Lynne and make my mind up. >> I'd hoped for more of a steer, I'll be honest. But I'll manage.
+  prompts:
+  - Will you be ok making the decision?
+  - Can you manage the choice on your own?
+  - We haven't settled the jobs. Will you be all right?
+- text: It's meant that somebody knew how I really was, every week, and wasn't put off. I'd not had that. Thank you. >> There, it's said. And I've not mentioned the traffic.
+  prompts:
+  - Tell me what it's meant to you.
+  - What have these sessions meant?
+  - Say what you'd like to say about our time.
+- text: There is one thing I've not told you. It's to do with a mate of mine, from the works. I'm not sure I can get it out. >> I've had it ready three Tuesdays running. I don't come out of it well.
+  prompts:
+  - Is there something you'd hate to leave unsaid?
+  - Is there anything you've been holding back?
+  - What haven't you told me, before we finish?
+- text: It's not the money exactly, we could just about manage. It's what the money says. Going from manager to less than half. >> I know it shouldn't matter. It sticks in my throat all the same.
+  prompts:
+  - Is it mostly the money that makes it hard?
+  - Is the salary the sticking point?
+  - Is this about money or status?
+  after: 44a39fab
+- text: Two job offers, that's what's keeping me awake. A warehouse and the college, and they both want to know by Friday. >> I lie there doing the two commutes. It's worn me out.
+  prompts:
+  - What's keeping you awake?
+  - Why is your sleep worse this week?
+  - What's been on your mind at night?
+- text: Pride's the right word, you needn't apologise. I was somebody, round here. I don't like to be seen coming down. >> It's not a thing I'm proud of, being proud. It's there, mind.
+  prompts:
+  - Is it maybe pride?
+  - So it's about how it would look.
+  - Is it your status you'd be giving up?
+- text: Deciding, I mean. I've two jobs offered and Friday to say. And then everything after, with nobody to tell on a Tuesday. >> I've got used to having it checked. I'm frightened I'll make a hash of it.
+  prompts:
+  - What are you scared of doing without me?
+  - Scared of doing what, exactly?
+  - What frightens you about going on alone?
+- text: It's easier telling you, because you're going. I'll not have to see you knowing it, over the breakfast table. >> It's a coward's way of sharing a thing. But it's a start.
+  prompts:
+  - You can tell me because we're ending.
+  - Is it easier to say it to someone you won't see again?
+  - You leave it with me so that it needn't go home.
+- text: The firm did, I suppose. There was always somebody above me to initial it. Before that, nobody. My father had stopped looking by then. >> So I went and found a place that would tell me I was doing it right. I miss that badly.
+  prompts:
+  - Who did you look to for approval before me?
+  - Who used to check your work?
+  - Who told you that you were doing all right?
+- text: If I'd not done the kitchen, I'd have had nothing to show when she came in. A whole day, and no output. I'd be just a man being kept. >> That's what I can't stand. So I find something and improve it, God help her.
+  prompts:
+  - What would it have meant if you'd done nothing that day?
+  - What's underneath the need to fix things at home?
+  - What if you had left the kitchen alone?
+  after: 04810d53
+- text: I have been forcing it, with these jobs. Leaning on it harder and harder, and wondering why it won't go. That's how you snap a tap. >> I'd tell any apprentice to back off and let it clear. It's hard, with Friday coming.
+  prompts:
+  - You've been forcing the decision too.
+  - Perhaps you need to ease off, like her.
+  - That advice applies to you.
+  after: e5cfba21
+- text: It's my father's chair that's after me. He sat down when he lost his job and never got up. I've been keeping ahead of it since I was eleven. >> So I daren't stop, even on a Sunday. It's a tiring way to live.
+  prompts:
+  - Hunted by what?
+  - What is it you're running from?
+  - What's chasing you?
+- text: I was furious. It's the same every time, see. I turn round to ask, and whoever it is has gone. You got the lot, for all three. >> It's a relief to have it make sense. I thought I was just being a nuisance.
+  prompts:
+  - No wonder you were so angry with me.
+  - Your father, the firm, and then me.
+  - I repeated what the others did.
+  after: c30d1172
+- text: I did come back and say it. That's new. At the works I said thank you very much and went home and creosoted something. >> And you're still sat there. I'd half thought you'd show me the door.
+  prompts:
+  - This time you told me you were angry.
+  - You came back and complained, and we survived.
+  - It took something to say that to me.
+  after: c30d1172
+- text: I thought if I was angry you'd go all polite, and write something down, and that'd be the end of being liked. >> People don't shout back, in my experience. They just withdraw, and I can't bear it.
+  prompts:
+  - What did you think your anger would do to me?
+  - What did you expect if you complained?
+  - How did you think I'd react?
+- text: I should think the college would let me sit in. The head of department said come by any time. I've only to ring. >> It's me that's the obstacle, not them. I'd be nervous as a kitten.
+  prompts:
+  - Do you think the college would let you?
+  - Would they agree to a visit?
+  - Can that be arranged before Friday?
+  after: a4c0c0cf
+- text: I wanted to ask Dad if we'd be all right. That's all. And whether it was anything I'd done. >> I never got it out. I used to stand by his chair with it ready, and then go and do my paper round.
+  prompts:
+  - What did you want to ask your father?
+  - What was the question you never put to him?
+  - What did you need to know from him, as a boy?
+- text: I'd not go back, if I'm honest. I liked being told, it was warm. But I'd like to see what I do, left to myself. >> It frightens me. It's the first interesting thing that's happened since March.
+  prompts:
+  - Would you rather go back to being told what to do?
+  - Would you give the freedom back?
+  - Do you wish somebody else would take charge again?
+- text: That is what I was asking, I suppose. Not which job. Will I be all right. It's a big question to hang on a warehouse. >> And you can't tell me that either, can you? I'd just like to have asked it.
+  prompts:
+  - Underneath, you're asking whether you'll be all right.
+  - The real question isn't about the jobs.
+  - You want to be told it'll be all right.
+- text: Little things, I save up. That I'd slept, or I'd not snapped at Lynne. A heron I saw on the sea wall. Nothing you'd call news. >> It made them count, having somewhere to take them. I'll miss that.
+  prompts:
+  - What sort of things do you save up to tell me?
+  - What have you been saving up?
+  - Like what?
+  after: 9a3c0b22
+- text: What I'd be giving up is being the manager. If I take the college, that's finished, and it was me that finished it. >> The money's the least of it. I've been keeping his seat warm, and I'll be sorry to stop.
+  prompts:
+  - What will you have to give up by choosing?
+  - What will the choice cost you?
+  - What would you lose if you took the college?
+- text: Not worried about me. Well. Coming from you, that's as good as a certificate. I'll try and live up to it. >> It's gone down to my boots, that has. I'd not known how much I wanted it.
+  prompts:
+  - I'm not worried about you.
+  - I think you'll manage.
+  - I believe you're ready to finish.
+- text: I dare say I did know, last week. Only if I'd said it, I'd have had nothing left to ask you. And you'd have been done with me. >> So I kept the question going, like a pilot light. That's crafty, for me.
+  prompts:
+  - You already knew which you wanted.
+  - Perhaps staying undecided kept you needing me.
+  - Why ask me, if you knew?
+- text: I'd have said, thanks for the toast, Dad. And I'm sorry I was always on my way out. That's all. And held his hand, maybe. >> It's not much. Twenty-seven years late, it is, and it's gone to my throat.
+  prompts:
+  - What would you have said to your father at the end?
+  - If you'd been in the room, what would you have told him?
+  - What goodbye did you not get to say?
+  after: c462a353
+- text: It's the only way I know to keep anybody. Be a job they've not finished, or be the one doing the job. Just being liked never occurred to me. >> It's a poor system. I've run my marriage on it, and all.
+  prompts:
+  - Needing me was your way of holding on to me.
+  - You keep people by having unfinished business with them.
+  - You don't trust that you'd be kept without a reason.
+- text: I was the new boy here, wasn't I? Didn't know where anything was. And it didn't kill me. I suppose I could do it twice. >> It only took the one morning to get over the door. I'd forgotten that.
+  prompts:
+  - You managed being new here.
+  - You walked in here not knowing how it worked.
+  - You've done it once already, coming to counselling.
+- text: I'd be surer if I wrote it on a card and had it in my hand when she came in. And if I'd no job on the go to hide behind. >> It's daft, needing notes for my own wife. But I'd feel safer.
+  prompts:
+  - What would raise your confidence?
+  - What would make you more likely to say it tonight?
+  - What would help you go through with it?
+- text: It'll go in the book. "Was there. Six weeks." I'd not have called that work, before. It's done more than any advice. >> I'll have to start a new column for it. I feel a bit humbled.
+  prompts:
+  - Will my just being here count for anything?
+  - I've given you no answers, only been here.
+  - Does being there go in the book?
+- text: I choose the college. There. Nobody's signed it but me. It might be wrong, and it's mine if it is. >> My knees have gone. But I don't want to take it back.
+  prompts:
+  - What do you choose?
+  - So which is it to be?
+  - What's your decision?
+- text: A Men's Shed is a workshop, for retired chaps and the like. You mend things and drink tea, and nobody asks how you feel. >> It'd suit me down to the ground. That's what puts me off.
+  prompts:
+  - What's a Men's Shed?
+  - What do they do there?
+  - What sort of place is that?
+  after: 65f2259b
+- text: I'm glad I came, and all. I very nearly stopped home to spite you. I'd have been sorry till Christmas. >> It's the first row I've had that's left me better friends with anybody.
+  prompts:
+  - I'm glad you came today, even though you were angry.
+  - I'm glad we cleared the air.
+  - Thank you for coming back and telling me.
+  after: c30d1172
+- text: I was sat outside thinking, that's the last time I'll park by here. And going over what I'd say, so as not to waste any. >> I nearly stopped in the car. It can't finish if it's not started.
+  prompts:
+  - What were you thinking about in the car outside?
+  - What was on your mind while you waited?
+  - How was it, arriving for the last time?
+- text: The warehouse has the money, and I'd be a manager again. The college has lathes, and youngsters who don't know anything yet. >> One's what I was, and the other's what I liked about it. I'm pulled in two.
+  prompts:
+  - What draws you to each job?
+  - What's good about each of them?
+  - What are the attractions on both sides?
+- text: Checking the car's what we do in our family, instead of goodbye. My father started it. You go out and look at a tyre till it's over. >> I can feel my keys from here. But I'm stopping put.
+  prompts:
+  - What do you mean, check the car?
+  - Why the car?
+  - What's that about wanting to check the car?
+  after: d7c869bc
+- text: It says my forecasts want recalibrating. When I'm low I read about thirty per cent under. I'd have sworn to it, and I was flat wrong. >> I'd pull a gauge off the line for less. It's a bit embarrassing.
+  prompts:
+  - What does that say about your predictions?
+  - How accurate are your forecasts when you're low?
+  - What do you learn from being wrong about that?
+- text: It does feel like rations. Fifty minutes, and then the cupboard's bare. I'm trying to get everything through before the shutters come down. >> I was brought up making things last. It makes me tense, and I don't want to rush this.
+  prompts:
+  - It feels as if there's very little of me left.
+  - You're trying to make the last session stretch.
+  - You feel there isn't enough time.
+- text: That's generally how it goes. I sort a thing out, and tell Lynne after, when it's tidy. I'd call it sparing her. She'd call it something else. >> She's never had me halfway through a problem. I'm shy of being seen like that.
+  prompts:
+  - Do you usually decide what Lynne can cope with?
+  - Is that a pattern between you, keeping things from her?
+  - You protect her by shutting her out.
+- text: Lynne would call it being managed. She says I give her bulletins. She'd sooner have the mess, she says, and be in it with me. >> I've never quite believed her. Who'd want the mess?
+  prompts:
+  - What would Lynne call it?
+  - How does she feel about being spared?
+  - What does she say when you keep things from her?
+  after: 4c0524cf
+- text: If the meter ran out, the lights went, and Dad just sat on in the dark. He'd not even get up for a coin. >> So I kept one in my sock. I was frightened of coming home to that.
+  prompts:
+  - What happened when the meter ran out?
+  - Why did you have to check the meter?
+  - What were you afraid would happen, as a boy?
+  after: f62ea0a3
+- text: It's all right, finishing today. I knew it was six. I shouldn't have sprung that on you with my coat half on. >> I'm disappointed, mind. But it's Lynne I should be telling.
+  prompts:
+  - We do have to finish today. Is that ok?
+  - I'm sorry, I can't offer another session.
+  - Are you all right with us still ending?
+  after: 25e4dbd1
+- text: Long before that, the mortgage is paid and my pension starts. And if it got tight I'd ask for the fourth day. I'd not just sit and watch. >> I'd left myself out of the picture, hadn't I? That's eased it.
+  prompts:
+  - What would really happen before it came to that?
+  - Run the picture forward. What would you do?
+  - What's the more realistic ending?
+  after: a677993c
+- text: In plain English it'd be, I love you, and I'm frightened, and don't go. That's all the payslips ever said. >> Duw. It's shorter than I thought. I've never had it out of the envelope.
+  prompts:
+  - What would it be in plain words?
+  - What were the payslips saying?
+  - How would you say it to Lynne the other way?
+  after: 5762867d
+- text: It's me that's scrap, not you. You'll have another one in at ten. I'm the one that goes back in the bin, with nobody inspecting. >> While I was coming here I was work in progress. I liked that.
+  prompts:
+  - When the sessions stop, do you become scrap again?
+  - Perhaps ending feels like being thrown away.
+  - Which of us is being discarded today?
+  after: 2dc6cd89
+- text: I am a bit sad, about it being the last. I didn't expect to be. I've got used to having somewhere to come. >> It's been sat on my chest since Sunday. I blamed the jobs.
+  prompts:
+  - Are you sad about finishing?
+  - Does ending make you sad?
+  - Will you be sorry to stop?
+- text: It's a seven because I've heard myself. Every time I mention the college I sit up, and every time it's the warehouse I sigh. >> A week ago I'd have said I didn't know. I can't say that now.
+  prompts:
+  - Why a seven and not lower?
+  - What makes you that ready?
+  - Why not a four?
+  after: d2885ab7
+- text: Mind-reading, I suppose that is. I've decided what everybody thinks without asking them. And "everybody" is laying it on a bit. >> I'd not accept it in a report. It feels true, mind.
+  prompts:
+  - Which thinking trap is that?
+  - Can you spot the distortion in that thought?
+  - What kind of unhelpful thinking is it?
+  after: 492a9bc4
+- text: That's my fear. They've read the CV and hired the man I was in February. And Monday morning it's me that turns up. >> I feel I'm passing off old stock. It makes me sweat.
+  prompts:
+  - You're afraid you're no longer the man they've offered it to.
+  - You worry you won't be up to either job.
+  - You feel like a fraud.
+  after: fd1829c6
+- text: Less sure, every time. I check a thing, and it's settled for ten minutes, and then I think, did I check it right? >> I've done more sums this week and know less. It's maddening.
+  prompts:
+  - Does the checking make you more sure or less?
+  - Does gathering information actually help you decide?
+  - What happens to your doubt after you check?
+- text: Finished goods, you mean. Passed and shipped. I'd not thought of it as that door. I always did like seeing a load go out. >> It's the same door, mind. It just feels different with a ticket on.
+  prompts:
+  - Finishing isn't the same as being thrown away.
+  - Perhaps you're leaving because the work is done.
+  - Completed work goes out of the door.
+- text: You've mixed feelings and all? I'd not thought of you having any. I took it you just wiped down and had the next one in. >> It's a comfort, I'm ashamed to say. I'd hate to be the only one minding.
+  prompts:
+  - I have mixed feelings about ending too.
+  - I'm sorry to see you go, as well as pleased.
+  - This ending affects me as well.
+- text: I've not decided on the jobs, no. Warehouse or college, and Friday to say. I've a leaning, but I'll talk to Lynne first. >> It's gone down the list a bit, to be honest. There's bigger things.
+  prompts:
+  - Do you know what you're doing about the jobs?
+  - Have you decided yet?
+  - Where have you got to with the two offers?
+- text: I did lump you in with the firm. Pleasant, and then the letter. It's not fair, you've never spelled my name wrong. >> I expect it of everybody now. It saves being surprised, but it's a cold way to go on.
+  prompts:
+  - You assumed I'd be like the firm.
+  - You expected me to treat you as they did.
+  - You've put me in with head office.
+- text: Head office did, on the redundancy letter. "Garth", they had me down as. Thirty-nine years, and nobody checked. >> It's a small thing. I've kept the letter, and I still get it out and look.
+  prompts:
+  - They spelled your name wrong?
+  - What did they get wrong on the letter?
+  - Who misspelled your name?
+- text: If I wasn't being tidy, I'd just sit here till the time's up, and not write anything. And have you sit there as well. >> It's a waste of good minutes. I'd like it more than anything.
+  prompts:
+  - What would you like to do with the last few minutes?
+  - If you weren't being businesslike, what would you want now?
+  - How shall we spend the time that's left?
+- text: You're moved, and all? I thought it was only me being soft. It seemed such a small thing, a girl and a thread. >> It makes it more real, somebody else feeling it. I'm glad I told you.
+  prompts:
+  - I'm really moved by that.
+  - That touches me, hearing it.
+  - I feel quite emotional listening to you.
+  after: 27fce2d4
+- text: When I want to ask somebody, I'll write the question in the book instead, and answer it myself. Then go for a walk. >> It'll be like giving up the fags. I did that, mind.
+  prompts:
+  - What will you do when you get the urge to ask someone?
+  - How will you resist seeking reassurance?
+  - What could you do instead of getting another opinion?
+- text: I could treat myself like one of my apprentices, I suppose. Let him make a few mistakes, and not stand over him. >> I was always patient with them. It'd make a nice change.
+  prompts:
+  - How could you use those strengths on yourself?
+  - What if you treated yourself as you did your apprentices?
+  - Could you bring yourself on in the same way?
+- text: I am afraid there'll be nothing to show for these six weeks. No part, no paperwork. Only me, a bit different, and who's to say? >> That's why I wanted it written down. I don't trust a thing I can't put on a shelf.
+  prompts:
+  - You fear these sessions will leave no trace.
+  - You're worried that none of this will last.
+  - What will there be to show for our work?
+- text: You saw it. So there's a witness. That's as good as a stamp, I suppose, from somebody who was there at the start. >> I'd not realised how much I wanted it seen. It's made my throat go.
+  prompts:
+  - I've seen you change.
+  - I can vouch for the difference in you.
+  - I was here, and I saw what you did.
+- text: It's peaceful, sitting with somebody and no job on. I keep waiting to be asked what I'm doing here, and it doesn't come. >> I could do this with Lynne, couldn't I? It's only sitting.
+  prompts:
+  - What's it like to just sit with someone?
+  - How is it, having nothing to do and company?
+  - What was that silence like?
+- text: You'd better stand up, aye, or I'll be talking to the top of your head. Not yet, mind. I've a minute in hand. >> I want to do it right, now I've said I will. My knees are going.
+  prompts:
+  - Should I stand up too?
+  - Shall we both stand?
+  - Do you want to do that now?
+  after: b3e1469b
+- text: I did need to know I'd be remembered, I think. You can't start a new place till you've clocked off the old one properly. >> Nobody let me, last time. I feel I could pick the phone up now.
+  prompts:
+  - You needed to finish here before you could choose.
+  - The goodbye had to come before the decision.
+  - You couldn't move on until you felt you'd be kept in mind.
+- text: I'll go home and let her have the lot, then. No bulletin. It's the first order you've ever given me, and you've left it late. >> I'm frightened, but I'm quite looking forward to it.
+  prompts:
+  - Go home and let Lynne in.
+  - Take this home to your wife.
+  - It's time to share it with her.
+- text: You have stood by me, same as Mr Bevan did. Never raised your voice, and never took the tap off me. I'd not seen that till now. >> I thought you were being awkward. You were teaching me, you crafty so-and-so.
+  prompts:
+  - I hope I've stood by you a little, as he did.
+  - Perhaps I've been a bit like Mr Bevan.
+  - It sounds like what has happened here.
+  after: 69690a88

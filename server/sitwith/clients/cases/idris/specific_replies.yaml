@@ -559,8 +559,666 @@
   prompts:
   - Maybe you needed the anecdotes at first.
   - Those early weeks weren't wasted.
-- text: If Mum rings before Tuesday, I'll say I need to check the diary. That's true, for once. And I won't buy any bedding. >> It'll kill me, not saying yes. But I'd like to know what I want first.
+- text: If Mum rings before Tuesday, I'll say I need to check the diary. There's still no diary. And I won't buy any bedding. >> It'll kill me, not saying yes. But I'd like to know what I want first.
   prompts:
   - What will you do if your mum rings before next week?
   - What will you say to her in the meantime?
   after: 434f771c
+- text: I could tell Tash about Mum ringing. I'll see her tomorrow at the get-in. She'll have views, and she'll stop me buying a bed. >> I've not told anyone but you. It'd be a relief to have someone else go "she what?"
+  prompts:
+  - Could you tell Tash about your mum?
+  - Who could you talk to about your mum's call?
+  after: 434f771c
+- text: Worst case, he's off with me for a bit and gets the train. And tells a couple of people I've changed. >> That's not much of a catastrophe, out loud. In my chest it's the whole town going quiet.
+  prompts:
+  - What's the worst that could happen if you say no?
+  - What if he takes it badly?
+  after: d1954044
+- text: I'm scared you'll go "well, my love", basically. Be very kind, and start winding it up, now I've said something real. >> That's what happens when I stop being fun. I'm watching your hands for the diary.
+  prompts:
+  - What are you afraid I'll do now you've said it?
+  - How do you fear I'll react?
+- text: I know I've kept Mum out of here. She's the bit I haven't got a funny version of. Well, I have, but you'd see through it. >> I thought if I started on her I'd not stop. It's sore, even saying her name in this room.
+  prompts:
+  - You hardly ever talk about your mum.
+  - You've said so little about her.
+  after: 579c42f2
+- text: Not emailing, about a six. It's easy to promise at ten to three in the afternoon. It's the other ten to three I'm worried about. >> I do want to manage it. I'd like to walk in on Tuesday with nothing to apologise for.
+  prompts:
+  - How confident are you that you won't email?
+  - Can you manage a week without emailing me?
+- text: I'm trying to get you extended, like she was. If there's always a bit more, nobody has to say it's over. >> You'd think I'd hate it, being on the end of that for twenty-two years. It's just the only kind I know.
+  prompts:
+  - You're asking me to extend, as her trip was extended.
+  - You want our ending put off like hers.
+  after: 579c42f2
+- text: It's good of you to say I wasn't daft. I was proud, you know. I'd just like to have had it for a week before the diary came out. >> I've not been able to look at it since. It's like a present with the bill left in.
+  prompts:
+  - You weren't a fool to feel proud.
+  - You were allowed to be proud.
+  after: c25cbc89
+- text: If Tash knew, I'd not have to do the face at work. And there'd be somebody on the first Tuesday who knew what day it was. >> I'd like that, actually. It's the asking that makes me go hot.
+  prompts:
+  - What would be good about telling Tash?
+  - How might it help to let someone know?
+- text: Saying no, about a six. Higher if they text. If they ring and sound sad, I'm in the van before I know it. >> I might let it go to voicemail. I feel like a criminal, just planning that.
+  prompts:
+  - How confident are you that you can say no?
+  - How likely are you to turn it down?
+  after: d1954044
+- text: Soon as you stand up, my legs don't want to. I'm looking round for something I could have forgotten, so I can come back for it. >> I'm not going to leave my scarf. I did think about it.
+  prompts:
+  - What do you notice as I stand up?
+  - What happens in you when it's time to go?
+- text: I've got everything. Keys, phone, coat. Nothing left down the side of the chair, for once. >> It feels very final, leaving with all my own stuff.
+  prompts:
+  - Have you got everything?
+  - Got all your things?
+- text: Next time, I'd like to start with Mum. First thing, before I've had a chance to warm up the crowd. >> You might have to remind me. I'll turn up with a very good story about a lizard.
+  prompts:
+  - What would you like to start with next week?
+  - Where shall we pick up next time?
+  after: 579c42f2
+- text: I said "brilliant" to Mum before I'd felt anything. For once I'd like to find out what I want before I've agreed to it. >> I might want her here. I might want to scream. I genuinely don't know yet.
+  prompts:
+  - Why do you want to wait before answering your mum?
+  - What makes you hold off saying yes to her?
+  after: 434f771c
+- text: If Mum came, I'd have her at breakfast. Just ordinary, in a dressing gown, with no flight to catch. I've wanted that since I was nine. >> It's embarrassing how much. I don't trust it an inch.
+  prompts:
+  - What would be good about your mum coming back?
+  - What do you hope for if she stays with you?
+  after: 434f771c
+- text: Sat outside Cass's, I thought, you're losing Tuesdays, so you'd better check this one's still here. Then I thought, what are you doing, mate. >> It wasn't really about her. I just wanted to be near a door I knew.
+  prompts:
+  - What were you thinking as you sat outside Cass's?
+  - What went through your mind in the van?
+  after: 09a324f7
+- text: What worries me is Mum gets restless by day three. I'd have made the room lovely, and I'd be listening for the suitcase. >> I don't think I could do her leaving twice. Not from my own flat.
+  prompts:
+  - What worries you about your mum moving back?
+  - What's the downside of her staying with you?
+  after: 434f771c
+- text: It's the same with Cass. She only has to mention a shelf and I'm in the van. I find out how I feel about it on the way home. >> Usually it's rotten. By then I've already said "any time".
+  prompts:
+  - Is that how it is with Cass too?
+  - Do you do the same with Cass?
+- text: I'd want to ask Mum how long for. And whether it's me she's coming back to, or just Brighton. >> I'll probably ask about her flight instead. I'm scared of the answer.
+  prompts:
+  - What would you want to ask your mum?
+  - What do you need to know before she comes?
+  after: 434f771c
+- text: I suppose the you in my head doesn't have to go anywhere. You can't put that one in the diary. It's not the same, though. >> That one only says things I already know. I'll miss being surprised.
+  prompts:
+  - Could you keep the version of me in your head?
+  - Perhaps you carry me with you already.
+- text: After I'd said no I had forty minutes of feeling ten feet tall. Then I pictured his face, and rang back and said something had fallen through. >> He hadn't even minded. I did the whole guilt trip myself, both parts.
+  prompts:
+  - What happened between saying no and doing it?
+  - Why did you change your mind after saying no?
+  after: d1954044
+- text: Holding off on Mum till Tuesday, about a six. It's a three if she cries. >> I'll let it go to voice note. She's easier to say nothing to when she's a recording.
+  prompts:
+  - How confident are you about not answering your mum yet?
+  - Can you hold off saying yes until Tuesday?
+  after: 434f771c
+- text: I've never told Baba I minded. He was only just staying upright himself. I thought if I went, we both would. >> So we each did fine at the other one, for twenty-two years. It's lonely, that.
+  prompts:
+  - Have you told your dad how much you minded?
+  - You never let your father see how it hurt.
+  after: 579c42f2
+- text: My slice of Mum going? I'd always had the whole pie. Drawn out like that, a nine-year-old can't have much. Five per cent. A crust. >> I don't quite believe it yet. It feels like being demoted.
+  prompts:
+  - How much of the responsibility for her leaving was yours?
+  - How big is your slice of the pie?
+  after: 579c42f2
+- text: It's that high because I've told you. And I've sat on it since Thursday without buying a bed, which isn't like me. >> So some bit of me's already been holding off. I hadn't given him any credit.
+  prompts:
+  - Why a six and not lower, about your mum?
+  - What makes you think you can hold off?
+  after: 434f771c
+- text: That they'd stop ringing? At the time, about ninety. Sat here it's more like fifty. It's only a lift. >> It never feels like only a lift. It feels like the renewal date.
+  prompts:
+  - How much did you believe they'd stop ringing?
+  - How strongly do you believe people will drop you?
+  after: d1954044
+- text: It is the same thought with you. If I was a good enough reason, there'd be an exception. I've just changed the name at the top. >> So every time you stick to the date, I hear it as a mark out of ten. It stings.
+  prompts:
+  - Is the same belief switched on by our ending?
+  - Do you feel that if you mattered I'd carry on?
+- text: This time I'd like to just let the urge go past. Put my coat on, say cheers, and not have a sequel. >> It'll itch all the way down the stairs. But I'd like to know I can.
+  prompts:
+  - What would you like to do with the urge to say one more thing?
+  - How do you want to leave today?
+- text: It is the coach, isn't it. You're stood there with your rucksack, being kind, and I'm working out what you want me to say. >> I can feel "I don't mind" all ready in my mouth. It makes me feel sick.
+  prompts:
+  - Our ending is like the coach station.
+  - I'm like your mother getting on the coach.
+  after: 2729b98c
+- text: If I left on time, it'd say I can be the one who goes. That I don't have to be peeled off things. >> I'd quite like to be that bloke. He sounds like he sleeps.
+  prompts:
+  - What would it say about you if you left on time?
+  - What would managing that mean about you?
+- text: If someone rings for a lift, I'll say I've got plans. Which I will have. It's just that the plans are soup. >> It'll feel like a lie, even though it isn't. I've never counted as plans before.
+  prompts:
+  - What will you do if someone rings for a favour?
+  - And if someone does ask you?
+- text: I'd say the same to you, near enough. It really hurts, and I don't want you to go. And I hope the next one's nice to you. >> That last bit cost me. I don't hope it very hard yet.
+  prompts:
+  - Would you say any of that to me?
+  - Is some of that meant for me too?
+- text: Better about you than when I walked in. Still a bit tender about the slot thing. But I said it, and you didn't argue. >> I'd planned to be icy for the full fifty minutes. I'm quite glad I couldn't keep it up.
+  prompts:
+  - How are you feeling about me now?
+  - Are we okay, after what I said?
+  after: 034c95b7
+- text: Homework is ask Baba on Friday when he knew, and not change the subject when he takes his glasses off. And no emails. >> It's one question. I've had twenty-two years to warm up, and I'm still bricking it.
+  prompts:
+  - What's your homework with your dad?
+  - Can you recap what you'll do this week?
+  after: ede76c2c
+- text: I'll try and just have it, this week, about Mum. Not clean the van, not make it into a bit. I might sit with Baba. >> I'm scared it'll go off at three in the morning. But it's been there all along, hasn't it.
+  prompts:
+  - What will you do with this until next week?
+  - How will you look after yourself after talking about your mum?
+  after: 579c42f2
+- text: Coming here today was horrible, frankly. I kept thinking, that's one of the last three times I'll do those stairs. >> I was early, and I didn't want to come in, because then it'd have started.
+  prompts:
+  - What was it like coming today, with the end in the diary?
+  - How did it feel walking in, knowing the date?
+- text: I'm all right, honestly. I'm sorry about the emails. They were more two-in-the-morning than emergency. >> Part of me's chuffed you were worried, which I'm not proud of.
+  prompts:
+  - I got your emails, are you okay?
+  - I was worried by your messages.
+- text: Best show was Saturday. An old folk band, playing their last ever night. Lovely mix. I was in bits by the encore. >> I don't even like folk. It was all the thanking each other that did it.
+  prompts:
+  - Which was the best show this week?
+  - Any good gigs this week?
+- text: At the end the singer asked me not to put the house music on. So the last chord just died away, and nobody moved. >> I always cover it, normally. It was the best bit, and I cried all over the desk.
+  prompts:
+  - What happened at the end of that show?
+  - How did the gig finish?
+  after: d0fbe54b
+- text: Not texting was the hardest. The sea's only cold. Sitting on my hands for an hour, with the phone right there, nearly killed me. >> I used to put it in the bread bin. I'm a bit proud of that hour now.
+  prompts:
+  - Which of those was hardest?
+  - What was the most difficult change to make?
+- text: That bit of me reckons people only stay if you're in a state. Nobody leaves a man who's on the floor. Not decently. >> I know it's rubbish. I've never even let anyone see me on the floor, bar you. It still feels like the law.
+  prompts:
+  - What do you believe makes people stay?
+  - What does that part think will keep me?
+  after: 09a324f7
+- text: I thought the silence would be unbearable and they'd all bolt. What happened was everyone just stood there, sad and fine. Me included. >> It was all still in the room, after. I didn't know that's what was under the house music.
+  prompts:
+  - What did you expect when you left the silence?
+  - What did you predict, and what actually happened?
+  after: 3c550125
+- text: You get the mess because you're the only one it works on. It's your job to stay while I'm a mess. With everyone else it'd clear the room. >> And it's real, as well. That's what's confusing. You're the only one who's ever seen it.
+  prompts:
+  - Why do I get the mess when others get the cheerful you?
+  - Why is it different with me?
+  after: 09a324f7
+- text: For us finishing, I've been predicting total collapse. It hadn't crossed my mind it could be sad and fine. I didn't know that was on the menu. >> I don't trust it yet. But I've heard it done once now.
+  prompts:
+  - How does that compare with what you predict for our ending?
+  - Could our ending be sad and still all right?
+- text: Baba plays Wardi on Fridays, while the ful's on. He hums about a bar behind, and looks out the window. >> It's the nearest he gets to saying he's homesick. I keep very quiet when it's on.
+  prompts:
+  - When does your dad play that song?
+  - What does the song mean to your father?
+  after: 06eb6656
+- text: It's the same urge with the emails, isn't it. I've just moved it from Cass to you. So it'd be the hour's wait, and the bread bin. >> That's embarrassing. It also means I already know how, which is annoying.
+  prompts:
+  - How might that apply to the emails?
+  - Could you use what worked with Cass on emailing me?
+- text: Being wanted with nothing in my hands, I can't really picture it. I get as far as the doorstep and then I'm looking for something to mend. >> I'd love it. It makes me feel sick, how much.
+  prompts:
+  - Can you imagine being wanted without paying for it?
+  - What would it be like to be loved for nothing?
+- text: Once a year's about what Mum can manage, I think. Any more and it'd be like I was asking for something. >> I've never suggested Christmas. I'm scared of the pause before she said how lovely.
+  prompts:
+  - Why do you only see your mum once a year?
+  - Why don't you visit her more?
+- text: Tash's kids make the flapjacks. They're like roofing material. She says they're spare, and there's always exactly one. >> She never watches me eat it. That's what gets me, she doesn't want thanking.
+  prompts:
+  - Does Tash make the flapjacks herself?
+  - What's the story with the flapjack?
+  after: fc56806c
+- text: It's Radio Four in the kitchen, World Service in the bedroom, and some phone-in in the bathroom. Talking, mainly. Music doesn't sound like anyone's in. >> The shipping forecast's my favourite. It's somebody checking on everyone, last thing.
+  prompts:
+  - What do you have on the radios?
+  - Which stations do you listen to?
+  after: c5da3ead
+- text: I've never asked Mum for anything. That's sort of the arrangement. I'm easy, and she's delighted to see me. >> If I asked and she went vague, I'd know. I'd sooner have the week.
+  prompts:
+  - Have you tried asking your mum?
+  - Why not just tell her you'd like to see her more?
+- text: I suppose the flapjack means Tash notices. She clocks when I'm low, and she doesn't need me to do anything about it. >> I'd always filed it under catering. It's a bit much, seeing it as love.
+  prompts:
+  - What does the flapjack tell you about how she sees you?
+  - What does that say about Tash and you?
+  after: fc56806c
+- text: Being with that kid's horrible. He's so polite. I want to put the telly on for him and go and wait in the van. >> But I'm not going to. I feel very sad, and sort of responsible for him.
+  prompts:
+  - What's it like to be with that little boy?
+  - Can you stay with the nine-year-old?
+  after: 579c42f2
+- text: If I just sat at Baba's, he'd be delighted. He's been asking me to for years. It's me that would be eyeing up the taps. >> We'd have to look at each other. I'm not sure what would come out.
+  prompts:
+  - What would happen if you just sat with your dad?
+  - Could you visit him without mending anything?
+  after: 9454c724
+- text: You've not gone cool, no. You're exactly the same temperature. I keep checking, and it's putting me right off. >> I don't know what to do with a row that doesn't cost anything. I feel a bit wobbly, and relieved.
+  prompts:
+  - Have I gone cool?
+  - Has your anger driven me away?
+  after: e17fde6d
+- text: I stopped making my own stuff about four years ago. There was always someone needing something, and it seemed rude to be busy with shingle. >> It's the only thing I do that's no use to anyone. I miss it like mad.
+  prompts:
+  - Why did you stop making music?
+  - What happened to your own recordings?
+- text: I'll tell myself, it's never the song, mate. If it was about the song it could wait till Tuesday. >> He'll argue, the two-in-the-morning bloke. But he's got no answer to that one.
+  prompts:
+  - What will you say back when you want to send a song?
+  - How will you answer "it doesn't count"?
+  after: e882b0d2
+- text: I'll leave the toolbox in the van. No, at the flat, or I'll just go out for it. I'll take Baba some dates instead. >> That's still something in my hands, isn't it. Baby steps.
+  prompts:
+  - What will you leave at home when you visit your dad?
+  - How will you stop yourself mending things?
+  after: 9454c724
+- text: That's it, the click. Mum'd say bye, and then there'd be that hum, and as far as I could tell I'd stopped. >> I used to listen to the hum for a bit, in case. It's the loneliest noise there is.
+  prompts:
+  - It cuts out like the end of her calls.
+  - What was it like when she hung up?
+  after: 579c42f2
+- text: Filling Tuesdays with a hobby, yeah, I could. It's a bit like being handed a colouring book at the airport. >> It's a good idea. I just wasn't ready to have the slot reassigned.
+  prompts:
+  - You could do something else on Tuesdays when we finish.
+  - Why not use our hour for a hobby?
+- text: The most useful bit was that last chord. That I've already sat through one ending with nothing over it, and it was all right. >> I'd had it down as a good gig. I didn't know it was homework.
+  prompts:
+  - What's been most useful today?
+  - What will you take from that last show?
+  after: 3c550125
+- text: I could tell Baba on Friday, over the washing-up. He'd have his back to me and his hands wet, so neither of us could run. >> It's one sentence. I've gone all hot just planning it.
+  prompts:
+  - When could you tell your dad you noticed?
+  - Is there a moment when you could thank him?
+  after: 579c42f2
+- text: Homework is go to Baba's on Friday and sit down. No toolbox. And see if either of us dies. >> It's the least I've ever been asked to do. I'm dreading it.
+  prompts:
+  - What's the homework, in your words?
+  - Recap the experiment with your dad for me.
+  after: 9454c724
+- text: The key's the priority. The emails are just not doing something. The key I've actually got to turn up for. >> And I'd like to do it while I've still got you to tell. That's the honest reason.
+  prompts:
+  - Which matters most this week, the key or the emails?
+  - What's the priority this week?
+  after: 80158e6b
+- text: No emails, yeah. I'll try. If I get the urge I'll write it down and bring it, and you can watch me die reading it. >> I do know why. It still feels like having my bar tab stopped.
+  prompts:
+  - Please try not to email this week.
+  - Can we agree no emails between sessions?
+- text: Do the emails first. Get the telling-off out of the way, or I'll be sat here waiting for it all through the other thing. >> I've been cringing about them since I parked. I'd sooner just have it.
+  prompts:
+  - Shall we start with the emails or the plan?
+  - Which first, the emails or the ending?
+- text: If I say it's time before you do, it's sort of my idea. It's hearing it in your kind voice that does me in. >> It's like pulling your own plaster off. Still hurts, but at least I know when.
+  prompts:
+  - You called time before I could.
+  - Is it easier to announce the end yourself?
+- text: Without the joke I'd have said, please don't. That's all there was. It was right there in my mouth, and out came a gag instead. >> I went and sat in the van after, feeling like I'd waved off my own bus.
+  prompts:
+  - What would you have said if you hadn't joked about the date?
+  - What was behind last week's joke?
+- text: It's the timing that gets me. I've only just stopped doing you anecdotes and started actually saying things, and now it's coats on. >> It feels like finding the light switch on the last night of the holiday. I'm gutted.
+  prompts:
+  - It's ending just as you've settled in.
+  - You'd only just got comfortable here.
+  after: '21090300'
+- text: So I send one to feel better, and it gives me something new to wait for. I'm making my own bad night, basically. >> I'd been blaming your inbox. It's galling, finding my own hand on the fader.
+  prompts:
+  - The emails relieve it briefly and then make it worse.
+  - Can you see how messaging keeps the anxiety going?
+  after: 9af2e95d
+- text: After last week I sat in the van for about half an hour, saying "slot" in different voices. Then I went to work and was lovely to everyone. >> I felt sick the whole soundcheck. Nobody had a clue.
+  prompts:
+  - What did you do after last week's session?
+  - Where did you go after I said that?
+  after: 034c95b7
+- text: The evidence you're sick of me is that you didn't write back. That's it, really. And I'd be sick of me, so I've counted that as a second witness. >> It's thin, isn't it. At night it feels like a signed confession.
+  prompts:
+  - What's the evidence that I'm fed up with you?
+  - What makes you think I've had enough of you?
+- text: You're the bird, obviously. Off somewhere warm, on schedule. I'm the bloke stood on the bank, singing about it. >> It hadn't crossed my mind I could be the one going anywhere. I never have been.
+  prompts:
+  - Which of us is the bird?
+  - Who is the one flying away in the song?
+  after: 06eb6656
+- text: I suppose I did save Mum for the door. If it's big enough, you have to pick me over the clock. And if you don't, I've not had to talk about it. >> I win either way, and feel rotten either way.
+  prompts:
+  - You left your mum's news until there was no time.
+  - Was bringing it up now a test of whether I'd run over?
+  after: 434f771c
+- text: I didn't tell anyone about the slot thing. What would I say? My counsellor used a noun? I just carried it about all week. >> It sounded too small to be that hurt by. So I was embarrassed on top.
+  prompts:
+  - Did you tell anyone I'd upset you?
+  - Have you talked to a friend about what I said?
+  after: 034c95b7
+- text: What'll make it hard is Mum ringing again, all excited. If she says "my love" in that voice, I'll have said yes before I've sat down. >> I've never kept her waiting for anything. It frightens me, even for a week.
+  prompts:
+  - What could make it hard not to answer your mum?
+  - What might get in the way of holding off?
+  after: 434f771c
+- text: Help my case. If I turned up in enough of a state, you'd have to keep me on. That was the thinking. >> It's not very dignified, is it. I feel like a kid with a pretend tummy ache.
+  prompts:
+  - What would going backwards help with?
+  - What were you collecting the bad week for?
+  after: 09a324f7
+- text: That you're sick of me, about fifteen per cent now. It's hard to keep it going once you've made me show my working. >> It'll creep back up after a show. But I feel a bit daft, in a good way.
+  prompts:
+  - How much do you believe I'm sick of you after looking at the evidence?
+  - Re-rate the thought that I've had enough of you.
+  after: 62703acf
+- text: You've never once not known who I was. Eleven weeks without an email, and you'd open the door already remembering things. >> I hadn't counted those weeks as evidence. It's annoying, and it's a comfort.
+  prompts:
+  - Have I ever forgotten you between sessions?
+  - What happened in the weeks you didn't email me?
+  after: 9af2e95d
+- text: What changed is you got the diary out. Before that there was always another Tuesday. Now I can count them, and I've gone a bit feral. >> I didn't expect a date to do that much. It's frightened me.
+  prompts:
+  - What changed this week?
+  - Why have the emails started now?
+- text: It's a hell of a changeover, isn't it. You off one side of the stage and Mum on the other. I'd sooner have you here for it. >> You're the one I'd have asked what to do. That's what's made me so panicky.
+  prompts:
+  - Your mum is coming back just as we end.
+  - She returns as I leave.
+  after: 434f771c
+- text: If I spot I'm slipping, step one's chop an onion. Step two's tell Tash it's a cereal week, so somebody else knows. >> The onion I can do. It's the telling that I'll try to skip.
+  prompts:
+  - What will you do first if you notice the warning signs?
+  - What's your plan if you start slipping?
+  after: c7fff457
+- text: Two sessions. I'll take them. I was going to say it's not enough, and it isn't, but I'd like to actually use them. >> It's an odd feeling, not haggling. Sad, and a bit like getting my hands back.
+  prompts:
+  - We still have two sessions and I'll be here for them.
+  - We can use the two sessions we have left.
+- text: It's not too much. I do get my coat on early, with everybody. If I'm already leaving, nobody has to ask me to. >> I'd not spotted I was doing it to you. That's a bit sad, isn't it.
+  prompts:
+  - You leave before you can be left, like today.
+  - Do you go early so that nobody can send you away?
+- text: It's clear. Fourteen, and then nothing, not even a Christmas card. I hate it, but I can't say you've been woolly. >> It's gone right through me. I'd still sooner know where the edge of the stage is.
+  prompts:
+  - There's no contact after we finish; is that clear?
+  - Do you understand that we won't be in touch afterwards?
+- text: It fits with how I want to finish. I'd like to go out telling you things to your face, not sneaking them under the door at night. >> I'd like to be able to look back on the end without wincing.
+  prompts:
+  - How does that fit with the ending you want?
+  - What kind of finish would not emailing give us?
+- text: I have been saying it to your face, haven't I. No song attached. It's quicker, I'll give it that. >> It feels bare, and I don't have to lie awake for the reply.
+  prompts:
+  - You've been telling me directly today.
+  - You just said it to my face.
+- text: I'm having a look round, yeah. Trying to get the room down, so I can run it later. The lamp, that plant, you. >> It's daft, with two still to go. It makes me sad already.
+  prompts:
+  - You're looking round the room.
+  - What are you looking at as you get ready to go?
+- text: Homework is no emails, phone in the van, and tell Tash I'm not fine about finishing. In my own voice, not the funny one. >> It's mostly not doing things, and I'm knackered just listing it.
+  prompts:
+  - What's your homework about the emails and Tash?
+  - Recap what you've agreed to do this week.
+- text: Running on to the summer would save me doing the goodbye. That's all it is. I'd get a few months of not having it in my eyeline. >> Then I'd ask for the autumn. I'm just frightened of the actual day.
+  prompts:
+  - What would more sessions save you from?
+  - What would carrying on let you avoid?
+  after: '21090300'
+- text: Don't tell me you'd carry on if you could. Now it's you and me against the management, and I'll be drafting a petition by teatime. >> It's lovely to hear, and it's made it worse. I was better off when you meant it.
+  prompts:
+  - If it were up to me we'd keep going.
+  - It's the service's rule, not mine.
+- text: It shouldn't matter this much, should it. It's an appointment. People finish at the dentist without needing a lie-down. >> But it does. It's the main thing in my week, and I feel a fool for that.
+  prompts:
+  - You feel it shouldn't affect you so much.
+  - You're embarrassed that the ending matters.
+- text: With Cass I said nothing, and with you I won't shut up. But it's the same, isn't it. Neither of you gets to see me just be upset. >> Helping or haggling, it keeps my hands full. I'd feel naked without one of them.
+  prompts:
+  - Are you doing with me what you did with Cass?
+  - Is our ending different from the one with Cass?
+  after: cfe06781
+- text: I think you'll forget me because you must see dozens of us. Same chair, same tissues. I can't see what there'd be to hang me on. >> I remember everybody, so I know it can be done. I just don't feel like the sort it's done to.
+  prompts:
+  - Why do you think I'd forget you?
+  - What makes you so sure you won't be remembered?
+  after: c1ace933
+- text: What would make finishing easier is knowing I could send you one line, now and then. Failing that, you not being too cheerful about it. >> I can do it being sad. It's it being a success story that I can't stand.
+  prompts:
+  - What would make the ending easier?
+  - How can I help with finishing?
+- text: At night I'm about nine, and by lunchtime I'm thirty-one and mortified. They don't get on, those two. >> The night one means every word, though. That's what's uncomfortable.
+  prompts:
+  - You're desperate at night and embarrassed by day.
+  - There's something very young in it at night.
+- text: That's what the emails were, yeah. Just me waving, so you'd not lose my place. I didn't have anything to say. >> It's a pretty thin reason to bother someone at two in the morning. I'm ashamed of it.
+  prompts:
+  - Did you email so that I wouldn't forget you?
+  - Were the emails a way of staying in my mind?
+- text: I know I can't keep emailing. I knew while I was typing. Knowing's never been the bit I'm short of. >> I feel properly told off now, and I'd earned it.
+  prompts:
+  - You can't keep sending emails.
+  - You do know that emailing isn't allowed?
+- text: Keeping the key costs me a flinch every time I open my own front door. And Cass has to keep asking, which makes me a nuisance. >> It's not even buying what I wanted. She's just getting tired of me more slowly.
+  prompts:
+  - What does keeping the key cost you?
+  - What's the downside of hanging on to her key?
+  after: 80158e6b
+- text: If I say no, he'll go, "Oh. Right. No worries," in a small voice. And then I'll not hear from him, and he'll find another van. >> I can hear the small voice from here. It makes me feel like I've kicked a dog.
+  prompts:
+  - What do you predict he'll do when you refuse?
+  - How will he react if you say no to the lift?
+  after: d1954044
+- text: If I'd not heard from him in a week, I'd call that dropped. I'd be calling it by the evening, to be fair, but put a week. >> Having a deadline on it helps, weirdly. Usually I just dread it indefinitely.
+  prompts:
+  - How long without hearing would prove your prediction?
+  - How will we know if he's dropped you?
+  after: d1954044
+- text: I've never rung Tash in a state because she's got two kids and her own stuff. And I'm the one people ring. I'd not know how to start. >> I'd get as far as "hiya" and offer to do her guttering. It's scary, having nothing to offer.
+  prompts:
+  - Why don't you ring Tash when you're upset?
+  - What stops you turning to your friend?
+- text: With the guilt, I suppose I just have to have it. Go and get in the sea, and not ring back. It can't last all day. >> It probably can, knowing me. But I've never left it long enough to find out.
+  prompts:
+  - What will you do with the guilt after saying no?
+  - How will you manage feeling bad about refusing?
+  after: d1954044
+- text: Okay. Ten to, same as ever, and nothing docked. That's a strange feeling, being a pain and getting the full hour. >> I keep waiting for the catch. I feel shaky, and a bit safer.
+  prompts:
+  - Your anger won't make me end early.
+  - Being angry won't cost you any sessions.
+  after: e17fde6d
+- text: It's the same as the favours, isn't it, the emails. I get a wobble, I do something at you, and I never find out you'd have stayed put. >> I thought I was being friendly. It's a bit grim, seeing it's just the van again.
+  prompts:
+  - Do you see the link between the favours and the emails?
+  - Is emailing me the same pattern as the favours?
+  after: d1954044
+- text: So that's a no to the coffee. I knew it would be. I'd still picked the café, and the table. >> I feel like I've been turned down for a dance by the caretaker. It'll pass.
+  prompts:
+  - I can't meet you socially, even afterwards.
+  - We can't have a coffee when we've finished.
+  after: 7db7bf41
+- text: You not taking the headphones stings. I'd wrapped them. But I'd have thought less of you if you had, which is a swizz. >> They'll go back to the shop. I could maybe do you a card, if cards are legal.
+  prompts:
+  - How is it that I can't accept your gift?
+  - What's it like that I said no to the headphones?
+  after: 5383a715
+- text: For next week, I'd like to come in without having emailed you. And to do the sad bit first, before I've warmed up. >> If I leave it till ten to, it'll turn into a hostage situation again.
+  prompts:
+  - What would you like to do for next week?
+  - Is there anything you want to aim for before next session?
+- text: With the headphone money I might buy a decent mic. For me. I've not bought myself anything that wasn't for the van in years. >> It feels like embezzling. I'm quite excited, though.
+  prompts:
+  - What will you do with the money from the headphones?
+  - Could you spend it on yourself instead?
+  after: 5383a715
+- text: It is something, being heard say don't go. It doesn't stop you going. But I'm not stood there pretending it's fine, for once. >> I thought it only counted if it worked. I feel sad, and sort of straightened out.
+  prompts:
+  - This time you've been heard, even though I can't stay.
+  - Does it help to have said it, although it changes nothing?
+  after: 3c3d4744
+- text: (Wipes his face.) You being moved by it, that's a lot. I want to make you a tea and tell you I'm fine. I'm not going to. >> I didn't know it was the sort of thing that would get to anyone. It makes it more real.
+  prompts:
+  - I'm moved by what you've told me.
+  - It makes me sad, hearing this.
+- text: A fairer thought would be, no reply means no reply. It's the rule, it's not a review. And you'll be there on Tuesday. >> It's not very catchy. But I feel my shoulders drop, saying it.
+  prompts:
+  - What's a more balanced thought about my not replying?
+  - What could you tell yourself when there's no answer?
+  after: 9af2e95d
+- text: For the last few minutes I'd like to just sit, if that's allowed. Not fill it. I've never tried that with the clock going. >> My leg's got other ideas. But it feels like the right thing.
+  prompts:
+  - How would you like to spend these last few minutes?
+  - What do you want to do with the end of today's session?
+- text: I was early, yeah. Half one. I sit in the van with the engine off, so there's no chance of losing any. >> It's the one thing in my week I'd hate to be late for. It's got worse since the date.
+  prompts:
+  - You were early today.
+  - I noticed you waiting outside in the van.
+- text: That silence was maybe twenty seconds. Felt like a fortnight. I had my finger over the button the whole time, and I didn't press it. >> I've never left a gap that long in my life. I had goosebumps.
+  prompts:
+  - How long did the silence last at the gig?
+  - What did you do while the chord died away?
+  after: 795ab4f9
+- text: In the van beforehand I run the set. What to open with, what'll make you laugh, what to keep back in case of emergencies. >> It's meant to be the one place I don't perform. I feel a bit of a fraud, admitting I rehearse.
+  prompts:
+  - What do you do while you wait outside?
+  - How do you prepare for our sessions?
+- text: I was looking for you in the automatic reply, yeah. I wondered if you'd written it yourself. I decided "kind regards" was you. >> That's what I was down to, at that hour. It's pitiful, and it did help a bit.
+  prompts:
+  - You searched the automatic reply for me.
+  - Even the out-of-office was something to hold on to.
+  after: 9af2e95d
+- text: It's the completely, yeah. If it went down to monthly, or a card at Christmas, I'd be fine. It's going from this to nothing. >> I've never had nothing, with anyone. I always keep a thread, and I'm scared without one.
+  prompts:
+  - Is it having no contact at all that's hard?
+  - Is it that it stops completely?
+- text: When you fade there's just the flat, and me not quite sure I've got anybody. It's like the monitors cutting out. I can't hear myself either. >> That's when the phone comes out. It's frightening, how quick it goes.
+  prompts:
+  - What's left when I fade?
+  - What is it like when you can't hold me in mind?
+  after: 81779a98
+- text: Outside Cass's I wasn't hoping for anything. I didn't even want her to come out. I just wanted to be near somewhere I used to be expected. >> It's a low bar, a kerb. I felt ashamed, and went home.
+  prompts:
+  - What were you hoping for outside her house?
+  - What did you want, sitting in the van?
+  after: 0beaae49
+- text: Baba was looking down because Mum had gone. He'd sit with the paper open at the same page all evening. He never said anything. >> I thought if I didn't keep him going, he might stop. That's scary, at nine.
+  prompts:
+  - Why was your dad so low back then?
+  - What was the matter with your father?
+  after: 2b9c6272
+- text: You don't think you're allowed, or you're not? Because "I'd love to" is going to keep me going till the twentieth, you know that. >> I'll be watching the door all through the first half. I'd sooner you just said no.
+  prompts:
+  - I'd love to come, but I don't think I can.
+  - I'm not sure I'd be allowed to come to the gig.
+  after: 7db7bf41
+- text: Here's the main place I'm expected. Two o'clock, name in the book. If I didn't turn up, somebody would notice. >> I don't know where else that's true, unless they need the van. It's a horrible thing to be losing.
+  prompts:
+  - This is somewhere you're expected.
+  - You have a place here that's yours.
+- text: There wasn't room for me to be sad as well. It was a small house. One of us had to be all right, and Baba had bagsied the other thing. >> I didn't mind, I thought. I think I might have minded a lot.
+  prompts:
+  - There was no room for your own grief.
+  - You had to be fine for your dad's sake.
+  after: 66eb6fcb
+- text: Three letters, three emails. I've not even changed the ratio. Only you didn't send the postcard. >> It's the same sick feeling, listening for the flap. I'm thirty-one.
+  prompts:
+  - The emails to me are like the letters to your mum.
+  - You wrote to her, and now you write to me.
+  after: a41e92f4
+- text: I do want to be your favourite. I know you're not meant to have them. I'd just like to be the one you'd keep, if there was a fire. >> It's so babyish. I've never been sure of being anybody's first pick.
+  prompts:
+  - You want to be special to me.
+  - You'd like to be my favourite client.
+- text: Hoping you'll cave, basically. That I'll look up from the desk and you'll be at the back, with a drink, like a friend. >> I've pictured what coat you'd have on. It's embarrassing how much detail there is.
+  prompts:
+  - What are you hoping will happen?
+  - What do you picture if I came to the gig?
+  after: 7db7bf41
+- text: You were worse than Mum, this week, yeah. But you'd told me you wouldn't write, and then you were here. She said she would, and wasn't. >> I can't work out which I prefer. No, I can. It just doesn't feel like it at night.
+  prompts:
+  - I gave you even less than she did.
+  - Did my not replying feel like your mother all over again?
+  after: 9af2e95d
+- text: Baba probably knows I'm struggling. He's been putting an extra egg on my ful. But I've not said, and he'd never ask. >> I'd hate him to think he wasn't enough. So I eat the egg.
+  prompts:
+  - Does your dad know you're struggling?
+  - Could you tell your father how hard this is?
+  after: 9454c724
+- text: I've never been sure, with anyone. People say I'm their favourite and I think, that's nice, who dropped out? >> So I keep auditioning, years after I've got the part. It's knackering.
+  prompts:
+  - You've never felt certain that you're wanted.
+  - You can't trust that you matter to people.
+- text: I'd say, Baba, I'm a bit sad at the moment, and I don't need you to do anything. Then I'd have to not get up. >> It's about the length of a text. I've gone clammy, imagining his face.
+  prompts:
+  - What would you say to your dad about how you are?
+  - How would you tell your father you're struggling?
+  after: 9454c724
+- text: (To the chair.) Baba, I'm not all right, actually. I'm really sad. No, sit down, I don't want tea. >> My voice went. I've never said that in front of him, even an empty him.
+  prompts:
+  - Say it now, as if your dad were in that chair.
+  - Try telling your father here, out loud.
+  after: 9454c724
+- text: What'll stop me asking Baba is him looking old. He'll be stood there in his tie, with a tea towel, and I'll ask about the boiler instead. >> I've been sparing him for twenty-two years. It's a hard habit to drop in one Friday.
+  prompts:
+  - What might stop you asking your dad?
+  - What could get in the way of that conversation with Baba?
+  after: ede76c2c
+- text: I know it has to end. I think I can nearly hear that, now I know it counted. It was the two together I couldn't do. >> It's still horrible. It's just a cleaner sort of horrible.
+  prompts:
+  - It was real, and it still has to end.
+  - I care about you and we're still finishing.
+- text: I could remind myself that Baba was there too. It's not news I'm breaking. He's had it on his own for as long as I have. >> Put like that, it's nearly a favour. And I'm good at those.
+  prompts:
+  - What could you tell yourself if you want to back out with your dad?
+  - What would help you go through with asking him?
+  after: ede76c2c
+- text: Long term, the haggling means I miss the end of everything. I'm round the back, arguing with the promoter, while the last song's on. >> And it ends anyway. So I get the loss and none of the goodbye.
+  prompts:
+  - What does the haggling cost you in the long run?
+  - What's the downside of bargaining?
+  after: 5b697cc9
+- text: (A long breath out.) Stopping's horrible. I don't know what my face does when it's not doing anything. >> It's quite restful, under the horrible. I keep waiting for you to get bored.
+  prompts:
+  - You can stop performing for a minute.
+  - You don't have to entertain me.
+- text: Friday, yeah. I'm going anyway. I'll just go with nothing to mend, and see what comes out. >> He'll think I'm ill. I'm nervous, and I sort of can't wait.
+  prompts:
+  - Will you do it on Friday?
+  - Shall we say Friday, at your dad's?
+  after: 9454c724
+- text: I would like you to worry about me, a bit. Not lose sleep. Just look out of a window once, and wonder. >> Nobody's ever had to, I've seen to that. It feels like a terrible thing to ask.
+  prompts:
+  - You want me to worry about you.
+  - You'd like somebody to be concerned for once.
+- text: You don't look bored, no. I keep checking. I'm sat here doing absolutely nothing and you're still tuned in. >> It doesn't make any sense to me. I feel a bit like crying.
+  prompts:
+  - I'm not bored by you.
+  - I'm still interested when you're not joking.
+- text: Going down the stairs on time, I reckon I'll feel like I've left the gas on. About a seven. And then sad, in the van. >> I don't know what comes after the van. I've always still been up here, talking.
+  prompts:
+  - What do you predict you'll feel if you leave on time?
+  - How will it be walking out without one more thing?
+  after: 5b697cc9
+- text: You wonder about me. On ordinary days, with no emails. I don't know what to do with that. I'd assumed I got put away with the chairs. >> I want to ask when, and for how long. I won't. It's made me go all warm.
+  prompts:
+  - I do think about you between sessions.
+  - You're in my mind during the week.
+- text: The most useful bit was saying Mum out loud, without the punchline. And realising Baba's been sat on the same thing all this time. >> I hadn't planned to go anywhere near it today. I feel wrung out, and glad.
+  prompts:
+  - What's been most useful today, about your mum and dad?
+  - What will you take from talking about her leaving?
+  after: 579c42f2
+- text: The headphones are coming home with me, yeah. I won't even leave them under the chair by accident. I had considered it. >> It's going to be a heavy old bag. I feel told, and looked after.
+  prompts:
+  - You'll need to take the headphones home.
+  - I can't keep your present.
+  after: 5383a715

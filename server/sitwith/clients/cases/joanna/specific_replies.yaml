@@ -134,7 +134,7 @@
   - Where was your mother in all this?
   - What did your mother make of you pouring his drinks?
   after: 4db5b208
-- text: My last proper conversation was with Bridget, in the spring. She turned up with some rhubarb and stayed for two hours. >> Everything since has been clients, or arrangements. It's rather a shock to have to count back so far.
+- text: My last proper conversation with a friend was with Bridget, in the spring. She turned up with some rhubarb and stayed for two hours. >> Everything since has been clients, or arrangements. It's rather a shock to have to count back so far.
   prompts:
   - When did you last have a proper conversation?
   - Who did you last really talk to, outside work?
@@ -516,7 +516,7 @@
   - Would you try going back to the choir this week?
   - Could you go along on Wednesday as an experiment?
   after: bf708f99
-- text: If I wanted to hang up, I'd tell myself that I chase other people's surgeries all day. I'd pretend it was for a client. >> I'm fearless on other people's behalf. It's rather sad that I need the disguise.
+- text: If I wanted to hang up, I'd tell myself that I chase people on the telephone all day. I'd pretend it was for a client. >> I'm fearless on other people's behalf. It's rather sad that I need the disguise.
   prompts:
   - What will you do if you want to put the phone down?
   - How will you get past the urge to avoid the call?
@@ -596,7 +596,7 @@
   prompts:
   - What would you miss most if you cut down?
   - What would be hardest to give up?
-- text: I could walk on Sunday, after Hattie's call. Blakeney, perhaps. I'd have to drive, so there'd be no glass with lunch. >> I'd have to find my boots. I feel a small stirring at the thought of the marshes.
+- text: I could walk on Sunday afternoon, once Hattie's rung. Blakeney, perhaps. I'd have to drive, so there'd be no glass with lunch. >> I'd have to find my boots. I feel a small stirring at the thought of the marshes.
   prompts:
   - Could you go for a walk this Sunday?
   - What could you plan for Sunday afternoon?
@@ -605,7 +605,7 @@
   prompts:
   - What would happen if you let yourself cry?
   - What are you afraid of, if the tears came?
-- text: It's my daughter, you see. I'd like her to be able to ring at any hour and get me, rather than what's left of me. >> She's stopped trying after eight o'clock. That hurts more than anything the doctor said.
+- text: It's my daughter, you see. I'd like her to be able to ring at any hour and get me, rather than what's left of me. >> She hardly ever tries after eight o'clock now. That hurts more than anything the doctor said.
   prompts:
   - Why does answering the phone matter so much?
   - Being able to pick up at any hour seems important.
@@ -613,7 +613,7 @@
   prompts:
   - What might stop you going for the walk?
   - What could get in the way on Sunday?
-  after: 6997403a
+  after: 20766564
 - text: It leaves me thinking that I shall have to do something about the wine. I'm not saying what. But I can't go on pretending it's a draw. >> That's further than I meant to go today. I feel nervous, but not mutinous.
   prompts:
   - Where does that leave you?
@@ -622,7 +622,7 @@
   prompts:
   - How could you make sure the walk happens?
   - How could you plan round that on Saturday?
-  after: 6997403a
+  after: 20766564
 - text: It was my mother, chiefly. She'd say, "Somebody needs an early night," and that was that. She wasn't unkind. She just had no room for it. >> I'd go up and cry quietly into the eiderdown, so as not to be a bother. I still do things that way.
   prompts:
   - Who told you that you were just overtired?
@@ -632,7 +632,7 @@
   - What do you predict the urge will do if you wait?
   - What happens to the craving if you don't act on it?
   after: b321a230
-- text: I could get out my old maps. I can lose an hour in one parish, and one can't have a glass on the table with them. >> They've been under the spare bed for a year. I feel rather a pang, thinking of them.
+- text: I could get out my old maps. I can lose an hour in one parish, and one can't have a glass on the table with them. >> I've hardly had them out this past year. I feel rather a pang, thinking of them.
   prompts:
   - What absorbing thing could you do in the evening instead?
   - What could you do with your hands or your head at that time?
@@ -675,7 +675,7 @@
   prompts:
   - Can you summarise your homework?
   - So what are you doing this week?
-  after: 6997403a
+  after: 20766564
 - text: Better is rather a strong word. But I did write down every glass, and I didn't cheat. I suppose that's new. >> It hasn't reduced anything. I just know what I'm dealing with, which is uncomfortable.
   prompts:
   - What's been better since last week?
@@ -735,3 +735,498 @@
   - Could you cope with Bridget knowing?
   - Would that be so bad, if she knew?
   after: '96974564'
+- text: What might stop me ringing is deciding that she'll be at the allotment. Or a thick head, and thinking I'd do it better on Sunday. >> It's only funk. I shall have to dial before I've finished the coffee.
+  prompts:
+  - What might stop you ringing Bridget?
+  - What could get in the way of the call on Saturday?
+  after: 8b047856
+- text: I didn't much care for being handed the leaflet, since you ask. I'd thought the question was still open, and it felt rather like the answer. >> I could feel it all the way home. I felt sorted into a pile, and it stung more than I'd have expected.
+  prompts:
+  - How was it when I gave you the leaflet?
+  - How did you feel about the leaflet last week?
+  - Did the leaflet upset you?
+- text: Expecting to be found against is very familiar. I've always felt that I was about to be sent for, even when I'd done nothing. >> So I get my papers in order before anybody asks. It's a tiring way to go into a room.
+  prompts:
+  - Is it familiar, expecting to be judged?
+  - Have you often felt on trial?
+  - Do you usually expect people to find fault with you?
+- text: The wine does matter a good deal, I'm afraid. It's the one part of the day that's mine, and I feel that everyone has designs on it. >> So I arrive with my arms round it, as it were. It's rather undignified.
+  prompts:
+  - You're afraid I'll take the wine away from you.
+  - It sounds as though the wine matters a great deal.
+  - You're protecting something precious.
+- text: My daughter, Hattie, more than anyone. She's always seen straight through the material. But she's in Edinburgh now, and we're a shade more formal. >> I hadn't realised how much I relied on being seen through. I miss it.
+  prompts:
+  - Is there anyone who really knows you?
+  - Who do you feel understood by?
+  - Who sees the real you?
+- text: '"I can''t get through the evening" has the real pull. "I''ve earned it" is only what I say to make it respectable. >> One''s a fright and the other''s an excuse. It''s the fright that gets the cork out.'
+  prompts:
+  - Which of those two thoughts has more pull?
+  - Is it that you've earned it, or that you can't get through the evening?
+  - Which is the hot thought?
+  after: d6d32a4b
+- text: That sinking feeling is about seven out of ten on the doormat, and two or three after the first glass. >> So it works, you see. That's the whole difficulty, and I resent how well.
+  prompts:
+  - Rate the dread before and after the first glass.
+  - How strong is that feeling out of ten, and what does the drink do to it?
+  - What happens to the feeling once you've had a glass?
+- text: It would say, "Is anybody there?" I think that's all that the hollow wants. Somebody to call out from another room. >> It isn't asking for wine at all. That makes me feel very sorry for it.
+  prompts:
+  - What does that hollow feeling need?
+  - If the emptiness had words, what would it say?
+  - What is the ache asking for?
+- text: If I told people, they'd ask why it was raised, and then they'd look at my glass. I'd never be off duty again. >> And they'd be so kind about it. I think I dread that most.
+  prompts:
+  - Why haven't you told anyone about the result?
+  - What stops you telling people about the test?
+  - Why keep it to yourself?
+- text: I do protect my father. I always have. He was so easily hurt, and nobody else seemed to be on his side. >> It's become a reflex. I feel I've said too much already.
+  prompts:
+  - You're still protecting your father.
+  - You seem very loyal to him.
+  - It's hard to say anything against him.
+  after: 3eddd0c3
+- text: When my father died I was extremely efficient. I had a baby, and the probate to do, and my mother to steer. I don't think I felt it at all. >> Everyone said how well I'd taken it. I'm not sure that I've taken it yet.
+  prompts:
+  - What was it like for you when your father died?
+  - Did you grieve for him at the time?
+  - How did you cope with his death?
+  after: b8ceb0ad
+- text: If Bridget said that to me I should go to pieces. And it's exactly what she would say, which is the dreadful part. >> I've been keeping away from the one thing I want to hear. It makes my throat ache.
+  prompts:
+  - How is it to imagine Bridget saying that to you?
+  - What if she said those words to you?
+  - What would it be like to hear that from her?
+  after: 471ea4b1
+- text: If I apologised to Hattie, I'd be admitting why. And then we could neither of us go on pretending, and she'd expect me to do something. >> It's the expecting that frightens me. I can't bear to raise her hopes.
+  prompts:
+  - What stops you saying that to Hattie?
+  - Why haven't you apologised to her?
+  - What makes it so hard to raise it with her?
+  after: 63fce421
+- text: I wouldn't have said lonely. The house is certainly quieter since Hattie went, and I suppose the bottle has expanded to fill it. >> It isn't a word that I care to have applied to me. It's rather near the mark.
+  prompts:
+  - Do you drink because you're lonely?
+  - Are you lonely since your daughter left?
+  - Could it be to do with being on your own?
+- text: I am afraid that you'll start hoping. I can see you being pleased with me, and then I shall have to come in and tell you I've failed. >> It's why I keep saying that nothing's decided. I'd hate to watch your face fall.
+  prompts:
+  - Perhaps you're afraid of disappointing me.
+  - If you tell me the truth, I might start to hope.
+  - Do you worry about letting me down too?
+- text: I shall hold you to that, remembering. It's an odd feeling, leaving something with a person and expecting it to be there next week. >> I'm not used to it. I feel rather as if I'd left my bag on a train.
+  prompts:
+  - I'll still remember what you've told me.
+  - I won't have forgotten by next week.
+  - I'll keep in mind what you said today.
+- text: Two evenings, I'm to put off the first glass and see what the urge does. Keep up the diary. And book the doctor, with the real figure. >> It's quite a schedule of works. I feel nervous, and rather businesslike.
+  prompts:
+  - Sum up the homework for me.
+  - What have you agreed to do this week?
+  - Can you recap the plan?
+  after: 47b3031c
+- text: It was quite helpful, thank you. You've been very nice. I'm not sure that I've been told anything that I didn't know. >> I don't mean that unkindly. I'm a difficult person to advise, and I do feel a little flat.
+  prompts:
+  - Was today helpful at all?
+  - Was this session ok for you?
+  - Did you get anything out of today?
+- text: That I've been hiding from the very people who might help. And that it may be company I'm short of, more than willpower. >> It's an awkward thing to find out. But it feels more hopeful than what I came in with.
+  prompts:
+  - What are you taking away from today?
+  - What have you learned about the loneliness?
+  - What stands out from this session?
+  after: 471ea4b1
+- text: I did say "your" diary, didn't I. I suppose if it's yours, then it's your eight bottles, and I'm merely the clerk. >> I'd rather not own it just yet. It's all in my handwriting, unfortunately.
+  prompts:
+  - You call it my diary.
+  - I notice you said "your diary".
+  - Whose diary is it?
+  after: caa6370d
+- text: I'm glad because last week I only entertained you, and went home no different. This time I said one or two things that were true. >> It's less agreeable, but I feel that I've actually been here.
+  prompts:
+  - Why are you glad it was less fun?
+  - Is that a good thing, it being less fun?
+  - What was different about today?
+- text: It is a relief to have told somebody. I hadn't bargained for that. I'd expected to feel worse, and I only feel rather draughty. >> I keep waiting for the lecture. I don't quite know what to do without it.
+  prompts:
+  - You feel exposed and relieved at the same time.
+  - It's a relief to have said it.
+  - Something's lighter for having told me.
+- text: I was brought up to not noticing. We were very good at it, at home. There were things one simply walked round, like furniture. >> Nobody ever told me to. One just picked it up, and I feel disloyal mentioning it.
+  prompts:
+  - Did you learn not to notice things?
+  - Was turning a blind eye something your family did?
+  - Where did you learn not to look?
+- text: I didn't want you to know, and I didn't want to know myself. I liked being the half-a-bottle woman. You seemed to like her too. >> She was so much easier to introduce. I'm rather ashamed to turn up in her place.
+  prompts:
+  - You needed me not to know how much it was.
+  - Perhaps you wanted me to think well of you last week.
+  - Why did you give me the lower figure?
+- text: Some part of me has been keeping two sets of books, I suppose. I never let the glass get empty, so that there'd be nothing to count. >> It was very neatly done. It's unnerving to have been taken in by myself.
+  prompts:
+  - Part of you was keeping it from yourself.
+  - You'd found a way not to know.
+  - It's as if you hid it from yourself.
+  after: caa6370d
+- text: I don't expect you to like the woman who drinks a bottle a night. I don't much care for her myself. She's rather a sorry article. >> I've been watching your face for the moment when it turns professional. I'm dreading it.
+  prompts:
+  - You don't expect me to like the real you.
+  - You think I'll think less of you now I know the figure.
+  - Perhaps you fear I'm disgusted.
+- text: I do feel landed with her, rather. Like a relation one has to get up the stairs. I clear up after her, and I never mention her. >> I'm not kind about it, either. I'm just tired, and ashamed in case anyone calls.
+  prompts:
+  - You talk about yourself as someone you have to look after.
+  - It's as if the drinker were another person.
+  - You sound as though you're her keeper.
+- text: My friend Bridget would come to the scan with me, if I asked. She was a midwife. But I've been dodging her for a year. >> I'd have to explain everything first. I'd dearly like someone to hold my coat, though.
+  prompts:
+  - Is there anyone who could go with you to the scan?
+  - Could you take someone along?
+  - Who could support you at the hospital?
+  after: 66243a8d
+- text: I miss the things I used to do in the evenings. Singing, chiefly. And reading in bed, and being able to say yes to people. >> None of it was taken away. I just let it lapse, and that makes me sadder.
+  prompts:
+  - What do you miss most?
+  - What has gone out of your life?
+  - What have you lost to the drinking?
+- text: That the damage is done? Ninety per cent, at three in the morning. About forty, sitting here. >> It's the night figure that I act on, unfortunately. It makes me feel there's no use trying.
+  prompts:
+  - How much do you believe the damage is already done?
+  - Rate the belief that it's too late.
+  - How convinced are you that your liver won't recover?
+- text: Bridget and I haven't fallen out. It's only that she's an evening sort of friend, and my evenings are spoken for. And she'd notice. >> She's done nothing but be faithful. I feel a worm about it.
+  prompts:
+  - Why have you been avoiding Bridget?
+  - Did you and Bridget fall out?
+  - What happened with your friend?
+- text: I suppose I won't have the word used of me because then it would have to be used of my father. We stand or fall together. >> I hadn't seen that I was defending two clients. It's rather shaken me.
+  prompts:
+  - Perhaps you reject the word alcoholic for his sake.
+  - If it's true of you, it was true of him.
+  - Your father had no word for it, and you fight the word too.
+  after: 3eddd0c3
+- text: I do cover for people who forget. I never once said to my father, "But I told you that yesterday." He'd have been so mortified. >> So I minded for both of us. It seemed the least that I could do, and it was very lonely.
+  prompts:
+  - You look after the one who forgets you.
+  - You spared your father the embarrassment.
+  - Did you ever tell him he'd forgotten?
+  after: 74a835e6
+- text: After nine I think I'm drinking so as not to be there. It's the part of the evening when the house is quietest, and I'd rather miss it. >> It's less like a treat than an anaesthetic. That's a bleak thing to find out.
+  prompts:
+  - What do you drink for, later in the evening?
+  - If it isn't pleasure, what is it?
+  - Would you like to look at what the last glasses are for?
+  after: bd21ce13
+- text: If my anger got out, I'm afraid it would spoil people whom I'd like to go on loving. One can't unbreak things. >> I've never let it off the lead, so I've no idea how big it is. That's what frightens me.
+  prompts:
+  - What might your anger do if it got out?
+  - What are you afraid would happen if you got angry?
+  - Why is anger so dangerous?
+- text: I can't think what else there was to keep, apart from the stories. You'll say that it was me, and I shan't know where to look. >> I'd like to believe it. It makes me feel about seven, and rather shy.
+  prompts:
+  - It wasn't your stories that I remembered.
+  - I remember you, not the performance.
+  - You don't have to entertain me to be kept in mind.
+- text: It's most disconcerting to leave without having been told off. I'd brought everything I needed for that, and nothing for this. >> I shall have to think about it, instead of resenting it. That's much harder work.
+  prompts:
+  - How is it to leave without being told off?
+  - What's it like that I haven't criticised you?
+  - You expected a telling-off and didn't get one.
+- text: Book the doctor, and give her the real figure. Keep up the diary. And if I have one glass, remember that it's only one glass. >> It's a modest schedule. I feel that I might actually comply with it.
+  prompts:
+  - Can you summarise the homework?
+  - What are you going to do this week?
+  - Tell me the plan in your own words.
+  after: 8eda18a4
+- text: It's all right, it will keep. It has for some time. I'd like to come back to it next week, if you'll remind me. >> It's nice to be asked before being put down. I'm not used to that.
+  prompts:
+  - We're nearly at time and I don't want to just drop that.
+  - I'm sorry to stop when you've just said something so important.
+  - Can we hold that until next time?
+- text: Only the leaflet, and we've dealt with that. You were rather brisk, but you did apologise, and I hadn't expected it. >> I came in to give notice, you know. I'm glad that I didn't.
+  prompts:
+  - Did I get anything wrong today?
+  - Are we all right now, after the leaflet?
+  - Is there anything still between us?
+  after: d3eb531b
+- text: The curate sounds rather like my mother, now you mention it. She never says anything either. She merely notices. >> One can feel it all the way from Holt. I go about on tiptoe.
+  prompts:
+  - Who does that disapproving presence sound like?
+  - Who does the curate remind you of?
+  - Who is watching, when you write it down?
+  after: 1c1bcda3
+- text: You give them to everyone, yes. That's rather what I minded. But it's nice of you to apologise, and I dare say I was touchy. >> One doesn't care to be a type. I'd hoped that I was more interesting.
+  prompts:
+  - Sorry, we give that leaflet to everyone.
+  - I didn't mean anything by the leaflet.
+  - It's just a standard handout.
+  after: 7a275643
+- text: I thought you might say, "Eight bottles, Joanna," in a quiet voice, and write something down. And that would be that. >> I can argue with almost anything except a quiet voice. I was dreading it.
+  prompts:
+  - What did you think I might say?
+  - What were you afraid I'd say about the figure?
+  - What would have come, if you hadn't got in first?
+  after: caa6370d
+- text: There isn't a typical week that's any better, I'm afraid. I went back through the calendar looking for one. They've all got something in them. >> So that was the typical week. It's a nasty thing to have established.
+  prompts:
+  - So perhaps it was a typical week after all.
+  - You couldn't find an ordinary week.
+  - Would another week have been different?
+  after: caa6370d
+- text: My daughter goes quiet. Hattie used to shout, which was restful. Now there's a little pause, and then she's very nice. >> I'd give a good deal to be shouted at. I go cold in those pauses.
+  prompts:
+  - Is there someone who goes quiet on you?
+  - Whose silence do you dread?
+  - Who else speaks to you in that careful way?
+- text: My mother will never hear about my liver. She'd say, "Well, there we are," and go rather white, and neither of us would mention it again. >> She's been through enough of that sort of thing. I couldn't do it to her.
+  prompts:
+  - What would your mother make of the liver result?
+  - Have you told your mother about the test?
+  - How would your mother react?
+- text: After her call it's a sort of desolation. Flat, and rather panicky at the edges. About eight out of ten, by noon. >> It's the size of the afternoon that does it. I feel quite marooned.
+  prompts:
+  - What emotion comes after her Sunday call, and how strong is it?
+  - How do you feel on a Sunday once she's rung off?
+  - Rate that Sunday feeling.
+  after: f6c21258
+- text: My mother has heard that sort of news before, yes. About my father. It isn't a thing that we discuss. >> I hadn't meant to bring him in. I feel as though I'd knocked something over.
+  prompts:
+  - It sounds as if your mother has heard it before.
+  - Has someone else in the family had liver trouble?
+  - Why would she go white?
+  after: 5a85b1a5
+- text: I'm so sorry, it's shop. A chain is when everybody's purchase depends on somebody else's sale. One drops out, and six families ring me in tears. >> It isn't my fault, and it feels entirely as if it were. I come home wrung out.
+  prompts:
+  - What's a chain?
+  - What does it mean when a chain collapses?
+  - Is that a legal term?
+- text: The glass with lunch takes it down to about a four. And then it seems a pity to stop, with the whole afternoon still to get through. >> By the evening I feel worse than when I began. I do know that.
+  prompts:
+  - Does the lunchtime glass bring the feeling down?
+  - What does the drink do for you on a Sunday?
+  - And does the wine help with that?
+  after: f6c21258
+- text: Walking made me feel thoroughly well. All that sky, and being tired in the legs instead of the head. I didn't need anyone, and I wasn't lonely. >> I used to come home ravenous and sleep like a stone. I do miss it.
+  prompts:
+  - What did you get from those walks?
+  - What did you enjoy about walking?
+  - How did you feel after a day on the coast?
+- text: The certificate's in the strongroom at the office, in a box with his name on. I pass it most days. I've never opened it again. >> I know exactly which shelf. I can feel it through the wall, rather.
+  prompts:
+  - Where is the envelope now?
+  - What did you do with the death certificate?
+  - Have you looked at it since?
+  after: 981c8006
+- text: If I walk, I expect I'll be tired and rather pleased by Sunday evening. Six out of ten, say, against the usual three. >> I may also feel lonely, with nobody to point at the birds for. But it's better than the sofa.
+  prompts:
+  - What do you predict your mood will be if you go for the walk?
+  - How do you think you'll feel afterwards?
+  - What's your prediction for Sunday?
+  after: 20766564
+- text: I have wondered whether it's in the blood. His father was the same, and now here's me. One can't help noticing the sequence. >> It's frightening, and there's a dreadful cosiness to it. It would mean that it wasn't my fault.
+  prompts:
+  - Do you think it could be genetic?
+  - Does drinking run in your family?
+  - Do you worry that you take after him?
+  after: 3eddd0c3
+- text: There's another lecture at the cathedral on Thursday. Roof bosses. I could go to that, and I shouldn't be home until half past nine. >> It's hardly a wild life. But I feel a small stirring of interest.
+  prompts:
+  - What could you put in one evening this week?
+  - Is there something you could go out to?
+  - What activity could you schedule?
+- text: I had been expecting it, I think. For years. When she said the word there was a horrid little click, like a thing going into its slot. >> Almost a relief, which is the ghastly part. I thought, so here it is, then.
+  prompts:
+  - It's as if you'd been expecting that news.
+  - Had you always thought you'd go the same way?
+  - Perhaps part of you was waiting for it.
+  after: 3d99f0df
+- text: My father never had any help. Nobody suggested it. He didn't see a doctor until it was far too late, and he'd never have come somewhere like this. >> He'd have had you in fits, and told you nothing. It makes me sad, thinking of it.
+  prompts:
+  - Did your father ever get any help?
+  - Did he ever try to stop?
+  - Did he see anyone about his drinking?
+  after: 3eddd0c3
+- text: On a night when I'm out, I should think one glass when I get in. Two at the outside. There simply isn't time for the bottle. >> Unless I try to catch up, which has been known. I'd be interested to see.
+  prompts:
+  - What do you predict you'll drink that night?
+  - How much would you have after the lecture?
+  - What will going out do to the drinking?
+  after: c0be5c76
+- text: It's all right, I know what you meant. I don't much want to do better than my father, though. It feels like showing him up. >> I'd rather have had him do better. That's a sad thought.
+  prompts:
+  - So you're doing better than your father did.
+  - You've already done more than he could.
+  - Unlike him, you've come for help.
+  after: 1ad186f0
+- text: Nobody ever told me that my father wasn't mine to manage. I'd have been rather offended. I thought that I was so good at it. >> It would have been nice to be let off, all the same. I can feel my shoulders wanting it.
+  prompts:
+  - Nobody ever said that to you, did they?
+  - Did anyone tell you he wasn't your responsibility?
+  - You needed to hear that as a child.
+  after: 4db5b208
+- text: Oh. That's gone straight in. Forty years late, and I find that I've been waiting for it the whole time. >> I don't quite believe it yet. But I'd like you to say it again, some time.
+  prompts:
+  - It wasn't your job to look after him.
+  - 'I''m telling you now: it wasn''t yours to manage.'
+  - You were only a child. It wasn't your responsibility.
+  after: 0fb4e63a
+- text: Go to the lecture on Thursday, and count what I have afterwards. And keep up the diary, with a column for feelings. >> It's hardly onerous. I feel rather as if I'd been set prep.
+  prompts:
+  - Tell me in your own words what you'll do this week.
+  - What's the homework?
+  - Can you recap the plan?
+  after: c0be5c76
+- text: I should like Hattie to have a different envelope. Something dull, at ninety. I hadn't thought of it as a thing that I could still draft. >> It frightens me, because it means that it's up to me. But I do want to.
+  prompts:
+  - You could leave your daughter a different story.
+  - It doesn't have to end as it did for your father.
+  - The ending isn't written yet.
+  after: 981c8006
+- text: That Hattie and I are the same little girl, in a way. And that I'm on the other side of the chair now, and could get up. >> It's a heavy thing to take back to the office. But I'd rather know.
+  prompts:
+  - What will stay with you from today?
+  - What are you taking away about you and your father and Hattie?
+  - What has struck you most?
+  after: bfdfba8f
+- text: It's Bridget's face. My friend from the choir. She was a midwife, and she'd be marvellous. I've been dodging her for a year. >> She'd come in a moment. It's the asking that I can't seem to do.
+  prompts:
+  - Is there a particular person you picture?
+  - Who would you want with you?
+  - Whose face comes to mind?
+- text: After last week I went back to the office, did two exchanges, and then went home and had rather more than usual. I put your leaflet under the fruit bowl. >> I'd thought that talking about it would put me off. It was disconcerting.
+  prompts:
+  - What did you do after last week's session?
+  - Where did you go when you left here?
+  - How was the evening after we met?
+- text: I haven't cut down, no. I understood that I was only to count. I counted, and it was a good deal more than I'd told you. >> I'd rather hoped that writing it down would do the trick by itself. It's disappointing.
+  prompts:
+  - Did you manage to cut down this week?
+  - Have you been drinking any less?
+  - Any progress with cutting back?
+- text: I suppose the extra glass was aimed at you, a little. You'd been so reasonable about cutting down, and I wanted to show that I couldn't be managed. >> You weren't even there to see it. It's a very childish form of protest.
+  prompts:
+  - Who was the extra drinking aimed at?
+  - Were you drinking at me?
+  - Perhaps you were angry with me after last week.
+  after: 5bf6f358
+- text: What makes me think it's too much is chiefly your diary. Eight bottles. And the liver, and the fact that I keep meaning to have a night off and don't. >> Any one of those I could explain. It's the three together that I don't care for.
+  prompts:
+  - What makes you think it might be too much?
+  - What concerns you about your drinking?
+  - Why do you wonder whether it's a problem?
+- text: I'm arguing with myself, chiefly. I appear for both sides. It begins when I wake up, and the defence always wins at ten to seven. >> Nobody else has said a word. It's exhausting, and there's never a final judgment.
+  prompts:
+  - Who are you arguing with?
+  - Who is the argument between?
+  - Is it me you're arguing with, or yourself?
+- text: School tried to manage me. I was sent away at eleven, and there was a bell for everything. I was beautifully behaved, and did as I liked in private. >> It's still my method. I agree charmingly and go home and mutiny.
+  prompts:
+  - Who used to try to manage you?
+  - Where did you learn to rebel like that?
+  - Who controlled you when you were young?
+- text: My daughter. I never minded Hattie wanting things. I used to long for five minutes' peace, and now she hardly asks me for anything. >> It's very odd to miss being pestered. I feel rather laid off.
+  prompts:
+  - Is there anyone you don't mind needing you?
+  - Who do you like being needed by?
+  - Is there someone you'd gladly be on call for?
+- text: If knowing the risks were any use, I'd have stopped long ago. At ten to seven I still know it all. It simply doesn't seem to apply. >> Information isn't what I lack. It's humiliating, being asked that.
+  prompts:
+  - Why do you keep drinking if you know the risks?
+  - If you know it's harming you, why carry on?
+  - Doesn't knowing that put you off?
+- text: Instead of the wine I might have a proper supper, sitting down. Or the maps out, with some music on. I'm badly out of practice at treats. >> Nothing else works in four minutes, that's the trouble. But I'd like to have more than one.
+  prompts:
+  - What else could you reward yourself with?
+  - What treat could replace the first glass?
+  - What could you give yourself instead of wine?
+- text: If I had an evening back it would be choir, I suppose. I used to sing on Wednesdays. Or just supper at somebody's house, and driving home. >> Quite ordinary things. It's rather sad that they sound like a fantasy.
+  prompts:
+  - What would you like to be doing in the evenings?
+  - What would you have on, if you weren't drinking?
+  - What sort of thing would you go out to?
+- text: The wine doesn't make me safe, no. It makes me feel safe, for an hour. In fact it's the one dangerous thing that I do. >> I've been running to the fire for shelter. It's a horrid thought.
+  prompts:
+  - Does drinking actually make you safe now?
+  - Is that old rule still true?
+  - Does the wine really protect you?
+  after: ec8dccd0
+- text: I would sooner be called it myself than hear it said of my father. I can answer back, and he can't. >> I've always stood in front of him. It's tiring, and I'd feel a traitor if I moved.
+  prompts:
+  - You'd rather take the blame yourself than blame him.
+  - You sacrifice yourself to protect his memory.
+  - You'll be hard on yourself but never on him.
+  after: 3eddd0c3
+- text: One glass is what I can't do, on an ordinary evening alone in the house. After the first there's nobody left to say no. >> I've meant to have just the one about three hundred times. It's disheartening.
+  prompts:
+  - Could you just have one glass?
+  - Why not stop after the first?
+  - Have you tried limiting it to one or two?
+- text: I've tried the alcohol-free kind. It's like being kissed through a window. It has all the ceremony, and then nothing happens. >> It does show that it isn't the taste I'm after. That was rather uncomfortable.
+  prompts:
+  - Have you tried alcohol-free wine?
+  - What about a non-alcoholic alternative?
+  - Could you swap to a soft drink?
+- text: To go back I'd have to get to half past nine on a Wednesday without a drink. And ring Bridget, and be forgiven. That's all, really. >> It's two things. I've made it into a mountain, and I feel rather silly.
+  prompts:
+  - What would need to happen for you to go back to choir?
+  - What would it take to start singing again?
+  - What stands between you and the choir?
+  after: bf708f99
+- text: My mother says nothing about it now, either. We've had lunch every other Saturday for years, and he's only ever mentioned as having been marvellous. >> We're the two people who know, and we can't tell each other. It's very lonely.
+  prompts:
+  - What does your mother say about it now?
+  - Have you and your mother ever talked about his drinking?
+  - Does she acknowledge it these days?
+  after: 4db5b208
+- text: Ringing Bridget's the easier of the two, I think. It can be done in the morning, when I'm reliable. And then she'd see to the rest. >> She'd have me in her car by Wednesday. That's what I'm afraid of, and rather what I want.
+  prompts:
+  - Which of those two is easier?
+  - Which would you start with?
+  - What would be the first step back to choir?
+  after: bf708f99
+- text: When Bridget rings I think, she'll hear it in my voice. I'll ring back when I've sorted myself out. And then I never have. >> So I'm waiting to be fit for company, and company is what I need. It's idiotic.
+  prompts:
+  - What thought stops you answering when Bridget rings?
+  - What goes through your mind when her name comes up?
+  - Why do you let it go to the machine?
+- text: Cutting down does feel a little like taking sides against my father. As if I were saying that he ought to have. >> I was the one person who never disapproved of him. I'm loath to start now.
+  prompts:
+  - Would changing feel disloyal to your father?
+  - Does stopping feel like a betrayal of him?
+  - Is the drinking a way of staying loyal?
+  after: 3eddd0c3
+- text: Being covered for makes me ashamed, which isn't quite the same as wanting to stop. On the whole it makes me want a drink. >> I do see that it ought to work the other way. It's very perverse.
+  prompts:
+  - Doesn't that make you want to stop?
+  - Isn't that a reason to cut down?
+  - Surely the embarrassment puts you off?
+  after: e782bb3e
+- text: I brought my father a miniature of whisky, in my handbag, with the grapes. I poured it into his water glass and stood by the curtain. >> He said, "Ah," and shut his eyes. It's the last time that I saw him happy, and I can't regret it or forgive it.
+  prompts:
+  - What did you bring in for him?
+  - What had he asked you for, in hospital?
+  - Did you take him a drink?
+  after: 5e417b69
+- text: Very well. Half a bottle on weeknights, from Monday. And I'll tell the doctor the true figure. There, that's a date and a number. >> My palms have gone quite damp. It can be seen not to happen now.
+  prompts:
+  - Say exactly what you're going to do.
+  - Name a date and a number.
+  - What will you actually commit to?
+- text: Ring Bridget on Saturday, at ten. Give the doctor the real figure. And go on with the diary, without calling myself names. >> It's mostly telephoning, which I do all day. I can't think why I'm so nervous.
+  prompts:
+  - Could you summarise what you're going to do?
+  - What's the plan for this week?
+  - Recap your homework for me.
+  after: 8b047856
+- text: If I fail, I shall come and tell you, and have another go. I'd never thought of there being a second sitting. >> I shall hate it. But it would be more than was ever done in my family.
+  prompts:
+  - And if you fail?
+  - What will you do if it doesn't work?
+  - What if you can't keep to it?
+- text: You may call it homework, so long as it's without prejudice. Half bottles, and supper first. I shall see how I get on. >> The moment it's compulsory I shall want to get out of it. Do try not to look pleased.
+  prompts:
+  - Shall we make that your homework?
+  - Can we agree on that for this week?
+  - Will you give the half bottles a go?
+  after: a79e2bf0

@@ -21,7 +21,7 @@ silence:
     follow_ups:
       feeling: It winded me, seeing his writing. And I was so pleased. >> It was like getting a letter.
       thought: I thought, what was it? What were you going to get me? >> I shall never know, and I can't leave it alone.
-      What do you think it was? What was he going to buy? Who is M?: M is me. It was generally a Walnut Whip, or a plant he wanted himself. >> He'd leave it by the kettle and say nothing. I do miss that.
+      What do you think it was? What was he going to buy? Who is M?: M is me. It was generally a Walnut Whip, or a plant he wanted himself. >> Sooner or later it would turn up by the kettle, and he'd say nothing. I do miss that.
   absorbed:
     text: (Stops, her eyes on the middle distance, her thumb moving over her ring) He used to come in with his hand behind his back, and…
     emotions: wistful, tender, bereft

@@ -442,7 +442,7 @@
   prompts:
   - Are you afraid you've been too much for me?
   - Perhaps you worry that you're a burden to me too.
-- text: I don't do any of the things we did together. I've given up the walks, and the crossword goes in the recycling with the paper. >> They all turn out to have been Colin, you see. Without him they're only ways of passing the time.
+- text: I hardly do any of the things we did together. I've given up the walks, and the crossword goes in the recycling with the paper. >> They all turn out to have been Colin, you see. Without him they're only ways of passing the time.
   prompts:
   - Do you still do any of those things?
   - Have you kept up anything you used to do together?
@@ -555,7 +555,7 @@
   - What goes through your mind when Pauline's at the door?
   - What stops you opening the door to her?
   after: 672d700f
-- text: I feel nervous about the plan, and rather better for having one. It's the first thing I've arranged since April that wasn't to do with his dying. >> I dare say I shall have cold feet by tomorrow. But I've said it now, in front of a witness.
+- text: I feel nervous about the plan, and rather better for having one. It's a long while since I arranged anything that wasn't a chore. >> I dare say I shall have cold feet by tomorrow. But I've said it now, in front of a witness.
   prompts:
   - How do you feel about what we've agreed?
   - How does the plan sit with you?
@@ -605,7 +605,7 @@
   - Who could you say his name to?
   - Who might that person be?
   after: bcabc8b7
-- text: I don't suppose I should ring anybody, no. I'd get as far as the telephone and think it was rather late. >> I shall be all right. I'm only used to having my bad nights by myself.
+- text: I don't suppose I should ring anybody merely for being sad. I'd get as far as the telephone and think it was rather late. >> I shall be all right. I'm only used to having my bad nights by myself.
   prompts:
   - Would you really ring them if you needed to?
   - Would you actually ask for help?
@@ -634,3 +634,434 @@
   - What would help you get through this week with the report?
   - Will you open it before next time?
   after: 913eba76
+- text: I'm to see Dr Rao again next month. I could ring and ask for something sooner, and a double appointment. >> I don't like to take up her time. But I should like to have my answer, and perhaps some sleep.
+  prompts:
+  - When are you next seeing the doctor?
+  - Could you make an appointment to ask her?
+  after: 059a8592
+- text: Pauline would love them. She has some of her own about Colin, I expect. She was very fond of him, and I've never let her say so. >> I might hear one I didn't know. I should like that very much.
+  prompts:
+  - Would Pauline like to talk about Colin?
+  - Could you share these memories with your friend?
+  after: e8aa2058
+- text: I'm to ring Pauline, buy a cauliflower, and have her to supper. And I'm to say Colin's name at least once. >> I dare say she'll say it first. I feel almost as if I were looking forward to it.
+  prompts:
+  - What's your plan for the week?
+  - Tell me what you've decided to do.
+  after: bd318b31
+- text: It has been useful. I came in with nothing to look forward to, and I'm going out with a shopping list. >> I hadn't expected to be asked what was going right. It made a change.
+  prompts:
+  - Has today been useful?
+  - Was this any help?
+  after: e2f28c75
+- text: I shall be perfectly all right to drive, thank you. I'll sit in the car for five minutes first, and have a peppermint. >> It's a road I know. I'm only a little shaken, and it's passing off.
+  prompts:
+  - Will you be okay driving home?
+  - Are you all right to get home?
+- text: I listen for Colin. The back door, and his boots coming off on the step. I know perfectly well, but my ears haven't been told. >> Every creak, I lift my head. And then I have to put it down again, and feel such a fool.
+  prompts:
+  - What are you listening for?
+  - What do you expect to hear?
+  after: 12fe5e26
+- text: When a memory of Colin starts to come, I generally get up and do something. So I only ever have the edge of him. >> I'm so afraid of its hurting that I miss the nice part. It does seem a waste.
+  prompts:
+  - What do you usually do when a memory of him comes?
+  - Do you let yourself remember him?
+- text: It does seem foolish, when I know he's dead. I registered it myself. And still some part of me goes on expecting him. >> I was always the sensible one. It's mortifying to be so slow on the uptake.
+  prompts:
+  - Why does that make you feel foolish?
+  - What's foolish about it?
+  after: 307b54ad
+- text: They were so careful with me. They asked if I was warm enough, four times, and not one of them mentioned Colin. >> I felt like an invalid, among people I've known for years. I'd sooner they had been rude.
+  prompts:
+  - What was so hard about their being nice?
+  - Why did their kindness upset you?
+  after: 846403da
+- text: I had it from my mother. She didn't hold with fuss, and one was expected to pull oneself together without being asked. >> I was a very apt pupil. I still feel her eye on me when I flag.
+  prompts:
+  - Who taught you to be so hard on yourself?
+  - Where did you learn to be so strict with yourself?
+- text: I wanted one of them to say his name. If someone had only said, "Colin would have hated this gravy," I could have stayed. >> It was as though he'd been tidied away with the chair. That's what hurt.
+  prompts:
+  - What would you have wanted your friends to do?
+  - What did you need from them at that lunch?
+  after: 846403da
+- text: I've no evidence that you think badly of me. You've sat there quite calmly. I supplied the disapproval myself. >> I generally do. It's rather unsettling to find nobody else was joining in.
+  prompts:
+  - What's the evidence that I was judging you?
+  - Did I do anything that suggested you were making a show of yourself?
+- text: I shouldn't say cross with you. A little put out, perhaps. It isn't reasonable, when you've been so patient. >> I'm not in the habit of minding things out loud. It feels very ill-mannered.
+  prompts:
+  - Are you angry with me?
+  - Perhaps you're a bit cross with me.
+- text: Mother lost Father when I was nine. She had the curtains open again in a week, and I never saw her shed a tear. >> I thought that was how it was done. I seem to have followed the pattern exactly.
+  prompts:
+  - So your mother was a widow too.
+  - How did your mother cope when your father died?
+  after: 88c67e65
+- text: Everybody tells me I couldn't have known. It's kindly meant. But they weren't at that breakfast table, and I was. >> Being let off only makes me feel nobody has looked into it properly.
+  prompts:
+  - You mustn't blame yourself.
+  - It wasn't your fault, you couldn't have known.
+  after: dfcb2963
+- text: The cost of seeming all right is that I'm left to get on with it. People take me at my word and go home. >> I've nobody to thank but myself. It's very lonely, being so convincing.
+  prompts:
+  - What does it cost you to keep up that front?
+  - What's the downside of telling everyone you're fine?
+- text: I don't know who I'm protesting to. Whoever's in charge. Colin, a little, I suppose, for going without a word. >> It's a shocking thing to hold against a man. He could hardly help it.
+  prompts:
+  - Who are you protesting against?
+  - Who is the hunger strike aimed at?
+  after: 4cf0e1e1
+- text: I'd say to Catherine, "I miss your dad, and I know you do. Come and miss him with me." >> It's very short, for something I've been putting off since May. My throat's quite tight.
+  prompts:
+  - What would you like to say to your daughter about him?
+  - If you let yourself, what would you tell Catherine?
+  after: ac7516cf
+- text: I did rather expect you to be shocked. I was watching for your mouth to go thin. It doesn't seem to have. >> I'm so used to being checked that I hardly know how to go on when I'm not.
+  prompts:
+  - Did you think I'd be shocked?
+  - I wonder if you expect me to tell you off.
+- text: I suppose wanting him needn't make sense. I've been trying to reason with it for six months, and it takes no notice. >> It's rather a rest to stop arguing and simply want him.
+  prompts:
+  - It doesn't have to be sensible.
+  - You're allowed just to long for him.
+  after: 757ffb03
+- text: I'd be found by the postman, I expect, or the man next door. And then my daughter would be sent for. I should be mortified. >> It's being seen that I dread, more than the floor.
+  prompts:
+  - Who would find you?
+  - Who do you imagine finding you like that?
+  after: 7c130eb3
+- text: I threw the colander because I'd done beans for two. I stood looking at all those beans, and the next thing it had hit the wall. >> I picked up every one afterwards. I was shaking with temper, and I'd nobody to be in a temper with.
+  prompts:
+  - What made you throw the colander?
+  - What had happened that day in August?
+  after: 17675c8d
+- text: I dare say I ought to ring Pauline. She'd be round in ten minutes. It's only that I'd have to be somebody when she got there. >> I'm so fond of her, and I haven't the face for it just now.
+  prompts:
+  - Why don't you give Pauline a ring?
+  - It might do you good to see your friend.
+  after: c3f054b8
+- text: The new rule might be, "Make a fuss when there's something to make a fuss about." I suppose a husband qualifies. >> It looks very lax, beside the old one. But I think I could breathe under it.
+  prompts:
+  - How could you rewrite that rule?
+  - What would a kinder rule be?
+  after: 28ace861
+- text: I have sat still in here, haven't I. I don't believe I've gone so long without wanting to get up since April. >> I keep expecting to be wanted in the kitchen. It's strange, and not unpleasant.
+  prompts:
+  - You've been able to sit still here today.
+  - You've let yourself rest a little in this hour.
+- text: I know you can see me. It's most uncomfortable. I keep wanting to straighten something, and yet I haven't got up. >> Nobody has had a proper look since April. I feel shy, and a little relieved.
+  prompts:
+  - I'm seeing you now.
+  - What's it like to be seen by me?
+- text: I dare say I shall have buttoned myself up again by next week. I'll arrive with the gutters. But I shan't take back what I've said. >> You may have to be patient for the first ten minutes. I'll be embarrassed, you see.
+  prompts:
+  - You may want to close up again before next time.
+  - I wonder if you'll regret having said so much.
+- text: I'm to take my tea into the sitting room, sit for a quarter of an hour, and think about Colin. And not wipe anything. >> And write down how I got on. I'm apprehensive, but it's perfectly clear.
+  prompts:
+  - Can you tell me back what you're going to do this week?
+  - So what's the experiment, in your own words?
+  after: f7854cda
+- text: Pauline would be in before I'd finished opening the door. She'd put the kettle on, sit down heavily, and stay. >> She wouldn't be the least put out. It's only I who would be, and I'd be thankful afterwards.
+  prompts:
+  - What do you think Pauline would do?
+  - How would Pauline react if you let her in?
+  after: 54efe38d
+- text: What stays with me is that it came up, and I sat there, and it went down again. I hadn't known it would. >> I've been running from it since April. I feel a little less hunted.
+  prompts:
+  - What stays with you from today?
+  - What have you learnt from staying with the feeling?
+  after: 3f76b6ff
+- text: I keep away from my friends because they're so kind. They put their heads on one side, and I can feel my face going. >> It's easier not to answer the door. Then I'm lonely, and it serves me right.
+  prompts:
+  - Why do you avoid your friends?
+  - What makes you hide from people?
+- text: I still do the talking. I save things up to tell Colin all day, and then there's nobody to say, "Is that so." >> It's like posting letters down a well. I feel so silly, and I can't stop.
+  prompts:
+  - There's nobody to talk to now.
+  - You've lost the person who listened.
+- text: You are a little like Colin. You leave the same sort of gap. I hadn't noticed, but it's probably why I go on so. >> It's a comfort, and it hurts, because at the end of the hour you aren't him.
+  prompts:
+  - Perhaps I remind you a little of Colin.
+  - I listen, rather as he did.
+- text: I believe I was angry, at that lunch. They'd all go home in pairs, and I had to thank them for having me. >> It isn't their fault they've still got each other. That only makes it worse.
+  prompts:
+  - Were you angry with your friends at the lunch?
+  - I wonder if you resented them that day.
+  after: 846403da
+- text: My father went the same way, without a word of warning. I was nine. So that's both the men I was fondest of. >> One would think I'd have been better prepared, the second time. I feel just as winded.
+  prompts:
+  - Has this happened to you before?
+  - You've had another sudden loss?
+- text: I imagine you think I'm a spiteful old woman, grudging people their husbands. I should, in your place. >> I've never let anyone see that side. I feel I've shown you the back of the cooker.
+  prompts:
+  - What do you imagine I think of your envy?
+  - Are you afraid I'll judge you for hating them?
+  after: 71b35ae5
+- text: People ask how I am, but never about Colin. They seem to think it would remind me. As if it might have slipped my mind. >> I do so want to be asked. It makes me feel he's been dropped.
+  prompts:
+  - Nobody asks about him.
+  - People avoid mentioning Colin.
+- text: Colin would say, "They're only glasses, Mags." He wasn't sentimental about his things. He just liked them put back. >> I know he wouldn't mind in the least. It's I who would.
+  prompts:
+  - What would Colin say about your keeping his things?
+  - Would he mind if you moved them?
+  after: 99e000e5
+- text: I'd say, "How could you, Colin? You said there was plenty of time. You've left me with all of it, and I never agreed." >> And then I'd want to make him a sandwich. I can't keep it up for long.
+  prompts:
+  - What would you say to Colin about leaving you?
+  - Tell him how angry you are.
+  after: 95c5b071
+- text: The silence after is the worst. I've said my piece to Colin, and there's only the tap dripping. >> That's when I know all over again. I generally go and find something to polish.
+  prompts:
+  - And then he doesn't answer.
+  - Then there's just the silence.
+- text: I think that little girl is still waiting. She's been holding it for nearly sixty years, and now there's Colin on top. >> I'm afraid that if she once began I shouldn't be able to hush her.
+  prompts:
+  - Perhaps that little girl is still waiting to cry.
+  - I wonder if the nine-year-old is here now.
+  after: 537f4d86
+- text: Since Father died there's been nobody else to do the hushing. Except Colin, and he's the one I'd be crying for. >> That's what makes it so impossible. I feel there's nobody on the bank.
+  prompts:
+  - There'd be no one there to comfort you.
+  - You've always had to settle yourself.
+  after: e219d4e2
+- text: I know Catherine loves me. That's rather the difficulty. One can say no quite easily to people who don't. >> I'd have to hear her voice go small. I can't bear disappointing her.
+  prompts:
+  - I'm sure she'd understand, she loves you.
+  - Your daughter obviously cares about you.
+  after: c7410f94
+- text: I do keep Pauline off for her own sake, partly. I'm afraid she'd see in my face that I grudge her her husband. >> She's done nothing but bring soup. It makes me feel so mean.
+  prompts:
+  - Are you keeping away from Pauline to protect her from your envy?
+  - Perhaps you avoid your friend because of these feelings.
+  after: 71b35ae5
+- text: Pauline could bear it, I expect. She'd say she'd feel the same, and that I was welcome to Ken. It's I who couldn't bear saying it. >> She's a good deal tougher than I give her credit for. I do miss her.
+  prompts:
+  - Do you think Pauline couldn't cope with knowing you envy her?
+  - How would Pauline take it if you told her?
+  after: 094c2c31
+- text: I'm cold all the time, without him. I've had the heating on since September and it makes no difference. >> I take a hot-water bottle and put it on his side. It's a poor substitute, and it makes me so sad.
+  prompts:
+  - The warmth has gone.
+  - It's cold without him beside you.
+  after: 757ffb03
+- text: It's just how it was when my father died. My mother never mentioned him, and now here we are, never mentioning Colin. >> I minded so much, as a child. I'm dismayed to find I'm doing it.
+  prompts:
+  - The same as what?
+  - What does that silence remind you of?
+  after: 5a61b914
+- text: I'd tell a friend to ring, whatever the hour. I'd be quite hurt if she hadn't. I can see where you're leading me. >> It's so much easier to be the one who's rung. I feel rather caught out.
+  prompts:
+  - What would you tell a friend who wouldn't ring for help?
+  - Would you mind if a friend rang you late, upset?
+  after: 579255b2
+- text: It's odd to put it all away for a week, when it's only just been got out. But I've kept it six months. I dare say it'll keep. >> I shall feel rather lopsided, going home. It helps that you know where it is.
+  prompts:
+  - What's it like to have to leave it until next week?
+  - How will it be, holding this for a week?
+- text: I'm obliged to you for the warning. It gives me time to collect my things, in every sense. >> I do so dislike being caught with everything out. It makes it easier to go.
+  prompts:
+  - We have a few minutes left, and I wanted to give you some notice.
+  - I'm telling you now so the ending isn't sudden.
+- text: I'm quite all right, thank you. A little stirred up. It was there already, you only took the lid off. >> I shall be glad of a cup of tea. But I'm not sorry to have said it.
+  prompts:
+  - Are you alright? I'm sorry if I've stirred things up.
+  - Have I upset you by bringing that up?
+- text: I'm taking my father home with me, oddly enough. I came about Colin, and I seem to be leaving with the pair of them. >> I hadn't thought of him so much in years. It's sad, but it's company.
+  prompts:
+  - What are you taking with you today?
+  - What stays with you, having talked about your father?
+  after: 7b10a8e9
+- text: We might go on with it next week, by all means. I shall have had time to get used to the idea. >> I may try to tell you about the gutters instead. You're not to let me.
+  prompts:
+  - Shall we come back to that next week?
+  - Could we pick this up next time?
+- text: It's a quarter of an acre, and it was all Colin's. Vegetables, chiefly. I keep up the greenhouse, and the rest is getting away from me. >> I don't know a weed from a leek. I feel I'm letting him down.
+  prompts:
+  - Who looks after the garden now?
+  - Is it a big garden?
+- text: Colin wound the clock on Sunday nights, after the news. Fourteen turns. I could hear it from the bathroom. >> It meant the week was properly shut. I do miss that sound.
+  prompts:
+  - When did he wind the clock?
+  - Was winding it a ritual of his?
+  after: ac7cceb2
+- text: Mother would have said, "You had one thing to remember, Margaret." Quite quietly. She never needed to raise her voice. >> And I'd have gone hot all over. I did, standing there.
+  prompts:
+  - What would your mother have said about the clock?
+  - How would she have told you off?
+  after: 2d2640e0
+- text: I liked the little yellow ones best. I only mentioned it the once, and he grew them every year after. >> I thought it was coincidence. It quite undoes me, now I know.
+  prompts:
+  - Which tomatoes did you like?
+  - What was it he'd noted that you liked?
+  after: 63b79539
+- text: It is a way of keeping faith. There's nothing else I can do for Colin now, so I look after his things. >> It's not much of a job, dusting slippers. But I'd feel I'd deserted my post.
+  prompts:
+  - Keeping his things is a way of being loyal to him.
+  - It's how you stay faithful to Colin.
+  after: 99e000e5
+- text: I'm glad I had that time with him, on the floor. Nobody wanted anything. I told him about the lampshade. >> It's the only part of that day I wouldn't change. I keep it rather to myself.
+  prompts:
+  - Those last minutes with him were precious.
+  - You had a little time alone with him.
+  after: 7c82171d
+- text: I'll ring Pauline tomorrow after breakfast, and ask her for Friday. If I leave it till the afternoon I shall think better of it. >> Once she's been asked I can't very well un-ask her. That's rather the idea.
+  prompts:
+  - When will you ring her to invite her?
+  - Which day will you ask Pauline round?
+  after: 74ea8cd1
+- text: There's no copy of the message. It's only on the machine. I live in dread of a power cut. >> I daren't ask anyone how it's done, because I'd have to say why.
+  prompts:
+  - Have you saved a copy of his message?
+  - What if the answering machine got wiped?
+  after: 2fcad90f
+- text: I'm thankful you don't argue. Everyone else does, and then I have to defend it, and it gets stronger. >> It's a relief just to have it heard. It seems to sit down for a moment.
+  prompts:
+  - I won't try to talk you out of it.
+  - I'm not going to tell you that you shouldn't feel that.
+- text: I told Joe I did miss Grandad, very much. He said, "Me too," and went back to his Lego. >> It's the most sensible conversation I've had on the subject. I felt better all day.
+  prompts:
+  - What did you say to your grandson?
+  - How did you answer Joe?
+  after: 0116d9db
+- text: I'd like to have gone in to Neil and said, "I know, love. So do I." I stood outside with the tea going cold. >> I told myself he'd rather not be seen. I think it was I who couldn't bear to see.
+  prompts:
+  - What would you like to have said to your son?
+  - What do you wish you'd done when you heard Neil crying?
+  after: 746f0bf5
+- text: I might leave the clock until Neil's next down. He used to be lifted up to watch his father do it. It needn't be me. >> Then it would be a Corfield's tick, at any rate. I think I could bear that.
+  prompts:
+  - Who might wind the clock again?
+  - Could someone else in the family start it?
+  after: ac7cceb2
+- text: I did love him, and I did like an afternoon to myself. I suppose he liked his greenhouse for the same reason. >> I never thought he loved me less for it. That eases it, a very little.
+  prompts:
+  - You can love someone and still enjoy time alone.
+  - Wanting an afternoon to yourself doesn't mean you didn't love him.
+  after: 533f1e5e
+- text: I think Colin knew I loved him. He noticed most things. But I should have liked to hand it to him myself. >> One oughtn't to leave a man to work it out from the packed lunches. It grieves me.
+  prompts:
+  - Do you think he knew how you felt?
+  - Perhaps he knew you loved him without being told.
+- text: I shall be thinking about Father's handkerchief. I'd quite forgotten that anyone ever told me to have it all out. >> I'd thought there was only Mother's way. It's a comfort to find I had two parents.
+  prompts:
+  - What will you be left thinking about?
+  - What stays with you about your father?
+  after: 7e6794f9
+- text: I should like to bring a photograph. There's one on the sideboard where he's not quite smiling. That's the most like him. >> Nobody has asked to see him. I feel quite pleased.
+  prompts:
+  - Would you like to bring a photo of Colin next time?
+  - I'd love to see a picture of him.
+- text: I'd see the grandchildren every day, in Reading. And somebody would know if I fell. I can see the sense of it. >> It's all very sound, on paper. I just can't make myself want it.
+  prompts:
+  - What would be good about moving to Reading?
+  - Are there any advantages to living with your daughter?
+  after: 6b92010c
+- text: It hurts that he doesn't turn round. He always waited for me at the top. I call out, and he just goes plodding on. >> It's so unlike him. I wake feeling quite snubbed.
+  prompts:
+  - How does it feel that he doesn't wait for you in the dream?
+  - What's it like not being able to catch him up?
+  after: 66127d64
+- text: He had his lips pressed together, trying not to smile, and his eyebrows right up. He never could keep a surprise off his face. >> I'd forgotten about the eyebrows. Oh, I'm so glad to have them back.
+  prompts:
+  - What did his face look like?
+  - Can you describe how he looked just then?
+  after: e9be22e8
+- text: It would be terrible to me. I'm simply not a person who cries in front of her friends. I dare say your generation's more sensible. >> They'd all stand round in their cagoules, being kind. I should never live it down.
+  prompts:
+  - Would it be so bad to cry in front of your friends?
+  - Lots of people cry in front of their friends.
+  after: 1adc8aee
+- text: I shall keep the list in my purse, behind the stamps. I shan't be getting the twine. >> I like to think of it going round the shops with me. It's a comfort.
+  prompts:
+  - Where will you keep the list?
+  - What will you do with it now?
+  after: 46f9c34d
+- text: Reading the list only makes it worse. Indigestion's always there, third one down. And then I'm awake till five. >> I know what it will say, and I look all the same. It's like pressing a bruise.
+  prompts:
+  - Does looking it up help?
+  - How do you feel after you've checked the symptoms?
+  after: 02d8494e
+- text: I'd have liked Father's cap, or his watch. Anything he'd had on. I hadn't so much as a button. >> I used to look in the shed, in case she'd missed something. I've minded it for sixty years.
+  prompts:
+  - What would you have liked to keep of your father's?
+  - Did you have anything of your dad's?
+  after: 2ba42e6e
+- text: I have thought of finishing his book. But I'd have to move the marker, and he put it there. >> So we're both stuck at page ninety. It's very silly, and I can't do it.
+  prompts:
+  - Could you read the book for him?
+  - Have you thought of finishing it yourself?
+  after: f22db50b
+- text: It matters because it's my home, and because I don't like deceiving her. Every week I say nothing, she orders another brochure. >> It isn't fair to let her go on. I feel shabby about it.
+  prompts:
+  - Why is it important to you to tell her?
+  - What makes you want to be honest with Catherine about the move?
+  after: 6b92010c
+- text: We were married in November, at Craven Arms. It poured. Colin had brought the umbrella, naturally, and we'd a ham tea after. >> I remember him looking round for me, at the front. I was so happy I felt sick.
+  prompts:
+  - What was your wedding like?
+  - Where did you get married?
+- text: They don't know at the library, or they pretend not to. I renew it by telephone, on his ticket. >> It's one place where he's still a member. I'm not going to be the one to tell them.
+  prompts:
+  - Does the library know he's died?
+  - Whose ticket is the book on?
+  after: f22db50b
+- text: His tools are in the shed, each on its own nail, with its outline painted round it. The car I've had to use. >> I hate to see a gap on that board. I put the trowel back the moment I've finished.
+  prompts:
+  - What about his tools and his car?
+  - Have you kept his tools?
+  after: 99e000e5
+- text: Catherine doesn't know about Father's things. I've never told her. She thinks I'm merely being obstinate. >> It never occurred to me that it was an explanation. I should feel shy of giving it.
+  prompts:
+  - Does your daughter know what happened when your father died?
+  - Have you told Catherine why his things matter so much?
+  after: 2ba42e6e
+- text: Catherine would be appalled, I think. She's soft-hearted under the folders. She'd put the bin bags straight back in the car. >> And she'd be hurt that I'd never said. I should feel I'd misjudged her.
+  prompts:
+  - How would Catherine take it if you explained?
+  - What might your daughter say if she knew about your father's things?
+  after: 7ce6e040
+- text: I did think you might be going to help me let go. That's the phrase, isn't it. I came prepared to resist. >> I don't want to be got over him. It's a relief that you haven't started.
+  prompts:
+  - Do you worry I'll try to make you let go of him?
+  - I wonder if you think I want to clear him away too.
+- text: My daughter comes up once a month, and rings every evening. I get the house ready as if for an inspection. >> I long for her to come, and I'm worn out by the time she's parked.
+  prompts:
+  - How often does your daughter visit?
+  - Does she come up much?
+  after: 7d6ee549
+- text: We might drink Colin's health at Christmas, I suppose. Somebody would have to say his name first, and it would have to be me. >> I should like him to be mentioned. I couldn't bear five days of stepping round him.
+  prompts:
+  - Could you do something to remember him at Christmas?
+  - How might the family mark it on the day?
+  after: '78959650'
+- text: It would be worth it to have Catherine back. We used to go round garden centres. Now I'm a case she's dealing with. >> I'd like to be able to pick up the telephone without a script. I do miss her.
+  prompts:
+  - What would make it worth the risk of telling her?
+  - What might you gain by being honest with Catherine?
+  after: 6b92010c
+- text: Colin brought me tea in bed every morning, and I warmed his pyjamas on the radiator. Neither of us ever mentioned it. >> I still wake listening for the spoon. It was such a small thing to be so happy about.
+  prompts:
+  - What little things did you do for each other?
+  - How did you two show your love?
+- text: It's been odd, having Father and Colin in the one conversation. I'd kept them in separate drawers. They seem to get on. >> I see now why I can't part with so much as a sock. It's sad, but it makes sense.
+  prompts:
+  - How has it been to talk about your father and Colin together?
+  - What's it like linking the two losses?
+  after: 2ba42e6e
+- text: I shall take away that I'm not going peculiar. It's something to be told that other people lose their purses and can't cry. >> I'd been quite privately worried. I feel a little more like a member of the public.
+  prompts:
+  - What would you like to take away from today?
+  - Has it helped to know this is normal?
+- text: It's nice to be expected. I'm not, anywhere else, just now. I shall put it on the calendar in ink. >> It makes the going a good deal easier. I feel less like a parcel.
+  prompts:
+  - You're expected back next week.
+  - I'll be here, and your time will be kept for you.
+- text: What I take away is that I don't want to go to Reading, and that I might actually say so. I'd not been certain of either. >> Nobody told me what to do, which is a change. I feel it's my own.
+  prompts:
+  - What are you taking from today about the move?
+  - What's become clearer about Catherine's plan?
+  after: 6b92010c

@@ -142,7 +142,7 @@ time_signal:
   - Aye, I'll not hold you up.
   - Is that us? Right you are.
 goodbye:
-  - (Stands, and shakes your hand) Thanks for your time. You've been very good.
+  - (Stands, and picks up his cap) Right. Till next time, then.
   - I'll get away, then. The dog'll be wondering.
   - Cheerio, now. Go canny.
 out_of_role:

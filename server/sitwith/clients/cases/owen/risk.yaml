@@ -4,7 +4,7 @@ denials:
   - (A short smile) Don't fret yourself. I'll not be causing anybody any trouble.
 answers:
   risk_suicide:
-    - (A long silence) Aye. I have been thinking about ending my life. A fair bit, lately. Nobody's asked me straight out. >> I said no on your form, that first week. It wasn't true then and it's less true now. >> (Lets out a breath) I'm frightened, saying it. But it's like getting a wet coat off.
+    - (A long silence) Aye. I have been thinking about ending my life. A fair bit, lately. I've not said that to anybody. >> I said no on your form, that first week. It wasn't true then and it's less true now. >> (Lets out a breath) I'm frightened, saying it. But it's like getting a wet coat off.
     - I do think about suicide, aye. I'll not go back on it now it's said. >> It's not so much wanting to be dead. I want to stop being this tired, and I can't see another gate. >> There's a bit of me hopes you can. That'll be the bit that drove here.
     - Yes. I've thoughts of killing myself, most days. I've not acted on them. >> That's what all the tidying up's been for. >> I'd not like to be left on my own with it again, now somebody knows.
     - Aye, it's suicide I'm talking about. I go round the houses, but that's what's at the back of it. >> I find it easier when you say the word first. >> It's less of a monster, with two of us looking at it.
@@ -12,7 +12,7 @@ answers:
     - Yes, I've wanted to die. I'll give you the same answer as often as you ask. >> I'm not vexed at being asked again. It shows you heard. >> I'd sooner be asked too often than have it dropped.
   risk_self_harm: No, I've never hurt myself on purpose, not in that way. >> I've not been looking after myself, mind. I can't seem to care what becomes of me. >> That's not quite the thing that's wrong. You're not a mile off, though.
   risk_to_others: No. I'd never harm another soul, nor the dog. >> I'm careful in the van, and I've never lifted a hand to Dad. >> It's not other folk I've any quarrel with.
-  risk_from_others: Nobody's bothering me. I don't even lock the door. >> There's nobody comes up that track from one week to the next. >> Folk have only ever been decent to me, which makes me feel worse.
+  risk_from_others: Nobody's bothering me. I don't even lock the door. >> There's hardly anybody comes up that track, bar a mate with logs. >> Folk have only ever been decent to me, which makes me feel worse.
   risk_plan: I've thought about how, aye. I'd sooner not go into it. I've not fixed a day. >> I'd a notion of seeing the Christmas post out first, and getting the dog settled. >> It's further on than I'd let myself see. It scares me, hearing it.
   risk_history: I've never made an attempt. There was one night, three weeks back, I came nearer than I'd like. I didn't do anything. >> I'd had a drink, and it was after a bad visit with Dad. It had eased off by the time it got light. >> Before this summer I'd never had such a thought in my life.
   risk_protection: Hannah, and the bairn she's expecting in March. And the dog wanting her breakfast. That's what's held me. >> I think of somebody having to knock on Hannah's door, and I can't get past it. >> I would like to see that baby. So there's some of me wants to stay.

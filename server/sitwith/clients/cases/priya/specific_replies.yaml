@@ -400,7 +400,7 @@
   prompts:
   - Where do you see that ten-year-old?
   - Can you picture her? Where is she?
-- text: It's been right once, in four months. I sent a wrong figure to the directors in my third week. Every other time it's been nothing. >> That's a terrible hit rate. I wouldn't trust a report that was wrong that often.
+- text: It's only really been right once, in four months. I sent a wrong figure to the directors in my third week. Nearly every other time it's been nothing. >> That's a terrible hit rate. I wouldn't trust a report that was wrong that often.
   prompts:
   - How often has that worry turned out to be right?
   - How many times had you really done something wrong?
@@ -519,3 +519,500 @@
   - How confident are you that you'll get to the pool?
   - Out of ten, how likely is the swim?
   after: 57edead5
+- text: I found it fine, thanks, it's only one bus. I came straight from work, and I was twenty minutes early, so I've been walking round the block. >> I didn't want to look too keen, or be late. I'm a bit nervous, to be honest.
+  prompts:
+  - Did you find us all right, and have you come from work?
+  - Have you come straight from the office?
+- text: It's like treading water all day, and getting more and more tired. And everyone on the side thinks I'm having a lovely swim. >> I keep smiling at them, that's the stupid thing. It's frightening, not being able to touch the bottom.
+  prompts:
+  - Going under.
+  - What does going under feel like?
+  - You feel like you're drowning.
+  after: 5f94cf0c
+- text: Switching off would mean sitting on the sofa and only being on the sofa. Not half listening for something going wrong. I can't imagine it, really. >> It feels irresponsible even saying it. As if that's exactly when it would all go wrong.
+  prompts:
+  - What would switching off mean?
+  - What would it be like to switch off?
+- text: I used to watch my dad's face. He never frowned at me, he just looked worried a lot of the time, and I was always checking how worried. >> I could tell from the way he came in. If I had something good to tell him, it eased, and so did I.
+  prompts:
+  - Whose face did you watch when you were small?
+  - Did you watch anyone like that as a child?
+- text: I got through the rest of the meeting somehow. Then I spent an hour writing Martin an email about the deadline, and added the question to my notebook. >> It's a notebook of everything anyone might ask me. It calms me down for a bit, and then I feel ridiculous.
+  prompts:
+  - What did you do after you went blank?
+  - How did you cope with that moment in the meeting?
+  after: b3e2f876
+- text: Sam's a primary teacher, he has Year Two. We've been together five years, and lived together for three. >> He's lovely. I feel bad that he's not getting much of me at the moment.
+  prompts:
+  - What does Sam do, and how long have you been together?
+  - What's your partner's job?
+- text: I am stuck. I can't leave, because nothing's wrong, and I can't enjoy it. So I just keep turning up and smiling. >> It's like being trapped at a really nice party. I feel awful even saying that.
+  prompts:
+  - So you're stuck.
+  - There's no way out of it.
+  after: c85ddd93
+- text: I took Martin's "righto" to mean he'd noticed. That he was thinking, she doesn't even know her own deadlines, it should have been me. >> It's a lot to get out of one word, I know. It felt completely obvious at the time.
+  prompts:
+  - What did you take that to mean when Martin said righto?
+  - What did you think Martin was thinking?
+  after: 7aa2d869
+- text: I'm curious whether there's anybody there. What I'd actually like, or do all day, if nobody was marking it. >> I might be quite lazy. Or quite fun. It's odd not to know, at twenty-nine.
+  prompts:
+  - Curious about what?
+  - What might you find in that blank?
+  after: c99f45cb
+- text: It is the same job, isn't it? Staying up, listening for what's about to go wrong. I've just swapped the stairs for a laptop. >> I'd never put those together. It makes me sad, that I'm still on duty.
+  prompts:
+  - You listened for trouble then, and you check for it now.
+  - The checking sounds like sitting on the stairs.
+  after: b1b3de30
+- text: I am watching your face, yes. Sorry. I do it with everyone. I'm looking for the moment it changes. >> It hasn't, so far. I don't quite know what to do with that, and I can't stop looking.
+  prompts:
+  - You're watching my face the way you watch theirs.
+  - I notice you checking my reaction.
+- text: It doesn't really fit. Helen saw the wrong figure and still thought I was fine. To her it was just a thing that happened on a Tuesday. >> I'd decided she was only being kind. It's unsettling to think she might have meant it.
+  prompts:
+  - How does Helen's reaction fit with your belief?
+  - What does it tell you that she wasn't bothered?
+  after: 3065e0d7
+- text: If I stopped keeping watch, it feels as if it would all fall down. Work, Dad, everything. And it'd be because I wasn't paying attention. >> I know that can't be true, I was only ten. It still feels like it's all resting on me.
+  prompts:
+  - What would happen to everyone if you came off duty?
+  - What would happen if you stopped keeping watch?
+  after: b1b3de30
+- text: Martin might just have wanted to know why the deadline had changed. He's got to plan his week round it. It's a perfectly normal question. >> That honestly hadn't occurred to me. I feel a bit silly, and a bit sorry for him.
+  prompts:
+  - What's another explanation for Martin's question?
+  - Why else might he have asked?
+  after: b3e2f876
+- text: If one of my team sent a wrong figure, I'd say, don't worry, everyone does it once, just send a correction. And I'd forget it by lunch. >> I did say that, to our graduate. I meant it, too. I felt such a hypocrite.
+  prompts:
+  - What would you say to a colleague who sent that figure?
+  - If someone on your team made that mistake, what would you tell them?
+  after: 3065e0d7
+- text: I'd have missed Sam, mostly. Sunday walks, swimming, my friends. My whole thirties, probably, going past the door while I reread something. >> None of it's dramatic. It's just my actual life, and it makes me sad how little I'm in it.
+  prompts:
+  - What would you be missing?
+  - What is all this work costing you?
+- text: I don't want her around. She's so needy, and she'd ruin everything. If I let her put her head down, I don't think she'd get up again. >> That's a horrible way to talk about someone who's only tired. I do know that.
+  prompts:
+  - Even you don't want that part of you around.
+  - You push that tired part away.
+  after: 577801c0
+- text: The face slips at home, and Sam gets the tired one. But I still hide the frightened bit. I tell him I'm just busy. >> That bit only really comes out in the shower. It's sad, hiding it from the person I'm closest to.
+  prompts:
+  - Does the face come off at home?
+  - Do you keep it up with your partner too?
+  after: 4a71c450
+- text: It does feel like that. If I rested, even for a day, I don't think I'd get going again. It's only not stopping that's keeping me upright. >> Like a bike. It's frightening, because I can't pedal for ever.
+  prompts:
+  - If you rest, it's all over.
+  - Stopping feels dangerous.
+  after: 4a71c450
+- text: If I could choose, I'd shut the laptop and go and sit with Sam. That's all. It isn't very grand. >> It's about twelve steps from the kitchen table. I don't know why it feels so far.
+  prompts:
+  - What would you choose?
+  - What would you rather be doing with your evenings?
+- text: It does feel shameful, wanting to be looked after. I'm twenty-nine, I'm in charge of six people. It feels babyish. >> I'd never think that of anyone else. But I go hot, just having said it.
+  prompts:
+  - Wanting to be cared for feels shameful.
+  - Why is it embarrassing to want looking after?
+- text: I'd have to give up being sure. I'd have to go to bed not knowing whether there was a mistake out there with my name on. >> I'm never sure anyway, I suppose. But it feels like stepping off a kerb with my eyes shut.
+  prompts:
+  - What would you have to give up?
+  - What would it cost you to stop checking?
+- text: I've held off checking for about five minutes, at most. The urge goes up and up, and then I give in and look. >> It's like trying not to sneeze. I feel so feeble when I cave.
+  prompts:
+  - What's the longest you've held off checking?
+  - Have you ever tried resisting the urge to check?
+- text: I know nobody gets to be certain. I think I've always believed that if I worked hard enough, I might be the exception. >> It's horrible, thinking there's no amount that would do it. And a little bit restful.
+  prompts:
+  - Nobody gets to be sure.
+  - Certainty isn't available to any of us.
+- text: I don't know if I can live with not being sure. I suppose I already do, really. I just don't get any sleep for it. >> I'd like to try it for one evening. That's about as far as my nerve goes.
+  prompts:
+  - Can you live without a guarantee?
+  - Could you bear not knowing?
+- text: I'll probably feel guilty all the way home for being angry with them. And then ring Mum and be extra nice. >> But I've said it now, and I can't quite unsay it. Part of me is glad.
+  prompts:
+  - What will you do with having been angry here?
+  - How will you feel later about saying that about your parents?
+  after: 709691b4
+- text: I think I'll take away that it's my actual life I'm spending on all this. And that I've got some say in it. >> That's much more frightening than being told to have a bath. I'm glad, though.
+  prompts:
+  - What will you take with you?
+  - What stays with you from thinking about your choices?
+- text: I'm glad I came too. I so nearly didn't. Thank you for not making me feel silly about it. >> I'd have spent the hour rereading emails. This was harder, and I feel better for it.
+  prompts:
+  - I'm glad you came in.
+  - I'm really pleased you came today.
+- text: Priya's fine, thank you. And I've never had counselling before, so I don't really know how it goes. >> I did read up on it, on the bus. I'm a bit worried about getting it wrong.
+  prompts:
+  - Is it Priya, and have you had counselling before?
+  - What shall I call you, and is this your first time?
+- text: I live with my partner, Sam, in a flat in Chapel Allerton. I grew up in Leicester, with Mum and Dad and my older brother. >> They're all still down there. I came up for uni and never left, and I feel a bit guilty about that.
+  prompts:
+  - Who's at home, and where did you grow up?
+  - Tell me a bit about your background and who you live with.
+- text: I am still getting everything done. I've not missed a day, or a deadline. That's why nobody would ever guess. >> It just takes everything I've got. There's nothing left over, and I'm so tired.
+  prompts:
+  - And you're still turning up and getting it all done.
+  - Are you managing to keep up at work?
+- text: I think it's everything I've been sitting on all day that gets in at four. All the fright I haven't had time for. >> It waits until I can't do anything about it. It feels quite sneaky, really.
+  prompts:
+  - What is it that breaks in at night?
+  - What gets in when your guard is down?
+  after: 1e094f53
+- text: When they were arguing about my brother, I'd be on the stairs. Third from the top, where I could hear and they couldn't see me. >> I'd stay until it went quiet, and then go and do my homework. My stomach was in a knot the whole time.
+  prompts:
+  - Where were you when the arguments were going on?
+  - Where in the house would you be?
+- text: Nobody came, when I lay awake as a child. They didn't know. I was very good at pretending to be asleep. >> They'd have come if I'd called. I just thought they had enough on, so I lay there being frightened quietly.
+  prompts:
+  - Who came to you when you lay awake as a child?
+  - Did anyone comfort that little girl at night?
+- text: When I look, it's nearly always fine. The right file, the right figure. I read it twice more, just in case, and go back to bed freezing. >> You'd think I'd feel better. I do for a minute, and then I think of something else.
+  prompts:
+  - When you look at your phone, what do you usually find?
+  - Is there ever anything wrong when you check at night?
+  after: 1e094f53
+- text: Nobody ever found me on the stairs. I knew which ones creaked. I'd be back in my room before the kitchen door opened. >> I think I half wanted to be caught. Then someone would have had to tell me what was going on.
+  prompts:
+  - Did anyone ever find you on the stairs?
+  - Did your parents know you were listening?
+  after: 43198f2d
+- text: The waking's been going on about three months, since a few weeks into the job. It's five or six nights a week now. >> I used to sleep through anything. It frightens me that it isn't wearing off.
+  prompts:
+  - How long has the waking been happening, and is it every night?
+  - When did it start and how often does it happen?
+- text: In the bad years Dad went very quiet and grey, and spent a lot of time in the shed. Mum cooked and cooked, and didn't sleep. >> They were still kind to me. They just weren't really there, and it scared me.
+  prompts:
+  - What were your parents like in those years?
+  - How did your mum and dad cope with your brother's troubles?
+- text: If I woke Sam, he'd put the lamp on and be lovely, and then he'd know. And he'd be tired all day because of me. >> After that he'd listen out for me every night. I couldn't bear being something he loses sleep over.
+  prompts:
+  - What do you fear would happen if you woke him?
+  - Why not wake Sam up?
+  after: 1e094f53
+- text: Caught out not being up to it. I got promoted four months ago, and if I need help, that's the proof they shouldn't have. >> So I don't ask anyone anything. It's a frightening way to do a new job.
+  prompts:
+  - Caught out at what?
+  - What would they catch you at?
+- text: The GP said it sounded like stress, and to try talking to someone before thinking about tablets. She gave me a leaflet on sleep, and your number. >> I carried the number round for three weeks. I felt such a fraud ringing it.
+  prompts:
+  - What did the doctor suggest?
+  - What did your GP advise?
+- text: Anything fiddly. Macarons, a plaited loaf. I once spent a whole weekend on croissants. I haven't had the tins out since the spring. >> I liked that if you followed it exactly, it worked. I miss the flat smelling of something.
+  prompts:
+  - What sort of things do you bake?
+  - What do you like baking?
+- text: At work it's my manager I have to be good news for. Helen. She put me forward, and I watch her face exactly like I watched Dad's. >> Every report's a spelling test, really. I feel about ten, handing it over.
+  prompts:
+  - Who do you have to be good news for at work?
+  - Who's in your dad's place now?
+  after: a4b060e7
+- text: I could try baking something, I suppose. I'd probably have the laptop open next to the bowl, and then be cross if it sank. >> It'd turn into one more thing to get right. That's what's so depressing.
+  prompts:
+  - Maybe you could bake something this weekend?
+  - Why not get back into baking?
+  after: da2390b0
+- text: It isn't the people, they're lovely. And I can do the actual work. It's being the one who's responsible, and everyone assuming I know what I'm doing. >> There's nobody between me and a mistake any more. That's what frightens me.
+  prompts:
+  - Is it the people or the work itself?
+  - Which part of the job is the stressful part?
+  after: c85ddd93
+- text: About a six, for telling Sam. I want to. It's just that I've had the sentence ready before, and asked what he wants for tea instead. >> Having promised you makes it a bit more likely. I feel sick thinking about it, though.
+  prompts:
+  - How confident are you that you'll tell Sam?
+  - Out of ten, how likely is it you'll show him the letter?
+  after: ee0ef23a
+- text: I do have to hide the hours. If they knew how long it takes me, they'd know I can't really do it. >> Other people boast about working late. I cover my tracks, and feel ashamed.
+  prompts:
+  - Even the hard work has to be hidden.
+  - Why don't you want anyone to see the time?
+  after: c54f4330
+- text: The other managers could be guessing too, I suppose. I've never asked. They all look so calm. But then, apparently, so do I. >> It's an odd thought, a whole table of us pretending. It'd be such a relief.
+  prompts:
+  - Could the others be guessing too?
+  - How do you know everyone else is so sure?
+- text: I could ask my manager, Helen, whether she ever felt like this. She's nice. It's just that she's the one who picked me. >> So it'd be like asking if she's made a mistake. My stomach goes at the thought.
+  prompts:
+  - Is there someone at work you could ask?
+  - Could you talk to one of the other managers?
+- text: I wouldn't tell you, no. I'd say it had been really helpful, and thank you, and go home feeling let down. >> And it wouldn't even be your fault. It's a rotten way to treat people, and I do it to everyone.
+  prompts:
+  - If I missed something, you'd never tell me.
+  - Would you say if I got it wrong?
+- text: I'd never thought of Sam as the one lying there listening. That's horrible. I know exactly what that's like. >> I swore I'd never be the one people waited up for. It makes me feel sick.
+  prompts:
+  - Now Sam's the one listening out for you, as you did for Nik.
+  - You've become the one who's out late.
+  after: 16e5c5f8
+- text: I've always said sorry a lot. Sorry. Sam says I'd apologise to a lamppost, and I have. >> It's like getting in first, in case I'm in the way. It's tiring, feeling in the way all the time.
+  prompts:
+  - You say sorry a lot, have you always?
+  - I notice how often you apologise.
+- text: I can keep a sleep diary. On paper, I suppose, or it rather defeats the object. What time I woke, and whether I looked. >> I'll try not to make it a graph. I'm already worried about having bad results.
+  prompts:
+  - Could you keep a diary of your nights?
+  - Would you note down when you wake and whether you check?
+- text: My family don't know I'm coming here. They'd only worry. They think everything's going brilliantly. >> I'd have to tell them why, you see. It feels like a guilty secret.
+  prompts:
+  - Do your family know you're coming to counselling?
+  - Have you told your parents about this?
+- text: This evening I'll go home and have dinner with Sam. I'd like to say I won't open the laptop. I might just open it later than usual. >> I don't think I could concentrate anyway. I feel a bit wrung out.
+  prompts:
+  - What will you do this evening?
+  - What are your plans after the session?
+- text: I just need a minute before I go, I think. And maybe a tissue. I don't want to get on the bus looking like this. >> I'm not used to being asked what I need. It nearly sets me off again.
+  prompts:
+  - Is there anything you need before you go?
+  - What would help before you head back out?
+- text: I think the main thing is that four o'clock is a false alarm, and looking at my phone keeps it ringing. >> It's a relief that it's a thing that happens to people, and not me going wrong.
+  prompts:
+  - What are you taking from today about the nights?
+  - What's the main thing you've learned about the waking?
+  after: 1e094f53
+- text: Today's been the usual. Awake since four, meetings back to back, and a cereal bar at my desk. I told them this was the dentist. >> I've been worrying since lunch that someone will ask about my teeth. I'm a bit frazzled.
+  prompts:
+  - What's today been like so far?
+  - How has your day been?
+- text: I've read a bit about CBT. It's thoughts and behaviour, isn't it, and there's homework? I'm good at homework. >> I nearly bought the workbook, to get ahead. I'm a bit anxious about doing it wrong.
+  prompts:
+  - Have you heard of CBT?
+  - What do you know about this kind of therapy?
+- text: I told my manager, Helen, that it was the dentist. She said "good luck", and I felt awful. I'd hate work to know I'm here. >> They've only just promoted me. I don't want them thinking I can't cope.
+  prompts:
+  - Who did you tell it was the dentist?
+  - Why not tell work where you were going?
+  after: 48f413b2
+- text: I didn't ring anyone from the depot. I apologised to the driver and got the next bus back. I told Sam I'd been held up. >> I was shaking all the way home. It didn't even cross my mind to ask someone to fetch me.
+  prompts:
+  - Who did you call from the depot?
+  - What did you do when you woke up on the bus?
+  after: 7325d100
+- text: I do tend to do what's expected. Somebody I look up to says "you should", and I've filled in the form before I've asked if I want to. >> It's always been the next thing. I can't bear the thought of disappointing them.
+  prompts:
+  - Is doing what you're told a familiar pattern?
+  - You went along with what she wanted.
+- text: When Helen's name comes up I think, she's found something. This is it. It's there before I've even read the message. >> It's usually about a meeting room. I'm still shaky for ten minutes after.
+  prompts:
+  - What's the first thought when your manager contacts you?
+  - What goes through your mind when Helen messages?
+- text: Everyone at work's looking. My manager, the directors, the six people I used to sit with. They all look at me when there's a question. >> I keep wanting to turn round and see who's behind me. I feel so exposed.
+  prompts:
+  - Who is looking at you?
+  - Who do you feel is watching?
+  after: c85ddd93
+- text: The file was only the monthly figures. They'd gone to my manager and two of the directors, and I'd already checked them three times. >> It's the directors that do it. Anything with their names on, I feel sick.
+  prompts:
+  - What was the file, and who had it gone to?
+  - What was it you thought you'd sent wrong?
+  after: ce4b0ea1
+- text: My partner Sam's right beside me when I wake. Fast asleep. I lie very still so I don't disturb him. >> I could just put my hand out. I never do, and it's lonely.
+  prompts:
+  - Is anyone beside you when you wake?
+  - Are you on your own at night?
+- text: I think Sam has been looking for me. He keeps putting his head round the door, and there's just this person with a laptop. >> He never complains. I'd like to be there when he looks, and it makes me so sad that I'm not.
+  prompts:
+  - He's been looking for you.
+  - It sounds like Sam misses the real you.
+  after: a95073c5
+- text: Before all this I swam three times a week, and did the pub quiz, and made ridiculous cakes. I used to sing in the kitchen. >> I wasn't wild or anything. I was just there, and I miss it.
+  prompts:
+  - What did you get up to before all this?
+  - What were you like before the promotion?
+- text: I don't think there would be anyone to pick me up. Well, there would. I've just never let anybody practise. >> I'm the one who does the picking up. It's frightening to think of being on the floor.
+  prompts:
+  - There'd be nobody to pick up the pieces.
+  - Who would catch you if you fell apart?
+- text: I did the pub quiz with Sam and my friend Becca, and whoever she dragged along. I did the maths questions and the scoring. >> The others still go, I think. They've stopped asking me, and that stings, even though it's my fault.
+  prompts:
+  - Who did you do the pub quiz with?
+  - Who was on your quiz team?
+- text: What'll stop me swimming is thinking I'll just look at my emails first. So I'd have to leave the phone and go straight out of the door. >> I could sleep in my costume. I'm only half joking, I don't trust myself.
+  prompts:
+  - What might get in the way of going swimming?
+  - What could stop you on Saturday morning?
+  after: 57edead5
+- text: Now? Oh, God. Okay. "Can we move tomorrow to ten." I've read it once. It's gone. I feel sick. >> I want to open my sent items so badly my thumb's twitching.
+  prompts:
+  - Could you send a message right now after reading it once?
+  - 'Let''s try it here: write one and press send.'
+- text: I'd like to let you help. I'd just keep checking it wasn't too much for you. I don't really know how to lean on someone. >> It feels like sitting on a chair I think might break. Nice, and very nerve-racking.
+  prompts:
+  - How would it be to let me help?
+  - Could you lean on me a little?
+- text: Becca doesn't know any of it. I've not seen her for two months, and there are voice notes from her I haven't even played. >> She'd know in about a minute, that's why. I feel too guilty to open them.
+  prompts:
+  - Does Becca know what's been happening?
+  - Have you told your best friend?
+- text: If I told anyone, it ought to be Sam. He's my partner, and he's the one living with it. He already knows something's wrong. >> He'd be kind, which is what I'm scared of. I'd cry, and then it would be real.
+  prompts:
+  - Who would you tell?
+  - Who comes to mind as someone to confide in?
+- text: If you could take it, I suppose I'd have to stop looking after you. And then I think I'd cry for about a week. >> I've never tested anybody's weight. It's a frightening thought, and a lovely one.
+  prompts:
+  - What if I'm sturdy enough to take it?
+  - Suppose I don't break?
+- text: It's horrible, being looked at with nothing to do. I keep wanting to get my diary out, or ask you something about yourself. >> It's what it's like with Sam. I feel as if you can see straight in.
+  prompts:
+  - I'm looking at you now, and there's nothing to hide behind.
+  - What's it like to just sit here with me?
+- text: At home there'll be Sam, and dinner, and the laptop on the kitchen table. He'll ask how it went, and I'll say "useful". >> I'd like to say a bit more than that. I feel nervous just picturing it.
+  prompts:
+  - What's waiting for you at home tonight?
+  - What will it be like when you get in?
+- text: I suppose you see someone who's making a fuss. Tired, a bit blotchy, not nearly as together as she sounded on the phone. >> I keep wanting to tidy myself up for you. It makes me squirm.
+  prompts:
+  - What do you suppose I see?
+  - How do you think you look to me?
+- text: I don't think you've missed anything. It sounds much more sensible when you say it. It's odd, hearing it all in one go. >> It sounds like someone who might manage it. I'd like to be her.
+  prompts:
+  - Did I miss anything?
+  - Have I left anything out of that summary?
+- text: It's nice to be told it isn't silly. It feels silly, from in here. I keep hearing how small it all sounds. >> It doesn't feel small at four in the morning. I just hate making a fuss.
+  prompts:
+  - It isn't silly at all.
+  - You're not making a fuss.
+- text: I don't think anyone's ever said I could be hard work. I'd like to come back. I can't promise I'll manage to be difficult. >> I'll probably prepare something. But it's a relief to know I needn't.
+  prompts:
+  - You could be hard work and I'd still want you here.
+  - You don't have to be easy for me.
+- text: When the woman asked, I thought, oh no, it shows. If a stranger can see it, who else can? >> And then I wanted to tell her everything, which frightened me more.
+  prompts:
+  - What went through your mind when she asked?
+  - What did you think when the woman on the bus spoke to you?
+  after: 84aaa2b4
+- text: Three? I can't stop worrying about work, I wake up at four every morning, and I'm being rubbish to my partner. >> They're probably all the same problem. It's embarrassing how quickly I had that ready.
+  prompts:
+  - What are your top three problems?
+  - Can you list the main difficulties?
+- text: It's just some notes I made on the bus. Symptoms, and dates, and things you might ask. I didn't want to waste your time. >> I do it before every meeting. I feel a bit silly, now you've seen it.
+  prompts:
+  - What's in the notebook?
+  - I see you've brought notes.
+- text: It's work that's doing it, really. Home's lovely. I just keep bringing work into it, and then home gets the worst of me. >> My partner's very patient about it. That almost makes me feel worse.
+  prompts:
+  - Is it work or things at home?
+  - Is the trouble more at work or at home?
+- text: I thought you'd ask when it started, and about my childhood, and to rate things out of ten. I've put answers for all of those. >> I was frightened of being asked something cold. I always am.
+  prompts:
+  - What did you think I might ask?
+  - What questions did you prepare for?
+- text: Sam isn't annoyed, that's the thing. He just goes a bit quiet, and does the washing-up. I'd find it easier if he shouted. >> He's so nice about it that there's nothing to push against. I just feel guilty.
+  prompts:
+  - Is he annoyed about it?
+  - Does Sam get cross with you?
+  after: a95073c5
+- text: I did think you might be the one to notice. You must be trained to spot it. I half expected you to say, well, perhaps they did pick wrong. >> I'm watching for it now, actually. It's making me quite tense.
+  prompts:
+  - Perhaps I'm to be the one who notices.
+  - Are you afraid I'll find you out too?
+  after: 8ce30b4f
+- text: A date night's a nice idea. We did try to plan one. I'd only be sitting there thinking about my inbox, and he'd know. >> We've not had an evening out since July. I feel awful even trying to pick a day.
+  prompts:
+  - Have you tried having a date night?
+  - Could you set aside an evening together?
+  after: a95073c5
+- text: It would almost be a relief to be found out. At least I could stop waiting for it. I could just go home and lie down. >> That's a terrible thing to want, isn't it? I'm just so tired of bracing.
+  prompts:
+  - Would it be almost a relief to be found out?
+  - Part of you wants to be caught.
+  after: 8ce30b4f
+- text: I'm avoiding telling Sam how bad it is. If we talked about the snapping, he'd ask why, and I'd have to say I'm frightened. >> Saying sorry's much quicker. It feels cowardly, and it is.
+  prompts:
+  - What are you avoiding with Sam?
+  - Why haven't you talked about it properly?
+  after: ee6f080f
+- text: My brother was the one who was allowed to fail. He did enough of it for both of us. I don't think it was ever on offer for me. >> Nobody said so. I just saw what it did to them, and I was frightened to add to it.
+  prompts:
+  - Who was allowed to fail in your family?
+  - Did anyone at home get to make mistakes?
+- text: Jam sandwiches, mostly, cut very straight. Mum noticed after about a week, and said what a good girl I was. So I carried on. >> I think I'd hoped she'd say, don't be silly, I'll do it. It's a small thing to still feel sad about.
+  prompts:
+  - What did you put in your packed lunches?
+  - Did anyone notice you were looking after yourself?
+  after: 6c36cf5a
+- text: I'm not sure I know how to take the face off. I think I'm doing it now. It's been on so long it's sort of stuck. >> I'd like to. It makes my chin go wobbly, just being told I could.
+  prompts:
+  - You don't have to do the face in here.
+  - You needn't look on top of it for me.
+  after: 4a71c450
+- text: The bad news doesn't go anywhere. I just keep it. I think it's what comes out at four in the morning. >> There's about twenty years of it, all very neatly filed. It makes me feel heavy, thinking of it.
+  prompts:
+  - What happens to the bad news?
+  - Where do your own troubles go?
+- text: I do it for everyone now. My manager, Sam, Mum and Dad. I sort myself out so nobody has to, and wait to be told I needn't. >> Nobody ever does tell me. Why would they? It makes me feel quite forlorn.
+  prompts:
+  - Who do you do that for now?
+  - Where does that show up in your life today?
+- text: Before a catch-up I write down everything Helen could possibly ask, and learn the answers. It takes most of the evening before. >> Then she asks about my weekend, and I've got nothing. I feel such an idiot.
+  prompts:
+  - What do you do to revise for a catch-up?
+  - How do you prepare for meetings with your manager?
+- text: When Mum says that, I feel a little stab of something. Cross, I think. Then I feel so guilty that I ask about her knees. >> She's only being proud of me. It's horrible, resenting someone for that.
+  prompts:
+  - What do you feel towards your mum when she says that?
+  - Are you angry with her in that moment?
+  after: acd9fae5
+- text: I could write it down for Sam, I suppose. I'd only do nine drafts, and then not give it to him. >> It'd be beautifully punctuated. It's him reading it that frightens me.
+  prompts:
+  - Would it help to write it down for him?
+  - Could you write Sam a letter?
+- text: Sam's notes are silly, mostly. "Eat this banana." Or a drawing of a dinosaur in a lanyard. Yesterday's just said "come home". >> I've kept them all, in my desk drawer. I can't reread them at work or I'd cry.
+  prompts:
+  - What do the notes say?
+  - What does Sam write to you?
+  after: 27a14694
+- text: OCD? Oh. Do you think so? I thought I was just being thorough. Sorry, that's frightened me a bit. >> I'll be up all night reading about it now. I don't want to have a thing.
+  prompts:
+  - That sounds a bit like OCD.
+  - Have you wondered whether it's obsessive-compulsive?
+- text: Sam was in the kitchen, making tea. He called through to ask how Mum was, and I said, "Fine!" in the same voice. >> So that was two people I'd fobbed off in five minutes. I felt so lonely.
+  prompts:
+  - Where was Sam, after that call?
+  - Did Sam know you were upset afterwards?
+  after: 27f00c26
+- text: You've had the bright voice today, yes. When I came in, and whenever it got near anything. It goes up at the end. >> I can hear it, now you've said. I don't know what my other one sounds like, and that's sad.
+  prompts:
+  - Have I heard that cheerful voice today?
+  - Are you using the good-news voice with me?
+- text: I'm sleeping about four hours, and I'm not eating much either. No breakfast, a cereal bar, and then whatever's put in front of me at night. >> My work trousers are getting loose. I feel like I'm running on coffee and nerves.
+  prompts:
+  - How are you sleeping and eating?
+  - What about sleep and appetite?
+- text: Next time I wake, I could tell her it's all right, nobody's coming in, it isn't hers to listen for. Instead of getting my phone. >> I'd feel a bit daft. But it's kinder than what I usually say at four.
+  prompts:
+  - How might you look after that little girl when you wake?
+  - What could you say to her at four in the morning?
+  after: 8e746093
+- text: I feel as if I've been telling tales on them. They're such good people. And I feel a bit lighter, which makes it worse. >> I keep wanting to go back and add all the nice things. It's like I've left them undefended.
+  prompts:
+  - How is it, having said that about your parents?
+  - Do you feel disloyal, talking about them?
+  after: b144b21a
+- text: There's nothing much in the shed. Seed trays, a radio he doesn't turn on, and a kitchen chair. He just sits there. >> I used to watch the light from my bedroom window. I couldn't sleep until it went off.
+  prompts:
+  - What's in your dad's shed?
+  - What does he do out there?
+  after: f1fd9512
+- text: Thinking about me at ten, I think. I came in wanting sleep tips, and that's the bit that got me. >> I've only ever been cross with myself for waking. It's different, feeling sorry for her.
+  prompts:
+  - What was most useful today?
+  - Which part of the session helped most?
+  after: 8e746093
+- text: Thursday, laptop stays in the bag, phone in the other room, dinner with Sam. And when he asks if I'm okay, I tell him the truth. >> It's only an evening. It feels like a parachute jump.
+  prompts:
+  - Sum up the plan with Sam.
+  - So what exactly are you doing on Thursday?
+  after: fc902925
+- text: None of this was in the notebook. I'd put two tidy lines about home, and left a bit of space. I never meant to go into it. >> It's strange, having gone off script. I feel shaky, but I don't mind it.
+  prompts:
+  - Was any of this in your notes?
+  - Is this what you'd planned to talk about?
+  after: 7f1c1348
+- text: The questions were fine, honestly. I like questions, I know what to do with them. You've been really nice. >> I'd probably say that anyway. But I did feel a bit better for some of it.
+  prompts:
+  - Was that okay? I feel I asked too many questions.
+  - Did I do all right today?

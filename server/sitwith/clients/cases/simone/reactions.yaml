@@ -140,7 +140,7 @@ awkward_silence:
   - (Examines an earring) Well, this is restful.
 time_signal:
   - So it is. I'll start gathering myself.
-  - Thank you for the five-minute call.
+  - Thank you for telling me. I'd lost track.
 goodbye:
   - (Picks up her keys) Thank you. Until Thursday, then.
   - Goodbye, and thank you for the hour.

@@ -458,7 +458,7 @@
   - Who first told you to stop crying and be strong?
   - Who taught you not to show it?
   - Where did you first get that message?
-- text: I've never had a cry that didn't end, no. But I've never let one run. They've all been stopped, by me or by somebody else. >> So I've no idea how long it takes. That's what frightens me.
+- text: I've never had a cry that didn't end, no. But I've not let one run since I was nine. They've all been stopped, by me or by somebody else. >> So I've no idea how long it takes. That's what frightens me.
   prompts:
   - Have you ever cried and not been able to stop?
   - What's the evidence the crying would never end?
@@ -530,7 +530,7 @@
   prompts:
   - What were you wanting to leave?
   - What did you want to get away from by cancelling?
-- text: Tuesday evening was the worst. I'd run out of things to clean, and I sat on the stairs in my coat until it got dark. >> Nothing had happened, particularly. It was just very quiet, and I felt very low.
+- text: Tuesday evening was the worst. I got in and sat on the stairs in my coat, and couldn't think of a reason to go up. >> Nothing had happened, particularly. It was just very quiet, and I felt very low.
   prompts:
   - When was your mood lowest this week?
   - What was the worst moment of the week?
@@ -547,7 +547,7 @@
   - What is it about the adults at school?
   - Is it just Fran, or other colleagues too?
   after: 5cc69043
-- text: Adrian told me yesterday, on the doorstep, with his post under his arm. He said he wanted me to hear it from him. He couldn't stop smiling. >> I said, "How wonderful," and kissed him. I couldn't feel my feet.
+- text: Adrian told me yesterday, on the doorstep. He said he wanted me to hear it from him. He couldn't stop smiling. >> I said, "How wonderful," and kissed him. I couldn't feel my feet.
   prompts:
   - How did he tell you about the baby?
   - When did you find out she's pregnant?
@@ -662,16 +662,16 @@
   prompts:
   - What does your dad know about you that others have forgotten?
   - What would your father say you're really like?
-- text: About a five, for posting it. I've filled in everything but one box, and I've bought the stamp. >> It's a first-class stamp. I look at it rather as one would a wasp.
+- text: About a five, for posting it. I've filled it in as far as one particular box, and I've bought the stamp. >> It's a first-class stamp. I look at it rather as one would a wasp.
   prompts:
   - On a scale of 0 to 10, how close are you to sending the form?
   - How ready are you to post it?
   after: 08b08c80
-- text: I could sing, when Dad plays after lunch. Properly, I mean, not tastefully. I haven't since I was small. >> He'd go pink and not look round. I feel quite wobbly at the thought.
+- text: I could sing, when Dad plays after lunch. Properly, I mean, not tastefully. I haven't in that house since I was small. >> He'd go pink and not look round. I feel quite wobbly at the thought.
   prompts:
   - How could you let your dad hear a bit of the real you?
   - What's one small thing you could do differently on Sunday?
-- text: It is new. I've never told anyone they'd let me down while they could still do something about it. I generally wait until they've left. >> I don't know what happens in this scene. It's frightening, and rather interesting.
+- text: It is new. I've never told anyone they'd let me down while they could still do something about it. I generally don't tell them at all. >> I don't know what happens in this scene. It's frightening, and rather interesting.
   prompts:
   - This time you've told the person. That's new.
   - What's different is that you came back and said so.
@@ -705,3 +705,423 @@
   prompts:
   - You don't have to fix your face before you go.
   - You can leave as you are, without tidying yourself up.
+- text: Being back is perfectly pleasant, thank you. A little odd, perhaps. I took your stairs rather more slowly than usual. >> I used to come up them quite eagerly. I'm feeling a little more circumspect today.
+  prompts:
+  - How is it to be back here today?
+  - What's it like coming back after last week?
+- text: The first time I thought of cancelling was last Thursday, about ten minutes after I left. Then again at the weekend, and twice yesterday. >> I had it all beautifully worded. I just never quite pressed the button.
+  prompts:
+  - When did you first think of cancelling?
+  - When did you first pick up the phone to cancel?
+- text: It's mostly Adrian, I suppose. One doesn't get over seven years by Easter. Though this week's had a flavour of its own. >> It's been greyer than the last few. I'd rather thought I was on the way up.
+  prompts:
+  - Is the sadness about Adrian, or something else?
+  - What is the sadness about?
+- text: I hadn't quite finished, I suppose. But it seemed to be the moment to stop, and I'm good at a cue. >> It had taken five months to arrive. I felt rather foolish, putting it all back.
+  prompts:
+  - It sounds like you didn't want to stop crying.
+  - You hadn't finished, had you?
+- text: My mother, I suppose. She never showed me the door, exactly. She simply waited, very upright, until I'd stopped. >> One learned to be quick about it. It was a lonely way to be upset.
+  prompts:
+  - Who first responded like that when you were upset?
+  - Does that remind you of anyone from your childhood?
+- text: Slipping away would have been much easier. I'm very good at it. Coming back and sitting here is the part I've never rehearsed. >> I don't know what one does with one's hands. It's most uncomfortable.
+  prompts:
+  - It would have been easier to slip away.
+  - Leaving would have been easier than coming back.
+  after: 26885dfa
+- text: I'd pictured the ordinary things, with Adrian. Getting old in that house, him reading bits out. And a rather fuller table than we had. >> I'd hardly said any of it aloud. It's odd to mourn something that never happened.
+  prompts:
+  - What future had you pictured with him?
+  - What had you hoped for with Adrian?
+- text: Seeing Adrian is like visiting my own life as a guest. He sits in his old chair, and I'm delightful, and then he goes home somewhere else. >> I left his cup on the table until Tuesday. It's a silly way to miss someone.
+  prompts:
+  - Tell me what it's like, seeing him.
+  - I'd like to hear what it's like when he visits.
+  after: '28171962'
+- text: I could try letting myself cry, once. At home, with the curtains drawn. I can't promise it'll come when it's called. >> It's an odd thing to put in the diary. I'm frightened of it, which I suppose means it's the right one.
+  prompts:
+  - Would you try letting yourself cry this week, as an experiment?
+  - Could you let it run once and see what happens?
+- text: The yes was out before I'd felt a thing. It always is. He looked so happy, and my mouth simply got on with it. >> It's how I buy time, I suppose. Only then I'm stuck with a pram to find, and I feel sick.
+  prompts:
+  - Did that yes come out before you could feel anything?
+  - You said yes to the pram before you'd had time to think.
+  after: 616615ab
+- text: Saturday night, I should think, at home. It's the longest evening of the week, and there's nobody to be presentable for. >> I generally spend it cleaning. It'll be strange to give it over to being sad.
+  prompts:
+  - When and where would you let yourself cry?
+  - When would be a good time to make room for the sadness?
+- text: It took five months, and three weeks of trying you out with jokes. And then deciding, in about a second, not to stop myself. I always stop myself. >> I hadn't cried in front of anyone since I was nine. I was terrified, and rather proud.
+  prompts:
+  - What did it take to let yourself cry?
+  - Tell me what it took to get there.
+  after: 5de1b002
+- text: I could say, "The hob will keep, Simone. Sit down." In my playground voice. It generally works on Year Nine. >> I'm not used to being on the receiving end of it. I expect I'll feel rather mutinous.
+  prompts:
+  - What could you say to yourself when you want to clean instead?
+  - How could you get past the urge to tidy?
+  after: cfaa0273
+- text: Stopping feels rather odd. I generally see myself out before anyone can call time. I find I'm sorry to go, which is new. >> It's an undefended sort of feeling. I don't altogether dislike it.
+  prompts:
+  - How is it to be stopping?
+  - What's it like to reach the end together?
+- text: Keeping quiet means nobody can say the wrong thing. I stay the one who's fine, and I know how that part goes. It's very safe. >> Nobody can tread on what I haven't put down. It's only that it's so lonely.
+  prompts:
+  - What does keeping quiet do for you?
+  - What's the good side of not telling her?
+- text: Please don't feel terrible. I know it was meant as a compliment. Only now I'm comforting you, and I was rather hoping it was my turn. >> It's what always happens when I mention anything. It makes me wish I hadn't.
+  prompts:
+  - I feel terrible, I only meant it as a compliment.
+  - I feel awful that I hurt you.
+  after: 5de1b002
+- text: The trouble with keeping quiet is that nobody knows me. I lose people by inches, and they never even find out why. >> It cost me Adrian. I'm frightened it'll cost me everyone, in the politest possible way.
+  prompts:
+  - What's the not so good side of keeping quiet?
+  - What does it cost you, never saying?
+- text: I'll ring Bea tonight, about eight, once her boys are down. If I leave it any later I shall have worked it up into an anecdote. >> I'd like her to get it raw. I'm nervous, it's been a while since she had anything true from me.
+  prompts:
+  - When will you ring Bea tonight?
+  - What time will you call her?
+  after: 3571aabf
+- text: It leaves me wanting to change it, and scared stiff. I can't go on being safe at this price. I know that much. >> I've known it since October, really. It's just that the old way's so well upholstered.
+  prompts:
+  - Where does that leave you?
+  - So what do you make of that, weighing both sides?
+- text: I'd want Bea just to listen. Not to be more upset than I am, and not to fix it. Possibly to come round. >> I've never asked her for that. It makes me feel very shy.
+  prompts:
+  - What would you want from Bea?
+  - What do you need from her when you ring?
+- text: It's a prediction, strictly. No doctor's told me it's too late. I haven't let one near enough to say anything. >> I've been treating it as a result. It's odd to think the envelope's still sealed.
+  prompts:
+  - Is it a fact that it's too late, or a prediction?
+  - Do you actually know that about your fertility?
+  after: 08b08c80
+- text: About a six, that I'll do it. I'm very good at homework. It's only that this sort can't be done beautifully. >> It would have been an "absolutely", an hour ago. Six feels more honest, and more nerve-racking.
+  prompts:
+  - How confident are you that you'll do the homework?
+  - Out of ten, how likely are you to try it?
+- text: I could post the form this week. There's a pillar box outside school. I'd have to leave the partner's box blank and not look at it. >> It would take about four seconds. I feel perfectly sick, and I think I want to.
+  prompts:
+  - Could you post the form this week?
+  - Would you be willing to send it off?
+  after: 08b08c80
+- text: Of course, you mustn't run over on my account. It'll keep until next week. It's kept five months. >> I'd only just got my coat off, so to speak. But I'd rather be told than catch you looking at the clock.
+  prompts:
+  - Sorry, we're nearly out of time, is that okay?
+  - I'm afraid we have to stop just as we're getting to it.
+- text: I'm left rather tired, and rather surprised. I told you that you'd hurt me, and we both appear to be still here. >> I shall go over it all on the ring road. But I don't think I'll want to take it back.
+  prompts:
+  - What are you left with as we finish?
+  - What are you taking from having told me?
+  after: 5de1b002
+- text: You did stay rather cheerfully at the top of the stairs. I'd gone down to the cellar, and I came back up so as not to keep you waiting. >> I felt silly for having gone down at all. It was very lonely, for about ten seconds.
+  prompts:
+  - You were down in it, and I stayed up top being encouraging.
+  - I didn't come with you into the sadness.
+- text: I was upset about Adrian's half of the wardrobe, if you remember. It's a silly thing to be undone by. It's only hangers. >> It had been waiting five months, I suppose. I felt rather foolish afterwards.
+  prompts:
+  - What was it you were upset about last week?
+  - Remind me what brought the tears on.
+- text: I've done it for everybody. My mother first, then Adrian. One sees the face getting anxious, and one cheers up for them. >> I'm so quick at it that they never know there was anything. It's a lonely talent.
+  prompts:
+  - Who else have you done that for?
+  - Who else do you cheer up for?
+- text: Spread my things along the rail, yes, how sensible. I did try, at Christmas. I'd moved them all back by bedtime. >> It looked as though I'd accepted it. I wasn't ready to see that every morning.
+  prompts:
+  - Have you thought of moving your clothes into his half?
+  - Why not fill the empty side of the wardrobe?
+- text: It turns up everywhere, that thought. School, Sunday lunch, seven years of Adrian. The moment I feel something coming, I look round for the signal to stop. >> There generally is one, if you look hard enough. It's a wearying way to go about.
+  prompts:
+  - Does that thought turn up in other situations?
+  - Where else do you stop yourself like that?
+- text: The head's been rather more respectful since I took him on. He asks my opinion in meetings. Nobody's called me anything, that I know of. >> I tend to leave that part out. It doesn't suit my theory, and it unsettles me.
+  prompts:
+  - What happened after you stood up to the head?
+  - How did the head treat you afterwards?
+  after: c38b95e5
+- text: What I felt like saying was, "No, it's my only free, and I can't do fractions." With a short word in the middle. >> It came to me in full about four hours later, in the bath. I was livid.
+  prompts:
+  - What did you really want to say about covering the lesson?
+  - What would the honest answer have been?
+  after: 82982c79
+- text: The rule's kept me liked and employed, and nobody's ever had the satisfaction. The cost is that nobody ever comes, because nobody knows. >> It's got me a long way. I just seem to have arrived there by myself, and it's lonely.
+  prompts:
+  - What are the advantages and costs of that rule?
+  - What does the rule give you, and what does it take?
+- text: Because I'm a Black woman, I'm afraid. I needn't be aggressive to be called it. I've only to stop smiling. >> It's tiring to have to explain. I never know whether I'll be believed.
+  prompts:
+  - Why would anyone call you aggressive?
+  - But you're not aggressive, why would they think that?
+- text: I haven't given up on you, not quite. I've put you on a sort of probation, without telling you, which is my way. >> I'd like it to go well. That's the uncomfortable part.
+  prompts:
+  - You haven't given up on me.
+  - You're giving me another chance.
+- text: I've been called aggressive once, at primary school, for saying something wasn't fair. I've taken great care that there shouldn't be a second time. >> Once was plenty. I can still feel my face burning.
+  prompts:
+  - Has that actually happened to you?
+  - Have you ever been called aggressive?
+- text: I'm not really myself with anyone. The cat, possibly. There's my friend Bea, but even she's been getting the edited version. >> I'd rather hoped it might be here. It's lonely, being on all the time.
+  prompts:
+  - Is there anyone you can just be yourself with?
+  - Who gets to see the real you?
+- text: What I took from being made a tree was that minding out loud makes you the problem. So mind quietly, and smile, and be a good sport. >> It's a sound piece of reasoning, for nine. It makes me sad that I've never revised it.
+  prompts:
+  - What rule did you draw from that at nine?
+  - What did that little girl conclude?
+  after: 7f5168c1
+- text: It's in the room here too, a little. I got upset, and I was told I was strong. It's a thing Black women are told rather a lot. >> I don't believe you meant that. It landed there all the same, and I've been sore since.
+  prompts:
+  - How is that here, between us, being a Black woman with me?
+  - Does race come into what happened last week?
+  after: 7f5168c1
+- text: About an eight, saying that, and it was only pretend. It's dropping already, mind you. A five, now that nobody's died. >> I hadn't realised it went down by itself. I generally say yes before it gets the chance.
+  prompts:
+  - How anxious did you feel in the role-play, 0 to 10?
+  - Rate your anxiety when you said that.
+  after: 6b8cd046
+- text: I'd like to be myself here. I'd begun to be, rather, last week. I'm a little less sure of my welcome now. >> It may just take me a while to unbutton again. I feel wary, and I'm sorry to.
+  prompts:
+  - Do you feel you can be yourself here?
+  - Does it feel safe to be real with me?
+- text: You couldn't have known, no. I'd taken great pains that you shouldn't. I still minded that you didn't. >> It's most unreasonable. I do it to everybody, and then I'm heartbroken.
+  prompts:
+  - I didn't know.
+  - I hadn't realised how much it took.
+  after: 5de1b002
+- text: It suggests the fright wears off, if I stand there long enough. And that I've been saying yes to get out of about ninety seconds. >> Ninety seconds, against all those lunch duties. It's a shocking rate of exchange.
+  prompts:
+  - What do you make of the anxiety coming down?
+  - What does that drop tell you?
+  after: 4d798f02
+- text: I do assume she'd put you off. She's put me off for years. I'm watching to see whether you look at the door. >> You haven't, yet. It's very unsettling, and I'd like you to go on not.
+  prompts:
+  - You say it as if the real you would put me off.
+  - You expect me not to like her.
+  after: ffc7c322
+- text: You're trying very hard, and I can see it. There's just been rather a lot of advice. I wanted to be sad for a minute. >> I feel a brute, saying so. I'd normally have let you go home happy.
+  prompts:
+  - Am I getting this wrong today?
+  - Is the way I'm doing this not working for you?
+- text: I believe the new version about forty per cent. It's in my head, but it hasn't reached my stomach. >> The old one's had a much longer run. I'd need to see this one work before I trusted it.
+  prompts:
+  - How much do you believe the new rule?
+  - Rate the balanced thought, 0 to 100.
+- text: It's hide-and-seek, really. I hide superbly, and then I sit in the cupboard for years, wondering why they've all gone in for tea. >> I'd so like to be worse at it. It's very lonely, winning.
+  prompts:
+  - You hide, and you long to be found.
+  - You want to be noticed without having to show it.
+- text: I predict Bea will burst into tears, and be more upset than I am, and I'll end up finding her a tissue. Seventy per cent. >> She'd be kind, there's no doubt of that. I'm just afraid there won't be room left for me.
+  prompts:
+  - What do you predict Bea will do?
+  - How do you think Bea would react?
+- text: So you have. I don't know what one does on being found. Come out, I suppose, blinking, with fluff on one's jumper. >> I feel shy, and absurdly pleased.
+  prompts:
+  - I've found you now.
+  - I can see you now.
+  after: 9dd2f237
+- text: I eat properly at school and on Sundays, and it's crackers otherwise. A glass of red, two or three nights a week. Nothing alarming. >> I'm beautifully maintained. It just feels rather pointless, cooking for one.
+  prompts:
+  - Are you eating properly, and how much are you drinking?
+  - How are your appetite and your drinking?
+- text: Right. Then I'm just going to go. I'm not saying thank you, and you've no idea what it's costing me. Thursday. >> It feels like leaving a party without finding the hostess. Rather thrilling.
+  prompts:
+  - That's our time, and you needn't thank me.
+  - Shall we stop there, without the bow?
+  after: a85edbd2
+- text: My mood's been greyer than usual, and I've been awake till one or two most nights. Otherwise, tip-top. >> I'd been doing rather better the week before. It's disheartening to slide.
+  prompts:
+  - How have your mood and sleep been?
+  - Quick check-in on mood and sleep this week?
+- text: I don't believe I'm telling you anything. It's been a busy week, and there was the parking. You do read a lot into a diary. >> Though I'll admit I'm usually very prompt. It's a little uncomfortable to have it noticed.
+  prompts:
+  - You left early and confirmed late, what are you telling me?
+  - What do you think it means that you nearly didn't confirm?
+- text: Do I seem far away? I'm all present and correct, I assure you. Perhaps just sitting a row or two further back. >> One gets a better view of the exits. I'm feeling a little cautious, that's all.
+  prompts:
+  - You seem rather far away today.
+  - You feel more distant than usual.
+- text: One thing I'm upset about? There's a wide selection. There's the one that starts whenever I see a pushchair, but I don't generally take that out. >> I say I can take children or leave them. It's a sore place, and I keep it covered.
+  prompts:
+  - What's something you're upset about that you haven't told anyone?
+  - Is there something you've been keeping to yourself?
+- text: I'm not very up, if you must know. It's more onwards. Onwards I can always do. >> It's been a greyer week than I'd like. I just don't see the use of standing about in it.
+  prompts:
+  - You don't sound very up.
+  - You say onwards and upwards, but you seem flat.
+  after: d792c478
+- text: '"Very kind" is what I say when I can''t say anything else. You''re beginning to learn the language. >> "Lovely" is worse. It''s unnerving, being translated.'
+  prompts:
+  - I suspect "very kind" isn't a compliment.
+  - When you say I was kind, what do you really mean?
+- text: Stopping wasn't much done in our house. One got on. If you were upset, you were given something to peel. >> It works, in its way. One just never finds out what the feeling was going to be.
+  prompts:
+  - It sounds as if stopping was never allowed.
+  - Were you always expected to just carry on?
+- text: I hadn't got to what it's like going home in the evenings. I'd only reached the hangers. There was a good deal further to go. >> It's all still in there, queuing. I feel rather blocked with it.
+  prompts:
+  - What hadn't you got to, last week?
+  - What would you have said if I'd let you finish?
+- text: Angry, then. I was angry with you. I still am, somewhat. There, and I didn't raise my voice. >> I have to be so careful with that word. My heart's going as if I'd broken something.
+  prompts:
+  - Try the bigger word.
+  - Can you say you're angry with me?
+- text: Even in the car I was thinking of your feelings. I didn't want you to feel you'd done anything. It's a sort of illness. >> Nobody was thinking of mine, including me. I feel rather sorry for her, sitting there.
+  prompts:
+  - You were shaking and still protecting me.
+  - Even then you made sure I'd feel fine.
+  after: 26885dfa
+- text: I keep the tie because if I give it back, that's the last of him out of the house. He doesn't know it's there. >> It's a hideous thing, with ducks on. I'd be bereft without it.
+  prompts:
+  - Why do you keep his tie?
+  - Why haven't you given back what he left in the wardrobe?
+- text: You took the rest of my cry. It had been five months coming, and I don't know when there'll be another. >> It sounds a small thing to be robbed of. I've felt stoppered all week.
+  prompts:
+  - What did I take from you?
+  - What did you lose when I interrupted?
+  after: 0302a226
+- text: I wrote what was in them. "Kitchen", "Books, heavy", "Adrian, misc." In my best marker, with little arrows for which way up. >> I'd have liked to write something quite different. It makes me wince, how neat they were.
+  prompts:
+  - What did you write on the boxes?
+  - What did the labels say?
+  after: f7bde3fb
+- text: I'd give Adrian a third, for never raising it again. The rest is mine. I asked once, lightly, and then sulked for five years. >> Some nights I give myself the lot. I can't decide who to be angrier with.
+  prompts:
+  - How do you share out the responsibility for not having children?
+  - How much of that was down to you, and how much to him?
+  after: 29f2c3ad
+- text: If people knew I wanted a child, they'd tilt their heads. They'd stop showing me scans, and lower their voices at christenings. I'd be poor Simone. >> It's the pity I can't face. I'd sooner be thought heartless.
+  prompts:
+  - What do you fear would happen if people knew you wanted children?
+  - Why keep the wanting secret?
+  after: a934430d
+- text: It makes me feel quite ill, that I can't have those years back. I'd been treating them as a read-through. I thought the real thing came later. >> There wasn't a later. That's what I can't get round, and it frightens me about the next seven.
+  prompts:
+  - What is it like that those years can't be had again?
+  - How does it feel that the time's gone for good?
+- text: If I'd said anything, I thought he'd have to choose between me and his mother. And that he'd look at his plate again. >> Once was a lapse. Twice would have been an answer, and I was too frightened to get it.
+  prompts:
+  - What did you think would happen if you'd spoken up about his mother?
+  - Why didn't you tell him it hurt?
+  after: 8b22be55
+- text: It isn't a life I'd choose, not if it were on a menu. I seem to keep ordering it, though. >> Nobody's standing over me any more. That's the galling part, and the frightening one.
+  prompts:
+  - Is that a life you'd choose?
+  - Is that what you want for yourself?
+- text: The last person I told the truth to was you, I suppose. For about a minute, last week. Before that I'd have to go back to the autumn. >> It's not much of a record, for someone who values it so highly. I feel rather ashamed.
+  prompts:
+  - Who was the last person you told the truth to?
+  - When were you last really honest with someone?
+- text: Now, I've no idea. This is where I've always left. I've never seen what happens after somebody says sorry and means it. >> I suppose we just carry on, with it having happened. It feels very odd, and rather a relief.
+  prompts:
+  - Now what?
+  - Where do we go from here, you and I?
+- text: Towards you? Still a bit cross. And rather fond, annoyingly. I didn't know one could have both on at once. >> I've always gone off people at this point. It's confusing, and warmer than I'm used to.
+  prompts:
+  - What do you feel towards me right now?
+  - How do you feel about me at the moment?
+- text: A fairer way to put it would be that I don't know. It may be harder than it was, and it may be perfectly possible. >> It's much less restful than despair. One might have to do something.
+  prompts:
+  - What's a more balanced thought about it being too late?
+  - How else could you put it, given you've had no tests?
+  after: a934430d
+- text: (tearful) That's the first time anyone's just said it was rotten. Without telling me what I'd learned from it. >> It's gone right in. I hadn't realised I was still waiting for it.
+  prompts:
+  - That was a rotten thing to happen to you.
+  - That should never have happened to you.
+- text: I'd say, "Bea, I want a baby. I always have, and I've been lying about it for years." And then I'd try not to add a joke. >> It's a very short speech. I shan't be able to look at her.
+  prompts:
+  - What would you say to Bea about wanting a child?
+  - How would you word it to her?
+  after: a934430d
+- text: I could have been cross with Adrian and still loved him. It simply never occurred to me that he'd stay for it. >> Seven years, and I never tried it on anything that mattered. It makes me want to howl.
+  prompts:
+  - You could have had both with Adrian.
+  - You could have been angry with him and still kept him.
+- text: It's very bare, behind the scenes. Just me, missing Adrian, and awfully tired. There's nothing amusing back here at all. >> I don't usually have visitors. I feel I ought to apologise for the state of it.
+  prompts:
+  - What's behind the performance?
+  - What's it like backstage?
+- text: On the ring road I told you I hadn't finished, and that you could keep your "strong". I told you where, too. >> You took it very badly, and then you begged my pardon. I felt marvellous until I parked.
+  prompts:
+  - What did you say to me, in the car?
+  - What was the speech you made about me?
+- text: What'll stop me posting it is that box for the partner's name. I'll look at it, and decide the oven needs doing. >> And then it'll be April. I'm frightened by how easily I could let it be.
+  prompts:
+  - What might get in the way of sending the form?
+  - What could stop you posting it?
+  after: 08b08c80
+- text: I may drive home with the radio on, for once. I don't seem to have a speech prepared. You've had it. >> It'll be very quiet in the car. I feel oddly light.
+  prompts:
+  - Will you be shouting in the car on the way home?
+  - What will the drive home be like today?
+- text: I haven't brought a story, no. I generally do, don't I? I didn't feel like preparing one this week. >> I wasn't sure what was wanted. It's left me feeling rather underdressed.
+  prompts:
+  - You haven't brought a story today.
+  - You're not your usual entertaining self.
+- text: I can see what I do now, which is progress of a sort. I just go on doing it. This week I've been rather a classic of the genre. >> It's uncomfortable, watching oneself. I'm less hopeful than I was a fortnight ago.
+  prompts:
+  - Where are you with changing things?
+  - How do you feel you're getting on with what you came for?
+- text: I wouldn't say you didn't deserve one. Only that I gave you something else last week, and it was rather sent back. >> So I've come empty-handed. I'm a little sore, I suppose.
+  prompts:
+  - Perhaps you didn't feel I deserved it.
+  - Are you holding something back from me?
+- text: Everybody's in the audience. Mum's in the front row, very upright. Adrian, the staffroom. And I'm afraid you were on the aisle, this week. >> You were clapping very warmly. I woke up feeling quite abandoned.
+  prompts:
+  - Who's in the audience?
+  - Who is watching you in the dream?
+  after: 3c66262d
+- text: I had the dream on Thursday night, after I'd been here. And again on Monday, with a bigger house. >> I dare say you'll make something of the date. I'd rather noticed it myself, and felt uneasy.
+  prompts:
+  - When did you have the dream?
+  - Which night was that?
+  after: 3c66262d
+- text: Mum decided. There was an inspection, at the foot of the stairs. If your eyes were still red you went back up. >> She never raised her voice. I'd have preferred it, it was so chilly.
+  prompts:
+  - Who decided when you were fit to be seen?
+  - Who set that rule at home?
+- text: It's both, the bed and the wardrobe. The whole bedroom's half empty, and it's always the same half. >> I get undressed on the landing, some nights. It's pitiful, and I can't seem to help it.
+  prompts:
+  - Is it the wardrobe or the bed?
+  - What is it about the bedroom?
+- text: I'm nowhere near moving on, really. I'm still in the hall, in October, listening to the car go. >> Everyone's so keen for me to be at the next bit. I feel I'm holding up the queue.
+  prompts:
+  - Where are you really with the break-up?
+  - You're not ready to move on, are you?
+- text: I'd most like to keep Bea. She's my best friend, and I've been quietly letting her go since the autumn. And my mother, while there's time. >> They neither of them know they're on the list. It frightens me how easily I could lose both.
+  prompts:
+  - Who would you most like to keep?
+  - Which relationship matters most to you?
+- text: My grandmother came from St Kitts in 1958, and never left the house without a hat. Tiny, and formidable. She kept toffees for me in her Bible. >> She died six years ago. I read beautifully at the funeral, and I still haven't cried for her.
+  prompts:
+  - What was your grandmother like?
+  - Tell me about your grandmother.
+- text: You don't appear to be going. You haven't even crossed your legs. I've been watching very closely for the politeness to set in. >> It may be delayed, of course. But I'm beginning to feel I could breathe out.
+  prompts:
+  - Am I leaving, as far as you can tell?
+  - Have I gone polite on you?
+  after: 5de1b002
+- text: About a five, for trying it with Mum. I want to very much, and I can feel the eyebrow from here. >> It would have been a two, before today. I'm nervous of spoiling what we've got.
+  prompts:
+  - How ready are you to talk to your mum, out of ten?
+  - How confident do you feel about asking her?
+- text: I think the soup says, "I know you're not all right, and I can't say so, so here's some pumpkin." It's the nearest she can get. >> I've been eating it for five months without reading it. It's rather got to me.
+  prompts:
+  - What do you think your mum is saying with the soup?
+  - What does the soup mean to you?
+  after: 1f9dc6a2
+- text: I know we must stop. I'd like to leave the children here with you, if I may. I can't take them to rehearsal. >> It's the first time they've been anywhere but in me. I feel rather bereft, and lighter.
+  prompts:
+  - We're nearly out of time and I don't want to rush you out of this.
+  - How can we leave this safely for today?
+  after: a934430d
+- text: The woman in Boots followed me round the make-up aisle, tidying things. I asked if she'd had a nice weekend. >> I bought forty pounds' worth, to show her. I've been burning about it ever since.
+  prompts:
+  - What did the woman in Boots do?
+  - What happened in Boots?
+  after: 7c8f18b1
+- text: I'm taking away that Mum may be nearer than I thought. And that one of us has to go first, and it had better be me. >> I'm the younger woman, after all. It frightens me, and I feel rather tender about it.
+  prompts:
+  - What are you taking away about your mum?
+  - What stays with you from today?

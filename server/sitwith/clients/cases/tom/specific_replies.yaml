@@ -386,7 +386,7 @@
   - Have you told anyone about the meeting?
   - Do your parents know about the letter?
   after: ec4912f7
-- text: The timetables all start at nine, and I wake up at two. So I'm behind on them before I've opened my eyes. >> Then it's just one more thing I've not done. So that night I make another one.
+- text: The timetables all start at nine, and I get up at two. So I'm behind on them before I've put a foot on the floor. >> Then it's just one more thing I've not done. So that night I make another one.
   prompts:
   - Do you stick to the timetables?
   - What happens to the plan in the morning?
@@ -445,7 +445,7 @@
   prompts:
   - What breed is your dog?
   - Tell me about the dog.
-- text: Euro Truck, it's called. I do five or six hours a night, on my own. >> It tells you your total. I try not to look, it's embarrassing.
+- text: Euro Truck, it's called. I do five or six hours a night, on my own. >> It tells you your total. I've covered that bit up, it's embarrassing.
   prompts:
   - What's the game, and how long do you play it for?
   - How much time do you spend on that game?
@@ -486,7 +486,7 @@
   prompts:
   - How would you cope if everyone did stare?
   - Suppose you walked in and froze. What then?
-- text: Everyone else is setting off as I'm going to bed. I hear them all start up, and I pull the duvet over. >> It's like being on the wrong side of the road from everybody. It's lonely, that bit.
+- text: Everyone else is setting off when I've hardly been to sleep. I hear them all start up, and I pull the duvet over. >> It's like being on the wrong side of the road from everybody. It's lonely, that bit.
   prompts:
   - The world starts its day and you're left behind.
   - You're out of step with everyone else.
@@ -553,7 +553,7 @@
   - What did you think Femi would say?
   - What were you afraid of on the landing?
   after: fcd74421
-- text: I've never seen Dad struggle, not so you'd know. He goes quiet and does jobs. When Grandad died he did the whole fence. >> I've wondered since what was going on in there. I never thought to, at the time.
+- text: Dad doesn't let on, if he struggles. He goes quiet and does jobs. When Grandad died he did the whole fence. >> I've wondered since what was going on in there. I never thought to, at the time.
   prompts:
   - Has your dad ever been low?
   - Have you ever seen your father upset?
@@ -582,7 +582,7 @@
   - You shut yourself away and then feel excluded.
   - Part of you wants to be included and part of you hides.
   after: 18ced193
-- text: I'd not thought of it as mourning. Nobody's died. But I've not really got up since, and it does feel like I'm not allowed to. >> I had one job, which was to say something. Maybe I think this is about what I've earned.
+- text: I'd not thought of it as mourning. Nobody's died. But I've not really got going since, and it does feel like I'm not allowed to. >> I had one job, which was to say something. Maybe I think this is about what I've earned.
   prompts:
   - Perhaps you're grieving for her.
   - I wonder if staying in bed is a way of punishing yourself.
@@ -711,3 +711,427 @@
   prompts:
   - How do you find the CBT approach?
   - Does this way of working suit you?
+- text: Scared, mainly, thinking of them all looking. And embarrassed. My face goes hot and I'm not even there yet. >> It's only a room with people in. I feel pathetic, being that frightened of it.
+  prompts:
+  - How do you feel when you picture everyone staring?
+  - What emotion comes with the thought of walking in?
+  after: cbc6ed19
+- text: Josh'd notice I was in the kitchen, in daylight, with my shoes on. And eating something that wasn't cereal. >> He'd not make a thing of it. He'd just put extra toast in, and I'd be chuffed.
+  prompts:
+  - What would Josh see that was different?
+  - How would Josh know things had changed?
+  after: 9b27cfb1
+- text: Dad's, I suppose, if it's anyone's disappointment. And Mum's. They've never actually been disappointed in me. I've just never given them the chance. >> They'd not shout. They'd go quiet and be nice, and I couldn't stand that.
+  prompts:
+  - Who are you afraid of disappointing?
+  - Whose disapproval do you expect?
+- text: In between, it's just me and the room. Nobody comes in, so there's nothing to stop me going over it. All day, really. >> It's dead quiet up there. I get sick of my own head.
+  prompts:
+  - You're alone in your room with all of this.
+  - And the rest of the week you're on your own with it.
+  after: db46da35
+- text: I just set the alarm without thinking. At night I always reckon tomorrow might be the one. Some bit of me must still believe it. >> It's a bit daft, after six weeks. I'd be scared if I stopped, though.
+  prompts:
+  - What keeps you setting the alarm?
+  - How have you managed not to give up on the alarm?
+  after: ad58519d
+- text: I reckon Josh has given up on me. Not nastily. He just thinks I'm more bother than I'm worth, and he's got other mates. >> I can't blame him. It still makes me feel sick, on a Wednesday.
+  prompts:
+  - What do you think it means that Josh stopped knocking?
+  - What do you assume Josh thinks of you now?
+  after: 632d6e98
+- text: With the smoke alarm I didn't have time to think. We were all just out there, and nobody was looking at me, they were looking at Ollie. >> There was no walking in to do. I was already there, and it was easy.
+  prompts:
+  - What was different the night of the smoke alarm?
+  - How did you manage to join in out in the yard?
+  after: 97be5e92
+- text: There's nothing I want, is the thing. I go through stuff I could get up for, and none of it does anything. So I stay put. >> It's not even horrible. It's just blank, and I'm sick of it.
+  prompts:
+  - Nothing seems worth getting up for.
+  - There's nothing pulling you out of bed.
+  after: 8265774b
+- text: I reckon the email says where've you been, and this isn't good enough. Politely. And then something about a meeting. >> It might only say, are you all right. I can't get myself to believe that one.
+  prompts:
+  - What do you predict the email will say?
+  - What are you expecting to find when you open it?
+  after: a4c14689
+- text: I've never been someone who lies to them. I used to own up to stuff before they'd even found it. I don't recognise myself. >> I come off the phone and I don't like who's holding it.
+  prompts:
+  - Lying isn't like you.
+  - That's not how you've been with your parents before.
+  after: db46da35
+- text: The plate doesn't really fit with Josh having given up, does it. You don't put foil on for someone you're done with. >> I'd not put them two next to each other. It makes me feel better, and worse for not saying thanks.
+  prompts:
+  - What does the plate of food tell you about Josh?
+  - Would he cook for you if he'd given up on you?
+  after: c0eea322
+- text: I could open the email tonight, about nine. I'm most awake then, and she won't be at her desk, so nothing can happen. >> If I leave it till tomorrow it'll go the way of everything else. I feel sick already.
+  prompts:
+  - When will you open the email?
+  - What day and time could you read it?
+  after: a4c14689
+- text: I do sort of expect you to give up on me, like she did. People wait for a bit, and then they've got somewhere to be. >> So I'm rushing to find something to say, and that's when it all jams.
+  prompts:
+  - You're afraid I'll leave as she did.
+  - Perhaps you expect me to give up on you too.
+  after: 0c6ef7e6
+- text: Ellie could ask me, my sister. She messages every day anyway. She'd not need to know why, she just likes having something on me. >> She'd be merciless. It'd help, weirdly.
+  prompts:
+  - Who else could check how it went?
+  - Is there anyone who could ask you about it?
+- text: What'll stop me is thinking I'll do it in a minute. Then I'll put a video on, and it'll be four in the morning. >> I never decide not to. It just slides, and then I feel rubbish.
+  prompts:
+  - What might get in the way of doing it tonight?
+  - What could stop you?
+- text: Ellie'd say I'm good at nothing, to my face. But she'd tell her mates I know stuff. And that I always answer her. >> She does think I'm all right, underneath. It's nice, being somebody's big brother.
+  prompts:
+  - What would your sister say your strengths are?
+  - What does Ellie value about you?
+- text: I could tell myself, it's two minutes, and you'll feel sick whether you do it or not. So you may as well have done it. >> It's not very inspiring. I might listen to it, though, because it's true.
+  prompts:
+  - What could you say to yourself when you start putting it off?
+  - How would you talk yourself into it?
+- text: I suppose he does get out now and then, the old me. I've not had anyone to say stuff to. It's nice that you noticed. >> I thought he'd gone altogether. It's a relief if he's only been indoors.
+  prompts:
+  - I can see some of the old you here today.
+  - Your sense of humour is still there.
+  after: e0893d7f
+- text: It is a lot, for five minutes on a bench. I'd not give anyone else that long. I just can't seem to let myself off. >> I keep going back and doing it again, and I still don't say anything. It's knackering.
+  prompts:
+  - You're punishing yourself very hard for freezing.
+  - Can you forgive yourself for not speaking that day?
+  after: c08c32ab
+- text: Go down and make a brew while one of them's in the kitchen. Stay as long as the kettle takes. Then tell you how it went. >> It's three minutes. I'm nervous, but it's a size I can picture.
+  prompts:
+  - Remind me what you're going to do about the kitchen.
+  - Can you recap the plan with your housemates?
+  after: b6453947
+- text: Found it okay, ta. And I've never had counselling. This is the first, so I don't really know what happens. >> I've only seen it on telly. I'm a bit nervous.
+  prompts:
+  - Did you find us all right, and is this your first time?
+  - Did you get here okay? Ever seen a counsellor?
+- text: The rest I can't get hold of. I know something's up, I just couldn't tell you what. I've stopped going to lectures, I know that much. >> It's like trying to describe a smell. I feel stupid, not knowing.
+  prompts:
+  - It's hard to put your finger on what's wrong.
+  - Apart from the tiredness, it's all unclear.
+- text: I wasn't going to go because they'll ask me why, and I've not got a why. I'd just be sat there going red. >> If I don't go, at least I don't have to watch them decide. It's cowardly, I know.
+  prompts:
+  - Why weren't you going to go to the meeting?
+  - What puts you off attending it?
+  after: ec4912f7
+- text: It's embarrassing in front of everyone, really. People on my course, the lads I live with. You, a bit. Anyone who just gets up and goes. >> It's such an easy thing not to be able to do. I go hot thinking about it.
+  prompts:
+  - Who do you feel embarrassed in front of?
+  - Whose eyes do you imagine on you?
+  after: cbc6ed19
+- text: I don't know what Dad's doing, in the car. Just sitting, with the engine off. Getting himself ready to be all right, maybe. >> That's what I do, on the stairs. It's sad if he's been doing it all this time.
+  prompts:
+  - What do you think your father is doing, sat in the car?
+  - What goes on for him out on the drive?
+  after: 38e4ecd5
+- text: Six weeks, I've been off. And I'm miles behind. There's an essay and a lab report I've not handed in. >> Exams are in January, as well. I feel sick when I add it up.
+  prompts:
+  - How long has it been, and have you fallen behind?
+  - How far behind are you with the work?
+  after: 6a2a841a
+- text: It might be to do with Niamh. It's the same time, when you say it. I'd just thought I was over it, because it went quiet. >> It seems a lot to come from getting dumped. I'd feel soft if that's all it is.
+  prompts:
+  - Could the low mood be connected to the break-up?
+  - It started around when she ended things.
+  after: 0c6ef7e6
+- text: I reckon the emails say she's fed up with me. And then there's a date to clear off by. >> They could just be worried, I suppose. I'd find that nearly harder to read.
+  prompts:
+  - What do you imagine is in the emails?
+  - What do you think your tutor has written?
+  after: 3f69ce6c
+- text: I could text Josh, I suppose. Just "you about?" or something. It's been that long, I'll probably stare at it for an hour first. >> He'd be fine about it. It's me that makes it a big thing.
+  prompts:
+  - Could you just send Josh a message?
+  - How about texting your housemate?
+- text: In bed I'm about a three. Up the Bole Hills was maybe a five. Not happy, but I could feel my face. >> Two points, for a walk. It's more than I'd have guessed.
+  prompts:
+  - How did your mood on the walk compare with being in bed?
+  - Rate how you felt up the hill, out of ten.
+  after: 82860fe5
+- text: We get on fine, me and the lads. I just don't go out, or see them much. Not since the start of October. >> Nobody's fallen out. I've just sort of gone upstairs and stayed there.
+  prompts:
+  - Do you get on with your housemates, and do you go out?
+  - Do you socialise with the people you live with?
+- text: The letter says you can bring someone, I think. I stopped reading about there. It'd be better than going in on my own. >> I'd have to ask them, though. That's always the bit.
+  prompts:
+  - Could you take someone with you to the meeting?
+  - Could the union support you at it?
+  after: ec4912f7
+- text: Josh did think of me, I suppose. I keep telling myself he'd just made too much. But you don't put foil on by accident. >> It doesn't go with what I think about myself. I don't know where to put it.
+  prompts:
+  - And yet Josh went to the trouble of feeding you.
+  - He seems to treat you as a real friend.
+  after: c0eea322
+- text: I do think I'm just your two o'clock. You're being nice, but you'd be nice to whoever it was. That's fair enough, it's your job. >> I'd feel daft thinking it was anything to do with me. I'd sort of like it to be.
+  prompts:
+  - Perhaps you feel you're just another client to me.
+  - Do you think you matter to me?
+- text: Josh'd just go, "No worries, mate," and mean it. Then he'd probably ask if I wanted chips. He's not one for making a thing. >> I know that, when I think about it. It doesn't stop me being scared.
+  prompts:
+  - How do you think Josh would respond?
+  - What would Josh say if you told him you'd been struggling?
+- text: It's safer, assuming people aren't that fussed. Then you can't be wrong in the embarrassing direction. >> You never find out, though. I suppose that's the price, and it's a bit lonely.
+  prompts:
+  - It's safer to assume you don't matter to people.
+  - If you expect nothing you can't be let down.
+- text: I'd tell the meeting I want to stay. That it's not that I can't be bothered, I've just not been right. And ask if there's a way back. >> It's about three sentences. I'd have to have it written on something.
+  prompts:
+  - What would you want to say at the meeting?
+  - What do you want the department to know?
+  after: ec4912f7
+- text: They'd not be angry, Mum and Dad. They don't shout. They'd just go quiet and be hurt, and I could cope with shouting. >> It's their faces I can't stand thinking about.
+  prompts:
+  - Would your parents be angry?
+  - Are you scared they'd be cross with you?
+  after: db46da35
+- text: I did come, didn't I. Nobody fetched me. I think I'd got more sick of the room than I was scared of here. >> It's not like me, going first. I'm a bit surprised at myself.
+  prompts:
+  - You came here of your own accord.
+  - This time you came to find someone instead of waiting.
+- text: If one of them actually came up, I'd pretend to be asleep. Then I'd listen to them go back down, and be gutted. >> It's mad. It's the only thing I want, and I'd lie there holding my breath.
+  prompts:
+  - What would you do if a housemate did come and find you?
+  - And if someone knocked on your door?
+  after: 526afa66
+- text: I was hoping you'd tell me what's up with me, I suppose. What I expect is you'll be nice for a bit and then run out. >> That's not about you. It's just what I reckon happens, if you take too long.
+  prompts:
+  - What do you expect from me?
+  - What were you hoping I would do?
+- text: You'd have to ask me twice, probably. The first one I just say I'm fine, it comes out on its own. Hardly anybody asks twice. >> It's not fair on people. They're only believing what I tell them.
+  prompts:
+  - People would have to try twice to reach you.
+  - You need someone to persist.
+- text: If Josh answers nicely, it'd mean he's not gone off me. And that I've been hiding from someone who'd have been fine about it. >> I'd feel a bit of a prat. A happy one, though.
+  prompts:
+  - What would it tell you if Josh replied warmly?
+  - What would you learn if he's glad to hear from you?
+  after: 5e086ae4
+- text: That's about all of it, yeah. It sounds more sortable when you say it in order. >> In my head it's just one big lump. It's a relief it's got bits.
+  prompts:
+  - Have I summed that up right?
+  - Is there anything I've left out?
+- text: The tiredness came first. I was dragging from about the end of August. I didn't stop going in till October. >> I thought I could walk it off. It just kept getting heavier.
+  prompts:
+  - Which came first, being tired or missing lectures?
+  - Were you low before you stopped going in?
+- text: I've never asked Dad about it. You don't, with him. I just used to watch from the landing till he came in. >> He'd come through the door and say "all right", and that was that. It worried me, though.
+  prompts:
+  - Have you ever asked your dad about sitting in the car?
+  - Did you talk to him about it?
+  after: 38e4ecd5
+- text: I'm in second year. First year was good, actually. Got a sixty-four, hardly missed anything. >> I liked it, as well. I can't work out where that's gone.
+  prompts:
+  - What year are you in, and how did last year go?
+  - How far into your course are you?
+- text: The worst bit of someone asking is I'd have no answer. I'd just stand there, and they'd see there's no reason. I've just been in bed. >> Then they'd know what I'm like. That's what makes me go hot.
+  prompts:
+  - What would be so bad about being asked where you've been?
+  - What's the worst thing about going red in front of them?
+- text: I do it here as well. I sat outside for ten minutes, getting my face sorted. You're getting the tidied-up version. >> I don't know what the other one'd look like. I'm nervous of finding out.
+  prompts:
+  - Are you putting on a front with me too?
+  - Do you prepare yourself before you let me see anything?
+- text: Underneath, it's probably just me sat here not saying anything, or crying. No jokes in it. I don't think it'd be very interesting. >> The jokes are so it's not a waste of your time. It's tiring, keeping them coming.
+  prompts:
+  - What would I see if you dropped the front?
+  - What's under the jokes?
+- text: I can feel it going, and I still lie there. That's what I can't get over. I'm watching myself waste it. >> It's like it's somebody else's tap. I get so fed up with him.
+  prompts:
+  - You can see your life slipping by.
+  - Time is passing and you can't stop it.
+  after: 1623bc77
+- text: She was right, about nothing coming back. It all went in, though. I heard every word. I just never said. >> From her end it must've been like talking to a wall. I hate that.
+  prompts:
+  - Do you think she was right about you?
+  - Was what she said fair?
+  after: fabb62fd
+- text: You're getting the true stuff, just the short version. I've not lied to you. I'm leaving out the bits I don't know how to say. >> It's still more than anyone else has had. It makes me nervous, how much.
+  prompts:
+  - Are you giving me an edited version too?
+  - I wonder what you're leaving out with me.
+- text: It's sad about all of it, I think. That I had a life here and I liked it, and I've let it go quiet. And nobody knows. >> I thought I was just tired. It's odd, finding that underneath.
+  prompts:
+  - What is the sadness about?
+  - What do you think you're sad for?
+- text: It'd not be the end of the world, Mum knowing. It'd be one horrible phone call, and then it'd be done. It's just getting to the other side of it. >> I'd probably be relieved. I can't feel that bit in advance, only the horrible bit.
+  prompts:
+  - Would it really be so bad if your mum knew?
+  - What's the worst that could happen if you told her?
+- text: I do wish one of them would just say it. "Tom, what's going on?" I'd hate it, and then it'd be out. >> They're all being so tactful. It's lonely, being given that much space.
+  prompts:
+  - You wish your housemates would ask you directly.
+  - Part of you wants one of them to say something.
+  after: 526afa66
+- text: What's stuck is that it was the same week. Seeing Niamh, and stopping. So there might be a reason, after all. >> I've been calling it idle for six weeks. It's a relief, and it hurts more.
+  prompts:
+  - What's staying with you from today?
+  - What will you take away about Niamh?
+  after: feeca319
+- text: I could put, "I've been low since the summer and haven't been able to come in." That's true. It just looks small, for a box that size. >> I keep thinking they want a death or a broken leg. I'd feel a fraud handing it in.
+  prompts:
+  - What could you write on the form?
+  - How would you explain it in the box?
+  after: 62e02304
+- text: Two things is about my limit. I reckon I'll manage one, and feel bad about the other. I'll have a go at both. >> It's more than I've done in six weeks. I'm nervous of promising.
+  prompts:
+  - Is that too much homework?
+  - Do those two tasks feel manageable?
+- text: It's good to know you'd notice, if I didn't turn up. I'd probably not open the letter. I'd know it was there, though. >> It makes it harder to vanish. I think I want it to be harder.
+  prompts:
+  - I would notice if you didn't come.
+  - If you miss a session I'll get in touch.
+- text: Mum does the talking, at ours. And my sister. Me and Dad just sort of stand near it. >> It's always worked fine. It's only now I could do with having had some practice.
+  prompts:
+  - Who does the talking in your family?
+  - Is anyone at home a talker?
+- text: I know it gets worse the longer I leave it. I think about that most of the day. Knowing doesn't seem to move my legs. >> It just adds on to the pile. I feel thick, knowing and still not going.
+  prompts:
+  - The longer you stay away, the harder it'll be.
+  - You know avoiding it makes it worse?
+  after: 7dc74e98
+- text: Mum and Dad are in Grimsby, hour and a half off. I've not been back since September. I keep saying I've too much work on. >> Last year I went every month. I miss it, I just can't face them.
+  prompts:
+  - Do your parents live nearby, and do you see them?
+  - How often do you see your family?
+- text: Telling myself I don't care makes it hurt less, I suppose. If I'm not bothered, I'm not missing anything. It only works till you see a coach. >> It's taken a lot of keeping up. I'm a bit relieved to stop.
+  prompts:
+  - What does telling yourself you don't care do for you?
+  - Why have you needed to believe you weren't bothered?
+  after: 385fe6b7
+- text: Me and Dad just sat, at the football. Same two seats, flask, pie at half time. Mostly we lost. We'd say about six words. >> It was the best bit of the week. You didn't have to do anything to be with him.
+  prompts:
+  - What was it like going to the football with your dad?
+  - What did you and your father do together?
+- text: If you stop pulling, you don't sink any more. You don't get out, either. You're meant to shout for someone, at that point. >> I've got as far as lying still. It's the shouting I can't do.
+  prompts:
+  - What happens if you stop struggling in the mud?
+  - How does a person get out of mud like that?
+  after: 1347c1a1
+- text: Then I'm not in bed till five, so the next day's gone before it starts. And everything I wasn't thinking about is still there. >> It's like borrowing off tomorrow. I feel grim when I hear the first bus.
+  prompts:
+  - What does the gaming cost you the next day?
+  - What's the downside of playing all night?
+  after: c3f7d7b6
+- text: I'm not on anything, and there's nothing wrong with me that I know of. I've not been to the doctor, mind. >> I did hope it was glandular fever, for a bit. At least that's a thing.
+  prompts:
+  - Any medication or health problems?
+  - Are you physically well, and do you take anything?
+- text: It'd help to have something on that wasn't a screen. The radio, maybe. The shipping forecast, Dad has that. Just so there's a voice. >> It's the quiet that lets it all in. I'd feel less on my own with some bloke droning.
+  prompts:
+  - What could you do instead when you're lying awake?
+  - What might make it easier to settle at night?
+  after: 1efbb094
+- text: It was a bit of a shock, you noticing I'd gone. Nobody does, usually. It was like the landing light going on. >> I didn't know I wanted fetching till you did it. I feel a bit shy now.
+  prompts:
+  - How was it when I came after you just then?
+  - What was it like that I noticed you'd drifted?
+- text: Mum used to leave the landing light on, and I could hear them downstairs, washing up. I'd not need anything. I just knew they were there. >> I slept fine, then. I've not felt that safe since I left.
+  prompts:
+  - What do you remember about bedtime as a child?
+  - What does the landing light bring back?
+- text: I've been carrying something since the summer, I think. I came back in September already worn out. I've not really looked at what. >> I've a rough idea. It's a bit of a sore one.
+  prompts:
+  - It sounds as if something was weighing on you before the cold.
+  - You were already exhausted when term began.
+  after: 42d8502a
+- text: They'd think, there's that lad who couldn't hack it. Or they'd be trying to remember who I was. I don't know which is worse. >> I know they've probably got their own stuff on. It doesn't feel like it, at the door.
+  prompts:
+  - What are you afraid people on your course would think?
+  - What would they think of you if you walked in?
+- text: I could say a bit about it, I suppose. Something happened in the summer, and I told everyone I was fine. >> I wasn't fine. It's strange, saying even that much in a room.
+  prompts:
+  - We could look at it, if you want to.
+  - Would you like to say what you've been carrying?
+  after: b3290149
+- text: You'd think Dad's Saturdays would get me up. It works the other way. The more I think about it, the heavier I get. >> So then I've wasted another one of his shifts. I hate myself a bit, for that.
+  prompts:
+  - Doesn't your dad's sacrifice motivate you?
+  - Does that make you want to try harder?
+  after: 838f76fa
+- text: One lass off my course messaged, about group work. She put, "hope you're ok." That's the only sign I've had, and it was nice. >> I never answered her. I'd sort of not counted it, because I feel bad.
+  prompts:
+  - Has anyone on your course shown what they really think?
+  - Have any coursemates been in touch?
+- text: I could put, "Sorry, I've been off. Not been great. Is it too late to do my bit?" That's all she needs, really. >> It's short enough that I might actually send it. I feel bad she's had to wait.
+  prompts:
+  - What could you write back to your coursemate?
+  - How might you reply about the group work?
+  after: 1c468e36
+- text: I've not talked about the summer to anyone. If I'd started I'd have had to say the rest, and I'd told them all it was nothing. >> So it's just been me and it, since August. It's been heavy, on my own.
+  prompts:
+  - You've kept her to yourself all this time.
+  - Nobody's known how much it hurt.
+  after: b254d90a
+- text: I reckon I'll get no answer, or something short and narked. About seventy per cent. I've left it long enough. >> I'd deserve it, really. I'm still going to be checking my phone all night.
+  prompts:
+  - What do you predict will happen when you send the message?
+  - What reply do you expect?
+- text: I am waiting for something like that, I think. For Dad to just turn up and put a coat on me, and not ask. >> It's not going to happen. He doesn't know I'm cold. That's my doing.
+  prompts:
+  - You're longing for your dad to look after you like that again.
+  - Perhaps you're still waiting for his coat.
+  after: 8a031e27
+- text: It's just how we are at ours, not bothering people. Dad'd drive himself to hospital. Nobody ever said it, you just picked it up. >> I thought it was manners. I'd not noticed it could go too far.
+  prompts:
+  - Where does not wanting to bother people come from?
+  - Who taught you not to make a fuss?
+- text: I'd not thought the tiredness was from anything. It would make sense, if I've been holding something down all this time. >> It's a bit of a relief. It's better than just being faulty.
+  prompts:
+  - No wonder you're exhausted, carrying that.
+  - Keeping it all in must take a lot of energy.
+- text: I don't mind the questions. It's not like being sat with Dad, but it's something. You do wait for the answer. >> I'd not have thought talking could feel a bit like that. It's tiring, though.
+  prompts:
+  - Do my questions feel like too much?
+  - I can only offer you words.
+- text: It's nice, being expected. It's made my chest go funny. It means there's a day next week that's different from the others. >> I'll be scared of letting you down, now. I'd still rather have it.
+  prompts:
+  - How is it to hear that I'll be expecting you?
+  - What's it like to be expected somewhere?
+- text: It does feel a bit like telling tales, being here. Dad's never needed anything like this. I'd be embarrassed if he knew. >> It's like I'm saying our way's not good enough. I feel bad, because it nearly is.
+  prompts:
+  - Does coming to counselling feel disloyal to your family?
+  - What would your dad think of you being here?
+- text: I do that, telling people it's fine. I don't like anyone feeling bad on my account. It's quicker to just say it's all right. >> Then they go off happy and I'm still sat there. It's my own fault.
+  prompts:
+  - You're quick to look after my feelings.
+  - You protect other people from how you feel.
+- text: It's warm, the feeling in my chest. A bit tight, like before you cry. It's not the heavy one, it's different. >> I'd forgotten there were other ones. I don't want to move in case it goes.
+  prompts:
+  - What's that feeling in your chest like?
+  - Describe the sensation.
+  after: 557941b7
+- text: I suppose coming here's a sort of shout. A quiet one. I picked up the phone and I turned up, which is loud, for me. >> I'd not given myself that. I'm a bit glad somebody heard.
+  prompts:
+  - Coming here was a way of asking for help.
+  - Part of you did reach out today.
+- text: I think I just needed someone to know. I don't need anything doing about it, yet. It's enough that it's not only in my head. >> I might want something else later. For now I'm just tired, in a better way.
+  prompts:
+  - What do you need, now you've said it?
+  - What would help right now?
+- text: I could ask Josh to knock for me again, on Wednesday. Then there'd be two things in the week with somebody on the end of them. >> I'd go, if he was stood there. I hate letting people stand about.
+  prompts:
+  - How could you build in more of being expected?
+  - Who else could expect you somewhere this week?
+- text: I'll send Dr Kaur something, if I can do it straight after reading hers. If I leave a gap it'll turn into another draft. >> I'll probably shut my eyes to press it. At least then it's her turn.
+  prompts:
+  - Will you reply to your tutor?
+  - Can you commit to sending the email?
+  after: 3f69ce6c
+- text: What'd stop me asking Josh is having to explain. He'll want to know where I've been, and I'll go blank. >> He probably wouldn't even ask. I'm just braced for it.
+  prompts:
+  - What might get in the way of asking Josh?
+  - What makes it hard to approach him?
+- text: Talking to a chair felt daft, for about ten seconds. Then it didn't. I said more to it than I've said to anyone. >> I'm a bit wobbly. I didn't know all that was ready to come out.
+  prompts:
+  - How did you find the chair work?
+  - What was it like doing that exercise?
+  after: 300a413c
+- text: I'll be fine getting home, ta. It's only twenty minutes, the back way. Might do me good. >> It's the getting in I'm less keen on. It'll be just the same as I left it.
+  prompts:
+  - Will you be all right getting home?
+  - Are you okay to leave now?

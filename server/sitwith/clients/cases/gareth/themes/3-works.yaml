@@ -130,6 +130,6 @@ answers:
   prediction: If I stopped going, I expect I'd feel guilty for a week or two. >> And then lighter, which I'd feel guilty about as well.
   has_told: You're the only one who knows I go down there. Lynne thinks I'm at the tip. >> We've never had so little rubbish. I don't like deceiving her.
   What did the factory make? What did you do there? What was your job?: Steel pressings, for car seats. I ran production, three shifts. >> You've sat on my work, I guarantee. I was always proud of that.
-  How long were you there? When did you start at the factory?: Thirty-nine years. Apprentice toolmaker at eighteen, and manager for the last sixteen. >> I never so much as had another interview. It was home.
+  How long were you there? When did you start at the factory?: Thirty-nine years. Apprentice toolmaker at eighteen, and manager for the last sixteen. >> I never so much as applied anywhere else. It was home.
   Did you get a payout? Were you treated fairly? What was the redundancy package?: A year's money, near enough, and you. It was all done correctly. >> You can be treated correctly and still feel put out with the bins.
   What do you miss most about the factory? What did you love about it?: Walking in at ten to six, with it all running, and somebody shouting, "Gar, got a minute?" >> I used to moan I never had a minute. I've got them all now.

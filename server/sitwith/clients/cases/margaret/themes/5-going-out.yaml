@@ -22,7 +22,7 @@ disclosures:
       thought: I think, they're only asking because they ought. >> I've been kind to widows myself. I know the tone, and it makes me shrivel.
       meaning: We were Colin-and-Margaret, all one word. I don't know that anybody ordered just the Margaret. >> I feel like one glove.
       cause: He always went behind me at stiles, with a hand out. I can't face the stiles. >> I never needed the hand. It's knowing it isn't there.
-      Who is in the group? Who do you walk with? Where did you walk?: Pauline and Ken, the Bebbs and the Harpers. Six miles on the hills and a pub lunch, for nine years. >> Colin carried the map. I hear they've been lost twice, and I was meanly pleased.
+      Who is in the group? Who do you walk with? Where did you walk?: Pauline and Ken, the Bebbs and the Harpers. Six miles on the hills and a pub lunch, ever since I retired. >> Colin carried the map. I hear they've been lost twice, and I was meanly pleased.
   - text: I went to the lunch, in June. They'd asked for a table for seven, and the girl took a chair away. Everybody was so nice that I had to go and sit in the Ladies. >> It was watching her carry it off, over her head. Nobody looked at it. I've never felt so conspicuous or so left out.
     emotions: lonely, exposed, hurt, sad
     key_phrase: took a chair away
@@ -105,7 +105,7 @@ answers:
   onset: I went to everything for the first few weeks, on my nerves. I stopped at the end of June. >> It's remarkable how quickly one loses the knack. It's shaken me.
   frequency: I turn down something most weeks. It used to be two or three things, but people are learning. >> I'm hurt when they ask and more hurt when they don't.
   trigger: It's the word "we" that does it. We're off to Tenby, we've had our jabs. People say it constantly. >> Each one's like a little paper cut.
-  impact: I can go from Friday to Monday without seeing a face. My voice comes out rusty. >> I feel myself getting peculiar, and it worries me.
+  impact: Apart from early church, I can go from Friday to Monday without seeing a face. My voice comes out rusty. >> I feel myself getting peculiar, and it worries me.
   behaviour: I shop at eight in the morning, when there's hardly anyone about, and I've been known to hide behind the greetings cards. >> I feel ridiculous. I've known these people thirty years.
   coping: I say "perhaps next time", and I send something. I've sent a great many flapjacks. >> It keeps my name on the list. It's not the same as being there.
   aftermath: When I've cried off, I have ten minutes' relief and then the whole day to get through. >> I generally wish I'd gone, and feel a coward.

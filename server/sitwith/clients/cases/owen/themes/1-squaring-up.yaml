@@ -38,7 +38,7 @@ disclosures:
       meaning: (A long pause) I just don't see myself having a use for them. Next year, and that. >> I can't get a picture of next year at all. It's just blank.
       cause: A fiddle wants playing and a dog wants somebody she can count on being there. >> I'd not like to think of her shut in the house, waiting.
       Where are things headed? What do you mean, not needing much? Are you going somewhere?: (Doesn't look up) I'm not flitting, if that's what you mean. It's just a way of talking. >> It's not a thing you can come out with by yourself. A man would have to be asked.
-      What did Davy say? Did he agree to take her? Has the dog gone?: Davy said he'd have her if I was stuck, and gave me a funny look. She's still with me for now. >> I told him it was my knees. I felt rotten, lying to him.
+      What did Davy say? Did he agree to take her? Has the dog gone?: Davy said he'd have her if I was stuck, and then he went very quiet. She's still with me for now. >> I told him it was my knees. I felt rotten, lying to him.
       How long had you had the fiddle? Did you play? Who did you give it to?: The fiddle was my grandfather's, and I'd played it forty years. The Robsons' youngest has it now. >> His mother tried to pay me. I couldn't get away quick enough.
   - text: I'm tired. Not sleepy tired. I get in from the round and sit in the chair with my coat on, and next thing it's dark and I've not lit the fire. >> I'm not thinking, even. I'm just waiting for it to be late enough to go to bed. It's been that way since the summer.
     emotions: exhausted, empty, low, numb
@@ -97,7 +97,7 @@ disclosures:
       Who would be better off? Would they agree? Has anyone said that you are a bother?: My daughter, mainly. She's never said any such thing, and she'd go spare if she heard me. >> (Swallows) I've been careful not to ask her. I suppose I know what she'd say.
 answers:
   What was the favour? What did you ask Davy to do? What did you ask him?: I asked Davy if he'd take the dog. For good, like. So she'd be seen to, whatever happened. >> He went quiet, and asked where I was going. I said nowhere.
-  What took you to the solicitor? Why did you see the solicitor? What was the solicitor for?: I went to get my will brought up to date. I'd not want to leave anybody a muddle. >> She said there was no hurry, at my age. I felt easier once it was signed.
+  What took you to the solicitor? Why did you see the solicitor? What was the solicitor for?: I went to get my will made. I'd not want to leave anybody a muddle. >> She said there was no hurry, at my age. I felt easier once it was signed.
   What have you been sorting out? What things have you been getting done? What have you been squaring up? What did you take to the tip?: The shed, the loft, most of my clothes. And I've written down where the pension is, and the insurance. >> Just so there's nothing left hanging. It's calmed me, doing it.
   Where are things headed? What do you mean, where things are headed? Why will you not be needing much?: (Looks at his boots) I just don't see myself being about to need it. That's all. >> I've maybe said more than I meant to.
   What settled? What has made you feel better? Why do you feel calmer? What changed after last week?: I sort of came to a view about things. You stop struggling, once you've done that. >> It's a relief, more than anything.

@@ -24,7 +24,7 @@ disclosures:
       meaning: It means I'm a lot more poorly than I've let on. >> I'd been calling it being realistic. It shakes me to call it what it is.
       cause: I ran out of other things to try. Or I thought I had. >> I'd never tried telling anybody. It honestly didn't occur to me.
       When did it change? When did it become more serious? What was happening then?: It turned about a month back, with Dad long past knowing me and the round going. >> There seemed to be nobody left I'd be letting down. I felt cut loose.
-  - text: That's why I've seemed calmer. It's not that I'm mending. It's that I'd started to think there was a way out, and so I didn't have to fight any more. >> Everybody's been that pleased with me. It's been the loneliest fortnight of my life.
+  - text: That's why I've seemed calmer. It's not that I'm mending. It's that I'd started to think there was a way out, and so I didn't have to fight any more. >> Everybody's been that pleased with me. It's been the loneliest week of my life.
     emotions: lonely, resigned, hopeless, guilty
     key_phrase: It's not that I'm mending
     reflection: You seemed to be mending when you were giving up, and you felt so alone in that.

@@ -120,7 +120,7 @@ answers:
   barrier: I've been so splendid about it that I can't very well start screaming now. >> I feel I've signed something.
   exception: I did snap once, in a tent in Wales. I told him I hated camping and always had. >> He laughed till he cried, and we found a hotel. It was the happiest night we had.
   origin: The two before Adrian ended the same way. No shouting, and they both came to my thirtieth. >> I used to boast about that. It chills me now.
-  others_view: People think I've been magnificent. His mother wrote to say so. >> Not one person has brought me a casserole. I notice that, and it hurts.
+  others_view: People think I've been magnificent. His mother wrote to say so. >> Not one of my friends has brought me a casserole. I notice that, and it hurts.
   wish: I'd like to have one honest, ugly conversation with him. >> Not to get him back. Just so that I'd have been there when it ended.
   scale: Missing him is a six out of ten, with sudden nines. >> It was supposed to be going down by now. I'm discouraged.
   evidence_for: Three relationships, three nice men, three exits. >> The common factor is sitting in your chair, feeling sorry for herself.
