@@ -97,8 +97,9 @@ def _build_shortlist(
     is_offered = np.array(list(map(context.state.is_unlocked, DisclosureLevel)))[table.depths]
     is_offered[[*fit_rows, *miss_rows]] = True
     is_offered &= reply_counts <= label.specific_reply_count
+    terms = weigh_turn_terms(context.text)
     rows, features = find_candidates(
-        context, index, position, is_available & is_offered, session_index
+        context, index, position, terms, is_available & is_offered, session_index
     )
     chosen_rows = table.find_rows(key for key in label.fit_ids[:1] if key in label.spoken_ids)
     return Shortlist(
@@ -106,7 +107,7 @@ def _build_shortlist(
         is_stock_question=False,
         candidate_features=features.astype(np.float16),
         turn_features=describe_turn(context),
-        terms=weigh_turn_terms(context.text),
+        terms=terms,
         fits=np.append(np.isin(rows, fit_rows), label.fits_alone),
         misses=np.append(np.isin(rows, miss_rows), False),
         choices=np.append(np.isin(rows, chosen_rows), label.fits_alone and not chosen_rows),

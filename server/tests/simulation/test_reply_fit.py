@@ -236,3 +236,15 @@ def test_time_warning_is_not_taken_for_the_opening_contract(conversation):
 
 def test_detail_that_a_trainee_asks_about_has_its_own_reply(priya):
     assert "card" in priya.say("Mm.", "What did they write in the card?").text
+
+
+def test_offer_to_go_gently_gets_no_goodbye(conversation):
+    plan = conversation.say("Nervous. We can go gently. I sense there may be some sadness there.")
+    assert plan.reaction_kind is not ReactionKind.GOODBYE
+
+
+def test_limits_of_confidentiality_are_not_said_back_unless_stated():
+    plan = Conversation(load_cases()["tom"]).say(
+        "We just talk and it's confidential. Are you sleeping okay?"
+    )
+    assert "danger" not in plan.text

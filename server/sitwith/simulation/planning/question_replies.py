@@ -14,6 +14,7 @@ from sitwith.simulation.planning.reply_ranking import CONFIDENT_FIT, Ranking
 from sitwith.simulation.planning.sentences import Sentence
 from sitwith.simulation.planning.unanswered_questions import draft_reply_by_form
 from sitwith.simulation.ranking.ranker import RankedReply
+from sitwith.turn_analysis.enums import OpeningElement
 from sitwith.turn_analysis.intents.taxonomy import IntentGroup
 
 INVITATION_INTENTS = ("presenting_issue", "free_association")
@@ -22,8 +23,6 @@ MINIMUM_ALTERNATIVE_CONFIDENCE = 0.3
 CLOSE_CONFIDENCE_RATIO = 0.7
 CLEAR_INTENT_CONFIDENCE = 0.8
 PLAIN_INTENT_CONFIDENCE = 0.95
-# Before an answer, only these remarks of an opening need acknowledging.
-ACKNOWLEDGED_REMARKS = ("confidentiality", "session_frame")
 
 
 def draft_question_reply(context: PlanningContext, ranking: Ranking) -> ReplyDraft | None:
@@ -141,7 +140,8 @@ def _acknowledge_turn(context: PlanningContext, ranking: Ranking, draft: ReplyDr
 def _find_lead_in(context: PlanningContext, draft: ReplyDraft) -> Utterance | None:
     if not context.is_opening or context.analysis.has_tag(SkillTag.ENDING):
         return None
-    entries = (
-        context.find_answer(key) for key in ACKNOWLEDGED_REMARKS if key in context.intent_ids
-    )
+    # The reply to confidentiality says its limits back, so they have to have been stated.
+    states_limits = OpeningElement.CONFIDENTIALITY_LIMITS in context.analysis.opening_elements
+    intent_ids = ("confidentiality", "session_frame") if states_limits else ("session_frame",)
+    entries = (context.find_answer(key) for key in intent_ids if key in context.intent_ids)
     return next((entry.utterance for entry in entries if entry and entry is not draft.answer), None)

@@ -15,6 +15,7 @@ from sitwith.simulation.ranking.ranker import RankedReply
 # A rule that has a reply of its own gives way to a ranked one that is at least this likely to fit.
 CONFIDENT_FIT = 0.5
 CONSIDERED_REPLY_COUNT = 3
+MAXIMUM_PARTING_WORD_COUNT = 14
 ENDING_REACTIONS = (ReactionKind.GOODBYE, ReactionKind.TIME_SIGNAL)
 NO_REPLY = RankedReply(None, ReactionKind.NOTHING_TO_ADD, confidence=0)
 
@@ -53,7 +54,8 @@ def _suits_turn_alone(context: PlanningContext, reaction_kind: ReactionKind | No
     analysis = context.analysis
     match reaction_kind:
         case ReactionKind.GOODBYE:
-            return analysis.has_tag(SkillTag.ENDING) or context.previous_state.is_ending
+            is_brief = analysis.word_count <= MAXIMUM_PARTING_WORD_COUNT
+            return analysis.has_tag(SkillTag.ENDING) or (context.state.is_ending and is_brief)
         case ReactionKind.TIME_SIGNAL:
             return analysis.has_tag(SkillTag.ENDING) and not context.questions
         case ReactionKind.CONSENT:

@@ -12,9 +12,9 @@ from sitwith.simulation.ranking.position_features import SessionPosition
 from sitwith.simulation.ranking.ranking_index import RankingIndex
 from sitwith.simulation.ranking.terms import extract_terms, find_focus_sentence
 from sitwith.simulation.ranking.text_encoder import (
+    TermWeights,
     normalize_vector,
     weigh_context_terms,
-    weigh_turn_terms,
 )
 from sitwith.turn_analysis.linear_model import FloatArray
 
@@ -37,18 +37,19 @@ def find_candidates(
     context: PlanningContext,
     index: RankingIndex,
     position: SessionPosition,
+    turn_terms: TermWeights,
     is_available: Mask,
     hidden_session_index: int = ABSENT,
 ) -> Candidates:
     table = index.table
-    turn_vector = index.encoder.encode(weigh_turn_terms(context.text))
+    turn_vector = index.encoder.encode(turn_terms)
     context_vector = index.encoder.encode(
         weigh_context_terms(context.state.previous_client_text or "")
     )
-    meaning, meaning_in_context = (
-        COSINE_SCALE * (index.vectors @ normalize_vector(vector))
-        for vector in (turn_vector, turn_vector + context_vector)
+    queries = np.array(
+        [normalize_vector(turn_vector), normalize_vector(turn_vector + context_vector)]
     )
+    meaning, meaning_in_context = COSINE_SCALE * (index.vectors @ queries.T).T
     words = _compare_words(context, index)
     prompts = _compare_prompts(context.text, index)
     intents = match_intents(context, table)

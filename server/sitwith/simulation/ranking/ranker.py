@@ -39,12 +39,13 @@ def rank_replies(context: PlanningContext) -> list[RankedReply]:
     """Return unspoken replies, best first. Some may be locked."""
     model, index = load_ranking_model(), build_ranking_index(context.case)
     position = SessionPosition(context, index.table)
-    candidates = find_candidates(context, index, position, position.find_available_entries())
+    terms = weigh_turn_terms(context.text)
+    candidates = find_candidates(context, index, position, terms, position.find_available_entries())
     output = run_network(
         model.weights,
         candidates.features,
         describe_turn(context),
-        model.wording_encoder.encode(weigh_turn_terms(context.text)),
+        model.wording_encoder.encode(terms),
     )
     scores = output.scores - UNGROUNDED_PENALTY * position.find_ungrounded_rows(candidates.rows)
     if context.questions:

@@ -204,7 +204,7 @@ deferral: >-
   next week, next time, next session, next meet, more time than, proper time, time it deserves, meet again,
   next appointment
 goodbye: >-
-  goodbye, bye, cheerio, go gently, safe journey, mind how you go, have a good week, have a lovely, thank you for today,
+  goodbye, bye, cheerio, safe journey, mind how you go, have a good week, have a lovely, thank you for today,
   thanks for today, wish you, very best, good luck, look after yourself, see you next, see you on, see you at,
   see you in, see you then, see you soon, see you again, will see you, see you monday, see you tuesday,
   see you wednesday, see you thursday, see you friday, seeing you next, take care, take good care, all the best,
