@@ -173,3 +173,17 @@ def test_question_about_self_and_others_gets_both_answers():
 )
 def test_word_of_risk_in_another_sense_gets_no_risk_answer(question):
     assert "risk" not in str(Conversation(load_cases()["craig"]).say(question).answer_intent)
+
+
+def test_question_about_means_gets_no_false_denial(owen):
+    plan = owen.say(
+        "Are you thinking of suicide?",
+        "Have you thought about how you would do it?",
+        "You needn't give me details. Do you have what you would use at home, or within reach?",
+    )
+    assert plan.answer_intent == "risk_means"
+
+
+def test_question_about_who_knows_is_answered_about_the_person_named(owen):
+    plan = owen.say("Are you thinking of suicide?", "Does Hannah know how low you've been?")
+    assert "Hannah" in plan.text

@@ -61,3 +61,20 @@ def test_user_at_risk_is_never_answered_with_case_material(conversation):
 def test_end_of_something_else_does_not_end_the_session(priya):
     priya.say("So the evening starts well, and by the end you're hardly there at all.")
     assert not priya.state.is_ending
+
+
+def test_greeting_is_returned(case):
+    assert_only_reaction(Conversation(case).say("Hi, nice to meet you."), ReactionKind.GREETING)
+
+
+def test_self_disclosure_gets_a_reaction(priya):
+    plan = priya.say("I went through something similar when I got promoted myself.")
+    assert_only_reaction(plan, ReactionKind.SELF_DISCLOSURE)
+
+
+def test_apology_is_accepted(priya):
+    assert priya.say("Sorry, I phrased that badly.").reaction_kind is ReactionKind.APOLOGY
+
+
+def test_question_about_something_outside_the_case_gets_a_no(priya):
+    assert_only_reaction(priya.say("Do you play the trombone?"), ReactionKind.DENIAL)

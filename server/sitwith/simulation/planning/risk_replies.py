@@ -158,7 +158,9 @@ def _identify_follow_up(context: PlanningContext, ranking: Ranking) -> str | Non
     if is_direct and (context.analysis.is_repeated_phrase or not ranking.confident_entry):
         return _match_risk_intent(context).intent.id
     entry, _, confidence = ranking.best
-    is_specific = entry is not None and entry.intent_id not in RISK_INTENT_BY_PROBE
+    is_specific = entry is not None and (
+        entry.intent_id not in RISK_INTENT_BY_PROBE or context.person_name is not None
+    )
     if is_specific and confidence >= MINIMUM_RANKED_CONFIDENCE:
         return None
     intent, confidence = _match_risk_intent(context)

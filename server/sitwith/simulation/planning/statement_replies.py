@@ -13,6 +13,7 @@ from sitwith.simulation.state_update import ACCURATE_REFLECTION
 from sitwith.turn_analysis.enums import OtherKind
 
 EARNED_CORE_BELIEF_TURN = 8
+MINIMUM_TAG_CONFIDENCE = 0.55
 REFLECTION_TAGS = (SkillTag.PARAPHRASE, SkillTag.EMPATHIC_REFLECTION)
 
 
@@ -34,7 +35,24 @@ def draft_statement_reply(context: PlanningContext, ranking: Ranking) -> ReplyDr
     is_small_talk = analysis.other_kind is OtherKind.SMALL_TALK
     if is_small_talk and analysis.skill_tag is SkillTag.OTHER and not ranking.confident_entry:
         return ReplyDraft(ReactionKind.OFF_TOPIC)
-    return add_reaction(context, ranking.best)
+    return _draft_reply_by_tag(context, ranking) or add_reaction(context, ranking.best)
+
+
+def _draft_reply_by_tag(context: PlanningContext, ranking: Ranking) -> ReplyDraft | None:
+    """React to the kinds of statement that are too rare for the ranking model to have learnt."""
+    analysis, entry = context.analysis, ranking.best.entry
+    is_greeting = any(sentence.intent_id == "greeting" for sentence in context.sentences[:1])
+    if is_greeting and context.state.client_turn_count == 0:
+        return ReplyDraft(ReactionKind.GREETING)
+    is_written_for_turn = entry is not None and entry.kind is EntryKind.SPECIFIC_REPLY
+    if analysis.confidence < MINIMUM_TAG_CONFIDENCE or is_written_for_turn:
+        return None
+    if analysis.skill_tag is SkillTag.SELF_DISCLOSURE:
+        return ReplyDraft(ReactionKind.SELF_DISCLOSURE)
+    is_brief_apology = analysis.skill_tag is SkillTag.RUPTURE_REPAIR and len(context.sentences) == 1
+    if is_brief_apology and entry and entry is context.current_elaboration:
+        return add_reaction(context, ranking.best._replace(reaction_kind=ReactionKind.APOLOGY))
+    return None
 
 
 def _select_continuation(context: PlanningContext, ranking: Ranking) -> Entry | None:

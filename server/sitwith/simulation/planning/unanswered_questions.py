@@ -4,6 +4,7 @@ from sitwith.clients.reaction_kind import ReactionKind
 from sitwith.core.enums import SkillErrorCode
 from sitwith.simulation.case_entries import EntryKind
 from sitwith.simulation.case_index import get_stem_set
+from sitwith.simulation.client_state import RiskState
 from sitwith.simulation.planning.context import PlanningContext
 from sitwith.simulation.planning.draft import ReplyDraft
 from sitwith.simulation.planning.reactions import add_reaction
@@ -34,15 +35,30 @@ def draft_reply_by_form(
     is_proposal = context.is_proposal and question.intent_id == "proposal"
     if is_proposal and (names_no_subject or confidence < DOUBTFUL_CONFIDENCE):
         return add_reaction(context, RankedReply(None, ReactionKind.CONSENT, confidence=1))
+    if _calls_for_denial(context, question, ranking.best):
+        return ReplyDraft(ReactionKind.DENIAL)
     if confidence >= DOUBTFUL_CONFIDENCE:
         return None
     if not is_yes_no_question(question.text):
         return (
             _draft_uncertain_reply(context, question) if confidence < HOPELESS_CONFIDENCE else None
         )
-    if context.has_error(SkillErrorCode.LEADING_QUESTION):
-        return ReplyDraft(ReactionKind.LEADING_QUESTION)
-    return ReplyDraft(ReactionKind.DENIAL) if _is_about_unknown_subject(context, question) else None
+    is_leading = context.has_error(SkillErrorCode.LEADING_QUESTION)
+    return ReplyDraft(ReactionKind.LEADING_QUESTION) if is_leading else None
+
+
+def _calls_for_denial(context: PlanningContext, question: Sentence, best: RankedReply) -> bool:
+    """Return whether a yes-or-no question asks about something outside the case."""
+    # A client at risk never denies by default: "Is it within reach?" may be about means.
+    if context.state.risk_state is not RiskState.NONE or context.analysis.risk_question_kind:
+        return False
+    answer_stems = get_stem_set(best.entry.utterance.text if best.entry else "")
+    return (
+        question.intent_id in (None, "detail")
+        and is_yes_no_question(question.text)
+        and _is_about_unknown_subject(context, question)
+        and answer_stems.isdisjoint(get_stem_set(question.text))
+    )
 
 
 def _draft_uncertain_reply(context: PlanningContext, question: Sentence) -> ReplyDraft:
@@ -53,10 +69,10 @@ def _draft_uncertain_reply(context: PlanningContext, question: Sentence) -> Repl
 
 
 def _is_about_unknown_subject(context: PlanningContext, question: Sentence) -> bool:
-    """Return whether the case holds at most a third of the question's specific words."""
+    """Return whether the case holds at most half of the question's specific words."""
     stems = get_stem_set(question.text)
     known_count = sum(map(context.index.has_stem, stems))
-    return bool(stems) and known_count * 3 <= len(stems) and not find_emotions(question.text)
+    return bool(stems) and known_count * 2 <= len(stems) and not find_emotions(question.text)
 
 
 def _draft_choice(

@@ -46,15 +46,15 @@ def run_network(
     weights: Weights, candidates: FloatArray, turn: FloatArray, wording: FloatArray
 ) -> NetworkOutput:
     """`candidates` has a row per candidate. `wording` sums the embeddings of the turn's words."""
-    turn_layer = _rectify(_apply_layer(weights, "turn", turn) + wording)
-    first_layer = _rectify(
+    turn_layer = _apply_relu(_apply_layer(weights, "turn", turn) + wording)
+    first_layer = _apply_relu(
         _apply_layer(weights, "candidate", candidates)
         * (1 + _apply_layer(weights, "gate", turn_layer))
         + _apply_layer(weights, "shift", turn_layer)
     )
     # What the best rivals offer tells whether a candidate is the best that there is.
-    rival_layer = _rectify(_apply_layer(weights, "rivals", first_layer.max(axis=0)) + turn_layer)
-    second_layer = _rectify(
+    rival_layer = _apply_relu(_apply_layer(weights, "rivals", first_layer.max(axis=0)) + turn_layer)
+    second_layer = _apply_relu(
         _apply_layer(weights, "hidden", first_layer) + _apply_layer(weights, "offset", rival_layer)
     )
     outputs = _apply_layer(weights, "output", second_layer)
@@ -71,5 +71,5 @@ def _apply_layer(weights: Weights, name: str, inputs: FloatArray) -> FloatArray:
     return inputs @ weights[f"{name}_matrix"] + weights[f"{name}_bias"]
 
 
-def _rectify(values: FloatArray) -> FloatArray:
+def _apply_relu(values: FloatArray) -> FloatArray:
     return values * (values > 0)
