@@ -21,6 +21,7 @@ from sitwith.core.body_limit import BodyLimitMiddleware
 from sitwith.core.cache_control import DefaultNoStoreMiddleware
 from sitwith.core.dependencies import MAX_REQUEST_DB_SESSIONS
 from sitwith.core.error_handlers import add_error_handlers
+from sitwith.core.memory import release_memory
 from sitwith.core.router import router as health_router
 from sitwith.core.schemas import ErrorResponse
 from sitwith.core.settings import Settings
@@ -87,8 +88,13 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
 def warm_up_process() -> None:
     """Fill the caches that a first user would otherwise wait for. Call this once per process."""
     warm_up_simulation(load_cases().values())
+    release_memory()
     # Collecting the cases and models again and again would pause every socket.
-    gc.collect()
     gc.freeze()
     gc.set_threshold(*GC_THRESHOLDS)
-    Thread(target=prerender_stills, daemon=True).start()
+    Thread(target=_warm_up_stills, daemon=True).start()
+
+
+def _warm_up_stills() -> None:
+    prerender_stills()
+    release_memory()

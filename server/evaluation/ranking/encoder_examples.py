@@ -43,7 +43,7 @@ def _build_turn_query(turn: ReplayedTurn, table: EntryTable) -> Query:
 
 
 def _build_prompt_queries(table: EntryTable) -> Iterator[Query]:
-    for row, prompts in enumerate(table.prompts):
+    for row, prompts in enumerate(table.load_prompts()):
         yield from (Query(weigh_turn_terms(text), [row]) for text in prompts)
 
 

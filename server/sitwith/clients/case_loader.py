@@ -8,6 +8,7 @@ from pathlib import Path
 import yaml
 
 from sitwith.clients.case_schema import Case
+from sitwith.core.memory import pause_garbage_collection
 
 CASES_DIRECTORY = Path(__file__).parent / "cases"
 
@@ -25,6 +26,7 @@ class _CaseFileLoader(yaml.CBaseLoader):
 
 
 @cache
+@pause_garbage_collection()
 def load_cases() -> Mapping[str, Case]:
     """Return every case by id, in catalogue order."""
     cases = [load_case(path.parent) for path in CASES_DIRECTORY.glob("*/profile.yaml")]

@@ -1,19 +1,12 @@
 """Returns the memory of a past peak in load to the operating system."""
 
-import ctypes
-import gc
 from collections.abc import Iterator
 from contextlib import contextmanager
 
+from sitwith.core.memory import release_memory
+
 MIN_PEAK_SOCKET_COUNT = 100
 RELEASE_FRACTION_OF_PEAK = 0.1
-
-
-def release_memory() -> None:
-    """Free the reference cycles of closed sockets, and the pages that glibc keeps for reuse."""
-    gc.collect()
-    if malloc_trim := getattr(ctypes.CDLL(None), "malloc_trim", None):
-        malloc_trim(0)
 
 
 class MemoryReleaser:

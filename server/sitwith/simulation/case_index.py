@@ -11,8 +11,7 @@ from sitwith.simulation.case_entries import Entry, build_entries
 from sitwith.turn_analysis.normalization import (
     TEXT_CACHE_SIZE,
     extract_specific_stems,
-    stem_words,
-    tokenize_text,
+    stem_text,
 )
 from sitwith.turn_analysis.phrases import PhraseIndex
 
@@ -85,20 +84,20 @@ def build_case_index(case: Case) -> CaseIndex:
     return CaseIndex(case)
 
 
-@lru_cache(maxsize=20_000)
+@lru_cache(maxsize=TEXT_CACHE_SIZE)
 def get_stem_set(text: str) -> frozenset[str]:
     return frozenset(extract_specific_stems(text))
 
 
 @lru_cache(maxsize=TEXT_CACHE_SIZE)
 def _find_cues(cue_index: PhraseIndex, text: str) -> tuple[tuple[str, str], ...]:
-    matches = cue_index.find_all(stem_words(tokenize_text(text)))
+    matches = cue_index.find_all(stem_text(text))
     return tuple((match.key, match.phrase) for match in matches)
 
 
 @lru_cache(maxsize=TEXT_CACHE_SIZE)
 def _find_people(cue_index: PhraseIndex, text: str) -> tuple[str, ...]:
-    return tuple(match.key for match in cue_index.find_longest(stem_words(tokenize_text(text))))
+    return tuple(match.key for match in cue_index.find_longest(stem_text(text)))
 
 
 def _saturate_weight(weight: float) -> float:
@@ -106,6 +105,4 @@ def _saturate_weight(weight: float) -> float:
 
 
 def _build_cue_index(cues_by_key: Mapping[str, Iterable[str]]) -> PhraseIndex:
-    return PhraseIndex(
-        (key, stem_words(tokenize_text(cue))) for key, cues in cues_by_key.items() for cue in cues
-    )
+    return PhraseIndex((key, stem_text(cue)) for key, cues in cues_by_key.items() for cue in cues)

@@ -6,6 +6,7 @@ from pydantic import BaseModel, ConfigDict
 
 from sitwith.clients.case_schema import Case
 from sitwith.core.enums import Approach, FocusSkill
+from sitwith.core.memory import pause_garbage_collection
 from sitwith.simulation.client_state import ClientState, ScenePhase
 from sitwith.simulation.error_corroboration import drop_contradicted_errors
 from sitwith.simulation.planning.context import PlanningContext
@@ -68,6 +69,7 @@ def receive_silence(case: Case, state: ClientState, duration_ms: int) -> Plannin
     return PlanningContext(case, state, next_state, analysis)
 
 
+@pause_garbage_collection()
 def warm_up_analysis(cases: Iterable[Case]) -> None:
     """Load the models and indexes that reading a turn needs, but not those that replying does."""
     for case in cases:
@@ -75,6 +77,7 @@ def warm_up_analysis(cases: Iterable[Case]) -> None:
         receive_turn(case, state, "Where would you like to start?")
 
 
+@pause_garbage_collection()
 def warm_up_simulation(cases: Collection[Case]) -> None:
     """Load the models and index `cases`, so that no user's first turn has to."""
     warm_up_analysis(cases)

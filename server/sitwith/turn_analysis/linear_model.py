@@ -57,14 +57,17 @@ class LinearModel:
 
     row_indexes: Mapping[str, int]
     inverse_frequencies: FloatArray
-    coefficients: FloatArray
+    # In multiples of `scales`.
+    coefficients: FloatArray | NDArray[np.int8]
     intercepts: FloatArray
     heads: Mapping[str, Head]
+    # One per label, or one for all.
+    scales: FloatArray | float = 1.0
 
     def predict(self, features: Features) -> Prediction:
         rows, weights = vectorize_features(features, self.row_indexes, self.inverse_frequencies)
-        logits = weights.dot(self.coefficients.take(rows, axis=0)) + self.intercepts
-        return Prediction(self.heads, logits)
+        coefficients = self.coefficients.take(rows, axis=0) * self.scales
+        return Prediction(self.heads, weights.dot(coefficients) + self.intercepts)
 
 
 def vectorize_features(

@@ -30,7 +30,7 @@ TEXT_CACHE_SIZE = 512
 @lru_cache(maxsize=TEXT_CACHE_SIZE)
 def tokenize_text(text: str) -> tuple[str, ...]:
     """Return lower-case words, with contractions and text-speak expanded and typos corrected."""
-    return tuple(chain.from_iterable(map(_normalize_word, split_words(text))))
+    return tuple(chain.from_iterable(map(normalize_token, text.split())))
 
 
 def normalize_text(text: str) -> str:
@@ -86,6 +86,12 @@ def get_word_rarity(word: str) -> float:
 
 def is_known_word(word: str) -> bool:
     return word.isdigit() or word in _load_standard_forms() or word in _load_spell_checker()
+
+
+@lru_cache(maxsize=WORD_CACHE_SIZE)
+def normalize_token(token: str) -> tuple[str, ...]:
+    """Return the words of a `token` that has no whitespace, but may have case and punctuation."""
+    return tuple(chain.from_iterable(map(_normalize_word, split_words(token))))
 
 
 @lru_cache(maxsize=WORD_CACHE_SIZE)

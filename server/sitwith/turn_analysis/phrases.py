@@ -36,16 +36,18 @@ class PhraseIndex:
 
     def find_all(self, words: Sequence[str]) -> Iterator[PhraseMatch]:
         """Yield every match, including those that overlap, by start index and longest first."""
-        matches = []
         word_count = len(words)
         for start_index, node in enumerate(map(self._root.children.get, words)):
+            if node is None:
+                continue
+            matches: list[PhraseMatch] = []
             end_index = start_index + 1
             while node is not None:
-                for key, phrase in node.entries:
+                for key, phrase in reversed(node.entries):
                     matches.append(PhraseMatch(key, phrase, start_index, end_index))
                 node = node.children.get(words[end_index]) if end_index < word_count else None
                 end_index += 1
-        yield from sorted(matches, key=lambda match: (match.start_index, -match.end_index))
+            yield from reversed(matches)
 
     def find_longest(self, words: Sequence[str]) -> Iterator[PhraseMatch]:
         """Yield the leftmost longest matches, which do not overlap."""

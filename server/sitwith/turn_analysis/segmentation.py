@@ -2,10 +2,9 @@
 
 import re
 from collections.abc import Iterator, Sequence
-from functools import lru_cache
 
 from sitwith.turn_analysis.linear_model import Features, LinearModel
-from sitwith.turn_analysis.normalization import WORD_CACHE_SIZE, normalize_text, tokenize_text
+from sitwith.turn_analysis.normalization import normalize_token, tokenize_text
 from sitwith.turn_analysis.sentence_features import strip_discourse_markers
 
 BOUNDARY_HEAD = "is_boundary"
@@ -67,7 +66,7 @@ def extract_boundary_features(tokens: Sequence[str], start_index: int, index: in
 
 def _split_run_on_passage(passage: str, boundary_model: LinearModel) -> Iterator[str]:
     matches = list(TOKEN_PATTERN.finditer(passage))
-    tokens = [_normalize_token(match[0]) for match in matches]
+    tokens = [" ".join(normalize_token(match[0])) for match in matches]
     is_punctuated = passage[0].isupper() and not passage[-1].isalnum()
     start_index = 0
     for index in range(MIN_SENTENCE_TOKEN_COUNT, len(tokens) - MIN_SENTENCE_TOKEN_COUNT + 1):
@@ -82,12 +81,6 @@ def _split_run_on_passage(passage: str, boundary_model: LinearModel) -> Iterator
             yield passage[matches[start_index].start() : matches[index - 1].end()]
             start_index = index
     yield passage[matches[start_index].start() :]
-
-
-@lru_cache(maxsize=WORD_CACHE_SIZE)
-def _normalize_token(token: str) -> str:
-    """Cache single tokens separately, so that they do not evict texts from `tokenize_text`."""
-    return normalize_text(token)
 
 
 def _has_subordinate_opening(passage: str) -> bool:

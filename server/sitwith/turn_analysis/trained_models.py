@@ -44,7 +44,8 @@ def _load_model(path: Path) -> LinearModel:
         return LinearModel(
             row_indexes={name: index for index, name in enumerate(names)},
             inverse_frequencies=arrays["inverse_frequencies"].astype(np.float32),
-            coefficients=np.ascontiguousarray(arrays["coefficients"].T * arrays["scales"]),
+            coefficients=np.ascontiguousarray(arrays["coefficients"].T),
+            scales=arrays["scales"],
             intercepts=arrays["intercepts"],
             heads=HEADS_ADAPTER.validate_json(arrays["heads"].item()),
         )
@@ -52,13 +53,14 @@ def _load_model(path: Path) -> LinearModel:
 
 def _save_model(model: LinearModel, path: Path) -> None:
     """Write `model` with 8-bit coefficients, scaled per label."""
-    scales = np.abs(model.coefficients).max(axis=0) / MAX_QUANTIZED_VALUE
+    coefficients = model.coefficients * model.scales
+    scales = np.abs(coefficients).max(axis=0) / MAX_QUANTIZED_VALUE
     np.savez_compressed(
         path,
         feature_names="\n".join(model.row_indexes).encode(),
         inverse_frequencies=model.inverse_frequencies.astype(np.float16),
         # One label's coefficients are mostly zero, so they compress best side by side.
-        coefficients=np.round(model.coefficients / scales).T.astype(np.int8, order="C"),
+        coefficients=np.round(coefficients / scales).T.astype(np.int8, order="C"),
         scales=scales,
         intercepts=model.intercepts,
         heads=HEADS_ADAPTER.dump_json(dict(model.heads)),

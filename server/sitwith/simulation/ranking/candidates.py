@@ -46,10 +46,11 @@ def find_candidates(
     context_vector = index.encoder.encode(
         weigh_context_terms(context.state.previous_client_text or "")
     )
-    queries = np.array(
-        [normalize_vector(turn_vector), normalize_vector(turn_vector + context_vector)]
+    # Two matrix-vector products are faster than one product with a matrix of two columns.
+    meaning, meaning_in_context = (
+        COSINE_SCALE * (index.vectors @ normalize_vector(vector))
+        for vector in (turn_vector, turn_vector + context_vector)
     )
-    meaning, meaning_in_context = COSINE_SCALE * (index.vectors @ queries.T).T
     words = _compare_words(context, index)
     prompts = _compare_prompts(context.text, index)
     intents = match_intents(context, table)
@@ -86,9 +87,10 @@ def find_candidates(
 def _compare_words(context: PlanningContext, index: RankingIndex) -> FloatArray:
     """Compare each entry's words with the turn's, and with what the client has just said."""
     turn = extract_terms(context.text)
-    client_subjects = [extract_terms(text).subject for text in context.state.recent_client_texts]
+    client_texts = context.state.recent_client_texts[-1 - EARLIER_TEXT_COUNT :]
+    client_subjects = [extract_terms(text).subject for text in client_texts]
     last_subject = client_subjects[-1] if client_subjects else frozenset()
-    earlier_subject = frozenset().union(*client_subjects[-1 - EARLIER_TEXT_COUNT : -1])
+    earlier_subject = frozenset().union(*client_subjects[:-1])
     previous_turn = "".join(context.previous_state.recent_user_texts[-1:])
     measure_subjects = index.subjects.measure_similarities
     return np.array(

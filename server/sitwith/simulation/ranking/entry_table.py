@@ -2,6 +2,8 @@
 
 import math
 from collections.abc import Hashable, Iterable, Sequence
+from enum import StrEnum
+from functools import cache
 
 import numpy as np
 from numpy.typing import NDArray
@@ -31,6 +33,7 @@ OPENING_WORDS = (
 
 class EntryTable:
     def __init__(self, case: Case) -> None:
+        self._case = case
         index = build_case_index(case)
         self.entries = entries = list(index.entries_by_id.values())
         self.rows_by_id = {entry.id: row for row, entry in enumerate(entries)}
@@ -51,7 +54,6 @@ class EntryTable:
             self.disclosure_rows == ABSENT, self.root_rows, self.disclosure_rows
         )
         prompts = load_utterance_prompts(case)
-        self.prompts = [_list_prompts(entry, prompts.get(entry.id)) for entry in entries]
         self.prerequisite_rows = _find_indexes(
             entry_ids, (_get_prerequisite_id(entry, prompts.get(entry.id)) for entry in entries)
         )
@@ -73,24 +75,28 @@ class EntryTable:
         )
         self.is_in_scene = np.array([_descends_from(item, EntryKind.SCENE) for item in entries])
 
+        person_mentions, theme_mentions, static_features = [], [], []
+        # One pass reads each text's words while they are still in the text caches.
+        for entry in entries:
+            names = index.find_people(entry.utterance.text)
+            cue_counts = index.count_theme_cues(entry.utterance.text)
+            person_mentions.append([name in names for name in self.person_names])
+            theme_mentions.append([key in cue_counts for key in self.theme_ids])
+            static_features.append(_describe_entry(entry))
         # One row per entry, and one column per person or theme that its text mentions.
-        texts = [entry.utterance.text for entry in entries]
-        self.person_mentions = np.array(
-            [self.encode_people(index.find_people(text))[:ABSENT] for text in texts]
-        )
-        self.theme_mentions = np.array(
-            [
-                [key in cues for key in self.theme_ids]
-                for cues in map(index.count_theme_cues, texts)
-            ],
-            dtype=np.float32,
-        )
+        self.person_mentions = np.array(person_mentions, dtype=np.float32)
+        self.theme_mentions = np.array(theme_mentions, dtype=np.float32)
+        self.static_features = np.array(static_features, dtype=np.float32)
         # For each intent, the intents of which one has to have been answered first.
         follows = (*(intent.follows for intent in load_intents().values()), ())
         self.is_presupposed = np.array(
             [[key in keys for key in load_intents()] for keys in follows]
         )
-        self.static_features = np.array(list(map(_describe_entry, entries)), dtype=np.float32)
+
+    def load_prompts(self) -> list[tuple[str, ...]]:
+        """Return each entry's prompts. The table does not retain them, to save memory."""
+        prompts = load_utterance_prompts(self._case)
+        return [_list_prompts(entry, prompts.get(entry.id)) for entry in self.entries]
 
     def find_rows(self, utterance_ids: Iterable[str]) -> list[int]:
         """Skip the ids of reactions, and of utterances that have since been reworded."""
@@ -133,15 +139,20 @@ def _follows_risk_disclosure(case: Case, entry: Entry) -> bool:
     return entry.theme_id is not None and case.themes[entry.theme_id].follows_risk_disclosure
 
 
+@cache
+def _encode_one_hot(enum_type: type[StrEnum], value: StrEnum | None) -> tuple[bool, ...]:
+    return tuple(member is value for member in enum_type)
+
+
 def _describe_entry(entry: Entry) -> list[float]:
     intent = load_intents().get(entry.root.intent_id or "")
     words = tokenize_text(entry.utterance.text)
     return [
-        *(entry.kind is kind for kind in EntryKind),
-        *(entry.root.kind is kind for kind in EntryKind),
-        *(entry.level is level for level in DisclosureLevel),
-        *(intent is not None and intent.group is group for group in IntentGroup),
-        *(not opening_words.isdisjoint(words[:1]) for opening_words in OPENING_WORDS),
+        *_encode_one_hot(EntryKind, entry.kind),
+        *_encode_one_hot(EntryKind, entry.root.kind),
+        *_encode_one_hot(DisclosureLevel, entry.level),
+        *_encode_one_hot(IntentGroup, intent.group if intent else None),
+        *[not opening_words.isdisjoint(words[:1]) for opening_words in OPENING_WORDS],
         intent is not None and intent.is_lead_in,
         intent is not None and intent.is_opening,
         intent is not None and intent.is_closing,

@@ -21,12 +21,15 @@ class RankingIndex:
         self.table = table = EntryTable(case)
         self.encoder = encoder
         self.precedents = Precedents(sessions, table, encoder)
-        self.vectors = np.array(
-            [normalize_vector(encoder.encode(weigh_entry_terms(item))) for item in table.entries]
-        )
-        terms = [extract_terms(entry.utterance.text) for entry in table.entries]
-        self.subjects = TermIndex([item.subject for item in terms])
-        self.phrases = TermIndex([item.phrases for item in terms])
+        self.vectors = np.zeros((len(table.entries), encoder.embeddings.shape[1]), dtype=np.float32)
+        subjects, phrases = [], []
+        # One pass reads each text's terms while they are still in the text caches.
+        for row, entry in enumerate(table.entries):
+            self.vectors[row] = normalize_vector(encoder.encode(weigh_entry_terms(entry)))
+            terms = extract_terms(entry.utterance.text)
+            subjects.append(terms.subject)
+            phrases.append(terms.phrases)
+        self.subjects, self.phrases = TermIndex(subjects), TermIndex(phrases)
         self.prompts = TermIndex(
-            [frozenset(extract_content_stems(" ".join(texts))) for texts in table.prompts]
+            [frozenset(extract_content_stems(" ".join(texts))) for texts in table.load_prompts()]
         )

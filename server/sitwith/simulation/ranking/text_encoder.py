@@ -5,6 +5,7 @@ A vector is the sum of the embeddings of a text's terms. `evaluation.ranking` tr
 
 from collections.abc import Mapping
 from dataclasses import dataclass
+from itertools import repeat
 
 import numpy as np
 from numpy.typing import NDArray
@@ -16,6 +17,9 @@ from sitwith.turn_analysis.linear_model import FloatArray
 # Each maps a term to its weight.
 TermWeights = dict[str, float]
 
+# It sorts before every row of the embeddings.
+UNKNOWN_ROW = -1
+
 
 @dataclass(frozen=True, eq=False)
 class TextEncoder:
@@ -25,10 +29,12 @@ class TextEncoder:
     step: float = 1.0
 
     def encode(self, term_weights: TermWeights) -> FloatArray:
-        terms = sorted(term_weights.keys() & self.rows_by_term.keys())
-        rows = [self.rows_by_term[term] for term in terms]
-        weights = np.array([term_weights[term] for term in terms], dtype=np.float32)
-        return weights @ self.embeddings[rows].astype(np.float32) * np.float32(self.step)
+        rows = np.fromiter(map(self.rows_by_term.get, term_weights, repeat(UNKNOWN_ROW)), np.intp)
+        weights = np.fromiter(term_weights.values(), np.float32)
+        # Sorting fixes the order of summation, which would otherwise vary with the hash seed.
+        order = rows.argsort()[np.count_nonzero(rows == UNKNOWN_ROW) :]
+        embeddings = self.embeddings.take(rows[order], axis=0).astype(np.float32)
+        return weights[order] @ embeddings * np.float32(self.step)
 
 
 def normalize_vector(vector: FloatArray) -> FloatArray:

@@ -9,8 +9,9 @@ from numpy.typing import NDArray
 
 from sitwith.turn_analysis.intents.features import compute_feature_value, extract_features
 from sitwith.turn_analysis.intents.taxonomy import DATA_DIRECTORY, Intent, IntentGroup, load_intents
-from sitwith.turn_analysis.normalization import stem_words, tokenize_text
+from sitwith.turn_analysis.normalization import stem_text
 from sitwith.turn_analysis.phrases import PhraseIndex
+from sitwith.turn_analysis.ragged_array import RaggedArray
 
 MODEL_PATH = DATA_DIRECTORY / "coefficients.npz"
 # Coefficients are stored as whole multiples of this, which keeps the committed file small.
@@ -36,8 +37,8 @@ class _Model(NamedTuple):
     intent_indices: Mapping[str, int]
     missing_cue_adjustments: NDArray[np.float64]
     feature_indices: Mapping[str, int]
-    # One row per feature and one column per intent.
-    coefficients: NDArray[np.int8]
+    # For each feature, an (intent index, coefficient) pair per non-zero coefficient.
+    coefficients: RaggedArray
     intercepts: NDArray[np.float32]
 
 
@@ -70,13 +71,14 @@ def rank_intents(sentence: str, group: IntentGroup | None = None) -> tuple[Inten
 
 
 def _find_cued_intents(text: str) -> set[str]:
-    return {match.key for match in _build_cue_index().find_all(stem_words(tokenize_text(text)))}
+    return {match.key for match in _build_cue_index().find_all(stem_text(text))}
 
 
 def _compute_margins(model: _Model, sentence: str) -> NDArray[np.float32]:
     features = extract_features(sentence)
-    rows = [model.feature_indices[name] for name in features if name in model.feature_indices]
-    totals = model.coefficients[rows].sum(axis=0) * COEFFICIENT_STEP
+    rows = [row for row in map(model.feature_indices.get, features) if row is not None]
+    intent_indices, coefficients = model.coefficients.concatenate_rows(rows).T
+    totals = np.bincount(intent_indices, coefficients, len(model.intents)) * COEFFICIENT_STEP
     return np.asarray(totals * compute_feature_value(len(features)) + model.intercepts)
 
 
@@ -96,15 +98,19 @@ def _load_model() -> _Model:
             intent_indices={intent.id: index for index, intent in enumerate(intents)},
             missing_cue_adjustments=np.array(list(map(_get_missing_cue_adjustment, intents))),
             feature_indices={feature: index for index, feature in enumerate(features)},
-            coefficients=arrays["coefficients"],
+            coefficients=_drop_zeros(arrays["coefficients"]),
             intercepts=arrays["intercepts"],
         )
+
+
+def _drop_zeros(matrix: NDArray[np.int8]) -> RaggedArray:
+    rows, columns = np.divmod(np.flatnonzero(matrix != 0), matrix.shape[1])
+    cells = np.column_stack([columns, matrix[rows, columns]]).astype(np.int16)
+    return RaggedArray(cells, np.bincount(rows, minlength=len(matrix)))
 
 
 @cache
 def _build_cue_index() -> PhraseIndex:
     return PhraseIndex(
-        (intent.id, stem_words(tokenize_text(cue)))
-        for intent in _load_model().intents
-        for cue in intent.cues
+        (intent.id, stem_text(cue)) for intent in _load_model().intents for cue in intent.cues
     )

@@ -1,12 +1,12 @@
 """The features of the intent classifier, shared by training and inference."""
 
-from functools import cache
+from functools import cache, lru_cache
 from itertools import pairwise
 
 import yaml
 
 from sitwith.turn_analysis.intents.taxonomy import DATA_DIRECTORY
-from sitwith.turn_analysis.normalization import stem_word, stem_words, tokenize_text
+from sitwith.turn_analysis.normalization import WORD_CACHE_SIZE, stem_text, stem_word, stem_words
 
 QUESTION_WORDS = frozenset(
     stem_words(("what", "how", "when", "where", "who", "whose", "why", "which"))
@@ -19,8 +19,8 @@ LENGTH_NORMALIZATION_EXPONENT = 0.2
 
 def extract_features(sentence: str) -> set[str]:
     """Return stems and their bigrams, and n-grams and ordered pairs of word classes."""
-    stems = stem_words(tokenize_text(sentence))
-    terms = [generalize_stem(stem) for stem in stems]
+    stems = stem_text(sentence)
+    terms = list(map(generalize_stem, stems))
     features = {*stems, *(f"[{term}]" for term in terms), *map(" ".join, pairwise(stems))}
     features.update(map(" ".join, pairwise(["<start>", *terms, "<end>"])))
     features.update(map(" ".join, zip(terms, terms[1:], terms[2:], strict=False)))
@@ -34,6 +34,7 @@ def compute_feature_value(feature_count: int) -> float:
     return float(max(feature_count, 1) ** -LENGTH_NORMALIZATION_EXPONENT)
 
 
+@lru_cache(maxsize=WORD_CACHE_SIZE)
 def generalize_stem(stem: str) -> str:
     """Return the word class of `stem`, or `stem` itself if it has none."""
     return "<number>" if stem.isdigit() else _load_word_classes().get(stem, stem)

@@ -75,5 +75,6 @@ def load_intents() -> Mapping[str, Intent]:
     return intents
 
 
-def list_intents(*groups: IntentGroup) -> list[Intent]:
-    return [intent for intent in load_intents().values() if intent.group in groups]
+@cache
+def list_intents(*groups: IntentGroup) -> tuple[Intent, ...]:
+    return tuple(intent for intent in load_intents().values() if intent.group in groups)
