@@ -13,7 +13,15 @@ def find_stale_references(case: Case) -> Iterator[str]:
     sessions = labelled_sessions.load_labelled_sessions(case)
     ids_by_file = {
         utterance_prompts.FILE_NAME: {
-            key for item in prompts for key in (item.utterance_id, item.prerequisite_id) if key
+            key
+            for item in prompts
+            for key in (
+                item.utterance_id,
+                item.prerequisite_id,
+                *item.predecessor_ids,
+                *item.conflict_ids,
+            )
+            if key
         },
         labelled_sessions.FILE_NAME: {
             key

@@ -11,6 +11,10 @@ class UtterancePrompts(BaseModel):
     utterance_id: str
     # The utterance that introduces whatever this one takes for granted. None if it stands alone.
     prerequisite_id: str | None = None
+    # Other utterances about which a counsellor is likely to ask one of the prompts.
+    predecessor_ids: tuple[str, ...] = ()
+    # Once one of these has been spoken, this utterance would contradict it.
+    conflict_ids: tuple[str, ...] = ()
     prompts: tuple[str, ...]
 
 

@@ -1,7 +1,7 @@
 """A case's entries as columns, so that each turn can compare all of them at once."""
 
 import math
-from collections.abc import Hashable, Iterable, Sequence
+from collections.abc import Hashable, Iterable, Mapping, Sequence
 from enum import StrEnum
 from functools import cache
 
@@ -13,6 +13,7 @@ from sitwith.clients.utterance_prompts import UtterancePrompts, load_utterance_p
 from sitwith.clients.utterance_schema import DisclosureLevel, SpecificReply
 from sitwith.simulation.case_entries import Entry, EntryKind
 from sitwith.simulation.case_index import build_case_index
+from sitwith.simulation.ranking.links import Links
 from sitwith.turn_analysis.intents.taxonomy import IntentGroup, load_intents
 from sitwith.turn_analysis.normalization import tokenize_text
 
@@ -56,6 +57,12 @@ class EntryTable:
         prompts = load_utterance_prompts(case)
         self.prerequisite_rows = _find_indexes(
             entry_ids, (_get_prerequisite_id(entry, prompts.get(entry.id)) for entry in entries)
+        )
+        self.predecessors = self._link_entries(
+            {key: item.predecessor_ids for key, item in prompts.items()}
+        )
+        self.conflicts = self._link_entries(
+            {key: item.conflict_ids for key, item in prompts.items()}
         )
         self.themes = _find_indexes(self.theme_ids, (item.theme_id for item in entries))
         self.people = _find_indexes(self.person_names, (item.person_name for item in entries))
@@ -104,6 +111,14 @@ class EntryTable:
 
     def encode_people(self, names: Sequence[str]) -> NDArray[np.float32]:
         return np.array([*(name in names for name in self.person_names), 0], dtype=np.float32)
+
+    def _link_entries(self, source_ids_by_id: Mapping[str, Sequence[str]]) -> Links:
+        pairs = (
+            (source_row, row)
+            for row, entry in enumerate(self.entries)
+            for source_row in self.find_rows(source_ids_by_id.get(entry.id, ()))
+        )
+        return Links(pairs, len(self.entries))
 
 
 def _find_indexes(keys: Sequence[Hashable], values: Iterable[Hashable]) -> IndexArray:

@@ -18,7 +18,7 @@ class SessionPosition:
         self.last_row = [ABSENT, *table.find_rows(context.state.recent_content_ids)][-1]
         # 1 for the last entry spoken, 1/2 for the one before, and 0 for the unspoken.
         recencies = 1 / np.arange(len(spoken_rows), 0, -1)
-        self._recencies = np.zeros(len(table.entries) + 1)
+        self._recencies = np.zeros(len(table.entries) + 1, dtype=np.float32)
         self._recencies[spoken_rows] = recencies
         self._subject_recencies = np.zeros(len(table.entries))
         self._subject_recencies[table.subject_rows[spoken_rows]] = recencies
@@ -31,15 +31,16 @@ class SessionPosition:
         self._is_reached = (table.previous_rows == ABSENT) | (
             self._recencies[table.previous_rows] > 0
         )
+        self._predecessor_recencies = table.predecessors.find_maxima(self._recencies)
         self._is_grounded = (table.prerequisite_rows == ABSENT) | (
-            self._recencies[table.prerequisite_rows] > 0
+            self._recencies[table.prerequisite_rows] + self._predecessor_recencies > 0
         )
         self._is_in_theme = table.themes == table.theme_ids.index(context.state.theme_id)
         # A rough prior, from 0 to about 2, that an entry is what comes next.
         self.closeness = (
             0.3 * self._is_reached
             + 0.4 * self._is_grounded
-            + 0.5 * self._recencies[table.previous_rows]
+            + 0.5 * np.maximum(self._recencies[table.previous_rows], self._predecessor_recencies)
             + 0.3 * self._subject_recencies[table.subject_rows]
             + 0.2 * self._is_in_theme
             + 0.4 * (table.kind_masks[EntryKind.DISCLOSURE] & self._is_reached & self._is_in_theme)
@@ -67,6 +68,7 @@ class SessionPosition:
         elif not context.questions:
             # A client who has said it outright no longer volunteers hints.
             is_available &= ~table.is_risk_cue
+        is_available &= table.conflicts.find_maxima(self._recencies) == 0
         is_available[table.find_rows(context.spoken_ids)] = False
         is_available[table.find_rows(item.id for item in context.case.risk.denials)] = False
         return is_available

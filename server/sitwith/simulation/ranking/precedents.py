@@ -28,9 +28,8 @@ class Precedents:
             [row for session in sessions for row in _list_last_rows(session, table)], dtype=np.intp
         )
         self._subject_rows = np.append(table.subject_rows, ABSENT)
-        entry_count = len(table.entries)
-        self._fits = Links([table.find_rows(turn.fit_ids) for turn in turns], entry_count)
-        self._misses = Links([table.find_rows(turn.miss_ids) for turn in turns], entry_count)
+        self._fits = _link_turns([turn.fit_ids for turn in turns], table)
+        self._misses = _link_turns([turn.miss_ids for turn in turns], table)
 
     def compare_turn(
         self, text: str, vector: FloatArray, last_row: int, hidden_session_index: int
@@ -57,6 +56,11 @@ class Precedents:
                 self._misses.find_maxima(overall),
             ]
         )
+
+
+def _link_turns(ids_by_turn: Sequence[Sequence[str]], table: EntryTable) -> Links:
+    pairs = ((index, row) for index, ids in enumerate(ids_by_turn) for row in table.find_rows(ids))
+    return Links(pairs, len(table.entries))
 
 
 def _list_last_rows(session: LabelledSession, table: EntryTable) -> list[int]:
