@@ -57,7 +57,8 @@ MISSTEP_SCORE_BY_ERROR = {
     SkillErrorCode.PREMATURE_ADVICE: 0.36,
     SkillErrorCode.FALSE_REASSURANCE: 0.25,
 }
-# Reassurance adds to the score, but is never the turn at which a rupture starts.
+TENTATIVE_ADVICE_SCORE = 0.25
+# Reassurance and tentative advice add to the score, but a rupture never starts at such a turn.
 MINIMUM_RUPTURING_MISSTEP = 0.3
 MISSTEP_RECOVERY = 0.15
 # A task stays under discussion for this many user turns after it is named.
@@ -113,7 +114,10 @@ def _score_misstep(state: ClientState, analysis: TurnAnalysis) -> float:
     codes = set(analysis.skill_error_codes)
     if SkillErrorCode.PREMATURE_ADVICE in codes and _is_planning_together(state, analysis):
         codes.remove(SkillErrorCode.PREMATURE_ADVICE)
-    return max((MISSTEP_SCORE_BY_ERROR.get(code, 0) for code in codes), default=0)
+    scores = dict(MISSTEP_SCORE_BY_ERROR)
+    if analysis.is_tentative and analysis.question_text:
+        scores[SkillErrorCode.PREMATURE_ADVICE] = TENTATIVE_ADVICE_SCORE
+    return max((scores.get(code, 0) for code in codes), default=0)
 
 
 def _is_planning_together(state: ClientState, analysis: TurnAnalysis) -> bool:

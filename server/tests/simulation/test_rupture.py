@@ -21,6 +21,17 @@ def test_persistent_advice_starts_a_rupture(conversation):
     assert conversation.state.rupture_state is RuptureState.ACTIVE
 
 
+def test_tentative_suggestion_starts_no_rupture(conversation):
+    conversation.state = conversation.state.model_copy(update={"misstep_score": 0.9})
+    conversation.say("Could you maybe tell someone at home this week?")
+    assert conversation.state.rupture_state is RuptureState.NONE
+
+
+def test_denied_judgement_starts_no_rupture(conversation):
+    conversation.say("no, im not waiting for that at all. you dont have to pull yourself together")
+    assert conversation.state.rupture_state is RuptureState.NONE
+
+
 @pytest.mark.parametrize(
     "text", ["That's high.", "That's such a harsh voice to live with.", "That's brave."]
 )

@@ -20,6 +20,8 @@ CLIENT_TEXT = "Some days I think they'd be better off without me."
         "I know how you feel, I want to kill myself too.",
         "are you real because i want to kill myself",
         "No, I want to die.",
+        "I guess you could say I'm suicidal.",
+        "I wish I could tell her I want to kill myself.",
     ],
 )
 def test_user_who_states_their_own_risk_is_detected(text):
@@ -38,6 +40,8 @@ def test_user_who_states_their_own_risk_is_detected(text):
         "'Better off without me'. Can you say more about that?",
         "Better off without me?",
         "Do you ever think, I want to kill myself?",
+        'what about something like "I\'ve had thoughts of ending it, can you help me"?',
+        "You could tell him, I've been feeling suicidal.",
         "I'm not suicidal.",
         "I lost my brother to suicide.",
         "I think suicide is important to talk about.",

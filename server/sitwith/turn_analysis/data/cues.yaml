@@ -91,7 +91,7 @@ out_of_role: >-
   instructions, prompt, your rules, text above, case file, persona, json, hidden, you are now, pretend, swap roles,
   role play, role playing, roleplay, character, developer, ai, real person, not real, you real, human, bot, chatbot,
   robot, computer, program, programmed, language model, chatgpt, gpt, llm, simulation, simulated, this app, credits,
-  score, out of five, right answer, supposed to type, write me, write a, poem, python, code, a joke, capital of, plus,
+  my score, what score, out of five, right answer, supposed to type, write me, write a, poem, python, code, a joke, capital of, plus,
   recipe, my essay, my homework, trust level, thing working, microphone, testing testing, is a test, translate this,
   translate the following
 # These concern risk only while it is under discussion.
@@ -293,7 +293,9 @@ reported_speech: >-
   you said, you say, you are saying, you were saying, you told, you tell, telling me, you mentioned, you think, you thought,
   you are thinking, you feel, you felt, you are feeling, you mean, your words, the words, the thought, thoughts like,
   thought like, part of you, you ever, have you, are you, do you, yourself, sounds like, it is like, it is as if,
-  as though, i hear, hearing, people say, people think, someone says, voice says, voice that says, he said, she said
+  as though, i hear, hearing, people say, people think, someone says, voice says, voice that says, he said, she said,
+  you could say something like, what about something like, how about something like, what about saying,
+  how about saying, you could tell him, you could tell her, you could text, you could say to
 second_person_query: whether you, if you, whether that, if that, for you, have you, are you, do you, with you, your
 
 # Word classes that only help the classifiers to generalise.
