@@ -26,6 +26,7 @@ MINIMUM_REACTION_COUNTS = {
     ReactionKind.ADVICE: 4,
     ReactionKind.THEME_CHANGE: 4,
     ReactionKind.NOTHING_TO_ADD: 4,
+    ReactionKind.RECHECK: 1,
     ReactionKind.OTHER_LANGUAGE: 1,
     ReactionKind.USER_AT_RISK: 1,
 }

@@ -57,6 +57,8 @@ class ReactionKind(StrEnum):
     # The pacing of disclosure.
     THEME_CHANGE = auto()
     THEME_LOCKED = auto()
+    CONFIDING = auto()
+    RECHECK = auto()
     PULL_BACK = auto()
     NOTHING_TO_ADD = auto()
 

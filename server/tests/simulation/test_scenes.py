@@ -1,5 +1,6 @@
 import pytest
 
+from sitwith.clients.reaction_kind import ReactionKind
 from sitwith.core.enums import Approach, FocusSkill
 from sitwith.simulation.client_state import RuptureState, SilenceKind
 from sitwith.simulation.reply_plan import SceneEvent
@@ -89,3 +90,9 @@ def test_deferring_a_last_minute_disclosure_is_accepted(case):
     conversation = play_until_event(case, FocusSkill.ENDING)
     plan = conversation.say("That matters, and we're out of time. Let's start with it next week.")
     assert plan.answer.utterance_id == case.scenes.ending.after_deferral.id
+
+
+def test_client_who_was_told_about_confidentiality_says_so_when_asking(case):
+    conversation = Conversation(case, FocusSkill.OPENING)
+    conversation.say("Welcome. What you say here is confidential.", "Mm.")
+    assert case.reactions[ReactionKind.RECHECK][0].text in conversation.plans[-1].text

@@ -85,3 +85,11 @@ def test_client_pulls_back_after_a_core_belief(priya):
 def test_second_silence_in_a_row_is_awkward(priya):
     priya.stay_silent()
     assert priya.stay_silent().reaction_kind is ReactionKind.AWKWARD_SILENCE
+
+
+def test_core_belief_that_was_not_asked_for_has_a_transition(priya):
+    priya.state = priya.state.model_copy(update={"client_turn_count": 8, "trust_level": 0.7})
+    plan = priya.say(priya.disclosure.reflection)
+    transitions = tuple(item.text for item in priya.case.reactions[ReactionKind.CONFIDING])
+    assert plan.disclosure.level is DisclosureLevel.CORE_BELIEF
+    assert plan.disclosure.text.startswith(transitions)

@@ -15,6 +15,8 @@ class ReplyDraft:
     # Words written for this moment, such as a confirmation. They replace those of `reaction_kind`.
     lead_in: Utterance | None = None
     answer: Entry | None = None
+    # The kind of sentence that leads into a disclosure which the turn did not ask for.
+    transition_kind: ReactionKind | None = None
     disclosure: Entry | None = None
     scene_event: SceneEvent | None = None
     # Values for the placeholders in the reaction.

@@ -4,6 +4,7 @@ from sitwith.clients.case_schema import Case
 from sitwith.core.enums import SkillTag
 from sitwith.simulation.client_state import ClientState
 from sitwith.simulation.planning.context import PlanningContext
+from sitwith.simulation.planning.core_belief import add_earned_core_belief
 from sitwith.simulation.planning.draft import ReplyDraft
 from sitwith.simulation.planning.ending_replies import draft_ending_reply
 from sitwith.simulation.planning.misstep_replies import (
@@ -42,7 +43,8 @@ def plan_reply(context: PlanningContext) -> ReplyPlan:
     ranking = Ranking(context, rank_replies(context))
     drafts = (draft_reply(context, ranking) for draft_reply in REPLY_RULES)
     draft = next(filter(None, drafts), None) or draft_statement_reply(context, ranking)
-    return build_plan(context, add_scene_event(context, draft), ranking.best_entry)
+    draft = add_earned_core_belief(context, add_scene_event(context, draft))
+    return build_plan(context, draft, ranking.best_entry)
 
 
 def plan_scene_opener(case: Case, state: ClientState) -> ReplyPlan | None:

@@ -9,7 +9,7 @@ from sitwith.simulation.case_entries import Entry, EntryKind
 from sitwith.simulation.case_index import get_stem_set
 from sitwith.simulation.planning.context import PlanningContext
 from sitwith.simulation.planning.draft import ReplyDraft
-from sitwith.simulation.planning.reactions import add_reaction, draft_correction
+from sitwith.simulation.planning.reactions import NEAR_CERTAIN_FIT, add_reaction, draft_correction
 from sitwith.simulation.planning.reply_ranking import CONFIDENT_FIT, Ranking
 from sitwith.simulation.planning.sentences import Sentence
 from sitwith.simulation.planning.unanswered_questions import draft_reply_by_form
@@ -30,7 +30,8 @@ def draft_question_reply(context: PlanningContext, ranking: Ranking) -> ReplyDra
         return None
     question = context.questions[0]
     best = _select_reply(question, ranking)
-    if question.intent_id == "self_view" and (entry := context.find_core_belief()):
+    is_self_view = question.intent_id == "self_view" and not _has_exact_reply(context, best)
+    if is_self_view and (entry := context.find_core_belief()):
         # A trusted counsellor who asks what it says about the client is told the core belief.
         return ReplyDraft(disclosure=entry)
     if not context.has_story_begun and question.intent_id in INVITATION_INTENTS:
@@ -51,6 +52,16 @@ def draft_question_reply(context: PlanningContext, ranking: Ranking) -> ReplyDra
     if draft := draft_reply_by_form(context, question, ranking):
         return draft
     return _acknowledge_turn(context, ranking, add_reaction(context, best))
+
+
+def _has_exact_reply(context: PlanningContext, reply: RankedReply) -> bool:
+    """Return whether `reply` was written for this question about the client's last words."""
+    return (
+        reply.entry is not None
+        and reply.entry.kind is EntryKind.SPECIFIC_REPLY
+        and reply.entry.previous is context.current_entry
+        and reply.confidence >= NEAR_CERTAIN_FIT
+    )
 
 
 def _asks_for_locked_answer(context: PlanningContext, ranking: Ranking) -> bool:

@@ -11,6 +11,7 @@ from sitwith.simulation.planning.context import PlanningContext
 from sitwith.simulation.planning.draft import ReplyDraft
 from sitwith.simulation.planning.reply_ranking import Ranking, draft_entry
 from sitwith.simulation.reply_plan import SceneEvent
+from sitwith.turn_analysis.cues import Cue, has_cue
 from sitwith.turn_analysis.enums import EndingElement, OpeningElement
 
 # The event comes with the client's second turn, or the third if the second answers a question.
@@ -57,7 +58,13 @@ def add_scene_event(context: PlanningContext, draft: ReplyDraft) -> ReplyDraft:
         draft = ReplyDraft()
     elif event is SceneEvent.RUPTURE and draft.disclosure:
         draft = ReplyDraft(answer=draft.answer)
+    elif event is SceneEvent.CONFIDENTIALITY_QUESTION and _has_heard_confidentiality(context):
+        draft = replace(draft, transition_kind=ReactionKind.RECHECK)
     return replace(draft, disclosure=context.get_entry(disclosure), scene_event=event)
+
+
+def _has_heard_confidentiality(context: PlanningContext) -> bool:
+    return any(has_cue(text, Cue.CONFIDENTIALITY) for text in context.state.recent_user_texts)
 
 
 def draft_scene_reply(context: PlanningContext, ranking: Ranking) -> ReplyDraft | None:

@@ -8,13 +8,10 @@ from sitwith.simulation.planning.context import PlanningContext
 from sitwith.simulation.planning.draft import ReplyDraft
 from sitwith.simulation.planning.reactions import add_reaction, draft_correction
 from sitwith.simulation.planning.reply_ranking import Ranking
-from sitwith.simulation.ranking.ranker import RankedReply
 from sitwith.simulation.state_update import ACCURATE_REFLECTION
 from sitwith.turn_analysis.enums import OtherKind
 
-EARNED_CORE_BELIEF_TURN = 8
 MINIMUM_TAG_CONFIDENCE = 0.55
-REFLECTION_TAGS = (SkillTag.PARAPHRASE, SkillTag.EMPATHIC_REFLECTION)
 
 
 def draft_statement_reply(context: PlanningContext, ranking: Ranking) -> ReplyDraft:
@@ -29,9 +26,6 @@ def draft_statement_reply(context: PlanningContext, ranking: Ranking) -> ReplyDr
         return correction
     if _follows_core_belief(context) and analysis.accuracy >= ACCURATE_REFLECTION:
         return ReplyDraft(ReactionKind.PULL_BACK, disclosure=ranking.best_entry)
-    is_empathic = analysis.skill_tag in REFLECTION_TAGS and analysis.accuracy >= ACCURATE_REFLECTION
-    if is_empathic and _is_in_thread(context) and (entry := _find_earned_core_belief(context)):
-        return add_reaction(context, RankedReply(entry, ReactionKind.AGREEMENT, confidence=1))
     is_small_talk = analysis.other_kind is OtherKind.SMALL_TALK
     if is_small_talk and analysis.skill_tag is SkillTag.OTHER and not ranking.confident_entry:
         return ReplyDraft(ReactionKind.OFF_TOPIC)
@@ -57,7 +51,7 @@ def _draft_reply_by_tag(context: PlanningContext, ranking: Ranking) -> ReplyDraf
 
 def _select_continuation(context: PlanningContext, ranking: Ranking) -> Entry | None:
     """Left with the lead, a client finishes the point, and then goes on with the story."""
-    if entry := _find_earned_core_belief(context) or context.current_elaboration:
+    if entry := context.current_elaboration:
         return entry
     entry = context.find_next_disclosure()
     is_in_story = not context.has_story_begun or _is_in_thread(context)
@@ -71,17 +65,6 @@ def _is_awkward_silence(context: PlanningContext) -> bool:
     state = context.state
     is_misjudged = state.trust_level < context.previous_state.trust_level
     return state.client_turn_count == 0 or (is_misjudged and state.silence_count != 3)
-
-
-def _find_earned_core_belief(context: PlanningContext) -> Entry | None:
-    """Sustained accurate empathy reaches the first core belief even if the story is unfinished."""
-    state = context.state
-    is_earned = (
-        state.client_turn_count >= EARNED_CORE_BELIEF_TURN
-        and not state.is_ending
-        and DisclosureLevel.CORE_BELIEF not in state.disclosure_levels.values()
-    )
-    return context.find_core_belief() if is_earned else None
 
 
 def _is_in_thread(context: PlanningContext) -> bool:

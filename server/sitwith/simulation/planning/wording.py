@@ -63,10 +63,8 @@ def build_plan(
     ]
     texts = [utterance.text if utterance else "" for utterance in utterances]
     texts[0] = _fill_placeholders(texts[0], draft.placeholders)
-    preceding_disclosure = context.find_preceding_disclosure(draft.disclosure)
-    is_unprompted = draft.lead_in or context.analysis.skill_tag in UNPROMPTING_TAGS
-    if preceding_disclosure and preceding_disclosure.transition and is_unprompted:
-        texts[2] = f"{preceding_disclosure.transition.text} {texts[2]}"
+    if transition := _select_transition(context, draft):
+        texts[2] = f"{transition.text} {texts[2]}"
     reaction_text, answer_text, disclosure_text = _introduce_people(context, texts)
     nonverbal_cues = [item.nonverbal_cue for item in utterances if item and item.nonverbal_cue]
     return ReplyPlan(
@@ -92,6 +90,14 @@ def _select_reaction(context: PlanningContext, kind: ReactionKind | None) -> Utt
     if kind in ESCALATING_REACTIONS:
         return unspoken[0]
     return random.Random(f"{context.state.seed}:{context.state.client_turn_count}").choice(unspoken)
+
+
+def _select_transition(context: PlanningContext, draft: ReplyDraft) -> Utterance | None:
+    if draft.transition_kind:
+        return _select_reaction(context, draft.transition_kind)
+    preceding_disclosure = context.find_preceding_disclosure(draft.disclosure)
+    is_unprompted = draft.lead_in or context.analysis.skill_tag in UNPROMPTING_TAGS
+    return preceding_disclosure.transition if preceding_disclosure and is_unprompted else None
 
 
 def _replace_empty_draft(

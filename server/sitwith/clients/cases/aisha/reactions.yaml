@@ -167,6 +167,11 @@ theme_locked:
   - (Rummages in her bag) Ooh, not that one yet. Ask me something else.
   - That's a long story, even for me. Maybe later on.
   - (Quick laugh) I'm going to swerve that, if you don't mind.
+confiding:
+  - And can I tell you the real thing, the thing under all of it?
+  - And this is the bit I never say, not even at home.
+recheck:
+  - And I know you've just told me, I know, but I have to ask it my way.
 pull_back:
   - (Fans her face) Anyway! That got heavy.
   - Oh my days, where did that come from?

@@ -167,6 +167,11 @@ theme_locked:
   - (Folds his arms) No. We're not opening that up today.
   - I knew you'd get round to that. You've not earned it yet.
   - (Shakes his head) Leave that one where it is for now.
+confiding:
+  - I'll tell you what's behind it, and this goes no further.
+  - There's a thing I've never said out loud, so here it is.
+recheck:
+  - I heard you, but I want it spelled out.
 pull_back:
   - (Sniffs hard, sits up) Aye. Well. Don't write that down.
   - Aye. Anyway. That's more than you were meant to get.

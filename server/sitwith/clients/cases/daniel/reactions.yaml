@@ -168,6 +168,11 @@ theme_locked:
   - (Face closes) I'm not going into that. Not today.
   - That's a bit previous. I've only just met you.
   - (Looks at the door) Pass.
+confiding:
+  - I'll give you the underlying problem, since we've got this far.
+  - This next part isn't for the notes.
+recheck:
+  - I heard what you said. Humour me while I double-check it.
 pull_back:
   - (Sits up, clears his throat) Yes. Well. That was more than I'd intended.
   - Yes. I'd prefer that didn't go in the notes.

@@ -167,6 +167,11 @@ theme_locked:
   - (Squares the notebook on his knee) Leave that one a minute, if you would.
   - I'm not warmed up enough for that, yet.
   - We'll see if there's time for that at the end.
+confiding:
+  - I'll tell you what's at the root of it, and I've not told anybody this.
+  - There's something under all that, mind.
+recheck:
+  - You've covered this, I know, but I like a thing confirmed.
 pull_back:
   - (Blows his nose) Well. That wasn't on the agenda.
   - Aye. Dear me. Give a man a second.

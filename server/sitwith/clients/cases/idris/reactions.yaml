@@ -163,6 +163,11 @@ theme_locked:
   - (Grin slips) Ah, that's a B-side. Not just now.
   - Nice try. Let me warm up a bit first.
   - (Looks at the door) I'll get to that. I will. Not this second.
+confiding:
+  - Okay, here's the real one, and there's no joke coming after it.
+  - Can I tell you what's under that? I've never played anyone this bit.
+recheck:
+  - I know you've done the speech, but indulge me.
 pull_back:
   - (Laughs wetly) Well. That's brought the mood down.
   - Phew. Give us a sec, I've gone all see-through.

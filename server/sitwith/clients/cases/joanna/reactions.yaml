@@ -167,6 +167,11 @@ theme_locked:
   - (Pleasantly) I don't think that's material, at present.
   - (Moves her bag an inch) That's a long story, and I only know the funny version. Another time.
   - I'd prefer to leave that in the deed box, for now.
+confiding:
+  - I'm going to make an admission, and I've made it to nobody else.
+  - I had better tell you what lies behind it.
+recheck:
+  - You have addressed this, I know, but I'm in the habit of asking twice.
 pull_back:
   - (Finds a handkerchief) Yes. Dear me. And not a drop taken.
   - Yes. Well. You might strike that from the record.

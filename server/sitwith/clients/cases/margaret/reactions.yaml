@@ -167,6 +167,11 @@ theme_locked:
   - (Looks at the carpet) I think I'll leave that where it is, for the present.
   - Not just yet, if you don't mind.
   - (Her mouth tightens) I should need to know you a little better.
+confiding:
+  - I'll tell you something that I haven't told a soul.
+  - There's something at the bottom of all this, you know.
+recheck:
+  - You did explain, and you'll think me an old fusspot.
 pull_back:
   - (Puts her glasses straight) Dear me. I don't know where that came from.
   - Well. That's quite enough of that.

@@ -163,6 +163,11 @@ theme_locked:
   - (Long silence) Not that. Not yet.
   - (Shakes her head slightly) There is something. I can't, today.
   - I'd need to know you a bit better.
+confiding:
+  - There's something underneath it. I've not said this one aloud before.
+  - I think I know what it's all resting on.
+recheck:
+  - I did hear you. I'd just like to check one detail.
 pull_back:
   - (Cleans her glasses) That was more than I'd drafted.
   - I'd like to look at the floor for a bit.

@@ -167,6 +167,11 @@ theme_locked:
   - (Looks out of the window) I'll leave that gate shut for now.
   - I've not the words for that one yet.
   - (Rubs the back of his neck) Maybe in a bit.
+confiding:
+  - I'll tell you what's at the back of it, for I've told nobody else.
+  - There's a thing underneath that, and all.
+recheck:
+  - You've said it the once, I know, but I'm slow taking things in.
 pull_back:
   - (Clears his throat) Aye, well. Listen to me going on.
   - That's more than I came in meaning to say, mind.

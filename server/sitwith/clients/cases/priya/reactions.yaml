@@ -167,6 +167,11 @@ theme_locked:
   - (Looks away) Um. I don't know. Could we maybe come to that later?
   - (Fiddles with her lanyard) That's a big one. I'm not sure I can go there just yet, sorry.
   - (Small laugh) Gosh. I'd have to work up to that.
+confiding:
+  - Can I say something? I've never said it to anyone.
+  - And there's a worse bit, underneath all that.
+recheck:
+  - Sorry, I know you've been through this, and I'm being silly.
 pull_back:
   - (Wipes her eyes) Yes. Sorry. I didn't mean to say all that.
   - Yes. God, that sounded dramatic.

@@ -167,6 +167,11 @@ theme_locked:
   - (Smiles) Oh, I don't think we need go into that today.
   - Another week, perhaps. I'm not quite up to it with you just now.
   - (Straightens her necklace) That one's not open to the public.
+confiding:
+  - I'm going to say something without tidying it first.
+  - There's something beneath that, which I don't usually let out.
+recheck:
+  - You've been perfectly clear, and I'm going to be tiresome anyway.
 pull_back:
   - (Touches under each eye) Well. That wasn't in the script.
   - Yes. Give me a moment, I feel rather undressed.

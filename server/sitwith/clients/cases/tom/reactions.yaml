@@ -167,6 +167,11 @@ theme_locked:
   - (Pulls his sleeves down) Dunno. Not that, yet.
   - (Long pause) Can I pass on that one?
   - It's not really coming out. Maybe in a bit.
+confiding:
+  - Can I say a thing? It's the main thing, really.
+  - There's a bit I've not said to anyone.
+recheck:
+  - I know you said. I just need to be sure.
 pull_back:
   - (Scrubs at his face) Anyway. That was a bit much.
   - Yeah. Or whatever. Ignore me.
