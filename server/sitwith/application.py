@@ -21,7 +21,7 @@ from sitwith.core.body_limit import BodyLimitMiddleware
 from sitwith.core.cache_control import DefaultNoStoreMiddleware
 from sitwith.core.dependencies import MAX_REQUEST_DB_SESSIONS
 from sitwith.core.error_handlers import add_error_handlers
-from sitwith.core.memory import release_memory
+from sitwith.core.memory import limit_malloc_arenas, release_memory
 from sitwith.core.router import router as health_router
 from sitwith.core.schemas import ErrorResponse
 from sitwith.core.settings import Settings
@@ -87,6 +87,7 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
 
 def warm_up_process() -> None:
     """Fill the caches that a first user would otherwise wait for. Call this once per process."""
+    limit_malloc_arenas()
     warm_up_simulation(load_cases().values())
     release_memory()
     # Collecting the cases and models again and again would pause every socket.

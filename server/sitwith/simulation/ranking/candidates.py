@@ -69,13 +69,13 @@ def find_candidates(
     )
     rows = _fuse_rankings(guides, is_available)
 
-    matches = np.vstack([meaning, meaning_in_context, words, prompts, intents, precedents])
+    matches = np.vstack([meaning, meaning_in_context, words, prompts, intents, precedents])[:, rows]
     # How far the turn is about what a candidate follows, and about its disclosure.
     subject_matches = np.vstack([meaning, words[0], words[1], words[2], prompts[0], precedents[0]])
     previous_rows = table.previous_rows[rows]
     features = (
-        matches[:, rows],
-        (matches[:, rows].T - matches[:, rows].max(axis=1)).T,
+        matches,
+        matches - matches.max(axis=1, keepdims=True),
         subject_matches[:, previous_rows] * (previous_rows != ABSENT),
         subject_matches[:, table.subject_rows[rows]],
         position.describe_rows(rows),

@@ -2,15 +2,13 @@
 
 from collections.abc import Sequence
 
-import numpy as np
-
 from sitwith.clients.case_schema import Case
 from sitwith.clients.labelled_sessions import LabelledSession
 from sitwith.simulation.ranking.entry_table import EntryTable
 from sitwith.simulation.ranking.precedents import Precedents
 from sitwith.simulation.ranking.term_index import TermIndex
 from sitwith.simulation.ranking.terms import extract_terms
-from sitwith.simulation.ranking.text_encoder import TextEncoder, normalize_vector, weigh_entry_terms
+from sitwith.simulation.ranking.text_encoder import TextEncoder, list_entry_fields
 from sitwith.turn_analysis.normalization import extract_content_stems
 
 
@@ -21,14 +19,14 @@ class RankingIndex:
         self.table = table = EntryTable(case)
         self.encoder = encoder
         self.precedents = Precedents(sessions, table, encoder)
-        self.vectors = np.zeros((len(table.entries), encoder.embeddings.shape[1]), dtype=np.float32)
-        subjects, phrases = [], []
+        fields, subjects, phrases = [], [], []
         # One pass reads each text's terms while they are still in the text caches.
-        for row, entry in enumerate(table.entries):
-            self.vectors[row] = normalize_vector(encoder.encode(weigh_entry_terms(entry)))
+        for entry in table.entries:
+            fields.append(list_entry_fields(entry))
             terms = extract_terms(entry.utterance.text)
             subjects.append(terms.subject)
             phrases.append(terms.phrases)
+        self.vectors = encoder.encode_unit_vectors(fields)
         self.subjects, self.phrases = TermIndex(subjects), TermIndex(phrases)
         self.prompts = TermIndex(
             [frozenset(extract_content_stems(" ".join(texts))) for texts in table.load_prompts()]

@@ -6,18 +6,18 @@ import numpy as np
 
 from sitwith.simulation.ranking.term_index import TermIndex
 from sitwith.simulation.ranking.terms import extract_terms, find_focus_sentence
-from sitwith.simulation.ranking.text_encoder import TextEncoder, normalize_vector, weigh_turn_terms
+from sitwith.simulation.ranking.text_encoder import TextEncoder, list_turn_fields, normalize_vector
 from sitwith.turn_analysis.linear_model import FloatArray
 
 
 class TurnIndex:
     def __init__(self, texts: Sequence[str], encoder: TextEncoder) -> None:
-        subjects, wordings = [], []
-        self._vectors = np.zeros((len(texts), encoder.embeddings.shape[1]), dtype=np.float32)
-        for row, text in enumerate(texts):
+        fields, subjects, wordings = [], [], []
+        for text in texts:
+            fields.append(list_turn_fields(text))
             subjects.append(extract_terms(text).subject)
             wordings.append(extract_terms(find_focus_sentence(text)).wording)
-            self._vectors[row] = normalize_vector(encoder.encode(weigh_turn_terms(text)))
+        self._vectors = encoder.encode_unit_vectors(fields)
         self._subjects, self._wordings = TermIndex(subjects), TermIndex(wordings)
 
     def measure_similarities(self, text: str, vector: FloatArray) -> FloatArray:
