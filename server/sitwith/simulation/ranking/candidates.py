@@ -115,9 +115,9 @@ def _compare_prompts(text: str, index: RankingIndex) -> FloatArray:
 def _fuse_rankings(guides: Sequence[FloatArray], is_available: Mask) -> IndexArray:
     """Return the available rows that rank highest over all of `guides`."""
     available_rows = np.flatnonzero(is_available)
-    rankings = np.argsort(-np.array(guides, dtype=np.float32)[:, available_rows])[
-        :, :SHORTLIST_LENGTH
-    ]
+    # Unlike indexing, `take` keeps each row contiguous, which sorts faster.
+    scores = np.array(guides, dtype=np.float32).take(available_rows, axis=1)
+    rankings = np.argsort(-scores)[:, :SHORTLIST_LENGTH]
     weights = np.tile(RANK_WEIGHTS[: rankings.shape[1]], len(guides))
     totals = np.bincount(rankings.ravel(), weights, len(available_rows))
     return available_rows[np.argsort(-totals)[:SHORTLIST_LENGTH]]

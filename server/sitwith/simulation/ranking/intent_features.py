@@ -20,6 +20,5 @@ def match_intents(context: PlanningContext, table: EntryTable) -> FloatArray:
             confidences[1, column] = max(confidences[1, column], confidence)
             for column in map(table.intent_indexes.__getitem__, intent.fallbacks):
                 confidences[2, column] = max(confidences[2, column], confidence)
-    return np.vstack(
-        [confidences[:, table.intents], confidences[1, table.intents[table.root_rows]]]
-    )
+    matches = confidences.take(table.intents, axis=1)
+    return np.vstack([matches, matches[1].take(table.root_rows)])

@@ -118,5 +118,6 @@ def _build_context_field(client_text: str) -> Field:
 def _weigh_fields(fields: Iterable[Field]) -> TermWeights:
     term_weights: TermWeights = {}
     for field in fields:
-        term_weights.update(zip(map(field.prefix.__add__, field.terms), repeat(field.term_weight)))
+        names = [field.prefix + term for term in field.terms]
+        term_weights |= dict.fromkeys(names, field.term_weight)
     return term_weights
