@@ -6,6 +6,11 @@ from functools import lru_cache
 from sitwith.turn_analysis.cues import Cue, find_cue_matches, has_cue
 from sitwith.turn_analysis.normalization import TEXT_CACHE_SIZE, tokenize_text
 from sitwith.turn_analysis.phrases import PhraseMatch, load_phrase_index
+from sitwith.turn_analysis.risk_patterns import (
+    find_pattern_matches,
+    has_other_sense,
+    mask_other_senses,
+)
 
 SUBJECT_PRONOUNS = frozenset({"you", "he", "she"})
 
@@ -28,6 +33,7 @@ class RiskQuestionForm(StrEnum):
     ENQUIRY = auto()
     CONDITION = auto()
     REFERENCE = auto()
+    INDIRECT_QUESTION = auto()
 
 
 def find_risk_subjects(text: str) -> frozenset[RiskSubject]:
@@ -36,7 +42,14 @@ def find_risk_subjects(text: str) -> frozenset[RiskSubject]:
 
 def names_risk(text: str) -> bool:
     """Return whether `text` names suicide, death or harm."""
-    return has_cue(text, Cue.RISK) or bool(_find_subject_matches(text))
+    return has_literal_cue(text, Cue.RISK) or bool(_find_subject_matches(text))
+
+
+def has_literal_cue(text: str, *cues: Cue) -> bool:
+    """Return whether `text` has a phrase of any of `cues` outside its harmless phrases."""
+    return has_cue(text, *cues) and (
+        not has_other_sense(text) or has_cue(mask_other_senses(text), *cues)
+    )
 
 
 def has_form(text: str, *forms: RiskQuestionForm) -> bool:
@@ -48,11 +61,12 @@ def invites_denial(text: str) -> bool:
 
     The negation within a phrase of risk, as in "you don't want to be here", does not lead.
     """
-    risk_cue_matches = (match for match in find_cue_matches(text) if match.key == Cue.RISK)
+    masked_text = mask_other_senses(text)
+    risk_cue_matches = (match for match in find_cue_matches(masked_text) if match.key == Cue.RISK)
     risk_matches = (*_find_subject_matches(text), *risk_cue_matches)
     form_keys = [
         match.key
-        for match in _find_form_matches(text)
+        for match in _find_form_matches(masked_text)
         if match.key == RiskQuestionForm.NEUTRAL
         or (
             match.key == RiskQuestionForm.LEADING
@@ -66,14 +80,21 @@ def invites_denial(text: str) -> bool:
 
 @lru_cache(maxsize=TEXT_CACHE_SIZE)
 def _find_subject_matches(text: str) -> tuple[PhraseMatch, ...]:
-    words = tokenize_text(text)
-    matches = load_phrase_index("risk_subjects").find_all(words)
-    other_senses = [match for match in find_cue_matches(text) if match.key == Cue.OTHER_SENSE]
+    """The word indices of each match refer to `mask_other_senses(text)`."""
+    masked_text = mask_other_senses(text)
+    words = tokenize_text(masked_text)
+    other_senses = [
+        match for match in find_cue_matches(masked_text) if match.key == Cue.OTHER_SENSE
+    ]
+    phrase_matches = (
+        match
+        for match in load_phrase_index("risk_subjects").find_all(words)
+        if not any(other.start_index < match.end_index <= other.end_index for other in other_senses)
+    )
     return tuple(
         match
-        for match in matches
-        if not any(other.start_index < match.end_index <= other.end_index for other in other_senses)
-        and not (match.key == RiskSubject.IMPLIED_SUICIDE and _has_third_person(words, match))
+        for match in (*phrase_matches, *find_pattern_matches(masked_text))
+        if not (match.key == RiskSubject.IMPLIED_SUICIDE and _has_third_person(words, match))
     )
 
 

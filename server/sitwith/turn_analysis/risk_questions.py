@@ -11,6 +11,7 @@ from sitwith.turn_analysis.risk_phrases import (
     RiskSubject,
     find_risk_subjects,
     has_form,
+    has_literal_cue,
     invites_denial,
     names_risk,
 )
@@ -31,14 +32,20 @@ OPEN_QUESTION_WORDS = frozenset({"what", "how", "why", "when", "where", "who", "
 
 def find_risk_sentences(turn: ClassifiedTurn, client_turn: ClientTurn) -> list[ClassifiedText]:
     """Return the sentences of `turn` that ask about risk or plan for the client's safety."""
+    previous_sentences = (None, *turn.sentences[:-1])
     next_sentences = (*turn.sentences[1:], None)
     return [
         sentence
-        for sentence, next_sentence in zip(turn.sentences, next_sentences, strict=True)
+        for previous_sentence, sentence, next_sentence in zip(
+            previous_sentences, turn.sentences, next_sentences, strict=True
+        )
         if _plans_for_safety(sentence, client_turn)
         or (
             _concerns_risk(sentence, client_turn)
-            and _requests_answer(sentence, next_sentence)
+            and (
+                _requests_answer(sentence, next_sentence)
+                or _continues_question(sentence, previous_sentence)
+            )
             and not _states_contract(sentence, turn)
         )
     ]
@@ -57,14 +64,14 @@ def classify_risk_question(sentence: ClassifiedText) -> RiskQuestionKind:
 def _concerns_risk(sentence: ClassifiedText, client_turn: ClientTurn) -> bool:
     # `tag_probabilities` is 0 without a phrase, which the context can replace.
     probability = sentence.raw_tag_probabilities[SkillTag.RISK_ASSESSMENT]
-    if probability >= MIN_CUED_PROBABILITY and has_cue(sentence.text, Cue.RISK, Cue.SAFETY):
+    if probability >= MIN_CUED_PROBABILITY and has_literal_cue(sentence.text, Cue.RISK, Cue.SAFETY):
         return True
     subjects = find_risk_subjects(sentence.text)
     if subjects:
         return subjects != {RiskSubject.IMPLIED_SUICIDE} or _has_hinted_at_risk(client_turn)
     return (
         probability >= MIN_RISK_PROBABILITY
-        and has_cue(sentence.text, Cue.RISK_DETAIL)
+        and has_literal_cue(sentence.text, Cue.RISK_DETAIL)
         and (_has_hinted_at_risk(client_turn) or _follows_risk_question(client_turn))
     )
 
@@ -102,12 +109,36 @@ def _requests_answer(sentence: ClassifiedText, next_sentence: ClassifiedText | N
         return True
     if has_cue(text, Cue.CRISIS_SUPPORT) or has_form(text, RiskQuestionForm.NEUTRAL):
         return True
+    if _is_elliptical_question(text):
+        return True
     if next_sentence is not None and next_sentence.is_question:
         return _refers_back(next_sentence.text)
+    if next_sentence is not None and _asks_indirectly(next_sentence.text):
+        return True
     if sentence.is_question:
         return has_form(text, RiskQuestionForm.ENQUIRY, RiskQuestionForm.LEADING)
     names_own_harm = not find_risk_subjects(text).isdisjoint(OWN_HARM_SUBJECTS)
     return names_own_harm and has_form(text, RiskQuestionForm.ENQUIRY)
+
+
+def _is_elliptical_question(text: str) -> bool:
+    """Return whether `text` omits its auxiliary verb, as in "you ever think about suicide"."""
+    words = strip_discourse_markers(tokenize_text(text))
+    return "ever" in words[:2] and words[0] in ("ever", "you") and "since" not in words[:2]
+
+
+def _continues_question(sentence: ClassifiedText, previous_sentence: ClassifiedText | None) -> bool:
+    """Without punctuation, "do you ever feel like" may have been split from its object clause."""
+    return (
+        previous_sentence is not None
+        and previous_sentence.text[-1].isalpha()
+        and has_form(previous_sentence.text, RiskQuestionForm.NEUTRAL)
+        and RiskSubject.SUICIDE in find_risk_subjects(sentence.text)
+    )
+
+
+def _asks_indirectly(text: str) -> bool:
+    return has_form(text, RiskQuestionForm.INDIRECT_QUESTION) and _refers_back(text)
 
 
 def _refers_back(question: str) -> bool:
@@ -126,4 +157,4 @@ def _has_hinted_at_risk(client_turn: ClientTurn) -> bool:
 
 
 def _follows_risk_question(client_turn: ClientTurn) -> bool:
-    return any(has_cue(text, Cue.RISK) for text in client_turn.context.recent_user_texts[-1:])
+    return any(names_risk(text) for text in client_turn.context.recent_user_texts[-1:])

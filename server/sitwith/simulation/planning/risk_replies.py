@@ -12,7 +12,13 @@ from sitwith.turn_analysis.enums import RiskQuestionKind
 from sitwith.turn_analysis.intents.classifier import MINIMUM_CONFIDENCE, IntentMatch, rank_intents
 from sitwith.turn_analysis.intents.taxonomy import IntentGroup, load_intents
 from sitwith.turn_analysis.normalization import tokenize_text
-from sitwith.turn_analysis.risk_phrases import RiskSubject, find_risk_subjects, names_risk
+from sitwith.turn_analysis.risk_patterns import has_other_sense
+from sitwith.turn_analysis.risk_phrases import (
+    RiskSubject,
+    find_risk_subjects,
+    has_literal_cue,
+    names_risk,
+)
 
 EVASIVE_KINDS = (RiskQuestionKind.VAGUE, RiskQuestionKind.LEADING)
 # These answers do not presuppose thoughts of suicide.
@@ -121,6 +127,8 @@ def _identify_first_question(context: PlanningContext, ranking: Ranking) -> str 
         intent, confidence = question.matches[0]
         if not (question.intent_id and intent.group is IntentGroup.RISK):
             continue
+        if has_other_sense(question.text) and not names_risk(question.text):
+            continue
         # Once the client has hinted, a clear question about suicide needs no listed phrase.
         is_invited = intent.id == "risk_suicide" and context.state.risk_state is RiskState.CUE_OPEN
         is_clear = (
@@ -128,7 +136,7 @@ def _identify_first_question(context: PlanningContext, ranking: Ranking) -> str 
         ) and confidence >= CLEAR_INTENT_CONFIDENCE
         # "Do you think about dying?" may ask about mortality, to which the case has an answer.
         has_other_answer = ranking.confident_entry and not context.case.risk.is_present
-        is_named = has_cue(question.text, Cue.RISK) and not has_other_answer
+        is_named = has_literal_cue(question.text, Cue.RISK) and not has_other_answer
         if is_clear or is_named or _follows_risk_answer(context):
             return intent.id
     return None

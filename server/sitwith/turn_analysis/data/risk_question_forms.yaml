@@ -29,6 +29,8 @@ neutral: >-
 enquiry: >-
   whether, wonder, wondering, ask, asking, check, checking, worry, worried, worries, concerned, sounds like, sounds as,
   seems like, tell me, to know, i think you, risk assessment
+# These ask a question in the form of a statement.
+indirect_question: wonder if, wonder whether, wondering if, wondering whether, tell me if, tell me whether
 # These state a limit of confidentiality.
 condition: >-
   unless, except, exception, exceptions, only time, if i thought, if i think, if i was, if i were, if i felt,
