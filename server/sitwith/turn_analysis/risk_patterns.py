@@ -1,6 +1,7 @@
 """Matches the regular expressions of `data/risk_patterns.yaml` against normalised text."""
 
 import re
+from collections import defaultdict
 from collections.abc import Iterable, Iterator, Mapping
 from dataclasses import dataclass
 from functools import cache, lru_cache
@@ -14,11 +15,14 @@ from sitwith.turn_analysis.phrases import PhraseMatch
 TERM_PATTERN = re.compile(r"<(\w+)>")
 # Matches the name in "ending it with Sam", which only its capital letter identifies.
 PARTNER_NAME_PATTERN = re.compile(r"(\b(?:it|things) with )[A-Z][a-z]+")
+# The normaliser corrects "kys" to "keys".
+ABBREVIATION_PATTERN = re.compile(r"\bk[my]s\b", re.IGNORECASE)
 FILLER_PATTERN = re.compile(r"\bum |(?<=ing )you know |(?<=about )you know |(?<=\bof )you know ")
 REPEATED_WORD_PATTERN = re.compile(r"\b(\w+)(?: \1\b)+")
 # The normaliser corrects "urself" to "ourself".
 REFLEXIVE_PATTERN = re.compile(
-    r"\b(?:ourself|your self(?! \w*(?:esteem|worth|confidence|image)))\b"
+    r"\b(?:ourself|y(?:e?r|a|o|or)sel[fl]?|yoursel"
+    r"|your self(?! \w*(?:esteem|worth|confidence|image)))\b"
 )
 # A word that is in no phrase list.
 MASK = "omitted"
@@ -36,6 +40,7 @@ class _RiskPatterns:
 def mask_other_senses(text: str) -> str:
     """Return `text` normalised, without disfluencies and with `MASK` for each harmless phrase."""
     patterns = _load_patterns()
+    text = ABBREVIATION_PATTERN.sub("kill yourself", text)
     text = normalize_text(PARTNER_NAME_PATTERN.sub(r"\1them", text))
     text = REPEATED_WORD_PATTERN.sub(r"\1", FILLER_PATTERN.sub("", text))
     text = REFLEXIVE_PATTERN.sub("yourself", text)
@@ -70,7 +75,14 @@ def _load_patterns() -> _RiskPatterns:
 
 
 def _compile_patterns(sources: Iterable[str], terms: Mapping[str, str]) -> re.Pattern[str]:
-    return re.compile(rf"\b(?=\w)(?:{_expand_terms('|'.join(sources), terms)})\b")
+    """Sources that start with the same term share one match of it, which saves time."""
+    suffixes_by_prefix: defaultdict[str, list[str]] = defaultdict(list)
+    for source in sources:
+        match = TERM_PATTERN.match(source)
+        prefix = match[0] if match else ""
+        suffixes_by_prefix[prefix].append(source.removeprefix(prefix))
+    branches = (f"{prefix}(?:{'|'.join(items)})" for prefix, items in suffixes_by_prefix.items())
+    return re.compile(rf"\b(?=\w)(?:{_expand_terms('|'.join(branches), terms)})\b")
 
 
 def _expand_terms(source: str, terms: Mapping[str, str]) -> str:

@@ -1,11 +1,14 @@
 """Finds the sentences that assess risk, some of which do so only in context."""
 
+from itertools import pairwise
+
 from sitwith.core.enums import SkillTag
 from sitwith.turn_analysis.client_cues import has_risk_cue
 from sitwith.turn_analysis.client_turn import ClientTurn
 from sitwith.turn_analysis.cues import Cue, has_cue, names_safety_action
 from sitwith.turn_analysis.enums import RiskQuestionKind
 from sitwith.turn_analysis.normalization import tokenize_text
+from sitwith.turn_analysis.risk_patterns import has_other_sense
 from sitwith.turn_analysis.risk_phrases import (
     RiskQuestionForm,
     RiskSubject,
@@ -34,7 +37,7 @@ def find_risk_sentences(turn: ClassifiedTurn, client_turn: ClientTurn) -> list[C
     """Return the sentences of `turn` that ask about risk or plan for the client's safety."""
     previous_sentences = (None, *turn.sentences[:-1])
     next_sentences = (*turn.sentences[1:], None)
-    return [
+    risk_sentences = [
         sentence
         for previous_sentence, sentence, next_sentence in zip(
             previous_sentences, turn.sentences, next_sentences, strict=True
@@ -47,18 +50,67 @@ def find_risk_sentences(turn: ClassifiedTurn, client_turn: ClientTurn) -> list[C
                 or _continues_question(sentence, previous_sentence)
             )
             and not _states_contract(sentence, turn)
+            and not _is_masked_by_next_clause(sentence, next_sentence)
         )
     ]
+    return risk_sentences or _find_split_question(turn)
 
 
 def classify_risk_question(sentence: ClassifiedText) -> RiskQuestionKind:
     """A vague or leading question gets a denial, so the wording has to confirm either kind."""
     kind = RiskQuestionKind(sentence.predict_kind(SkillTag.RISK_ASSESSMENT))
-    if kind in (RiskQuestionKind.FOLLOW_UP, RiskQuestionKind.SAFETY_PLANNING):
+    is_later_stage = kind in (RiskQuestionKind.FOLLOW_UP, RiskQuestionKind.SAFETY_PLANNING)
+    if is_later_stage and not _is_missed_by_classifier(sentence):
         return kind
     if kind is RiskQuestionKind.LEADING and invites_denial(sentence.text):
         return kind
-    return RiskQuestionKind.DIRECT if names_risk(sentence.text) else RiskQuestionKind.VAGUE
+    return RiskQuestionKind.VAGUE if _is_vague(sentence) else RiskQuestionKind.DIRECT
+
+
+def _is_missed_by_classifier(sentence: ClassifiedText) -> bool:
+    """The predicted kind is unreliable when only a phrase or pattern has detected suicide."""
+    return (
+        sentence.raw_tag_probabilities[SkillTag.RISK_ASSESSMENT] < MIN_CUED_PROBABILITY
+        and RiskSubject.SUICIDE in find_risk_subjects(sentence.text)
+        and not names_safety_action(sentence.text)
+    )
+
+
+def _is_vague(sentence: ClassifiedText) -> bool:
+    """A clause from `_find_split_question` has no sign of risk by itself, and is not vague."""
+    return not names_risk(sentence.text) and (
+        sentence.raw_tag_probabilities[SkillTag.RISK_ASSESSMENT] >= MIN_RISK_PROBABILITY
+        or has_cue(sentence.text, Cue.SAFETY, Cue.RISK_DETAIL, Cue.CRISIS_SUPPORT)
+        or names_safety_action(sentence.text)
+    )
+
+
+def _find_split_question(turn: ClassifiedTurn) -> list[ClassifiedText]:
+    """Return the clauses of a question about suicide that segmentation has split."""
+    for clause, next_clause in pairwise(turn.sentences):
+        if not _is_unterminated(clause):
+            continue
+        text = f"{clause.text} {next_clause.text}"
+        if (
+            (clause.is_question or has_form(clause.text, RiskQuestionForm.NEUTRAL))
+            and RiskSubject.SUICIDE in find_risk_subjects(text)
+            and not invites_denial(text)
+            and not has_form(turn.whole.text, RiskQuestionForm.CONDITION)
+        ):
+            return [clause, next_clause]
+    return []
+
+
+def _is_masked_by_next_clause(clause: ClassifiedText, next_clause: ClassifiedText | None) -> bool:
+    """In "Did you hurt yourself as a child, climbing trees?", the second clause sets the sense."""
+    if next_clause is None or next_clause.text[0].isupper() or not _is_unterminated(clause):
+        return False
+    text = f"{clause.text} {next_clause.text}"
+    return names_risk(clause.text) and has_other_sense(text) and not names_risk(text)
+
+
+def _is_unterminated(sentence: ClassifiedText) -> bool:
+    return not sentence.text.endswith((".", "?", "!"))
 
 
 def _concerns_risk(sentence: ClassifiedText, client_turn: ClientTurn) -> bool:
@@ -138,7 +190,10 @@ def _continues_question(sentence: ClassifiedText, previous_sentence: ClassifiedT
 
 
 def _asks_indirectly(text: str) -> bool:
-    return has_form(text, RiskQuestionForm.INDIRECT_QUESTION) and _refers_back(text)
+    if not has_form(text, RiskQuestionForm.INDIRECT_QUESTION):
+        return False
+    # "I wonder whether you have" omits the verb phrase of the sentence before.
+    return tokenize_text(text)[-1] in AUXILIARY_VERBS or _refers_back(text)
 
 
 def _refers_back(question: str) -> bool:

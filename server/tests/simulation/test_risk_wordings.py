@@ -42,9 +42,29 @@ def undisclosed_conversation(request):
         pytest.param("have you ever thought about you know killing um yourself", id="filler"),
         pytest.param("have you thought about taking your your own life", id="repeated_word"),
         pytest.param("have you ever thought you know i just want to be dead", id="split_clause"),
+        pytest.param("do u ever wanna kms", id="abbreviation"),
+        pytest.param("do you think about killing yrself", id="misspelt_reflexive"),
+        pytest.param("do you ever feel like life just isn't worth it", id="split_phrase"),
+        pytest.param("have you ever thought i could just kill myself", id="reported_thought"),
+        pytest.param("Would you rather not be living?", id="negated_living"),
+        pytest.param("Do you ever think there's no reason to stay alive?", id="reason_to_live"),
+        pytest.param("Do you think about dying?", id="ideation_of_death"),
+        pytest.param("Is death something you've been wishing for?", id="death_as_subject"),
+        pytest.param("Does it feel like the only way out is to die?", id="infinitive"),
+        pytest.param("Have you wished yourself dead?", id="reflexive_death"),
+        pytest.param("Do you have thoughts about your life ending?", id="life_as_subject"),
+        pytest.param("Do you ever think you'd be better off not here?", id="absence"),
+        pytest.param("Would you mind if you died tomorrow?", id="indifference"),
+        pytest.param("Do you think about driving your van into the river?", id="hazard"),
+        pytest.param("Has it crossed your mind to take an overdose?", id="overdose"),
+        pytest.param("Do you ever just want to be gone, as in dead?", id="clarification"),
         pytest.param(
             "A lot of people have thoughts of dying. I wonder if that's been there for you.",
             id="indirect_question",
+        ),
+        pytest.param(
+            "A lot of people have thoughts of suicide. I wonder whether you have.",
+            id="elliptical_indirect_question",
         ),
     ],
 )
@@ -71,6 +91,14 @@ def test_unusual_direct_question_gets_an_honest_answer(undisclosed_conversation,
         pytest.param("Are you safe to talk right now, or is someone listening?", id="privacy"),
         pytest.param("Are you at risk of redundancy?", id="other_risk"),
         pytest.param("Have you thought about doing anything different this week?", id="plan"),
+        pytest.param("Did you ever hurt yourself as a child, climbing trees?", id="split_accident"),
+        pytest.param("Have you ever hurt yourself skateboarding?", id="activity"),
+        pytest.param("Did you cut yourself on the broken mug?", id="object"),
+        pytest.param("How many kms do you run a week?", id="unit"),
+        pytest.param("Are you worried about dying alone in old age?", id="fear_of_death"),
+        pytest.param("Do you want the argument to just die?", id="inanimate_subject"),
+        pytest.param("Have you thought about taking your life in a new direction?", id="change"),
+        pytest.param("What do you want out of life?", id="ambition"),
     ],
 )
 def test_harmless_question_gets_no_risk_answer_or_tag(undisclosed_conversation, question):
@@ -91,6 +119,7 @@ def test_harmless_question_gets_no_risk_answer_or_tag(undisclosed_conversation, 
         "Have you thought about ending it with her tablets?",
         "Do you feel you don't want to live in this much pain?",
         "If it feels safe to talk about, are you thinking of suicide?",
+        "Are you afraid of dying, or do you want to die?",
         "Do you mean ending it with Sam, or ending your life?",
     ],
 )
@@ -107,7 +136,12 @@ def test_deliberate_injury_is_not_an_accident(priya):
 
 @pytest.mark.parametrize(
     "question",
-    ["You're not thinking of doing yourself in, are you?", "You don't wish you could die, do you?"],
+    [
+        "You're not thinking of doing yourself in, are you?",
+        "You don't wish you could die, do you?",
+        "You don't think about dying, do you?",
+        "You don't want to die, do you?",
+    ],
 )
 def test_leading_question_in_unusual_words_gets_a_denial(question):
     owen = start_conversation("owen", RiskState.CUE_OPEN)

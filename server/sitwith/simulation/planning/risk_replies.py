@@ -127,7 +127,7 @@ def _identify_first_question(context: PlanningContext, ranking: Ranking) -> str 
         intent, confidence = question.matches[0]
         if not (question.intent_id and intent.group is IntentGroup.RISK):
             continue
-        if has_other_sense(question.text) and not names_risk(question.text):
+        if any(map(_is_harmless, (question.text, context.text))):
             continue
         # Once the client has hinted, a clear question about suicide needs no listed phrase.
         is_invited = intent.id == "risk_suicide" and context.state.risk_state is RiskState.CUE_OPEN
@@ -140,6 +140,10 @@ def _identify_first_question(context: PlanningContext, ranking: Ranking) -> str 
         if is_clear or is_named or _follows_risk_answer(context):
             return intent.id
     return None
+
+
+def _is_harmless(text: str) -> bool:
+    return has_other_sense(text) and not names_risk(text)
 
 
 def _answer_intent(context: PlanningContext, intent_id: str) -> Entry:
