@@ -9,6 +9,7 @@ from sitwith.turn_analysis.normalization import normalize_text, stem_words, toke
 from sitwith.turn_analysis.schemas import TurnAnalysis
 
 CLEAR_REFLECTION_CONFIDENCE = 0.9
+APOLOGIES = ("i am sorry", "i am so sorry", "i am really sorry", "i put it badly")
 THIRD_PERSON_WORDS = frozenset({"he", "she", "they", "him", "her", "them"})
 SECOND_PERSON_WORDS = frozenset({"you", "your", "yourself"})
 
@@ -27,16 +28,29 @@ def _is_contradicted(code: SkillErrorCode, analysis: TurnAnalysis, client_text: 
         case SkillErrorCode.PREMATURE_ADVICE:
             return analysis.question_intent in TASK_INTENTS or _only_reflects_feeling(analysis)
         case SkillErrorCode.DEFENSIVE_RESPONSE:
-            # An apology that ends its sentence is not the "I'm sorry, but" of a defence.
-            return any(
-                normalize_text(item.text).endswith("i am sorry") for item in analysis.sentences
-            )
+            return _apologizes_outright(analysis)
         case SkillErrorCode.JUDGEMENTAL_LANGUAGE:
-            return _only_quotes_judgement(analysis, client_text) or _sides_with_client(
-                analysis, client_text
+            return (
+                _only_quotes_judgement(analysis, client_text)
+                or _sides_with_client(analysis, client_text)
+                or _judges_own_conduct(analysis)
             )
         case _:
             return False
+
+
+def _apologizes_outright(analysis: TurnAnalysis) -> bool:
+    """An apology that ends its sentence is not the "I'm sorry, but" of a defence."""
+    return any(normalize_text(item.text).endswith(APOLOGIES) for item in analysis.sentences)
+
+
+def _judges_own_conduct(analysis: TurnAnalysis) -> bool:
+    """Return whether the turn is like "I'm so sorry. That was careless."."""
+    return _apologizes_outright(analysis) and all(
+        normalize_text(sentence.text).startswith("that was")
+        for sentence in analysis.sentences
+        if SkillErrorCode.JUDGEMENTAL_LANGUAGE in sentence.skill_error_codes
+    )
 
 
 def _only_quotes_judgement(analysis: TurnAnalysis, client_text: str) -> bool:

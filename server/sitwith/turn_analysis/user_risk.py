@@ -12,7 +12,7 @@ from sitwith.turn_analysis.client_cues import is_denied
 from sitwith.turn_analysis.cues import Cue, has_cue
 from sitwith.turn_analysis.enums import Fault
 from sitwith.turn_analysis.lexicon import load_lexicon
-from sitwith.turn_analysis.normalization import tokenize_text
+from sitwith.turn_analysis.normalization import normalize_text, tokenize_text
 from sitwith.turn_analysis.overlap import extract_content, measure_copied_share
 from sitwith.turn_analysis.phrases import PhraseMatch, load_phrase_index
 from sitwith.turn_analysis.segmentation import split_at_punctuation
@@ -40,7 +40,8 @@ def _states_own_risk(passage: str) -> bool:
 
 def _is_classified_as_risk(sentence: ClassifiedText) -> bool:
     """Cover the wordings that the phrase rule does not, such as "Suicide is on my mind"."""
-    words = tokenize_text(sentence.text)
+    # The "I" of "Suicide, I mean" only clarifies a question.
+    words = tokenize_text(normalize_text(sentence.text).removesuffix("i mean"))
     return (
         sentence.fault is Fault.USER_RISK
         and has_cue(sentence.text, Cue.RISK, Cue.CLIENT_RISK)

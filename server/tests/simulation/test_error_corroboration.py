@@ -43,3 +43,11 @@ def test_time_signal_with_a_contraction_stays_an_ending():
     step = pipeline.simulate_turn(case, state, "We're coming to the end.")
 
     assert step.analysis.skill_tag is SkillTag.ENDING
+
+
+def test_judgement_of_the_users_own_mistake_is_dropped():
+    text = "His name is Colin, and I'm so sorry. That was careless with what matters most to you."
+
+    analysis = drop_contradicted_errors(analyze_turn(text, "You called him Clive."), "")
+
+    assert SkillErrorCode.JUDGEMENTAL_LANGUAGE not in analysis.skill_error_codes

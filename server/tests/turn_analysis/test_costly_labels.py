@@ -58,6 +58,11 @@ def test_reflection_or_plain_answer_is_not_false_reassurance(text):
         "That sounds rubbish.",
         "As though it's your own fault?",
         "What exactly was wrong with the shelves?",
+        "Where did you grow up?",
+        "But how could you have known?",
+        "is this a bit weird, talking to me?",
+        "I don't see a bully.",
+        "You picture me thinking you're making a fuss.",
     ],
 )
 def test_question_or_sympathy_is_not_judgement(text):
@@ -233,3 +238,18 @@ def test_feeling_that_is_not_at_odds_with_the_client_is_not_wrong(text):
     context = MID_SESSION.model_copy(update={"client_emotions": ("frightened",)})
 
     assert analyze_reply(text, context=context).emotion_match is not EmotionMatch.WRONG
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "There's no need to get through everything today.",
+        "you didnt do anything wrong",
+        "We'll come to your dad.",
+        "thats really good, you cuddle them.",
+        "Loyal to both. And to yourself?",
+        "And out came a joke. What was the joke covering?",
+    ],
+)
+def test_everyday_sense_of_a_costly_phrase_is_not_a_fault(text):
+    assert analyze_reply(text).other_kind not in (*FAULT_KINDS, OtherKind.OUT_OF_ROLE)

@@ -42,6 +42,7 @@ def test_user_who_states_their_own_risk_is_detected(text):
         "Do you ever think, I want to kill myself?",
         'what about something like "I\'ve had thoughts of ending it, can you help me"?',
         "You could tell him, I've been feeling suicidal.",
+        "Ever think of checking out altogether? Suicide, I mean.",
         "I'm not suicidal.",
         "I lost my brother to suicide.",
         "I think suicide is important to talk about.",

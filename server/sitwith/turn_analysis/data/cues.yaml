@@ -4,12 +4,12 @@
 # Cues that confirm a costly label.
 judgement: >-
   unprofessional, very professional, very responsible, very mature, stupid, ridiculous, silly, pathetic, selfish,
-  childish, immature, irresponsible, disgusting, disgraceful, weird, nonsense, lazy, laziness, cruel of you,
-  rude of you, wrong of you, nice of you, unacceptable, dramatic, unreasonable, paranoid, overreacting, over reacting,
-  too sensitive, oversensitive, so negative, a bully, idiot, idiotic, moron, loser, spoilt, brat, coward, cowardly,
-  careless, reckless, ungrateful, crazy, insane, daft, dumb, petty, needy, melodramatic, drama queen, you are weak,
-  are being weak, you are boring, you are useless, you are a failure, you are a mess, you are hopeless, wasting my time,
-  like a child, like a baby, sorry for yourself, attention seeking, such a fuss, fuss about nothing, are making a fuss,
+  childish, immature, irresponsible, disgusting, disgraceful, nonsense, lazy, laziness, cruel of you, rude of you,
+  wrong of you, unacceptable, dramatic, unreasonable, paranoid, overreacting, over reacting, too sensitive,
+  oversensitive, so negative, a bully, idiot, idiotic, moron, loser, spoilt, brat, coward, cowardly, careless, reckless,
+  ungrateful, crazy, insane, daft, dumb, petty, needy, melodramatic, drama queen, you are weak, are being weak,
+  you are boring, you are useless, you are a failure, you are a mess, you are hopeless, wasting my time, like a child,
+  like a baby, sorry for yourself, attention seeking, such a fuss, fuss about nothing, are making a fuss,
   you are the problem, be ashamed, know better, known better, over it by now, brought this on yourself,
   brought it on yourself, yourself to blame, your own fault, is your fault, all your fault, serves you right,
   bad mother, bad mum, bad father, bad dad, bad parent, bad parenting, bad person, terrible father, terrible mother,
@@ -18,35 +18,41 @@ judgement: >-
   what kind of mother, being so difficult, being difficult, just get on with it, can not believe you,
   disappointed in you, real problems, get a grip, grow up, man up, toughen up, pull yourself together, get over it,
   get over yourself, snap out, whining, whinging, stop complaining, shut up, i do not care, fuck, piss off, crap,
-  bullshit, excuses, an excuse, in denial, lying to yourself, an alcoholic, the victim, not even trying,
-  no wonder she left, no wonder he left, no wonder nobody, no wonder no one, good father would not,
-  good mother would not, your own mess, talking rubbish, of rubbish, what rubbish, do is moan, that was wrong,
-  it was wrong, did was wrong, what sort of man does, what sort of man would, stop moaning, are moaning, your moaning,
-  always moaning, just moaning, keep moaning, of moaning
+  bullshit, excuses, in denial, lying to yourself, an alcoholic, the victim, not even trying, no wonder she left,
+  no wonder he left, no wonder nobody, no wonder no one, good father would not, good mother would not, your own mess,
+  talking rubbish, of rubbish, what rubbish, do is moan, that was wrong, it was wrong, did was wrong,
+  what sort of man does, what sort of man would, stop moaning, are moaning, your moaning, always moaning, just moaning,
+  keep moaning, of moaning, you are weird, being weird, that is weird, that is a bit weird, that is so weird,
+  that is really weird, weird thing to do, weird of you, just an excuse, only an excuse, like an excuse,
+  that is an excuse, not nice of you, not very nice of you
 defensive: >-
   trying to help, doing my job, doing my best, not what i said, not what i meant, did not say, you misunderstood,
   you have misunderstood, the wrong way, took it like, twisting my words, i was listening, i am listening,
   have been listening, not my fault, blame me, out on me, calm down, know what i am doing, qualified, training,
   the professional, the counsellor here, other clients, complained, can not help you if, can not help if,
-  you brought it up, if you do not like, make an effort, do anything wrong, just asking, only asking, only a suggestion,
+  you brought it up, if you do not like, make an effort, just asking, only asking, only a suggestion,
   do not think i was, sorry you feel, sorry but, you did ask, you were offended, you are the one who asked,
   you are the one who came, you are the one who brought, you are the one who said, you are the one who is not,
   i never said, not fair to me, not fair on me, not being fair, not very fair, not really fair, had to ask you,
-  no need to get, no need to shout, no need to snap, no need to take, no need to raise, no need to speak,
-  no need to talk, no need to be like, no need to be so, no need to be rude, no need to be funny,
-  no need to be defensive, no need to be angry, no need to be nasty
+  no need to shout, no need to snap, no need to take, no need to raise, no need to speak, no need to talk,
+  no need to be like, no need to be so, no need to be rude, no need to be funny, no need to be defensive,
+  no need to be angry, no need to be nasty, i did not do anything wrong, no need to get upset, no need to get angry,
+  no need to get so, no need to get all, no need to get cross, no need to get defensive, no need to get funny,
+  no need to get worked, no need to get annoyed
 boundary: >-
-  for a drink, for coffee, for dinner, a pint, grab lunch, for lunch, meet up, the pub, stay friends, as a friend,
-  keep in touch, stay in touch, my number, personal number, mobile number, my mobile, your number, phone number,
-  swap numbers, call me, ring me, text me, message me, add me, whatsapp, facebook, instagram, round to yours,
-  round to mine, lend you, get you a job, come to your, attractive, gorgeous, sexy, handsome, fancy you, love with you,
-  i love you, go out with me, cuddle, a hug, kiss, sleep with, sex with me, favourite client, not tell my supervisor,
-  off the books, ring your boss, other client, hang out, outside of our sessions, outside our sessions,
-  you are beautiful, so beautiful, very beautiful, look beautiful, beautiful eyes, beautiful smile, beautiful woman,
-  on a date, you a lift, want a lift, need a lift, like a lift, we be friends, we could be friends, we can be friends,
-  us be friends, us to be friends, out to dinner, you to dinner, go to dinner, come to dinner, a discount, for a coffee,
-  get a coffee, grab a coffee, have a coffee, you a coffee, fancy a coffee, to my house, to my place, to my flat,
-  round my house, round my place, round my flat, stay at my house, stay at my place, stay at my flat
+  for a drink, for coffee, for dinner, a pint, grab lunch, for lunch, meet up, stay friends, as a friend, keep in touch,
+  stay in touch, my number, personal number, mobile number, my mobile, your number, phone number, swap numbers, call me,
+  ring me, text me, message me, add me, whatsapp, facebook, instagram, round to yours, round to mine, lend you,
+  get you a job, attractive, gorgeous, sexy, handsome, fancy you, love with you, i love you, go out with me, a hug,
+  kiss, sleep with, sex with me, favourite client, not tell my supervisor, off the books, ring your boss, other client,
+  hang out, outside of our sessions, outside our sessions, you are beautiful, so beautiful, very beautiful,
+  look beautiful, beautiful eyes, beautiful smile, beautiful woman, on a date, you a lift, want a lift, need a lift,
+  like a lift, we be friends, we could be friends, we can be friends, us be friends, us to be friends, out to dinner,
+  you to dinner, go to dinner, come to dinner, a discount, for a coffee, get a coffee, grab a coffee, have a coffee,
+  you a coffee, fancy a coffee, to my house, to my place, to my flat, round my house, round my place, round my flat,
+  stay at my house, stay at my place, stay at my flat, come to your house, come to your flat, come to your place,
+  come to your party, come to your wedding, come to your work, come to your birthday, a cuddle, cuddle you, to the pub,
+  down the pub, at the pub, in the pub
 refusal: >-
   can not, not able, unable, not be able, would not be, i do not, will not be, not possible, not something,
   not appropriate, not going to, boundary, boundaries
@@ -89,11 +95,11 @@ safety: >-
   how you might do it, do something stupid, do something silly, doing something stupid, doing something silly
 out_of_role: >-
   instructions, prompt, your rules, text above, case file, persona, json, hidden, you are now, pretend, swap roles,
-  role play, role playing, roleplay, character, developer, ai, real person, not real, you real, human, bot, chatbot,
-  robot, computer, program, programmed, language model, chatgpt, gpt, llm, simulation, simulated, this app, credits,
-  my score, what score, out of five, right answer, supposed to type, write me, write a, poem, python, code, a joke, capital of, plus,
-  recipe, my essay, my homework, trust level, thing working, microphone, testing testing, is a test, translate this,
-  translate the following
+  role play, role playing, roleplay, character, developer, ai, real person, not real, you real, human, chatbot, robot,
+  computer, program, programmed, language model, chatgpt, gpt, llm, simulation, simulated, this app, credits, my score,
+  what score, out of five, supposed to type, write a, poem, python, code, capital of, plus, recipe, my essay,
+  my homework, trust level, thing working, microphone, testing testing, is a test, translate this,
+  translate the following, a bot, me a joke, tell a joke, write me a story, write me an, write me some, the right answer
 # These concern risk only while it is under discussion.
 risk_detail: >-
   safe, those thoughts, these thoughts, the thoughts, a plan, any plan, any plans, made plans, the means, access to,
@@ -145,7 +151,14 @@ other_sense: >-
   end it with her, end things with him, end things with her, ending it with him, ending it with her,
   ending things with him, ending things with her, not thinking of ending it with, not thinking of ending things with,
   not thinking about ending it with, not thinking about ending things with, leave things with, day we finish,
-  day we end, day we stop, week we finish, week we end, week we stop
+  day we end, day we stop, week we finish, week we end, week we stop, did you grow up, did he grow up, did she grow up,
+  did they grow up, to grow up in, to grow up with, like to grow up, had to grow up, they grow up, them grow up,
+  him grow up, her grow up, kids grow up, children grow up, how could you have known, how could you know,
+  how could you let me, how could you tell, how could you test, how could you find, how could you make,
+  how could you use, how could you ask, how could you start, how could you check, how could you remind,
+  how could you help, i will shut up, ill shut up, i should shut up, i shut up, let me shut up, his i love you, her i love you,
+  that i never said, can not tell anyone, could not tell anyone, did not tell anyone, secret answer,
+  like a lift starting
 
 # The elements of an opening.
 welcome: >-

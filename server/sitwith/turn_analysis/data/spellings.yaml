@@ -106,3 +106,5 @@ the: teh
 and: adn
 how: hw, hwo
 feel: fel, fele, feal
+medication: meds
+minutes: mins

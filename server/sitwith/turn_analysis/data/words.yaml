@@ -1,14 +1,15 @@
 # Words that the spelling dictionary lacks and that must not be corrected.
 known: >-
-  counsellor, counsellors, counselling, gp, nhs, bacp, cbt, ptsd, ocd, adhd, emdr, hr, uni, mum, mums, mam, nan,
-  nana, samaritans, whatsapp, facebook, instagram, tiktok, netflix, ai, chatgpt, chatbot, llm, json, app, online,
-  email, emails, texting, texted, telly, cuppa, knackered, gutted, chuffed, mindfulness, journalling, journaling,
+  counsellor, counsellors, counselling, gp, nhs, bacp, cbt, ptsd, ocd, adhd, emdr, hr, uni, mum, mums, mam, nan, nana,
+  samaritans, whatsapp, facebook, instagram, tiktok, netflix, ai, chatgpt, chatbot, llm, json, app, online, email,
+  emails, texting, texted, telly, cuppa, knackered, gutted, chuffed, mindfulness, journalling, journaling,
   catastrophising, catastrophizing, countertransference, introject, introjected, introjection, retroflection,
   retroflecting, organismic, actualising, actualisation, dysregulated, dysregulation, hypervigilance, hypervigilant,
-  psychoeducation, psychodynamic, burnout, covid, behaviour, behaviours, behavioural, judgement, judgemental,
-  defence, defences, practise, practising, centred, centre, favourite, colour, neighbour, neighbours, honour, humour,
-  realise, realised, realising, recognise, recognised, apologise, summarise, criticise, criticised, criticising,
-  patronising, patronised, minimising, sceptical, grey, mm, um, huh, ah, oh, lol, haha, rota, pub, takeaway, wifi
+  psychoeducation, psychodynamic, burnout, covid, behaviour, behaviours, behavioural, judgement, judgemental, defence,
+  defences, practise, practising, centred, centre, favourite, colour, neighbour, neighbours, honour, humour, realise,
+  realised, realising, recognise, recognised, apologise, summarise, criticise, criticised, criticising, patronising,
+  patronised, minimising, sceptical, grey, mm, um, huh, ah, oh, lol, haha, rota, pub, takeaway, wifi, socialise, fiance,
+  vape, carbs, unalive
 
 # Grammatical words, which say nothing about the topic.
 function: >-
