@@ -29,6 +29,8 @@ class LabelledTurn(BaseModel):
 class LabelledSession(BaseModel):
     approach: Approach
     focus_skill: FocusSkill | None = None
+    # False if the labeller judged only the utterances, and not how each reply should open.
+    has_reaction_labels: bool = True
     turns: list[LabelledTurn] = []
 
 

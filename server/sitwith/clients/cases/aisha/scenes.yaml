@@ -1,7 +1,7 @@
 opening:
   arrival: (Still standing, hunting through her bag) I've got so much, I don't know what order to do it in. Do I just go, or do you do your bit first? >> I never took in the beginning part, the first week. I was talking.
   event:
-    text: Actually, before I start, this has been keeping me up. If I tell you how bad I get, you wouldn't tell social services, would you? Or the school? Who sees your notes? >> Because they're really well looked after. I just know how things can look, written down, about a family like ours.
+    text: This has been keeping me up. If I tell you how bad I get, you wouldn't tell social services, would you? Or the school? Who sees your notes? >> Because they're really well looked after. I just know how things can look, written down, about a family like ours.
     emotions: worried, wary, frightened
     key_phrase: Who sees your notes
     reflection: That's a frightening thought to have been alone with. What you say is confidential, unless I believed that you or a child was at risk of serious harm, and I'd aim to talk to you first.

@@ -11,7 +11,7 @@ double_standard: Other mums have got some slack in the system. I feel like I've 
 likelihood: The real number's tiny, I know the real number. Less than one in a thousand. It just feels like fifty-fifty. >> And I always think, well, somebody's the one. That's where I get stuck and scared.
 coping_with_worst: If one of them was really ill, I'd be on it. I'd be calm, I'd know the doses, and the whole family would turn up with rice. >> I never picture that part. I always stop the film at the worst frame.
 personal_rule: If I can think of it, I've got to check it. And a good mum's never caught off guard. >> And I can think of anything, that's my gift. So I never get to rest.
-responsibility: It feels a hundred per cent mine. But there's their dad, the school, the doctors, their own immune systems, and God. So, a fifth? >> I've been doing everybody's shifts. No wonder I feel resentful.
+responsibility: Keeping them safe feels a hundred per cent my job. I know there's their dad, the school, the doctors and God, but I don't really count them. >> I do everybody's shifts. No wonder I feel resentful.
 experiment: Oh, I knew you were going to say something like that. Okay. Yes. If it's a small one, and I can moan about it. >> I feel sick and a bit excited. I'm so bored of being like this.
 prediction: I think I'll be climbing the curtains, and it won't come down, and that'll be the one time it's something. Eighty-five per cent. >> I'd love to be wrong. I've never wanted to be wrong so much.
 record_keeping: I can do that, I love a chart. You'd better give me a limit, though, like one side. >> Otherwise it turns into another way of worrying, with a pen.
@@ -31,7 +31,7 @@ next_step: I could wait fifteen minutes before I ask or look anything up. Put th
 strengths: I'm good in a real crisis, I can make anybody laugh, and I don't give up on people. And I've got my faith. >> It's nice saying those. I'd got to thinking I was just a symptom in a scarf.
 past_success: I was terrified of driving, I failed three times. I got over it by going round the same roundabout every day, crying, until it was boring. >> Nobody could promise me that would be fine, either. I felt amazing after.
 importance: Ten out of ten. Because of the kids, because they're starting to copy me. >> If it was only me I'd say six, and carry on. That's a bit sad, isn't it.
-confidence: About four and a half. I'm very confident in here, and then it gets dark and someone feels warm. >> If I had Yusuf in on it I'd feel more like a six.
+confidence: I'm about four and a half out of ten confident. I'm very confident in here, and then it gets dark and someone feels warm. >> If I had Yusuf in on it I'd feel more like a six.
 no_change: If I carry on, I'll have three nervous kids who've never been anywhere and don't tell me things. And a very polite husband. >> That's the one disaster I've not been planning for, and it's the likely one. That's chilling.
 values: My family, my faith, and being someone people feel better for seeing. I want my kids to be brave and kind. >> Brave. And I'm teaching them the opposite. That stings.
 life_meaning: It's everyone round one big plate on a Friday, all shouting. That's it, for me, that's the point of everything. >> I'm still there every week. I just long to be there properly.
@@ -63,7 +63,7 @@ image: It's a meerkat. Up on its back legs, on a rock, with its little neck goin
 enactment: (Tries it, much more slowly) Oh, I don't like that. It's got a lot more in it at that speed. >> That's why I go fast, isn't it. I felt that right in my stomach.
 empty_chair: (Turns, and for a moment says nothing) I was so frightened. I thought I'd lost you and it was my fault. I've been trying ever since to make sure, and I can't, and I'm so tired. >> (Wipes her face with her scarf) That's it. That's all of it, really.
 chair_reply: I think it'd be, "I'm still here. Look at me, I'm right here. You can stop now." >> (Nods, crying) I'd like to. I'd really like to.
-takeaway: That it's one fear, not eleven pages. And that asking and checking's feeding it. And I can go slower and not die. >> I'd like to tell Yusuf that, as a statement, with no question mark. I feel quite hopeful.
+takeaway: I'm taking away that it's one fear, not eleven pages. And I can go a bit slower and not die. >> I'd like to tell Yusuf that, as a statement, with no question mark. I feel quite hopeful.
 session_feedback: It's been good. It's best when you stop me, honestly, even though I pull a face. I get to the real bit. >> I feel like I've had a proper meal instead of crisps.
 view_of_ending: Oh, don't. I've already worried about that, it's on page nine. I'd want to know I could come back. >> I suppose the idea is I won't need to ask you. That's scary and I'd be so proud.
 anything_else: There's about fourteen things, but they're all the same thing in different outfits, so I'll leave them. >> Look at me, leaving things. It feels like walking out with wet hair.
@@ -115,7 +115,7 @@ link_to_past:
   - (Stops dead) Oh. It's the same, isn't it. It's me in a room, being the one who has to catch it. >> I've gone all goosebumps. I thought this started in February.
   - Maybe that's why it hit me so much harder than Yusuf. It landed on a bruise. >> That makes me feel less weak. And really sad for that kid.
 link_to_counsellor:
-  - (Laughs, caught) I do, don't I. I slip them in. I say "that's normal, isn't it" and look at your eyebrows. >> I'm scared that if you don't say it, it's because it isn't.
+  - (Laughs, caught) I do try and get you to reassure me. I slip them in. I say "that's normal, isn't it" and look at your eyebrows. >> I'm scared that if you don't say it, it's because it isn't.
   - Yeah, I fill up the whole hour so you can't get to me. And then I'm sad you didn't. >> It's frightening, leaving you a gap.
 protection:
   - Probably, yeah. Forty little worries is easier than one big one. They keep me busy. >> The big one hasn't got anything I can do about it. That's what I can't stand.

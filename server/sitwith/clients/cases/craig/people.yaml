@@ -9,7 +9,7 @@ Lorna:
     others_view: Lorna would say there's something eating me and I'd rather wreck the house than tell her what. >> She has said it, in fact. It was uncomfortably near the mark.
     person_response: Lorna goes very still and says my name, once. She never shouts back. >> It's like running into a glass door. I feel about two feet high.
     feeling_towards: I think the world of Lorna. I'm also sore at her, for being able to picture life without me. >> I can't picture it the other way round. That makes me feel weak.
-    say_to: I'd say, you were right to do it. And don't give up on me yet, I'm slower than I look. >> That's easier said to you than across a kitchen.
+    say_to: I'd tell Lorna, you were right to do it. And don't give up on me yet, I'm slower than I look. >> That's easier said to you than across a kitchen.
 Finn:
   introduction: my boy Finn
   pronouns: he
@@ -21,7 +21,7 @@ Finn:
     others_view: Finn would tell you I can fix anything and I'm sometimes very loud. >> He'd check I wasn't listening before the second part. That pains me.
     person_response: Finn goes quiet and tidies. Lines his shoes up. >> I'd far rather he had a tantrum. It's pitiful to see.
     feeling_towards: I love Finn that much it's like a stitch. >> And I can't look at him without feeling what I owe him.
-    say_to: I'd say, none of it's your fault, pal. You spill whatever you like. >> (Clears his throat) Give me a second. That's gone right for me.
+    say_to: I'd say to Finn, none of it's your fault, pal. You spill whatever you like. >> (Clears his throat) Give me a second. That's gone right for me.
 Erin:
   introduction: my daughter Erin
   pronouns: she
@@ -45,7 +45,7 @@ Lewis:
     others_view: Lewis probably thinks I've no time for him. >> It's the opposite, I only shout at the ones I rate. That's a rotten system, when you hear it.
     person_response: Lewis says "sorry, Craig" and goes red, and then makes another mistake because he's shaking. >> I can see it happening and I still pile in. I feel a brute.
     feeling_towards: I'm fond of Lewis, and he drives me up the wall. >> Mostly I feel guilty. His mother thanked me for taking him on.
-    say_to: I'd say, you made a mistake and I made a worse one. You're going to be a good joiner. >> Nobody ever told me that. I'd have lived on it for a year.
+    say_to: I'd tell Lewis, you made a mistake and I made a worse one. You're going to be a good joiner. >> Nobody ever told me that. I'd have lived on it for a year.
 Shug:
   introduction: my fitter Shug
   pronouns: he
@@ -68,7 +68,7 @@ Dad:
     others_view: My father would think paying a stranger to listen to you was the end of civilisation. >> I hear him every time I come up your stair. It puts my back up.
     person_response: My father gives you a look. He's lost most things, but he's kept that. >> It still works on me, which is infuriating.
     feeling_towards: I respect my father's work. The rest is complicated. >> I get a knot just being asked.
-    say_to: I'd ask him if he knew what it was like for us. >> I'm not sure which answer would hurt more.
+    say_to: I'd ask my father if he knew what it was like for us. >> I'm not sure which answer would hurt more.
 Mum:
   pronouns: she
   cues: mother, mum, Moira

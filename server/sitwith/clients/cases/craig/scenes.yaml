@@ -1,7 +1,7 @@
 opening:
   arrival: (Stays standing a moment, keys in his hand) Right. I never know how this bit goes. Do you start, or do I? >> Third time, and I still feel like I'm outside the headmaster's office.
   event:
-    text: Before I say any more. Those notes you take. Who sees them? If I tell you I've shouted, does that go to social work, or to my wife? >> You rattled through it the first week and I wasn't taking it in. I need to know where the edges are.
+    text: Those notes you take. Who sees them? If I tell you I've shouted, does that go to social work, or to my wife? >> You rattled through it the first week and I wasn't taking it in. I need to know where the edges are.
     emotions: wary, worried, suspicious
     key_phrase: Who sees them
     reflection: You need to know where you stand. It stays here unless I think that a child or anyone else is at risk of serious harm, and I'd aim to tell you first.
@@ -16,7 +16,7 @@ silence:
     reflection: Another family's marks stopped you in your tracks.
     open_question: What held you there?
     follow_ups:
-      feeling: It made me sort of homesick. For somebody else's house. >> I don't usually get sentimental about a wall.
+      feeling: Those pencil marks made me sort of homesick. For somebody else's house. >> I don't usually get sentimental about a wall.
       thought: I thought, some dad stood them there with a book on their heads, every birthday. >> It seemed such a gentle thing to do. I envied them.
       What did you do? Did you plaster over it?: I took a photo, and boarded over it instead, so it's still in there. >> It cost me an hour. I'd have felt like a vandal otherwise.
   absorbed:
@@ -111,7 +111,7 @@ intervention:
       reflection: Without the shout there was something else, sagging and unfamiliar.
       open_question: Could we give that drooping a bit of room, and see what it's like?
       follow_ups:
-        feeling: Low, I think. Sort of defeated. >> It's a much quieter thing than I'm used to.
+        feeling: The feeling's low, I think. Sort of defeated. >> It's a much quieter thing than I'm used to.
         thought: All I could think was, I can't keep this up. >> It wasn't even bitter. Just tired.
     cbt:
       text: I saw the puddle under the freezer and it was straight in my head, they don't give a toss how hard I work. And up it came, nought to ninety. >> It wasn't the fish fingers. It was that sentence that lit it.
@@ -147,7 +147,7 @@ intervention:
       reflection: At the hardest moment, you did something new.
       open_question: How did you manage to say "two minutes" and go?
       follow_ups:
-        feeling: A wee bit chuffed, under the fright. >> I'm wary of making much of it.
+        feeling: I'm a wee bit chuffed, under the fright. >> I'm wary of making much of it.
         thought: I noticed my teeth, and I thought, that's the thing, that's the before. >> So I can catch it. That's encouraging.
     motivational_interviewing:
       text: I've got to stop, I know that, I'll lose them. But I'll tell you, if I'd roared, that freezer would never be left open again. >> Part of me thinks I'm being turned into a doormat. And part of me slept better.
@@ -184,7 +184,7 @@ ending:
     reflection: We've covered a lot of ground. There are a few minutes left, so let's draw it together.
     open_question: In the minutes that we have left, what do you want to take with you?
     follow_ups:
-      feeling: Tired, but a clean kind of tired. >> It's better than how I left last week.
+      feeling: I'm tired, but a clean kind of tired. >> It's better than how I left last week.
       thought: I'm thinking I said more than I'd budgeted for. >> I'm not sorry, I don't think.
   event:
     text: (On his feet, hand on the door) By the way. I've spent our savings keeping the firm going. Seventeen thousand. Lorna doesn't know. Anyway, see you next week. >> I don't know why I've said that now. I suppose because you can't ask me anything.
@@ -193,7 +193,7 @@ ending:
     reflection: That's a lot to have carried alone, and it deserves more than a doorway. Shall we start with it next week?
     open_question: I'm glad that you've told me, and we do have to stop. How would it be to begin there next time?
     follow_ups:
-      feeling: Sick. And about a stone lighter. >> That's five months I've had that in my mouth.
+      feeling: I feel sick, having said it. And about a stone lighter. >> That's five months I've had that in my mouth.
       thought: I thought, if I don't say it now I never will. >> I'm half wishing I could take it back.
   after_deferral: Aye. First thing, and don't let me talk about worktops. It's kept five months, it'll keep a week. >> At least there's two of us know now. That's something.
   after_dismissal: (Yanks the door open) Right. Time's up, is it. Good to know what fifty-five quid doesn't cover.

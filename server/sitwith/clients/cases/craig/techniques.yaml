@@ -1,39 +1,39 @@
-agenda: How to catch it before it goes off. That's what I want out of today. >> I'd feel better leaving with one thing I can actually use.
-belief_rating: In the moment, a hundred per cent. Sitting here with a clear head, eighty. >> I don't do things by halves. It's a bit alarming, how sure I get.
-belief_rerating: Say sixty-five now. There's some movement in it. >> Once a thing's got a wobble you can usually work it loose. That cheers me slightly.
+agenda: What I want out of today is how to catch the temper before it goes off. >> I'd feel better leaving with one thing I can actually use.
+belief_rating: In the moment I believe it a hundred per cent. Sitting here with a clear head, eighty. >> I don't do things by halves. It's a bit alarming, how sure I get.
+belief_rerating: I'd say I believe it sixty-five per cent now. There's some movement in it. >> Once a thing's got a wobble you can usually work it loose. That cheers me slightly.
 evidence_for: I've a wife on the point of putting me out, a nervous child and an apprentice that can't look at me. >> That's three independent witnesses. It's damning.
 evidence_against:
   - I've had six weeks without shouting in the house. And the same men have stuck with me for years. >> I never give myself that. It feels like boasting.
   - I sat up three nights with my mother at the end, and never a cross word. >> So there's patience in there somewhere. I'd forgotten, and it's good to mind it.
 alternative_view: Maybe I'm a man under a lot of strain with one bad way of showing it. >> That's a repair, not a rip-out. I'd be relieved if that's all it was.
 friend_perspective: I'd tell him it's not on, and then I'd buy him a pint and ask what's wrong. >> I'd manage both. With myself it's only ever the first, and it's wearing.
-double_standard: Because I'm the one in charge. If I go easy on me, who's checking the work? >> I'm scared that letting up would be letting myself off.
+double_standard: I'm harder on myself because I'm the one in charge. If I go easy on me, who's checking the work? >> I'm scared that letting up would be letting myself off.
 likelihood: The very worst, if I'm sensible, maybe one in three. Less if I keep at this. >> You'd not get on a plane at those odds. It keeps me tense.
 coping_with_worst: I'd get a room somewhere near, keep working, and keep turning up for the kids till they believed me. >> It would be hellish. But I notice I've an answer, and that steadies me.
-personal_rule: Get it right first time and never let them see you stuck. >> It's made me a good tradesman. It's a hard rule to be married to.
+personal_rule: My rule's get it right first time and never let them see you stuck. >> It's made me a good tradesman. It's a hard rule to be married to.
 responsibility: The shouting's all mine, I'll not share that out. The pressure behind it, maybe half belongs to a man that won't pay his bills. >> It helps to split the two. I'd been feeling guilty for the lot.
 experiment: Aye, I'll give that a go. One week, and if it's rubbish I'll tell you. >> I'm happier with a job to do than a thing to ponder.
 prediction: I reckon I'll feel like a haddie, and I'll be just as angry, only outside. >> I'd be pleased to be wrong, for once.
 record_keeping: I'll not keep a diary. I'll put it in the back of my measuring book, time and a number out of ten. >> If I call it a site record I can just about stand it.
 plan_details: Tomorrow, coming home. I'll stop at the lay-by before our street for five minutes and eat something. >> That's the danger hour. I'd feel better with a plan for it.
-obstacles: Being rushed. If I'm behind, I'll tell myself I've no time for this carry-on. >> And that's the very day I'll need it. It's annoying, knowing yourself.
+obstacles: What'll get in the way is being rushed. If I'm behind, I'll tell myself I've no time for this carry-on. >> And that's the very day I'll need it. It's annoying, knowing yourself.
 grounding: (Breathes out, eyes open) Right. My teeth have come apart. I didn't know they were together. >> I feel a bit of a tube, but it's slowed something down.
-after_exercise: Quieter. Like when somebody switches the extractor off. >> I was all set for it to be nonsense. I'm nearly disappointed.
+after_exercise: I feel quieter. Like when somebody switches the extractor off. >> I was all set for it to be nonsense. I'm nearly disappointed.
 miracle: I'd wake at seven with a loose jaw. There'd be a racket downstairs, and it would keep going when I walked in. >> Somebody would be cheeky to me. God, I'd love that.
-who_would_notice: The dog first, then Finn. He'd be climbing on me before I'd my boots off. >> Lorna would say nothing for a month, in case she jinxed it. I'd be happy to wait.
+who_would_notice: The dog would notice first, then Finn. He'd be climbing on me before I'd my boots off. >> Lorna would say nothing for a month, in case she jinxed it. I'd be happy to wait.
 benefits_of_change:
   - I'd keep my family. And they'd tell me things, instead of deciding what I can cope with. >> I'd be in on it all again. I get a lump thinking about it.
   - I'd not be forever making up for something. I could just buy a round of rolls because I felt like it. >> It would be a rest, not owing everybody.
-progress_scale: Three and a half. I'd have said five on Monday. >> It's discouraging how far one bad day knocks it.
-why_not_lower: Because I've kept it out of the house for six weeks, and I've stopped saying it's everybody else. >> That second one cost me. I'm a wee bit proud of it.
-one_point_higher: I'd feel it coming, once, and say "give me a minute" and go outside. >> Just the once would do. I'd know it was possible.
+progress_scale: I'm at three and a half out of ten. I'd have said five on Monday. >> It's discouraging how far one bad day knocks it.
+why_not_lower: I'm not lower because I've kept it out of the house for six weeks, and I've stopped saying it's everybody else. >> That second one cost me. I'm a wee bit proud of it.
+one_point_higher: One point higher, I'd feel it coming, once, and say "give me a minute" and go outside. >> Just the once would do. I'd know it was possible.
 next_step: I could eat at twelve, and say a proper sorry to the boy at work. >> One's easy and one's not. I'll feel better with them both done.
 strengths: I graft, I'm honest about a job, and I go back and fix my mistakes for nothing. >> I suppose this is me going back to fix one. That's a less shameful way to see it.
 past_success: I came off thirty a day when Erin was born. Told everybody, kept a pencil in my mouth for a year. >> I was murder, but I did it. It gives me a bit of heart.
-importance: Ten. There's nothing else on the list. >> I know I don't always sound like it. That's nerves.
-confidence: Four out of ten. I've promised before. >> I'm scared to say higher and be made a liar.
+importance: Sorting this is ten out of ten for importance. There's nothing else on the list. >> I know I don't always sound like it. That's nerves.
+confidence: My confidence is four out of ten. I've promised before. >> I'm scared to say higher and be made a liar.
 no_change: If nothing changes I'll be out of the house within the year, and the kids will be relieved. >> I can see it like a drawing. It makes my blood run cold.
-values: My family, and doing right by folk. Being somebody you can rely on. >> And they can't rely on what mood I'll be in. That's a sore contradiction.
+values: What I care about is my family, and doing right by folk. Being somebody you can rely on. >> And they can't rely on what mood I'll be in. That's a sore contradiction.
 life_meaning: Making things that'll still be working when I'm dead. And the four of us in the car, singing. >> I've had plenty of the first lately and none of the second. It feels hollow.
 identity: Take away the firm and the temper, and I don't know. A quiet boy that liked making things. >> I've not seen him in a while. I'd be curious.
 choice: I want to say I've no choice. But I've never done it to a customer, so somebody in there's choosing. >> That's the worst news I've had, and maybe the best.
@@ -45,7 +45,7 @@ early_memory: Standing in the lobby in my pyjamas, about five, holding my breath
 family_emotions: One person in our house had feelings and the rest of us had the weather. >> If you cried you were offered something to cry about. I learned to go numb.
 family_expectations: Do it right, do it quietly, and don't cost anything. If you managed that, nothing was said. >> Nothing being said was the prize. I was always hungry for a bit more.
 younger_self: (Looks at the floor) I'd tell him, away out and play, son, I'll listen for the door. >> He never got a night off. I feel heart sorry for him.
-whose_voice: It's my father's. I don't need a minute to think about it. >> It's even got his wee sniff at the end. I hate having it in me.
+whose_voice: The voice in my head is my father's. I don't need a minute to think about it. >> It's even got his wee sniff at the end. I hate having it in me.
 between_us: I've not made my mind up about you. I feel I'm being inspected, and I come in with my guard up. >> I'd like to be able to trust you. That's maybe why I'm so touchy.
 counsellor_view: I think you've got me down as a bully, and you're being professional about it. >> It bothers me more than I'd like, what you think.
 present_awareness:
@@ -53,17 +53,17 @@ present_awareness:
   - There's a weight on my chest, like a sheet of MDF. >> I think it might be sadness. It's not one I get a lot of practice at.
   - I'm just tired now. My hands have gone heavy. >> It's not unpleasant. It's like lousing time.
 saying_aloud:
-  - It's like hearing your own voicemail. You think, is that me? >> I feel a bit exposed, but the roof's still on.
-  - Worse and better. It's out where I can see the size of it. >> I'm relieved you didn't reach for your pen.
+  - Saying it out loud's like hearing your own voicemail. You think, is that me? >> I feel a bit exposed, but the roof's still on.
+  - Saying it out loud's worse and better. It's out where I can see the size of it. >> I'm relieved you didn't reach for your pen.
 stay_with_feeling:
   - (Grips his knees) Right. It's hot, and it wants me on my feet. If I sit, it goes sort of shaky. >> I've never stayed for this part. It's more like fright.
   - (Silent, breathing hard) It's sinking down a bit. It's just sore now. >> So it does pass without me doing anything. That's news to me.
 give_voice: It would say, "Back off, the lot of you. I can't hold any more." >> That's not really a threat, is it. It's more of a plea.
 image: A pressure hose with a kink in it. All swelled up behind, and a wee dribble out the front. >> You know it's going to go, and you don't know where. It's nerve-racking.
 enactment: (Does it again, slower) Huh. When I do it on purpose it feels like bracing for a skelp. >> I always took it for me being hard. That's unsettling.
-empty_chair: (Glares at the chair, then drops his eyes) Talking to furniture. Right. I'm not angry at you. I don't know how to do this, and I'm scared I've left it too late. >> That's not what I thought was going to come out.
+empty_chair: (Glares at the chair, then drops his eyes) Talking to furniture. Right. I'm not angry at you. I don't know how to do this, and I'm scared I've left it too late. >> I'd no idea that was sitting there to be said. It's left me a bit shaky.
 chair_reply: Probably, "Well, why could you not just say that?" >> And I've no answer. It makes me feel daft and a bit hopeful.
-takeaway: That there's something comes before the shouting, and it's worth me looking at. >> It's not the gadget I came in for. I feel I've got hold of an end, though.
+takeaway: I'm taking away that there's something comes before the shouting, and it's worth me looking at. >> It's not the gadget I came in for. I feel I've got hold of an end, though.
 session_feedback: Better than last week. I feel like I've carried a worktop up three flights. >> I prefer it when you're straight with me. I can relax a bit then.
 view_of_ending: I came in wanting it over in three. Now I'd be uneasy if you signed me off. >> I'd want some warning. I don't like things stopping with no notice.
 anything_else: That'll do for one day. There's more, but it'll keep. >> I need to let this lot set first. I'm a bit wrung out.

@@ -3,11 +3,11 @@ arrival: I'm fine. I came off nights yesterday, so I've been sharper. >> I'd soo
 week: Four twelve-hour shifts and an overtime. Standard week. >> I couldn't tell you much about it. They run together, which I don't love.
 last_session: This is the first. Of six, I'm told. >> I'm counting, yes.
 referral: It wasn't my idea. My team leader referred me to occupational health after a complaint, and they passed me to you. >> It's described as voluntary. So's breathing. I do resent it a bit.
-why_now: Because the letter said if I didn't attend they'd review my duties. >> And my wife had put it on the fridge. I felt somewhat outnumbered.
+why_now: I came now because the letter said if I didn't attend they'd review my duties. >> And my wife had put it on the fridge. I felt somewhat outnumbered.
 earlier_counselling: I've never had counselling. I had a debrief once, after a bus crash. A man asked us to pick a pebble. >> It didn't leave me optimistic.
 view_of_counselling: Frankly, I think it's fine for people who need it. I feel like I've been brought in with someone else's symptoms. >> I'll be civil. I just don't want you to be disappointed.
 hopes:
-  - A letter saying I'm fit for duty. Beyond that, I hadn't thought. Sleep would be nice. >> I don't go in for hoping much. It's not been a good investment.
+  - What I'd like from this is a letter saying I'm fit for duty. Beyond that, I hadn't thought. Sleep would be nice. >> I don't go in for hoping much. It's not been a good investment.
   - If it did work, I suppose I'd be a bit more use at home. More in the room. >> That's not a goal, don't write it down. It's just something I'd like.
 questions: No questions. I read the leaflet. >> There's a typo on page two.
 preferred_name: Daniel. Not Dan. >> It's Clarkey on station, but you'd have to have lifted something with me.
@@ -33,7 +33,7 @@ crying: I haven't cried in about two years. >> I used to, now and then. It's not
 exercise: I carry people downstairs for a living. I used to play five-a-side on Thursdays. >> They've stopped texting. I was relieved, which isn't a good sign.
 home: Three-bed terrace in Sydenham, with my wife and the two kids. It's all ticking over. >> I'm not there much. And when I am, I'm told I'm not there much.
 partner: Married, seventeen years. Her name's Renee. >> She's put up with a lot of Christmases on her own. I'm conscious of that.
-children: Two. Maya's fourteen and Isaac's eight. >> Good kids. I see them mostly asleep, and I'm sorry about that.
+children: I've two children. Maya's fourteen and Isaac's eight. >> Good kids. I see them mostly asleep, and I'm sorry about that.
 family: Wife, two children. My mother's in Peckham and my sister's in Birmingham. >> We're not a family that goes on about things.
 parents: My mother's a retired nurse, still going strong. My father died when I was young. >> She brought two of us up on night shifts. So I feel I've not much to moan about.
 siblings: One sister, Claudette, five years younger. She's a dentist. >> I more or less raised her. She still rings me about rashes, and I quite like that.
@@ -59,5 +59,5 @@ evenings: I get back about eight, sit outside in the car for a while, then go in
 weekends: I work half of them. Otherwise it's driving the kids about and digging my mother's allotment. >> I prefer having a list. An empty day makes me uneasy.
 pets: There's a hamster. I'm not involved. >> We keep the same hours, so I do feel a certain fellowship.
 screens: I read journal articles on my phone at three in the morning. No social media. >> It passes for keeping up to date. It's really so I don't have to lie there.
-losses: My father, when I was a boy. A colleague in the pandemic. And several hundred people I'd only just met. >> You don't count those as yours. Officially.
+losses: I've lost my father, when I was a boy. A colleague in the pandemic. And several hundred people I'd only just met. >> You don't count those as yours. Officially.
 future: Sixteen years to the pension. I don't look at it directly. >> I can't see myself lasting, and I can't see myself doing anything else. It's not a cheerful view.

@@ -9,7 +9,7 @@ Renee:
     others_view: Renee would say I went to work one day and didn't come back. >> She has a turn of phrase. It's hard to hear because it's accurate.
     person_response: Renee used to push. Now she just looks at me, and puts my dinner in the oven. >> I preferred the pushing. It felt less final.
     feeling_towards: I love Renee. I know that the way I know my blood group. I just can't feel it at present. >> What I do get is guilt. That comes through fine.
-    say_to: I'd tell her it's not that I've stopped loving her. And to hang on a bit, if she can. >> I ought to be able to say that. It's twelve feet from the car to the door.
+    say_to: I'd tell Renee it's not that I've stopped loving her. And to hang on a bit, if she can. >> I ought to be able to say that. It's twelve feet from the car to the door.
 Kez:
   introduction: my crewmate Kez
   pronouns: she
@@ -21,7 +21,7 @@ Kez:
     others_view: Kez thinks I'm in trouble. She's started doing the relatives, without mentioning it. >> She's carrying me, in that respect. It's humbling.
     person_response: Kez doesn't make speeches. She buys me a pasty and turns the radio up. >> I'm grateful. I haven't said so.
     feeling_towards: I'd trust Kez with my life. I'm fond of her, in so far as I'm anything. >> And a bit ashamed, in front of her. She knew me before.
-    say_to: I'd say thanks for covering. And that I know she has been. >> She'd tell me to shut up. It'd be a relief all round.
+    say_to: I'd say to Kez, thanks for covering. And that I know she has been. >> She'd tell me to shut up. It'd be a relief all round.
 Stuart:
   introduction: my team leader Stuart
   pronouns: he
@@ -45,7 +45,7 @@ Maya:
     others_view: Maya probably thinks I'm not interested. >> That's a painful thought. It's the reasonable conclusion from the evidence.
     person_response: Maya says "never mind" and puts her headphones on. >> It's very polite. It goes right through me.
     feeling_towards: I'm proud of Maya, and slightly afraid of her. She sees through things. >> Mostly I feel I'm missing it, her growing up.
-    say_to: I'd tell her that her things do matter. That nobody has to die for it to count. >> I could actually say that one. I'm nervous she'd just shrug.
+    say_to: I'd tell Maya that her things do matter. That nobody has to die for it to count. >> I could actually say that one. I'm nervous she'd just shrug.
 Isaac:
   introduction: my son Isaac
   pronouns: he

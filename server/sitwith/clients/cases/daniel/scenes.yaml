@@ -1,7 +1,7 @@
 opening:
   arrival: (Still in his coat) I'm not sure what the procedure is. I was told to turn up, so I've turned up. >> You'll have to tell me what you need from me.
   event:
-    text: Before I say anything. Who gets this? Occupational health are paying, so I assume they get a report. >> I'd like to know exactly what goes back. My registration's on the line.
+    text: Who gets this, exactly? Occupational health are paying, so they must want something for their money. >> I'd like to know exactly what goes back. My registration's on the line.
     emotions: wary, suspicious
     key_phrase: Who gets this
     reflection: You need to know where you stand. They're told that you attended. The rest stays here, unless someone is at serious risk.

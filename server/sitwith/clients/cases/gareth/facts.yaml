@@ -1,6 +1,6 @@
 presenting_issue: Same as I came with, really. The works shut and I don't know what to do with myself. Only now there's two jobs and a deadline. >> I thought an offer would cure it. I'm disappointed to find it's still me.
 arrival: Not so bad, thanks. Bit of a head on me, from thinking. >> And it's the last one, isn't it? I've been up since five.
-week: Eventful. Both those interviews came good, and I've been in a stew ever since. >> I've worn a track in the lawn.
+week: Eventful. Both those interviews came good, and I've been in a stew ever since. >> I've worn a track in the lawn this week, walking up and down.
 last_session: Last week I was waiting to hear, and sure I'd get neither. And you reminded me today was the finish. >> I said no problem. I thought about it all the way home.
 referral: It came with the redundancy. Six sessions, in the same envelope as the P45. >> It was behind the clock for five months. I was insulted by it, at first.
 why_now: Carys found me in the garage in September, sorting screws by length. She rang the number and handed me the phone. >> I was furious. I've thanked her since.
@@ -9,7 +9,7 @@ view_of_counselling: It's done me good, and I can't work out how. You've not tol
 hopes:
   - To walk out of here knowing which job. That's top of the list. >> And to finish properly. I'm less sure how that's done.
   - Longer term, I'd like to get up with something to do and go to bed having done it. >> That's all I ever had. I didn't know it was happiness.
-questions: Only the one, and you know what it is. Which job. >> I live in hope.
+questions: I've only the one question, and you know what it is. Which job. >> I live in hope.
 preferred_name: Gareth, same as always. >> Gar, I was, at the works. I've not heard that for a while.
 comfort: Tidy, thanks. I've got used to this chair. >> That back leg still wants tightening. It's been bothering me for six weeks.
 journey: Twelve minutes. The lights were with me. >> I was here at twenty to, as usual. I like a bit of a sit outside.
@@ -26,8 +26,8 @@ medication: One for blood pressure, and Rennies. >> The doctor offered me someth
 health: Blood pressure, and knees from the concrete. I had some bloods done the other week. >> I never had time to be looked at before. I don't much like it.
 doctor: I was down the surgery a fortnight ago, for the over-fifties check. She knows about the redundancy. >> Nice woman. She looked about fifteen, and I felt ancient.
 energy: I've too much, that's the trouble. I'm like an engine out of gear. >> Then I'm done in by evening, from nothing. It's not a nice tired.
-mood: Better than when I came. I get flat days, but not flat weeks. >> I caught myself whistling on Monday. Gave me quite a start.
-mood_rating: Six out of ten. I told you three, the first week. >> I've kept a graph. It's a comfort to look at.
+mood: My mood's better than when I came. I get flat days, but not flat weeks. >> I caught myself whistling on Monday. Gave me quite a start.
+mood_rating: My mood's six out of ten. I told you three, the first week. >> I've kept a graph. It's a comfort to look at.
 panic: Nothing I'd call panic. I get tight in the chest over a decision. >> It goes off if I walk.
 crying: I've filled up a few times this year. Once in here, as you know. >> Before that it was the Grand Slam. I'm less ashamed of it than I was.
 exercise: I walk the sea wall most mornings. Five miles. >> I've got to nodding terms with some birdwatchers. It does me good.
@@ -41,8 +41,8 @@ childhood:
   - Happy till I was eleven, and then careful. Dad lost his job and we all went about quietly. >> I had a paper round within the month. I've not stopped since, till now.
   - Council house in Ringland, free dinners. You had a different coloured ticket. >> I can see that ticket now. I burned with it.
 school: I did sixth form, then my apprenticeship, and an HNC at night. >> At that same college, as it happens. I was happy there.
-friends: They were all at the works. I've not kept up as I should. >> (Looks away) They do meet. I've been busy, one way and another.
-support: Lynne, and Carys. And you, till eleven o'clock. >> It's a short list. I'm a bit uneasy, looking at it.
+friends: My friends were all at the works. I've not kept up as I should. >> (Looks away) The boys from the works do meet. I've been busy, one way and another.
+support: For support I've got Lynne, and Carys. And you, till eleven o'clock. >> It's a short list. I'm a bit uneasy, looking at it.
 work: Nothing, at present. Production manager, I was, till March. Now I've two offers and can't pick. >> I still don't like saying "nothing".
 work_history: One firm, thirty-nine years. Apprentice, toolmaker, foreman, manager. >> The CV woman asked if that was all. I was quite hurt.
 work_satisfaction: I loved it. I never said so, I said it was a madhouse. >> I'd go in on my holidays to see if it was all right.
@@ -62,4 +62,4 @@ screens: Job sites, the weather, and videos of men restoring vices. >> Very soot
 losses: My father, years back. And the works. I'd not have put that in the same breath, before I came here. >> I took the works harder. That's an awful thing to admit.
 future: Ten more years of work, one place or the other. Then a camper van, Lynne says. >> I'm starting to look forward to bits of it, which is new.
 Which one would you get up for? Which job would you enjoy? Which way are you leaning?: The college is the one I'd get up for. There's no getting round that. >> It frightens me, how quick that came out.
-Who is everybody? Who would you be letting down?: Lynne, mainly, with her out full-time. And my father, daft as that is. >> Neither of them's said a word. I feel it all the same.
+Who is everybody? Who would you be letting down?: It's Lynne I'd feel I was letting down, mainly, with her out full-time. And my father, daft as that is. >> Neither of them's said a word. I feel it all the same.

@@ -8,7 +8,7 @@ Lynne:
     others_view: Lynne says she doesn't care if I sweep the roads, so long as I stop sighing. >> I can't quite believe her. I'd like to.
     person_response: Lynne looks at me over her glasses and waits. Then she says one sentence, and it's generally right. >> It's very trying.
     feeling_towards: I think the world of Lynne. I feel I'm short-changing her. >> She signed up for a going concern.
-    say_to: I'd say, I don't know what I'm doing, love, and I'd like to not know with you. >> Duw. I might write that down.
+    say_to: I'd say to Lynne, I don't know what I'm doing, love, and I'd like to not know with you. >> Duw. I might write that down.
 Carys:
   introduction: my daughter Carys
   pronouns: she
@@ -50,7 +50,7 @@ Mam:
   answers:
     description: Mam's eighty-four, in a sheltered flat in Malpas. Sharp as a tack. She cleaned offices for twenty years to keep us. >> I've never seen her sit through a whole programme. I'm in awe of her, a bit.
     relationship: I see Mam every Sunday and do her jobs. She saves them up for me, lately. >> I think she breaks things on purpose. It's kind of her.
-    has_told: Mam knows the works has shut. I've told her I'm consulting. >> I couldn't have her go through it a second time.
+    has_told: Mam knows the works has shut. I've told her I'm consulting. >> I couldn't have Mam go through it a second time.
     others_view: Mam watches me when I sit down. She doesn't say anything. >> I know who she's seeing, and it's horrible for us both.
     person_response: Mam says, "Well, there we are," and cuts you some cake. >> It's seen her through a lot. It doesn't leave much of an opening.
     feeling_towards: I'm grateful to Mam, more than I could tell her. >> I wanted to be the one man she never had to keep.

@@ -1,7 +1,7 @@
 opening:
   arrival: (Sits, and lines up his notebook on his knee) Well. Number six. I don't know how a last one goes, so you'd better chair it. >> Is it the usual hour, or is there paperwork?
   event:
-    text: One query, before we start. With the firm paying, do they get a report, now we're finishing? And would a new employer see it? >> Only I've said some things about head office. And there's references still to come.
+    text: One query. With the firm paying, do they get a report, now we're finishing? And would a new employer see it? >> Only I've said some things about head office. And there's references still to come.
     emotions: worried, wary
     key_phrase: do they get a report
     reflection: You want to know where this goes. What you've said isn't passed to any employer, and I'd only break confidence if someone were at serious risk.
@@ -19,7 +19,7 @@ silence:
     reflection: You were making room for what's next, and the old life was lying there.
     open_question: What came over you, holding it?
     follow_ups:
-      feeling: It took the legs from under me. A tin. >> I'd thought I was past being ambushed.
+      feeling: Finding that sandwich tin took the legs from under me. A tin. >> I'd thought I was past being ambushed.
       thought: I thought, the last time I shut this, I had somewhere to be. >> There was still the foil in it, folded.
       What did you do with the tin? Where is it now?: I put it back under the mat. >> I couldn't bring it in and I couldn't bin it.
   absorbed:
@@ -97,7 +97,7 @@ intervention:
     reflection: You came right up to choosing, and something stopped you.
     open_question: What happened, with the phone in your hand?
     follow_ups:
-      feeling: Disgusted with myself. And a bit shaky. >> I'd been quite happy, dialling.
+      feeling: I was disgusted with myself, putting that phone down. And a bit shaky. >> I'd been quite happy, dialling.
       thought: I thought, hold on, who's authorised this? >> As if there was somebody upstairs.
   events:
     person_centred:
@@ -107,8 +107,8 @@ intervention:
       reflection: As though going forward means parting from someone, and it tugs at you.
       open_question: Who or what is there on the platform?
       follow_ups:
-        feeling: Sorrowful. And a bit of a traitor. >> It's odd, over good news.
-        thought: I think, once I'm something else, I'm not that any more. >> I'd not realised I was still being it.
+        feeling: I feel sorrowful, when I go to say yes. And a bit of a traitor. >> It's odd, over good news.
+        thought: I think, once I take another job, I'm not the manager of Maddock's any more. >> I'd not realised I was still being it.
     cbt:
       text: It went through my head, clear as a tannoy. "They'll all say he couldn't get a proper job." And my chest went tight, and down went the phone. >> I felt better for ten minutes, and then a good deal worse.
       emotions: ashamed, anxious
@@ -180,7 +180,7 @@ ending:
     reflection: We have, and we're nearly at the end. Let's use these minutes to look back and say goodbye.
     open_question: As we finish, what do you most want to take with you from these six weeks?
     follow_ups:
-      feeling: Full up. Grateful, and sorry, and wanting to check the car. >> I'm staying put, mind.
+      feeling: I'm full up. Grateful, and sorry, and wanting to check the car. >> I'm staying put, mind.
       thought: I'm thinking, don't make a speech, and don't say nothing. >> There's not much room between the two.
   event:
     text: (One arm in his coat) Oh, and the surgery rang. One of my blood tests is up, the prostate one. They want me in. I've not told Lynne. You couldn't fit in one more, I suppose? >> It's likely nothing, they said. I've been carrying it about since Thursday, and I'm frightened.

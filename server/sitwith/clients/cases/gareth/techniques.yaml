@@ -1,6 +1,6 @@
 agenda: Two items. Which job, and how I carry on after today. >> I've put the job first, because I'd sooner not think about the second.
-belief_rating: Eighty per cent. Ninety before it's light. >> I'd pass a batch on less. It feels very solid.
-belief_rerating: Call it fifty-five. >> That's a fair drop for one morning. I'd want to measure it again tomorrow, but I'm encouraged.
+belief_rating: I believe that thought eighty per cent. Ninety before it's light. >> I'd pass a batch on less. It feels very solid.
+belief_rerating: I'd put my belief in the old thought at fifty-five per cent, now. >> That's a fair drop for one morning. I'd want to measure it again tomorrow, but I'm encouraged.
 evidence_for: Seven months with no wage, and forty-one firms that didn't want me. >> It's hard not to take that as a valuation.
 evidence_against:
   - Two places do want me. And my family's not treated me a penny different. >> I keep leaving that off the return. I don't know why.
@@ -10,13 +10,13 @@ friend_perspective: I'd tell him he's the same man he was in February, and he kn
 double_standard: I was in charge, see. You hold the gaffer to a tighter tolerance. >> Only I'm not the gaffer now. Nobody's told the tolerance.
 likelihood: Actual ruin? Five per cent, if that. I've run it every way. >> It's not the odds that keep me up, it's the picture.
 coping_with_worst: If I picked wrong, I'd give notice and look again. I've lost a job once and I'm still here. >> I'd not thought of that as a qualification. It steadies me.
-personal_rule: Earn your keep, and don't sit down till it's done. >> It's served me well. There's nothing in it about what to do after.
+personal_rule: My rule's always been, earn your keep, and don't sit down till it's done. >> It's served me well. There's nothing in it about what to do after.
 responsibility: Head office, seventy. The price of steel, twenty. That leaves ten for me. >> I've been paying on the full hundred. That's a bit of a shock.
 experiment: A trial run. Now you're talking. I'll do that. >> I feel better straight away, with something to go and do.
 prediction: I expect I'll feel a fool, and guilty, and want to take it back. >> Seventy per cent. I'll be interested to see, mind.
 record_keeping: You've come to the right man. I'll rule it up tonight. >> There'll be nobody to hand it in to. That's a bit of a pang.
 plan_details: Tonight, after tea, before the quiz comes on. At the kitchen table. >> If it's not got a time on it, I'll be up the ladder again.
-obstacles: I'll want one more opinion. Or I'll spot something that needs creosote. >> I know my own dodges by now. It's embarrassing how few there are.
+obstacles: What'll get in the way is I'll want one more opinion. Or I'll spot something that needs creosote. >> I know my own dodges by now. It's embarrassing how few there are.
 grounding: (Hands on his knees, breathes out) There. That's dropped the revs a bit. >> I thought that was nonsense, the first time. I do it at the lights now.
 after_exercise: Steadier. Like when a machine's been levelled. >> I don't know what you did, and I've given up asking.
 miracle: I'd be making sandwiches at seven, two lots. I'd know where I was going, and be glad. There'd be oil under my nails. >> Well, there's no oil in a warehouse. I noticed that as I said it.
@@ -26,16 +26,16 @@ benefits_of_change:
   - I could enjoy a day off, having had a day on. >> I'd take the little one to see the Transporter Bridge. That'd be grand.
 progress_scale: Six, I'd say. I came in at two. >> That's a two hundred per cent improvement. I'm quietly pleased.
 why_not_lower: I'm out every morning, I kept applying, and I've started talking to my wife. >> It's a decent list. I'd have praised another man for it.
-one_point_higher: I'd have made the phone call, and not be asking anyone if it was right. >> I can nearly feel what that'd be like.
+one_point_higher: One point higher, I'd be making my own mind up about things, and not asking anyone if it was right. >> I can nearly feel what that'd be like.
 next_step: Talk to Lynne tonight. Sleep on it. Ring them Thursday, so I'm a day early. >> That's a plan, that is. And I notice you didn't give it me.
 strengths: I'm reliable. I'm calm when something's on fire. And I can bring a youngster on. >> It's the last one I'm proudest of, funnily enough.
 past_success: When the river came in the press shop, I'd no procedure. I stood still a minute and then I knew what to do. >> We were running in nine days. I trusted myself then.
 importance: Ten out of ten. It's the rest of my working life. >> And Lynne's had enough. I want it right for her.
-confidence: Five, on my own. Seven, sat here. >> It's getting the other two out to the car that worries me.
+confidence: My confidence is five out of ten, on my own. Seven, sat here. >> It's getting the other two out to the car that worries me.
 no_change: If I dither past Friday I'll lose both, and be at that window by Christmas. >> That puts the wind up me more than either job.
-values: Doing a thing properly. Being straight with people. Looking after your own. >> There's nothing about money there, is there? That's surprised me.
-life_meaning: Seeing something go out of the door right, and somebody who couldn't do it last year doing it. >> I felt I was holding a corner up.
-identity: I'm still finding out. A husband, a grampy. A man who knows about metal. >> It's a shorter title. I'm getting a bit fonder of it.
+values: What matters to me is doing a thing properly. Being straight with people. Looking after your own. >> There's nothing about money there, is there? That's surprised me.
+life_meaning: What's made it worthwhile is seeing something go out of the door right, and somebody who couldn't do it last year doing it. >> I felt I was holding a corner up.
+identity: I'm still finding out who I am. A husband, a grampy. A man who knows about metal. >> It's a shorter title. I'm getting a bit fonder of it.
 choice: It's mine, isn't it? I keep trying to pass it up the line, and there's nobody above me. >> It's a draughty feeling. I suppose it's freedom.
 mortality: My father died at sixty-eight. That'd give me eleven years. >> I'd not want to spend ten of them asleep in the daytime. That's sobering.
 needs: I say I need telling. I think maybe I need someone to say it's allowed. >> It's a funny thing to want at my age, a note from the teacher.
@@ -50,8 +50,8 @@ between_us: Comfortable. I've got used to you. You drive me up the wall, not ans
 counsellor_view: I expect you think, six weeks and he's still asking. And I think you know which one I want. >> I'd like you to think I'd been worth the bother.
 present_awareness:
   - I'm aware of the clock. And I've got hold of this pen like a handrail. >> I don't want to waste any of it.
-  - Bit full in the chest. Not the heartburn. >> It's sadness, I believe. I can tell them apart now.
-  - Quieter than when I came in. My foot's stopped going. >> It's nice, just sitting. I'd never have said that in September.
+  - I'm a bit full in the chest, just now. It's not the heartburn. >> It's sadness, I believe. I can tell them apart now.
+  - I'm quieter than when I came in. My foot's stopped going. >> It's nice, just sitting. I'd never have said that in September.
 saying_aloud:
   - It's like getting a part out on the bench. You can see the size of it. >> It's never as big as it sounded, rattling about.
   - Bit of a shock, hearing it in my own voice. >> I can't very well say I don't know, now.
@@ -63,15 +63,15 @@ image: A flywheel, with the belt off. Great heavy thing, still going round, driv
 enactment: (Squares up, and does it) Well. That's a different thing from thinking it. >> It rang true. You can tell, like tapping a casting.
 empty_chair: (Eyes the chair) Last day, so I'll humour you. I did my best. I don't know what I'm for now, and I've been too proud to say. >> Well, I'm damned. My hands are going.
 chair_reply: I think it'd be, "Nobody asked you to be for anything, you silly beggar. Come and sit down." >> I'd give a lot to hear that.
-takeaway: That I probably know my own mind, and I've been after a signature. And that it's all right to be sorry when a thing ends. >> I'll put that on the page. It's better for being in my writing.
+takeaway: What I'm taking away is that I probably know my own mind, and I've been after a signature. And it's all right to be sorry when a thing ends. >> I'll put that on the page. It's better for being in my writing.
 session_feedback: You've not answered my question, and I feel better. Same as every week. >> It's been a good job of work, all six. I mean that.
 view_of_ending: I told you no problem, but I'm sorry to be finishing. It's been a fixed point. >> I've not had much luck with endings. I'd like to be here for this one.
 anything_else: (Runs his pen down the page) That's everything I'd written down. >> There's always what I haven't written down. But that's the agenda.
 next_session: Well, this is the last of the six, isn't it? If I'm stuck later on, I'll ask at the surgery. >> It's good to know there's a way back in. I'd like to try it on my own first.
-coping_plan: Boots on, sea wall, and tell Lynne when I get back. No decisions before it's light. >> I'll put it on a card, in the car. I feel safer with a card.
+coping_plan: On a bad morning it's boots on, sea wall, and tell Lynne when I get back. No decisions before it's light. >> I'll put it on a card, in the car. I feel safer with a card.
 learning: If it went all right, it'd mean my judgement's not broken. It only had a knock. >> I'd be very glad to have it back.
 plan_recap: Speak to Lynne, make my own mind up, ring by Friday. Keep up the walking. Shout if I'm sinking. >> Owner, G. Probert, all four. It's a bit daunting, that column.
-fear_of_closeness: That you'd see I'm not the solid article I've been making out. >> And then I'd have got fond of someone, just in time to lose them.
+fear_of_closeness: I'd be afraid of you seeing I'm not the solid article I've been making out. >> And then I'd have got fond of someone, just in time to lose them.
 being_let_down: The firm let me down. I can say that now. I kept my side for thirty-nine years. >> I thought it was mutual. It's like finding you were never married.
 
 confidentiality:
@@ -139,7 +139,7 @@ notice_avoidance:
   - Aye, I went round that one. You've got to know my routes. >> I'm a bit afraid of it, with so little time.
 notice_quiet: I was just thinking. I do that now, you've started me off. >> I was feeling a bit sorry about things, and not rushing to mend it.
 scepticism: I'd no faith in it at all, to start. I still think you could give a man a hint. >> But something's shifted, and I can't put it down to anything else.
-hidden_sadness: (Nods for some time) Aye. Under all the sums, I'm just sad. >> I loved it, and it's over. No job's going to alter that.
+hidden_sadness: (Nods for some time) Under all the sums, I'm just sad about the works. >> I loved that place, and it's over. No job's going to alter that.
 dependence: I'm the one people come to. Being on this side of the desk goes against the grain. >> I've leaned on you more than I meant. It's a bit frightening, standing up.
 conditional_worth: That's it, I think. I've always felt I was on piece rates, even at home. >> I can't picture being kept on just for myself. I'd like to.
 childhood_burden: I was man of the house at eleven, with the man still in it. I used to check the meter. >> It's no age. I look at Osian and it makes me want to howl.

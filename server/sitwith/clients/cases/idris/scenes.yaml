@@ -1,7 +1,7 @@
 opening:
   arrival: (Puts two takeaway coffees on the table) Got you a flat white. I guessed. So, how are you? You first, for once. >> I thought we could keep it casual today. I'm a bit nervous of the agenda.
   event:
-    text: Quick one before we start. Those emails I sent, who sees them? Do they go on my file? Have you been talking about me to somebody? >> I meant them for you. I feel ill thinking of some manager reading them.
+    text: Those emails I sent, who sees them? Do they go on my file? Have you been talking about me to somebody? >> I meant them for you. I feel ill thinking of some manager reading them.
     emotions: worried, embarrassed, exposed
     key_phrase: who sees them
     reflection: You're feeling exposed. Emails are kept with your confidential record, and I discuss my work in supervision. I'd only go further over serious risk.
@@ -79,7 +79,7 @@ rupture:
     reflection: I spoke as though you were a space in my diary, and that hurt. I'm sorry. You've every reason to be angry.
     open_question: That was careless of me. What did it say to you about how I see you?
     follow_ups:
-      feeling: Livid, since you ask. And stupid, for thinking I was anything else. >> It's been going round all week.
+      feeling: I'm livid, since you ask. And I feel stupid, for thinking I was anything but a slot. >> It's been going round all week.
       thought: I thought, there it is, that's what's behind the nice face. >> I felt sick in the van.
   after_naming:
     text: (Voice unsteady) I can just about do it ending. I can't do it not mattering. You said it so lightly, while you were looking for your pen. >> I made a joke, and you laughed, and I wanted you to know better.
@@ -90,7 +90,7 @@ rupture:
     follow_ups:
       feeling: Hurt. Right in the soft part. >> The sarcasm was only the bandage.
       thought: I thought, you've already got someone lined up for my chair. >> I felt like a coat being moved off a seat.
-      What did you need me to say? What would have helped?: Just that it'd be strange for you too, Tuesdays. Even a bit. >> I'd have lived off that quite happily.
+      What did you need me to say? What would have helped?: All I wanted you to say was that it'd be strange for you too, Tuesdays. Even a bit. >> I'd have lived off that quite happily.
   after_repair:
     text: (Takes off his jacket) Thanks. You didn't wriggle, and you didn't offer me extra weeks to make up for it. I'd have taken them, and trusted you less. >> I've never had a row with someone and had them still be there after.
     level: emotional
@@ -193,7 +193,7 @@ ending:
     reflection: This is the part you dread. We do have five minutes, and I'd like us to finish them together.
     open_question: How would you like to use these five minutes?
     follow_ups:
-      feeling: The usual ten-to feeling. Like the plug's been pulled on the bath. >> It's stronger now there's only two to go.
+      feeling: I've got the usual ten-to feeling. Like the plug's been pulled on the bath. >> It's stronger now there's only two to go.
       thought: I'm thinking, what have I got that's big enough to buy ten more minutes. >> I'm not proud of it.
   event:
     text: (Standing, one arm in his jacket) Oh, Mum rang. She's selling up, she wants to move back to Brighton. Wants to stay at mine. You've not got anyone straight after, have you? >> I've known since Thursday. I said, "Brilliant," and then I was sick.
@@ -202,7 +202,7 @@ ending:
     reflection: That's big news, and I can see it has shaken you. We are going to stop now, and I'd like to start with it on Tuesday.
     open_question: We do finish here today, and this deserves a whole session. Will you bring it first thing next week?
     follow_ups:
-      feeling: All over the shop. Thrilled and sick and about nine. >> I couldn't say it till I had a sleeve on.
+      feeling: I'm all over the shop about Mum coming back. Thrilled and sick and about nine. >> I couldn't say it till I had a sleeve on.
       thought: I thought, now? Now you're coming back? >> And then I started measuring the spare room.
   after_deferral: (Puts the other arm in) Yeah. Okay. Top of the set, Tuesday. I won't tell her yes before then, and I won't email. >> I sort of wanted you to say that. It feels solid, you stopping when you say.
   after_dismissal: (Zips up, bright and hard) No, course. Time's time. It's only my mother. Have a good three o'clock.

@@ -24,13 +24,13 @@ who_would_notice: Tash would clock it. I'd say night, and leave before her. >> S
 benefits_of_change:
   - I could enjoy people while they're there, instead of guarding them. >> I've missed so much, watching the door. It'd be a joy.
   - I'd have time to make my own stuff, and room for somebody new. >> I feel a bit excited, saying that. Don't tell anyone.
-progress_scale: Six. I came in on a one. >> It pains me to give you that, given what you'll do with it.
+progress_scale: I'd put myself at a six out of ten. I came in on a one. >> It pains me to give you that, given what you'll do with it.
 why_not_lower: I cook, I sleep mostly, I've stopped haunting Cass. And I tell you when I'm upset. >> That's not nothing. I'm a bit proud.
 one_point_higher: I'd have one night a week in, on purpose, and no emailing anybody. >> It sounds doable and bleak. Mostly doable.
 next_step: I could tell Tash I'm finishing here, and that I'm not fine about it. >> Without the funny voice. That's what makes me nervous.
 strengths: I'm loyal, God knows. I can hear what's wrong in a room. And I turn up. >> It feels good to say those without attaching an offer.
 past_success: When my old boss retired I thought I'd never manage the desk. I kept hearing him say "less", and I still do. >> So he sort of stayed. That's comforting, actually.
-importance: Ten. If I can't do one decent goodbye, I'll be like this at eighty. >> It scares me how much I mean that.
+importance: It's ten out of ten important. If I can't do one decent goodbye, I'll be like this at eighty. >> It scares me how much I mean that.
 confidence: About a five that I can do it. Three that I can do it without a speech. >> I'm less hopeless than I'm letting on.
 no_change: I'll be everyone's favourite ex, with a massive bunch of keys. >> And nobody at home. It makes me go cold.
 values: Sticking around. Listening properly. Feeding people. Basically I want to be Baba with better trainers. >> I'm moved, realising that.
@@ -63,7 +63,7 @@ image: It's a lead with nothing plugged in the other end. Just lying there, buzz
 enactment: (Says it again, without the smile) Whoa. That's a different song, dry. >> I feel shaky, and about a stone lighter.
 empty_chair: (Turns, clears his throat) All right. I didn't want you to go. I said it was fine and it wasn't fine. It's never been fine. >> I'm trembling. I didn't offer it a lift or anything.
 chair_reply: I think it'd be, "I know. It wasn't because of you." >> I've wanted that so long I don't know where to put it.
-takeaway: That I can mind, out loud, and it still ends, and that's not the same as being dumped. >> I'm sad, but it's a better class of sad.
+takeaway: I'm taking away that I can mind, out loud, and it still ends, and that's not the same as being dumped. >> I'm sad, but it's a better class of sad.
 session_feedback: I came in with a plan and you didn't fall for it, and I feel better. Explain that. >> I'm relieved, mostly. Bit bruised.
 view_of_ending: I hate that we're finishing. I've tried being mature about it, and I hate it. >> I'm scared, and I'm going to miss you. That's it without the sales pitch.
 anything_else: There's always one more thing, with me. I'm going to try not having one. >> It feels like leaving a sneeze.
@@ -100,7 +100,7 @@ sympathy:
   - Yeah. It's a bit rubbish, isn't it.
 congratulation: Ta very much. I'm wary of good news round here. >> It tends to get me discharged, so I'm nervous.
 presence:
-  - (Eyes fill) I know you are. That's the whole trouble. >> It feels so good, and I can hear it ticking.
+  - (Eyes fill) I know you're here with me. That's the whole trouble. >> It feels so good, and I can hear it ticking.
   - Yeah. You're here now. I keep skipping that bit. >> I feel calmer when I let it count.
 counsellor_unsure:
   - That's all right. I like it when you're a person.

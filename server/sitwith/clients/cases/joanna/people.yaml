@@ -9,7 +9,7 @@ Hattie:
     others_view: I think Hattie would say that she wants her mother back in the evenings. >> She'd say it nicely. I'd never get over it.
     person_response: Hattie goes bright and helpful, and starts emptying the dishwasher. >> It's exactly what I used to do. It gives me a chill.
     feeling_towards: I love Hattie beyond all reason, and I'm a little afraid of her eye. >> I want so much to be worth her good opinion.
-    say_to: I'd say, you haven't imagined it, and it isn't yours to manage. >> (Looks at the ceiling) I should need a run-up, to say that.
+    say_to: I'd say to Hattie, you haven't imagined it, and it isn't yours to manage. >> (Looks at the ceiling) I should need a run-up, to say that.
 Neil:
   introduction: my former husband Neil
   pronouns: he
@@ -55,7 +55,7 @@ Bridget:
     others_view: I expect Bridget has a shrewd idea, and is waiting until I'm ready to push. >> It's comforting and infuriating, being waited for.
     person_response: Bridget says, "Hm," and goes on looking at you. >> People tell her everything. I feel it coming up like a sneeze.
     feeling_towards: I miss Bridget very much. I feel guilty whenever I see rhubarb. >> She's done nothing but be faithful.
-    say_to: I'd say, it isn't work, and it isn't you. Could you come round, and not bring a bottle? >> It's quite short, really. I'm frightened of how fast she'd come.
+    say_to: I'd say to Bridget, it isn't work, and it isn't you. Could you come round, and not bring a bottle? >> It's quite short, really. I'm frightened of how fast she'd come.
 Denise:
   introduction: my secretary Denise
   pronouns: she

@@ -33,7 +33,7 @@ silence:
     reflection: For half an hour you had the thing that you're really thirsty for.
     open_question: What is it that you want at seven?
     follow_ups:
-      feeling: Rather awed. And sad, for all those evenings of taking the wrong medicine. >> There's a little hope in it too, which I hardly like to touch.
+      feeling: I feel rather awed. And sad, for all those evenings of taking the wrong medicine. >> There's a little hope in it too, which I hardly like to touch.
       thought: I'm thinking that the door was about twelve feet away. >> It wasn't even locked. That makes me ache.
   after_interruption: (Social smile) Oh, it's gone. It can't have been important. Where were we? >> It was something about the time. I felt on the edge of something.
   disengaged:
@@ -120,7 +120,7 @@ intervention:
       reflection: One glass, then that verdict, and the verdict poured the rest.
       open_question: Would you be willing to cross-examine that thought with me? How far did you believe it?
       follow_ups:
-        feeling: Despair, and then a sort of holiday feeling. >> It's such a relief to have failed and be done with it.
+        feeling: After that glass it was despair, and then a sort of holiday feeling. >> It's such a relief to have failed and be done with it.
         thought: It went on, you'll never do it, so why be miserable as well? >> It seemed unanswerable. I felt quite crushed.
     psychodynamic:
       text: What's peculiar is that while I wasn't drinking, I felt rude. As if I were keeping somebody waiting in the next room. I'd even got out two glasses. >> I've no idea who the other was for. It gave me quite a turn.
@@ -187,7 +187,7 @@ ending:
       feeling: Rather peeled. But not got at. >> I'm grateful for that.
       thought: I'm thinking that I did most of the arguing for the other side. >> I can't quite see how it was done. I'm impressed, and wary.
   event:
-    text: (Doing up her gloves, lightly) Oh, and the surgery wrote three weeks ago. They'd like me to have a scan of my liver. I haven't rung. I've been using the letter as a bookmark. >> It says that it's routine. I haven't told anybody, and I'm frightened out of my wits.
+    text: (Doing up her gloves, lightly) Oh, and the surgery wrote three weeks ago. They'd like me to have a scan of my liver. I haven't rung. I've been using the letter as a bookmark. >> The letter says that the scan is routine. I haven't told anybody, and I'm frightened out of my wits.
     emotions: frightened, ashamed, alone
     key_phrase: a scan of my liver
     reflection: That sounds frightening, and I'm glad that you've said it. The surgery can tell you more this week, and I'd like us to begin there next time.

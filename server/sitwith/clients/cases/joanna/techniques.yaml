@@ -1,6 +1,6 @@
 agenda: I suppose we'd better look at the diary, and at whether I propose to do anything about it. >> I'd like to think aloud without its being taken down as a promise.
-belief_rating: In the evening, ninety-five per cent. At this hour, perhaps seventy. >> It's disconcerting to hold a conviction that varies with the clock.
-belief_rerating: Fifty-five, perhaps. It would no longer succeed beyond reasonable doubt. >> I feel slightly unmoored. I'd been leaning on it.
+belief_rating: In the evening I believe that thought ninety-five per cent. At this hour, perhaps seventy. >> It's disconcerting to hold a conviction that varies with the clock.
+belief_rerating: I believe the old thought fifty-five per cent now, perhaps. It would no longer succeed beyond reasonable doubt. >> I feel slightly unmoored. I'd been leaning on it.
 evidence_for: I've resolved to cut down several hundred times and haven't. That's the bulk of the prosecution's case. >> It's repetitive, but it's weighty. I feel pretty hopeless, hearing it.
 evidence_against:
   - I managed nine days last January. And I kept an honest diary when I could perfectly well have cooked it. >> I tend to treat those as inadmissible. It's pleasant to have them in.
@@ -16,29 +16,29 @@ experiment: I could do that as a trial, on two evenings, with no admission of li
 prediction: I predict that I'll be restless and cross for an hour, and give in. Say seventy per cent. >> I'd quite enjoy proving myself wrong. I do like to win.
 record_keeping: I can go on with the diary. I might add a column for what I was feeling, if it needn't be long. >> It's harder to pour with a pencil watching. I resent it, and it works.
 plan_details: Tuesday and Thursday. Supper first, and a half bottle, bought on the way home, with nothing else cold. >> That's alarmingly specific. I feel as if I'd signed something.
-obstacles: A bad afternoon, and my own advocacy. I'll have a brilliant reason by six. >> I might write the rebuttal in the morning and leave it on the fridge. I'd feel a fool, but still.
+obstacles: What could get in the way is a bad afternoon, and my own advocacy. I'll have a brilliant reason by six. >> I might write the rebuttal in the morning and leave it on the fridge. I'd feel a fool, but still.
 grounding: (Closes her eyes, breathes like a singer) Oh. I'd forgotten that I had a lower half to my lungs. >> It's a little like the first sip. How very annoying.
 after_exercise: Somewhat looser. I'd been all ready to be satirical. >> I feel as though I'd taken off a tight pair of shoes.
 miracle: I'd wake at seven, all in one piece, with nothing to reconstruct. And I'd have something on that evening, and be driving. >> I shouldn't even be being good. It just wouldn't be on my mind, and that would be bliss.
 who_would_notice: Denise, by five past nine. And Hattie, the first time that she rang late and got all of me. >> Neither would say a word. I'd know, though, and I'd be so pleased.
 benefits_of_change:
-  - I'd get the mornings back, and my memory. I could answer the telephone at any hour. >> I'd have nothing to hide. I feel quite light-headed at the idea.
-  - I'd read again, and sing. I might have a face with some bones in it. >> I seem to be making your case for you. It's rather stirring.
+  - If I drank less, I'd get the mornings back, and my memory. I could answer the telephone at any hour. >> I'd have nothing to hide. I feel quite light-headed at the idea.
+  - If I drank less I'd read again, and sing. I might have a face with some bones in it. >> I seem to be making your case for you. It's rather stirring.
 progress_scale: Three out of ten. I've got as far as reading the survey. >> It's further than I was a fortnight ago. I'm not sure that I'm grateful.
 why_not_lower: Because I counted, and I told you the true number, and I came back. >> A part of me must be in earnest. I feel rather shy of her.
 one_point_higher: There'd be some left in the bottle, a couple of nights a week, and I'd have gone to bed on purpose. >> It's hardly heroic. I'd be absurdly proud.
 next_step: I could show the doctor the real diary, and ask how to cut down safely. >> That doesn't bind me to anything. I feel nervous, but not mutinous.
 strengths: I'm thorough, I keep my word to other people, and I can sit out a very long negotiation. >> I've never thought of instructing myself. I'd be rather formidable.
 past_success: I didn't touch a drop when I was pregnant, or for a year after, and I scarcely noticed. >> I had something I wanted more. It makes me wistful, and a bit hopeful.
-importance: Seven out of ten. It's not lower because of my daughter, and because I'd like to see seventy. >> I'd meant to say five. I'm rather taken aback.
-confidence: Three, for stopping altogether. Perhaps six, for halving it on weeknights. >> I hadn't noticed that those were different questions. The six feels almost solid.
+importance: Changing matters seven out of ten. It's not lower because of my daughter, and because I'd like to see seventy. >> I'd meant to say five. I'm rather taken aback.
+confidence: My confidence is three out of ten, for stopping altogether. Perhaps six, for halving it on weeknights. >> I hadn't noticed that those were different questions. The six feels almost solid.
 no_change: In five years it'll be a bottle and a half, and I'll have retired early, for reasons nobody specifies. >> I can see it with horrible clarity. I don't want it.
-values: My daughter. Being honest, and being someone who can be called on. >> I notice that the wine's in breach of all three. That's painful.
+values: What matters to me is my daughter. Being honest, and being someone who can be called on. >> I notice that the wine's in breach of all three. That's painful.
 life_meaning: It used to be getting Hattie launched. Now there are moments, an old map, a chord coming right. >> I haven't found the next thing. I think I've been anaesthetising the vacancy.
 identity: I'm the amusing one with the glass in her hand. I don't know who'd turn up instead. >> I'm afraid that she'd be a bit of a drip. I'd like to be wrong.
 choice: It is my choice. I insist on that whenever anyone interferes, and forget it when I'm alone. >> Not deciding has been a decision, I suppose. That's uncomfortable.
 mortality: I do probate now and then. It all comes down to a few boxes, and what people say in the car. >> I mind very much what Hattie says in the car.
-needs: To be allowed to get there myself. And somebody to have supper with, now and again. >> I feel terribly bald, saying that. One's not supposed to have needs at my age.
+needs: What I need is to be allowed to get there myself. And somebody to have supper with, now and again. >> I feel terribly bald, saying that. One's not supposed to have needs at my age.
 dream: I dream that I'm showing people round my own house, and there's a room I'd forgotten, with water coming down the walls. I keep talking about the cornices. >> I wake up so anxious that they'll notice.
 free_association: The noise of the bottle bank. That crash, one at a time, and how one tries to do it quietly. >> There's no discreet way. I feel hot just hearing it.
 early_memory: Carrying a full glass across the drawing room, at about five years old, and everybody saying how steady I was. >> I nearly burst with importance. It seems a sad little triumph now.
@@ -53,7 +53,7 @@ present_awareness:
   - There's a tightness behind my eyes. And I've just wondered what time it is, in that particular way. >> So that's when it comes. Just as I start to feel sad.
   - I feel quiet. A bit shaky, like the first day up after flu. >> It isn't disagreeable. I'm not used to being so undefended.
 saying_aloud:
-  - It's like seeing it engrossed. It was only ever in draft before. >> I feel exposed, and somehow more solid.
+  - Saying it aloud is like seeing it engrossed. It was only ever in draft before. >> I feel exposed, and somehow more solid.
   - It sounds both worse and more ordinary than it did in my head. >> I'm relieved that you haven't looked grave.
 stay_with_feeling:
   - (Lowers her eyes) Very well. It's a sort of cold hollow. I badly want to say something clever. >> It's just sadness. It seems to have edges, which I hadn't expected.
@@ -63,7 +63,7 @@ image: A lit window, with a fire inside. And when one gets in, it's only a pictu
 enactment: (Repeats it, without the smile) Oh. It's quite different with a straight face. >> It sounds like someone who means it. I'm a little shaken.
 empty_chair: (Regards the chair) How very awkward. Well. I've not been honest with you, and I've missed you, and I don't know yet what I'm going to do. >> My voice went. How very unprofessional.
 chair_reply: I think it would be, "I don't need you to promise. I just wanted you to say it." >> That's more merciful than I'd have drafted. It makes me ache.
-takeaway: That I'm not really arguing with you, or the doctor. Both sides are mine. >> And that one of them sounded more tired than I'd realised. I feel rather thoughtful.
+takeaway: What I'm taking away is that I'm not really arguing with you, or the doctor. Both sides are mine. >> And that one of them sounded more tired than I'd realised. I feel rather thoughtful.
 session_feedback: It's been less fun than last week, and I think I'm glad. >> When I'm not pushed, I seem to walk forward. It's most disconcerting.
 view_of_ending: I'd pencilled in six sessions, to take me past the blood test. We've hardly begun. >> I'm good at completions. I tend to feel them about a year later.
 anything_else: I think that's full disclosure, for today. >> There are always further enquiries. I'm too tired to raise them.
@@ -121,7 +121,7 @@ protection:
   - Yes, it's a sort of hedge. Nobody can see in. >> It's grown so high that I get no light, and that's dismal.
 pattern: I do seem to behave beautifully and then go home and mind. With everybody. >> It's depressing to be so consistent.
 inner_critic:
-  - I'm pretty savage at three in the morning. I'd assumed that it was doing some good. >> It's never once stopped me. It only makes me want a drink.
+  - I'm pretty savage at three in the morning. I'd assumed that it was doing some good. >> Being savage with myself has never once stopped me. It only makes me want a drink.
   - I suppose I shouldn't address a dog like that. >> I'm afraid that if I were kinder, I'd take advantage.
 hidden_anger: I'm never angry, I'm merely disappointed in writing. But I do put the bottles in that bank with some force. >> There may be rather a lot of it. That alarms me.
 self_neglect: I'd thought that the wine was looking after myself. It's how it's advertised. >> I can't think of anything else that I do for me. That's rather pitiful.

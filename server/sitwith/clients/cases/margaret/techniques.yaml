@@ -1,6 +1,6 @@
 agenda: I think I should like to talk about Colin, and what it's like without him. Not the arrangements, this time. >> I may need keeping to it. I'm nervous, and I shall make for the paperwork.
-belief_rating: In the night I believe it entirely. At this time of day, say eighty-five per cent. >> It's disconcerting to find there's fifteen left over.
-belief_rerating: Perhaps sixty-five per cent, having gone through it with you. >> It's like a drawer that's been eased. Still stiff, but I feel some give.
+belief_rating: In the night I believe the worst of myself entirely. At this time of day, say eighty-five per cent. >> It's disconcerting to find there's fifteen left over.
+belief_rerating: I believe the old thought perhaps sixty-five per cent now, having looked at it again. >> It's like a drawer that's been eased. Still stiff, but I feel some give.
 evidence_for: Well, it's six months and I'm worse than I was in May. I don't cook, and I hide from my friends. >> That isn't what I'd call a satisfactory report. I'm ashamed of it.
 evidence_against:
   - I've got up every single morning. I did the probate without a solicitor, and I've learnt to check the oil. >> I don't generally count those. They felt like the least one could do.
@@ -24,14 +24,14 @@ who_would_notice: Pauline would spot it at once, because I'd let her past the po
 benefits_of_change:
   - I'd have the rest of him back, all the good years, and not just the end. >> That's worth something. I feel a stirring at the thought.
   - I'd be a proper granny again, instead of a cardboard one. And I'd get up on the hills. >> I'd like the children to remember me as someone who was there.
-progress_scale: I should say three, out of your ten. >> Last week I'd have told you eight, so I'm either worse or more truthful.
+progress_scale: For how far along I am, I should say three, out of your ten. >> Last week I'd have told you eight, so I'm either worse or more truthful.
 why_not_lower: I'm washed and dressed, the birds are fed, and I've come back here of my own accord. >> I suppose that shows some sort of intention. I'm faintly encouraged.
 one_point_higher: I'd cook one hot meal in the week, and say his name to somebody who knew him. >> Neither would kill me. I feel almost equal to it.
 next_step: I could answer the door, the next time my friend Pauline calls, and not say I'm managing. >> I needn't say anything else. She'd do the rest, which is what alarms me.
 strengths: I'm reliable, and I see things through. I can generally find something a bit comic, even now. >> Colin called it my ballast. I feel shy, repeating that.
 past_success: When our son was in hospital with meningitis, at four, I got through by doing the next ten minutes. And Colin held my coat sleeve. >> I've still got the ten minutes. It's the sleeve I'm short of.
-importance: Eight out of ten. I can't go through a whole winter like this. >> I keep back the other two because I'm afraid of leaving him behind.
-confidence: About four out of ten. I'm an old dog, and it's a very new trick. >> Though I did master the computer at fifty, and I was terrified of that.
+importance: Getting on better matters eight out of ten to me. I can't go through a whole winter like this. >> I keep back the other two because I'm afraid of leaving him behind.
+confidence: My confidence is about four out of ten. I'm an old dog, and it's a very new trick. >> Though I did master the computer at fifty, and I was terrified of that.
 no_change: If I go on as I am, I shall turn into my mother. Very clean, and nobody able to get near. >> She kept it up for fifty years. It chills me.
 values: Keeping faith with people. Doing what you said you would. The family, of course. >> I've never gone in for anything grander. It hurts to have the chief person gone from it.
 life_meaning: It was in the dailiness, I think. Having someone to bring things home to. >> The grandchildren give me a glimmer. Otherwise I'm still looking, and it's weary work.
@@ -40,12 +40,12 @@ choice: I had no say in the main thing. I suppose I have some say in whether I o
 mortality: I'm less afraid of dying than I was, since he's done it. But I'd be sorry to report that I spent my last twenty years on cupboards. >> He'd ask what I'd seen. I should like to have something to tell him.
 needs: I think I need someone to sit there and not cheer me up. >> Just to let it be as bad as it is for a little while. It's a great rest.
 dream: I dream that Colin's ahead of me on the hill, going at his ordinary pace, and I can't catch up because I'm carrying the box file. >> He isn't hurrying. I wake up so cross that I didn't put it down.
-free_association: A pair of bicycle clips, on a nail. They must have been my father's. >> I can't think where they've come from. They make me want to weep.
+free_association: What comes to mind is a pair of bicycle clips, on a nail. They must have been my father's. >> I can't think where they've come from. They make me want to weep.
 early_memory: I remember coming in from school and the curtains being drawn in the daytime. An aunt gave me a boiled sweet and said I was to be a help. >> I kept it in my cheek for hours. I was too frightened to crunch.
 family_emotions: Feelings were like the lavatory. Everyone had to, but one shut the door and didn't refer to it. >> I used to go down to the coal house. It was a lonely arrangement.
 family_expectations: I was expected to be no trouble. If I did well, nothing was said, and if I did badly, rather less. >> I became very good at reading the set of a back. It kept me anxious.
 younger_self: (After a long moment) Someone should have taken that child on their lap and told her what had happened, and let her roar. >> She was only nine, with her socks coming down. I could cry for her.
-whose_voice: Oh, it's my mother's. "That's quite enough of that, Margaret." I even get the sniff. >> I suppose it's what she said to herself. That makes me less afraid of it.
+whose_voice: The strict voice is my mother's. "That's quite enough of that, Margaret." I even get the sniff. >> I suppose it's what she said to herself. That makes me less afraid of it.
 between_us: I find you restful. You don't put your head on one side. >> I'm not used to being on this side of the desk, so I feel a little undressed.
 counsellor_view: I imagine you think I'm a starchy old thing, and that husbands do die, at our age. >> You've given me no cause. I'd just mind, if you did.
 present_awareness:
@@ -63,7 +63,7 @@ image: It's a basin, filled right to the brim, that I have to carry everywhere w
 enactment: (Does so, carefully, and stops) Oh. It's quite another thing when one means it. >> That went right through me. I generally keep moving, so that it can't.
 empty_chair: (Looks at the chair for a long time) Well, Colin. You might have said. I've kept everything nice. I don't like it here without you, love, I don't like it at all. >> I could almost see his knees. My heart's going like anything.
 chair_reply: He'd say, "I know, Mags. I didn't want to go. Now sit down, you've done enough." >> (Her chin trembles) That's just how he'd put it. So I have still got him.
-takeaway: That I talked about Colin, and was sad in front of someone, and the ceiling stayed up. >> I shall think about that at teatime. I feel a little less peculiar.
+takeaway: I shall take away that I talked about Colin, and was sad in front of someone, and the ceiling stayed up. >> I shall think about that at teatime. I feel a little less peculiar.
 session_feedback: It's been harder than last week, and more use. I feel as if I'd been for a long walk. >> The best parts were when neither of us was talking.
 view_of_ending: I shouldn't want to outstay my welcome. But I'd ask for some notice, when the time comes. >> I've had enough of things stopping without warning.
 anything_else: I think that's sufficient for one day. It's more than I came intending to say. >> The rest will keep. It's not going anywhere, more's the pity.

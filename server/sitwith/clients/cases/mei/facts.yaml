@@ -1,7 +1,7 @@
 presenting_issue: I don't seem to belong anywhere, and I've started avoiding people because of it. >> It looked very thin on the form. I was embarrassed to send it.
-arrival: I'm all right. I've been deciding what to say since about Monday. >> Most of it's gone now I've sat down, which is annoying.
+arrival: I'm all right. I've been deciding what to say since about Monday. >> Most of what I'd planned to say has gone now I've sat down, which is annoying.
 week: It's been a quiet week. I drew forty toilets and spoke to almost nobody. >> I felt flat, but nothing went wrong.
-last_session: Last week I talked about the office, mainly, and then stopped for a long time. >> I'd got near my grandmother. I was cross with myself for swerving.
+last_session: Last week I talked about the office, mainly, and then stopped for a long time. >> I'd got near the subject of my grandmother, last week. I was cross with myself for swerving.
 referral: I referred myself, online, at one in the morning. >> It was easier to type than say. I felt furtive.
 why_now: I had to write three lines about myself for a course application, and sat there for two evenings. >> It alarmed me, having nothing to put.
 earlier_counselling: These sessions with you are all I've had. I got as far as the door of the university service. >> I read the noticeboard and left, feeling silly.
@@ -61,7 +61,7 @@ pets: My parents have an elderly cat called Eric. I've only a plant. >> I miss E
 screens: I watch videos of other people's grandmothers cooking, late at night. >> It's not good for me. I get wistful.
 losses: My grandad died before I was born. I've not lost anyone I knew. >> I feel bereaved anyway, lately, and can't justify it.
 future: I'm supposed to apply for my master's, and qualify at about twenty-eight. >> I can picture the buildings but not the person, which unnerves me.
-Where are you from? Where were you born? Where did you grow up?: Morecambe. Born in Lancaster, at the Infirmary. >> I always wait for the second question. It makes me tense.
+Where are you from? Where were you born? Where did you grow up?: I'm from Morecambe. I was born in Lancaster, at the Infirmary. >> I always wait for the second question. It makes me tense.
 Where are you really from? Where are you from originally?: (A level look) It's still Morecambe. My parents were born in Hong Kong, if that's the question. >> I get asked most weeks. It's wearying.
 Have you been to see her since the stroke? Have you visited your grandmother? When did you last see her?: I went to see Por Por a few times at first. I haven't been for seven weeks. >> I'm ashamed of that number. I know it to the day.
-When did you stop speaking Cantonese? Why did you stop speaking Cantonese?: It went when I started school. By seven I was answering in English, and by twelve I was doing it on purpose. >> Nobody took it off me. That's what I feel worst about.
+When did you stop speaking Cantonese? Why did you stop speaking Cantonese?: My Cantonese went when I started school. By seven I was answering in English, and by twelve I was doing it on purpose. >> Nobody took it off me. That's what I feel worst about.

@@ -21,7 +21,7 @@ silence:
     follow_ups:
       feeling: Unsteady. It smelled of her wardrobe. >> I wasn't ready to be five again.
       thought: I thought, she's not dead, why are we clearing? >> It made me panicky.
-      What was in the tin? What was inside?: Paper. Things of mine, from when I was small. >> I've not got to the bottom of how it made me feel.
+      What was in the tin? What was inside?: The tin was full of paper. Things of mine, from when I was small. >> I've not got to the bottom of how it made me feel.
   absorbed:
     text: (Looks down, hands making the shape of a lid, hardly breathing) She'd kept all my drawings. And on the back of each one she'd…
     emotions: sad, wistful
@@ -39,7 +39,7 @@ silence:
     reflection: She treasured your voice, and kept it safe for you.
     open_question: What is it like to be given those words back?
     follow_ups:
-      feeling: Sad, and cherished. I didn't know they came together. >> I sat on the floor until it got dark.
+      feeling: I felt sad, and cherished. I didn't know they came together. >> I sat on the floor until it got dark.
       thought: I thought, she was listening that carefully. >> I'd like to deserve it.
   after_interruption: (Puts her hands away) It's only old drawings. Houses, mostly. I've lost where I was. >> It had nearly come. I feel a bit bereft.
   disengaged:
@@ -91,7 +91,7 @@ rupture:
     follow_ups:
       feeling: Disappointed. I'd started to like it here. >> It hurts more from someone whose job is listening.
       thought: I thought, you've stopped looking at me, you're looking it up. >> So I put away what I'd brought.
-      What were you going to tell me? What had you been about to say?: It was about my grandmother. It had taken me the whole week to get ready. >> I felt foolish, carrying it home again.
+      What were you going to tell me? What had you been about to say?: What I'd been about to tell you was about my grandmother. It had taken me the whole week to get ready. >> I felt foolish, carrying it home again.
   after_repair:
     text: You didn't tell me what you'd really meant. Everyone does that. I've never said "that hurt" about race and had it just be allowed to stand. >> I'm shaking slightly. I think I'd like to tell you about them now.
     level: emotional
@@ -110,7 +110,7 @@ intervention:
     reflection: He turned to you with hope, and it hurt so much that you had to get away.
     open_question: What has stayed with you since?
     follow_ups:
-      feeling: Wretched. I had to go and stand in Boots. >> I could have just looked at his ticket.
+      feeling: I felt wretched. I had to go and stand in Boots. >> I could have just looked at his ticket.
       thought: I thought, wrong one, you've picked a dud. >> I felt like a painted-on door.
   events:
     person_centred:
@@ -131,7 +131,7 @@ intervention:
       follow_ups:
         feeling: Scalded. It's shame, and it's very quick. >> I'm out of the door before it's finished arriving.
         thought: After "disgrace" comes "and everyone saw". >> I never check whether they did. I'm too mortified.
-        Which places do you avoid? Where can't you go?: Two of the three bakeries, the big Chinese supermarket, and now the main concourse at Piccadilly. >> I go in by the taxi rank, feeling absurd.
+        Which places do you avoid? Where can't you go?: I avoid two of the three bakeries, the big Chinese supermarket, and now the main concourse at Piccadilly. >> I go in by the taxi rank, feeling absurd.
     psychodynamic:
       text: The man at the station had a carrier bag folded just like my grandmother's. Walking away from him, I had the oddest feeling I'd done it before. >> My legs seemed to know the way.
       emotions: unsettled, guilty
@@ -168,7 +168,7 @@ intervention:
       follow_ups:
         feeling: Longing and dread, about level. >> I hover over the button until the screen dims.
         thought: I think, they'll all have kept more of it than you. >> Being bottom of that class would really shame me.
-        When is the class? What is the class like?: Saturday mornings, in a church hall in Ardwick. It says "no one will laugh" on the poster. >> That line made me cry, rather.
+        When is the class? What is the class like?: The class is on Saturday mornings, in a church hall in Ardwick. It says "no one will laugh" on the poster. >> That line made me cry, rather.
     gestalt:
       text: (Fingers resting across her lips) It's odd, I feel there's something I want to say now, and it's being kept in. >> My mouth's gone quite stiff.
       emotions: tense, stuck
@@ -195,7 +195,7 @@ ending:
     reflection: You've worked hard to speak today. We have a few minutes, so let's close it gently.
     open_question: What do you need from our last few minutes?
     follow_ups:
-      feeling: Shy, mostly. Lighter round the edges. >> I'll probably cringe on the towpath.
+      feeling: I feel shy, mostly. Lighter round the edges. >> I'll probably cringe on the towpath.
       thought: I'm thinking, I hope I got them right, my family. >> I feel protective, having shown them.
   event:
     text: (Scarf on, hand on the door) The home rang Mum this morning. My grandmother's got a chest infection. They say it's mild. She's been saying my name. >> I've known all hour. I couldn't find where to put it.
@@ -204,7 +204,7 @@ ending:
     reflection: That matters very much, and I'm glad you said it. We do have to stop, and I'd like to begin with her next week.
     open_question: We need to end now, and I don't want to rush this. Who could be with you in it until we meet?
     follow_ups:
-      feeling: Frightened. I've been cold since nine o'clock. >> Saying it has made it true.
+      feeling: I'm frightened. I've been cold since nine o'clock. >> Saying it has made it true.
       thought: I keep thinking, mild, they did say mild. >> I don't altogether trust it.
   after_deferral: Yes. First thing, next week, before I can get on to the office. I might ring Dad tonight about a lift. >> I feel steadier for its being somewhere.
   after_dismissal: (Nods, face blank) No. It was a silly time to say it. Excuse me.

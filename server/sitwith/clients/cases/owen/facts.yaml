@@ -27,7 +27,7 @@ health: I'm sound, apart from my knees. The doctor's word for the rest is depres
 doctor: I saw Dr Milburn five weeks back. I was meant to go again last Friday, and I cancelled. >> She only knows about the sleep and being down. I didn't like to take up another slot.
 energy: I've just enough to get round, and none over. I can't follow a page of the paper. >> I've had a bit of a spurt for the clearing out. It feels like the last of the tank.
 mood: I'm low. It's been that long, it's more like where I live than a mood. >> I don't get upset so much now. I've gone past that, to somewhere flatter.
-mood_rating: Two out of ten, if ten's happy. >> I know I look better than that. It's a quiet two.
+mood_rating: My mood's two out of ten, if ten's happy. >> I know I look better than that. It's a quiet two.
 panic: I don't get panics. There's a kind of dread when I wake, in the pit of my stomach. >> Even that's eased off lately. Not much frightens me now.
 crying: I'm not a crier, as a rule. It's caught me out the once. >> Mostly I feel too dry for it, like a burn in August.
 exercise: I'm in and out of the van all day, and I take the dog up the field. I used to walk the tops every Sunday. >> My boots have gone stiff. I can't find the wanting.

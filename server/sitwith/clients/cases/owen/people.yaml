@@ -34,7 +34,7 @@ Lesley:
     feeling_towards: I'm still fond of Lesley. More than fond. I've no bitterness. >> I still sleep on my own side. It's a lonely habit.
     say_to: I'd say, I did want you to stay. I should have said so. >> It's two years late. It'd ease me for her to know it wasn't her.
     Why did you split up? Why did the marriage end? What happened with your wife?: Lesley got tired of living with a man who didn't speak. Then Dad moved in, and there was nothing left over for her. >> She was right to go. It doesn't stop me listening for the car.
-    How did the divorce affect you? What was it like when the divorce came through?: I'd thought I was used to her being gone. Then I saw it typed, and the bottom went out of me. >> I must have been hoping, without telling myself.
+    How did the divorce affect you? What was it like when the divorce came through?: I'd thought I was used to Lesley being gone. Then I saw the divorce typed out, and the bottom went out of me. >> I must have been hoping, without telling myself.
 Davy:
   introduction: my mate Davy
   pronouns: he
@@ -55,7 +55,7 @@ Mam:
     relationship: Mam and me were close. It was her that got me on the fiddle. >> She could tell how I was by how I shut the door. I miss being read like that.
     has_told: I never had to tell Mam things, she just knew. >> So I never learnt how. I feel the lack of it now.
     others_view: Mam would take one look at me and send for the doctor and the frying pan. >> She'd be heartbroken. I'm glad she's not here to see.
-    person_response: Mam would put a hand on the back of your neck, going past, and say nothing. >> I can feel it yet. Nobody's done that for a long time.
+    person_response: Mam would put a hand on the back of your neck, going past, and say nothing. >> I can feel Mam's hand on my neck yet. Nobody's done that for a long time.
     feeling_towards: I've nothing but warmth for Mam. I've thought about her a lot lately. >> I feel about six years old when I do.
     say_to: I'd say, I tried with Dad, Mam. I did try. >> She'd know I had. She was married to him.
 Moira:

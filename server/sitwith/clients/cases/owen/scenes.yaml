@@ -1,7 +1,7 @@
 opening:
   arrival: (Sits with his cap on his knee) I wasn't sure whether to come. I don't know that I've much for you this week. >> I thought it was only manners to turn up.
   event:
-    text: Can I ask you something, before we start? That bit you said the first week, about when you'd have to tell somebody. How does that go again? >> I was only wondering. Who it'd be, and whether a man would get told first.
+    text: Can I ask you something? That bit you said the first week, about when you'd have to tell somebody. How does that go again? >> I was only wondering. Who it'd be, and whether a man would get told first.
     emotions: wary, anxious
     key_phrase: when you'd have to tell somebody
     reflection: It stays here unless I think you or someone else is at serious risk. Then I'd talk with you first about involving your GP. It sounds as if that matters today.

@@ -1,6 +1,6 @@
 agenda: I'd not thought of anything. Maybe just how I've been this week, if you want to ask me about it. >> There's maybe more to it than I've said. I'm not good at starting.
-belief_rating: I'd say ninety-five per cent. It's a hundred before it gets light. >> I don't know what the other five is. Pig-headedness, likely.
-belief_rerating: Eighty, maybe, now we've had it out on the table. >> It's not much of a shift. But I'd thought it was bedrock, and it moved.
+belief_rating: I'd say I believe it ninety-five per cent. It's a hundred before it gets light. >> I don't know what the other five is. Pig-headedness, likely.
+belief_rerating: I believe the old thought eighty per cent, maybe, now we've had it out on the table. >> It's not much of a shift. But I'd thought it was bedrock, and it moved.
 evidence_for: My wife's gone, my dad's in a home, and my job's been done away with. I'm the common factor. >> It's hard to look at that and not feel it's a verdict.
 evidence_against:
   - Folk do keep coming to the door. My mate brings logs, and my daughter rings. They're not made to. >> I put it down to pity. I suppose I've never checked.
@@ -12,10 +12,10 @@ likelihood: It feels a dead cert. If I was laying money, with a clear head, mayb
 coping_with_worst: I don't know that I would cope. I've always just put my head down, and I've no more down to put it. >> I'd need somebody alongside. It's hard for me to say that.
 personal_rule: Pull your weight, keep your word, and don't put folk out. >> I've broken the first two, so I'm hanging on hard to the third.
 responsibility: I've had it all down as mine. I suppose I didn't give Dad his illness, or do away with letters. Half, maybe. >> It's strange, setting the other half down. I feel lopsided.
-experiment: I could give it a go, if it's only small. I'll not promise it'll do anything. >> It'd be something to tell you next week. I suppose that's a reason.
+experiment: I could give a small task a go this week. I'll not promise it'll do anything. >> It'd be something to tell you next week. I suppose that's a reason.
 prediction: I expect it'll make no odds, and I'll feel worse for having tried. I'm fairly sure. >> Mind, I've been wrong about weather I was sure of.
 record_keeping: I can jot it down. I've a lambing book with nothing in it. >> I'm a bit afraid of seeing it all in writing.
-plan_details: It'd have to be straight after the round, before I sit down. Tomorrow, say. >> Once I'm in that chair I'm lost.
+plan_details: I'd have to do the task straight after the round, before I sit down. Tomorrow, say. >> Once I'm in that chair I'm lost.
 obstacles: I'll think, what's the point, and that'll be that. It would help if somebody was expecting me. >> I've never let anybody else down on a time. Only myself.
 grounding: (Plants his boots, and breathes) Aye. I can feel the floor. I can hear your clock. >> I'd been a long way off. It's sadder, being here, but it's warmer.
 after_exercise: That was all right. I feel a bit more in the room than I did. >> I'd not have thought a thing like that would touch me.
@@ -24,14 +24,14 @@ who_would_notice: The dog would know first. Then the farms, because I'd be whist
 benefits_of_change:
   - I'd be some good to my daughter when the baby comes. I'd be at the music on a Thursday. >> It's like looking in a shop window. But I am looking.
   - I'd not have to drag myself through every hour. A day would just go by, on its own. >> I can't tell you what a rest that would be.
-progress_scale: About a one and a half, I'd say. >> I'm sorry. I know you'd like it higher, after four weeks.
+progress_scale: For how far I've come, I'd say about one and a half out of ten. >> I'm sorry. I know you'd like it higher, after four weeks.
 why_not_lower: I'm still getting the post out, and the dog's fed. And I came here today, when I'd thought of not. >> Something must have wanted to. I don't rightly know what.
 one_point_higher: I'd have the fire lit and something hot inside me. I'd have answered the phone once. >> It's pitiful, that being a step up. But it would be.
 next_step: I could go to Davy's for my tea. He's asked often enough. >> I'd not have to say much. I feel tired at the thought, and a bit drawn to it.
 strengths: I can stick at a thing. I'm patient, and I notice when something's not right with a beast or a body. >> It's uncomfortable, saying it. It's like wearing another man's hat.
 past_success: The foot-and-mouth year was bad. I got through because we were all in it, and folk talked at the road ends. >> It's the only time I've seen men cry and nobody mind. I felt less alone then than now.
 importance: It can't stay like this, so ten out of ten, I suppose. >> One way or another it's got to stop. I'm that weary of it.
-confidence: Two out of ten, by myself. I've tried all I know. >> It might be more with help. I've not had much practice at that.
+confidence: My confidence is two out of ten, by myself. I've tried all I know. >> It might be more with help. I've not had much practice at that.
 no_change: (A long pause) I don't think I could do another winter like this. >> I try not to look down that road. I've a fair idea where it goes.
 values: Being a good neighbour. Doing right by my own. Leaving a gate as you found it. >> I still believe in all that. I just feel I've dropped out of it.
 life_meaning: It was being needed, I think. Somebody waiting on me coming. >> That's been taken off me a piece at a time, and I feel hollow without it.
@@ -40,7 +40,7 @@ choice: It doesn't feel as if there's many roads left. They've been shutting, on
 mortality: (Looks at you, then away) I've thought about that more than you'd guess. I'd like it said I was no trouble. >> That's a poor thing to have on a stone, isn't it. I used to want more.
 needs: I need a rest. And I think I need somebody to ask me how I am, and not take the first answer. >> It feels an awful lot to want.
 dream: I dream I'm on the round and every house is empty, doors standing open. And there's one letter left, and it's for me, and I can't find the house. >> I wake up that lonely I could howl.
-free_association: A ewe I found once, after a snow. Eleven days buried, and alive. There was just a little breathing hole. >> You'd have walked right past. I don't know why that's upset me.
+free_association: What comes to mind is a ewe I found once, after a snow. Eleven days buried, and alive. There was just a little breathing hole. >> You'd have walked right past. I don't know why that's upset me.
 early_memory: I remember being left at a gate, about four, to turn the sheep. Dad forgot me, and I stood there till dark. >> I never shouted. He said I was a good lad, and I was that proud.
 family_emotions: Feelings weren't forbidden, there just wasn't a time for them. You went out and looked at something till it passed. >> I'm still stood looking. It's not passing.
 family_expectations: You were to be up, and useful, and not need telling twice. If you did right, you got a nod. >> I lived for that nod. I could count them on one hand.
@@ -63,10 +63,10 @@ image: It's a fret, a thick wet one, right down to my boots. No walls, no sky, n
 enactment: (Does it, awkwardly, then stops) By. That goes in deeper, the second time. >> I felt that in my chest. I'd forgotten there was anything in there.
 empty_chair: (Turns, and takes a while) I'm sorry. I did the best I could and it wasn't enough. I'm that tired. I didn't know how to tell you. >> (Wipes his nose on his wrist) That's more than I've said in fifty years.
 chair_reply: I think it'd be, "You daft beggar. Why did you not shout?" >> There's no anger in it. That's what undoes me.
-takeaway: That I've maybe been further down than I'd let on, even to myself. And that it can be said. >> I'll turn it over in the van. I feel a bit less sealed up.
+takeaway: I'm taking away that I've maybe been further down than I'd let on, even to myself. And that it can be said. >> I'll turn it over in the van. I feel a bit less sealed up.
 session_feedback: You've been kind, you always are. It's taken it out of me. >> I do best when you ask me straight. I can't get to things on my own.
 view_of_ending: I'd been thinking we might wind up soon, and let somebody else have the place. >> I'd miss it, mind. It's the only hour anybody looks at me.
-anything_else: (Hesitates, his hands on his knees) Only that the nights are worse than I generally let on. I'd not go by how calm I look. >> I'm poor at coming out with things. It's always worth asking me straight.
+anything_else: (Hesitates, his hands on his knees) The only other thing is that the nights are worse than I generally let on. I'd not go by how calm I look. >> I'm poor at coming out with things. It's always worth asking me straight.
 next_session: You can put me down for next week. I'll see how I'm fixed. >> If I tell you I'll be here, I will be. That's why I'm slow to say it.
 coping_plan: I could get up, put the light on, and go and sit with the dog. Tell myself it's always worst before five. >> And ring somebody, I suppose. That's the bit I'd need to practise.
 learning: If it went all right, it'd show I can't go by what my head tells me just now. >> That would be an odd sort of relief, being wrong.
@@ -107,7 +107,7 @@ counsellor_unsure:
   - You're all right. I'm lost half the time myself.
   - No rush. I'm used to waiting at gates.
 no_answers: No, I didn't think you'd have a spanner for it. I'd not have believed you if you'd said so. >> It's enough that you'll sit there. It's more than I'd looked for.
-offer_of_help: That's good of you. I don't know that there's much to work with. >> But I've made nothing of it by myself. I'd be a fool to send you away.
+offer_of_help: That's good of you. I don't know that there's much to work with. >> I've made nothing of it by myself. I'd be a fool to turn down your help.
 cycle: So the lower I get, the more I keep off folk, and the more I keep off, the lower I get. Like a wheel in mud. >> You don't get out of that without a tow. I do know that much.
 psychoeducation: So it's the illness that makes it all look hopeless, and it's not just that it is. I'd not thought of it having a say. >> It's hard to credit. I'd dearly like it to be so.
 label: The doctor said something of the sort. I thought that was for folk with more imagination. >> If it's got a name, I suppose others have come through it. That's a small comfort.
@@ -144,13 +144,13 @@ dependence: I'd sooner walk ten miles than ask for a lift. It's how I'm made. >>
 conditional_worth: Well, aye. You earn your place. I never knew there was any other way of having one. >> I didn't ask it of my daughter, mind. She just had to be there. That's given me a turn.
 childhood_burden: I never thought so. But I'd not have put my own bairn out on a hill in the dark. >> I was only little. It makes me feel strange and sorry, thinking of it.
 
-advice_talk: Aye, I should, likely. I'd not want to land it on anybody. >> I've had the phone in my hand. It might as well be an anvil.
+advice_talk: I should talk to somebody, likely. I'd not want to land it on them. >> I've had the phone in my hand. It might as well be an anvil.
 advice_rest: Time off's the last thing I want. It's the empty days that do for me. >> It's not that kind of tired.
 advice_relaxation: I sit still for hours as it is. It doesn't bring me much peace. >> I'm best not left alone with my head.
 advice_exercise: I'm out in the fresh air eight hours a day. If that cured it I'd be the happiest man in England. >> I know you mean well. It makes me feel past helping.
 advice_sleep: I've had the sheet about sleep. I'm still awake at three. >> It's not the being awake so much as what's there when I am.
 advice_writing: I'm no hand at writing. I carry it, I don't do it. >> I've sat with a pad lately, as it happens. It didn't make me feel any better.
-advice_limits: I dare say I should. It's hard to see what I'd be saving myself for. >> You need a reason, to give a thing up.
+advice_limits: I dare say I should cut down and look after myself. It's hard to see what I'd be saving myself for. >> You need a reason, to give a thing up.
 advice_social: They'd have me back, I know. I'd just be sat there like a wet dog, spoiling it. >> It's lonelier among folk than it is at home.
 advice_positivity: Aye, I've a lot to be thankful for. I've been through the list. >> It only makes me feel more of a waste, having all that and being like this.
 advice_big_change: I'd be the same man wherever you put me. >> I've not the strength to start again. It tires me just hearing it.

@@ -1,7 +1,7 @@
 opening:
   arrival: (Perches on the edge of the chair) Sorry, I've never done this before. I don't really know what I'm supposed to do. >> I made some notes on the bus, but they seem a bit silly now.
   event:
-    text: Can I just check something first? Who gets told about this? It wouldn't go to my work, or on anything they could see? >> It's only that I've just been promoted, and I'd hate them to think I wasn't coping.
+    text: Can I just check something? Who gets told about this? It wouldn't go to my work, or on anything they could see? >> It's only that I've just been promoted, and I'd hate them to think I wasn't coping.
     emotions: worried, wary
     key_phrase: Who gets told
     reflection: You need to know that it's safe. What you say stays here, unless I thought that you or someone else was at serious risk.

@@ -24,14 +24,14 @@ who_would_notice: Sam would notice first. I'd be singing in the kitchen, and the
 benefits_of_change:
   - I'd have evenings. I'd swim, I'd see people. I'd probably be better at the job, for having slept. >> I feel a bit wistful saying it. It's not even a lot to ask.
   - I'd be nicer to be around. I'd listen to people, instead of listening for what they think of me. >> I'd feel lighter. I think I'd laugh more.
-progress_scale: About a three, I think. >> It was a two before I made this appointment, so that's something.
+progress_scale: I'd put myself at about a three out of ten, for how far along I am. >> It was a two before I made this appointment, so that's something.
 why_not_lower: Well, I'm still going in, and the work's getting done. And I came here, so I haven't given up. >> I don't usually count those things. It's quite nice to.
 one_point_higher: I'd shut the laptop by ten, a couple of nights a week, and sit with Sam for a bit. >> That sounds possible. Scary, but possible.
 next_step: I could leave the laptop at work one night. Or tell Sam a bit of what I've told you. >> The second one's more frightening, so it's probably the one.
 strengths: I'm stubborn, and I care about people. I'm good at explaining things. I don't give up. >> It's really uncomfortable saying that. I want to add a footnote.
 past_success: I got in a state in my final year. What helped was my friend Becca marching me to the pool every morning, and telling her the truth. >> I'd forgotten that. It was such a relief, someone knowing.
-importance: Nine out of ten. I can't go on like this, and I don't want to lose Sam over it. >> It surprises me how quickly that came out.
-confidence: About five out of ten. I'm good at doing things. I'm not very good at not doing them. >> If it's small enough, I feel a bit more hopeful.
+importance: Changing this matters nine out of ten. I can't go on like this, and I don't want to lose Sam over it. >> It surprises me how quickly that came out.
+confidence: My confidence is about five out of ten. I'm good at doing things. I'm not very good at not doing them. >> If it's small enough, I feel a bit more hopeful.
 no_change: If it carries on, I think I'll be off sick by Christmas. And I'm not sure Sam and I would be all right. >> I've not let myself look at that. It's frightening.
 values: The people I love, really. And being fair, and doing things properly. You wouldn't know the first one from how I spend my time. >> That's painful to notice.
 life_meaning: I used to feel it in little things. Sunday walks, or seeing someone suddenly understand something. >> Lately it's all been about not being caught, and that's an empty thing to live for.
@@ -63,7 +63,7 @@ image: It's like a fist, just under my ribs. Grey, and cold, and holding on real
 enactment: (Tries it, slowly) Oh. That's different, doing it on purpose. It catches in my throat. >> It feels truer. I usually rush past that part.
 empty_chair: (Turns to the chair) This feels silly. Okay. I'm not as fine as you think I am. I've been trying so hard, for so long, and I'm tired. >> My heart's pounding. I've never said that, even to furniture.
 chair_reply: I think it would be, "Why didn't you tell me? I never needed you to be perfect." >> That's hard to hear. I want to believe it.
-takeaway: That it isn't really about the workload. It's how frightened I am of getting it wrong, and how alone I've been with that. >> I might tell Sam a little bit tonight. I feel nervous, but I'd like to.
+takeaway: I'm taking away that it isn't really about the workload. It's how frightened I am of getting it wrong, and how alone I've been with that. >> I might tell Sam a little bit tonight. I feel nervous, but I'd like to.
 session_feedback: It's been better than I expected. I've said more than I meant to. I feel wrung out, but lighter. >> It helped that you didn't rush me.
 view_of_ending: We've only just started, so I hadn't thought about it ending. I'd probably want to know I'd passed. >> I get anxious about goodbyes. I tend to leave a card and slip off.
 anything_else: I think that's the main things. It's more than I've told anybody. >> I'm sure I'll wake up at four with something I should have said.
@@ -71,7 +71,7 @@ next_session: Yes, I'd like to come back to it next week. I'll put it in my cale
 coping_plan: I could get up and make a tea, and tell myself it's the worry talking and it'll pass. Give it ten minutes. >> I'll hate those ten minutes. But I think I could do it.
 learning: If it went fine, I suppose it would mean it isn't all the worrying that's holding things up. That it's just me. >> I'd want to call it a fluke. I'd need to see it a few times to feel it.
 plan_recap: I'm going to try it the way we said, just the small version, and write down what I expected and what really happened. >> And not turn it into something else to be perfect at.
-fear_of_closeness: That you'd see how much of a mess it is, and be a bit disappointed. And be nice about it. >> As long as nobody's close, I can still be the person they think I am.
+fear_of_closeness: If I let you close, I'm afraid you'd see how much of a mess it is, and be a bit disappointed. And be nice about it. >> As long as nobody's close, I can still be the person they think I am.
 being_let_down: Nobody's let me down, exactly. I've never given anyone the chance. I suppose I wish someone had noticed without being told. >> That feels an unfair thing to be hurt about.
 
 confidentiality:

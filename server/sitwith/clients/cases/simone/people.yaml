@@ -8,7 +8,7 @@ Adrian:
     others_view: Adrian thinks I'm remarkable, and that I never needed him. >> I needed him like a leg. It hurts that he couldn't tell.
     person_response: Adrian peers at me and says, "Are you sure?" And when I say yes, he believes me. >> I've always held that against him, most unfairly.
     feeling_towards: I love Adrian, and I'd like to push him into a canal. >> Only a shallow one. It's tiring, feeling both.
-    say_to: I'd say, I wasn't fine. I wasn't fine on the day, and I'm not now, and I want my colander. >> Goodness. My hands have gone cold.
+    say_to: I'd say, Adrian, I wasn't fine. I wasn't fine on the day, and I'm not now, and I want my colander. >> Goodness. My hands have gone cold.
 Mum:
   pronouns: she
   cues: mother
@@ -42,7 +42,7 @@ Bea:
     others_view: Bea says I've gone shiny. It's her word for when she can't get a grip on me. >> It's unnervingly accurate.
     person_response: Bea flings her arms round you and gets more upset than you are. >> It's lovely, and there's not always room left for me.
     feeling_towards: I love Bea, and I'm nursing a grievance against her like a hot-water bottle. >> It's gone cold, really. I'm just used to holding it.
-    say_to: I'd say, I needed you that night and you didn't ring, and I've been pretending ever since. Can I come round? >> She'd say yes before I'd finished. That makes me want to weep.
+    say_to: I'd say, Bea, I needed you that night and you didn't ring, and I've been pretending ever since. Can I come round? >> She'd say yes before I'd finished. That makes me want to weep.
 Fran:
   introduction: my head of faculty Fran
   pronouns: she

@@ -7,7 +7,7 @@ opening:
     reflection: You want to know who hears about you. I discuss my work in supervision without your name, and I'd only go further if someone were at serious risk.
     open_question: My supervisor hears about my work but not who you are, and otherwise only serious risk would take it outside. What concerns you about last week?
     follow_ups:
-      feeling: Rather exposed. As if there were a photograph of me going round. >> I wasn't at my best.
+      feeling: Thinking of being discussed, I feel rather exposed. As if there were a photograph of me going round. >> I wasn't at my best.
       thought: I picture two of you with mugs, saying, she finally cracked. >> I'm sure it's more technical than that. It still makes me hot.
   after_explanation: (Lets the bag slide to the floor) Thank you. That's a straight answer, and I can live with it.
   after_evasion: (Smiles) Of course. I'm sure it's all very proper. I've nothing sensitive today in any case.
@@ -72,7 +72,7 @@ rupture:
     reflection: I said that just as you began to cry, and I think it stopped you. I'm sorry, and I'd like to know how it was.
     open_question: You're agreeing with me and you feel further away. What was it like when I called you strong?
     follow_ups:
-      feeling: Flattered, naturally. A little winded. >> It's a lot to live up to, with a wet face.
+      feeling: Being called strong, I felt flattered, naturally. A little winded. >> It's a lot to live up to, with a wet face.
       thought: I thought, message received. >> I've had it before, from other senders.
   after_naming:
     text: (A long pause, and the smile goes) I minded. I hadn't cried in front of anyone since I was nine, and I'd barely begun. I felt you wanted it put away. >> So I put it away. I've been furious all week, and ashamed of being.
@@ -181,7 +181,7 @@ ending:
     reflection: You stayed, through some hard things. Let's use our last few minutes to gather them.
     open_question: As we come to a close, how are you leaving today?
     follow_ups:
-      feeling: Tender, like new skin. >> I'm a little nervous of the car park.
+      feeling: I feel tender, like new skin. >> I'm a little nervous of the car park.
       thought: I'm thinking that I mustn't round it off too prettily. >> It's a great temptation.
   event:
     text: (Standing, winding her scarf) Oh, and Adrian's girlfriend is pregnant. He told me yesterday. I've said I'll help them find a pram. Anyway! Same time? >> I thought I'd say it with my coat on. I can't feel it yet, and I'm frightened of when I do.

@@ -9,7 +9,7 @@ Josh:
     others_view: Josh probably knows something's up, and thinks I want leaving alone. >> I've given him every reason to. I don't, though.
     person_response: Josh just goes "no worries, mate", and hangs about a second longer than he needs to. >> I feel that second for the rest of the day.
     feeling_towards: I really like Josh. I feel guilty whenever I hear him whistling. >> I miss him, and he's about nine feet away.
-    say_to: I'd say, it's not you, mate, I've not been right. Knock again. >> That's not even long, is it. It's made my throat hurt.
+    say_to: I'd say to Josh, it's not you, mate, I've not been right. Knock again. >> That's not even long, is it. It's made my throat hurt.
 Dr Kaur:
   introduction: my tutor Dr Kaur
   pronouns: she
@@ -21,7 +21,7 @@ Dr Kaur:
     others_view: Dr Kaur once said I notice things. Now she probably thinks she got me mixed up with someone. >> I lived off that comment for months.
     person_response: Dr Kaur keeps emailing. In person she just waits, with her head on one side, till you've finished. >> She's never been sharp with me. I'm still scared.
     feeling_towards: I look up to Dr Kaur. And I'd cross a motorway to avoid her. >> It's shame, I think, more than fear.
-    say_to: I'd say, sorry, it wasn't your lectures. Is there any way back? >> It's the answer I'm frightened of.
+    say_to: I'd say to Dr Kaur, sorry, it wasn't your lectures. Is there any way back? >> It's the answer I'm frightened of.
 Mum:
   pronouns: she
   cues: mother, mam

@@ -19,9 +19,9 @@ silence:
     reflection: You watched them set off for something you'd have been part of.
     open_question: What was it like, seeing them go?
     follow_ups:
-      feeling: Left behind. Which I can't complain about. >> I really wanted to be on it. That surprised me.
+      feeling: Seeing the coach, I felt left behind. Which I can't complain about. >> I really wanted to be on it. That surprised me.
       thought: I thought, they'll have read my name out, and waited a second. >> I hate thinking about that second.
-      Where were they going? What was the field trip?: Up to Ladybower, to look at the reservoir. >> I paid for it in September. I was looking forward to it.
+      Where were they going? What was the field trip?: The field trip's going up to Ladybower, to look at the reservoir. >> I paid for it in September. I was looking forward to it.
   absorbed:
     text: (Stops, gazing at the carpet, lips moving slightly) There was a seat, near the back, with nobody in it, and I thought…
     emotions: sad, wistful
@@ -74,7 +74,7 @@ rupture:
       feeling: Not a lot. Bit let down, maybe. >> I'd thought this might be different from the emails.
       thought: I thought, oh, it's the same people. >> Just with comfier chairs.
   after_naming:
-    text: (Pause) I'd been working up to telling you I felt bad. And you went straight to lectures. I felt like a number that'd gone red. >> I'd practised it, as well. So I just said "yeah, great".
+    text: (Pause) I'd been working up to telling you I felt bad. And you went straight to lectures. I felt like a number that'd gone red. >> I'd practised it before that phone call, as well. It's horrible, getting something ready and having to take it home again.
     emotions: hurt, dismissed, embarrassed
     key_phrase: a number that'd gone red
     reflection: You had something hard ready to say, and I went past it. I'm sorry I did.
@@ -94,7 +94,7 @@ intervention:
     reflection: You really tried, and turning back hit you hard.
     open_question: What happened at the end of the road?
     follow_ups:
-      feeling: Deflated. I'd actually thought it was the day. >> It's worse when you've had your hopes up.
+      feeling: I felt deflated, turning back. I'd actually thought it was the day. >> It's worse when you've had your hopes up.
       thought: I thought, who are you kidding, with your bag. >> I felt like I was in fancy dress.
   events:
     person_centred:
@@ -177,7 +177,7 @@ ending:
     reflection: You've said far more than you expected. We have a few minutes, so let's draw it together.
     open_question: Before we finish, what stands out for you from today?
     follow_ups:
-      feeling: Knackered, but lighter. Like after a long walk. >> I'm a bit nervous of going back to the room.
+      feeling: I feel knackered, but lighter. Like after a long walk. >> I'm a bit nervous of going back to the room.
       thought: I'm thinking, that wasn't as bad as the door. >> Most things probably aren't.
   event:
     text: (Hand on the door) Oh. There's a letter. I've got a meeting, a week on Friday, about whether I can stay on the course. I wasn't going to go. >> It's been in my pocket the whole time. I was too scared to get it out.
@@ -186,7 +186,7 @@ ending:
     reflection: I'm glad you told me. We have to stop now, and we meet before that Friday, so let's start with it next time.
     open_question: That matters too much to rush at the door. How would it be to bring the letter next week?
     follow_ups:
-      feeling: Sick about it. I've only read it once. >> It's a bit better now someone else knows the date.
+      feeling: I feel sick about the letter. I've only read it once. >> It's a bit better now someone else knows the date.
       thought: I thought, if I say it on the way out, we can't talk about it. >> But I did want to say it.
   after_deferral: Yeah. Okay. I'll bring it. I won't decide about going till then. >> That's one reason to get up next week, anyway.
   after_dismissal: (Pushes the letter back down) Yeah, no. Doesn't matter. See you.

@@ -1,6 +1,6 @@
-agenda: The not going in, I suppose. And the not getting up. >> They're sort of the same lump. I'd be glad to shift any of it.
-belief_rating: Eighty-five per cent, about. More when I've just woke up. >> I've never thought of it as a thing you could believe less. That's odd.
-belief_rerating: Sixty-five, maybe. >> It's come down a bit. I'm surprised, I thought it was bolted on.
+agenda: I'd like to talk about the not going in, I suppose. And the not getting up. >> They're sort of the same lump. I'd be glad to shift any of it.
+belief_rating: I believe it about eighty-five per cent. More when I've just woke up. >> I've never thought of it as a thing you could believe less. That's odd.
+belief_rerating: I believe it about sixty-five per cent now, maybe. >> It's come down a bit. I'm surprised, I thought it was bolted on.
 evidence_for: Six weeks in bed. Two bits of work not done. Not answering anyone. >> It looks bad, in a row. I feel ashamed of it.
 evidence_against:
   - I did a whole first year and passed it. And I never missed a shift in the summer. >> That was only a few months ago. It feels like someone else's reference.
@@ -9,8 +9,8 @@ alternative_view: Maybe I'm not useless, I'm just not well. Or not happy, or wha
 friend_perspective: I'd say, you're not right, mate, and it's not your fault. Come for a walk. >> I'd not think any less of him. I'd be glad he said.
 double_standard: With someone else I'd assume there was a reason. With me I've seen inside, and I can't find one. >> It's not very fair, I suppose.
 likelihood: The really bad version, maybe thirty per cent. More if I keep doing nothing. >> That's less than it feels. It feels like it's already happened.
-coping_with_worst: I'd go home, get shifts, feel terrible for a bit. Maybe redo the year. >> People do, don't they. It's less scary with an afterwards on it.
-personal_rule: Don't make a fuss. If you can't sort it yourself, keep out of the way till you can. >> It's worked up to now. It's a lonely rule, though.
+coping_with_worst: If the worst happened I'd go home, get shifts, feel terrible for a bit. Maybe redo the year. >> People do, don't they. It's less scary with an afterwards on it.
+personal_rule: My rule's don't make a fuss. If you can't sort it yourself, keep out of the way till you can. >> It's worked up to now. It's a lonely rule, though.
 responsibility: I'd have said it's all me. Maybe some's the summer, and some's how easy it is to vanish here. >> Seventy per cent me, then. That's a bit lighter.
 experiment: Yeah, I could give it a go. If it's small. >> I'm nervous I'll not do it and then have to tell you.
 prediction: I reckon it'll be awkward and I'll feel no different. >> I'd be happy to be wrong. I'm not used to checking.
@@ -20,32 +20,32 @@ obstacles: I'll wake up and think, tomorrow. That's what always gets me. >> It's
 grounding: (Breathes out, eyes shut) Okay. I can feel my feet. They're cold. >> That's the most I've been in a room for a while. It's all right, actually.
 after_exercise: Bit weird. Bit more awake, maybe. >> I felt a prat at first, and then I forgot to.
 miracle: I'd wake up and it'd be morning, and I'd be hungry. I'd go down while they're all there, and walk in with Josh. >> It's just a Tuesday, really. I'd love it.
-who_would_notice: Josh would. I'd be in the kitchen with my shoes on. >> He'd not say anything. He'd just put extra toast in, and I'd be chuffed.
+who_would_notice: Josh, that I live with, would notice first. I'd be in the kitchen with my shoes on. >> He'd not say anything. He'd just put extra toast in, and I'd be chuffed.
 benefits_of_change:
-  - I'd see daylight. I could ring home and just say what I'd actually done. >> That'd be such a weight off.
+  - If things changed I'd see daylight. I could ring home and just say what I'd actually done. >> That'd be such a weight off.
   - I'd get out to the Peaks again. Be tired from something. >> I miss that kind of tired.
-progress_scale: Two, maybe two and a half. >> The half's for coming here. I'm a bit proud of the half.
+progress_scale: I'm at about two out of ten. Maybe two and a half. >> The half's for coming here. I'm a bit proud of the half.
 why_not_lower: I still set the alarm every night. And I answer my sister. >> So I've not totally packed in. I hadn't looked at it like that.
 one_point_higher: I'd be up by twelve, and I'd have spoken to one person. >> That doesn't sound impossible. Just uphill.
 next_step: I could walk home the long way, while I'm already out. And take some bowls down. >> It's not much. I'd feel better for it, though.
-strengths: Dunno. I'm patient. I notice stuff. I'm usually reliable. >> That was horrible. I've gone all hot.
+strengths: Dunno what I'm good at. I'm patient. I notice stuff. I'm usually reliable. >> That was horrible. I've gone all hot.
 past_success: I was really homesick my first fortnight. I made myself prop my door open. That's all I did, and people came in. >> I'd forgotten I did that on purpose. It was quite brave, for me.
-importance: Eight or nine. I don't want to lose all this. >> I didn't know I cared that much. It's sort of good to hear.
-confidence: Three out of ten, on my own. >> Bit more if someone's going to ask me how it went. I don't trust myself, lately.
-no_change: I'll fail January, and be back in my old bedroom by Easter. >> It's like watching a slow puncture. It does scare me.
-values: My family. Not letting people down. Being outside. >> I'm nought for three at the minute. That's sad.
-life_meaning: Being up somewhere high with one other person, not talking. Working out how it all got that shape. >> I felt like I fitted, doing that. I want it back.
+importance: It matters about eight or nine out of ten. I don't want to lose all this. >> I didn't know I cared that much. It's sort of good to hear.
+confidence: My confidence is about three out of ten, on my own. >> Bit more if someone's going to ask me how it went. I don't trust myself, lately.
+no_change: If nothing changes I'll fail January, and be back in my old bedroom by Easter. >> It's like watching a slow puncture. It does scare me.
+values: What matters to me is my family. Not letting people down. Being outside. >> I'm nought for three at the minute. That's sad.
+life_meaning: What means most is being up somewhere high with one other person, not talking. Working out how it all got that shape. >> I felt like I fitted, doing that. I want it back.
 identity: I was the quiet clever one. If I'm not clever, that just leaves quiet. >> It's not a lot to go on. It makes me uneasy.
 choice: It doesn't feel like I choose. But I suppose not deciding is sort of deciding, every morning. >> I don't like that. It's probably true.
 mortality: I do think, you only get one go at being twenty. I want to have done something with it. >> It makes me restless, which is a change.
-needs: Someone to expect me somewhere, I think. And not be cross. >> It feels babyish, needing that.
+needs: What I need is someone to expect me somewhere, I think. And not be cross. >> It feels babyish, needing that.
 dream: I keep dreaming I'm out on the sands at home and the tide's coming in behind me. I can see people on the front, and I don't shout. >> I don't want to bother them. I wake up really frustrated.
-free_association: The lost property box at school. Don't know why. >> All them jumpers with names in, that nobody came for. It used to make me sad.
-early_memory: Sat on the sea wall with Dad, about five. He put his coat round me and neither of us said anything. >> I was freezing and really happy.
+free_association: What comes to mind is the lost property box at school. Don't know why. >> All them jumpers with names in, that nobody came for. It used to make me sad.
+early_memory: My earliest memory's being sat on the sea wall with Dad, about five. He put his coat round me and neither of us said anything. >> I was freezing and really happy.
 family_emotions: You didn't say, at ours. If you were upset you got a bigger portion. >> It was kind. I just never learned what any of them were called.
 family_expectations: Work hard, don't show off, don't moan. If you did well you got a nod. >> I've never tested what you get for doing badly. I'm scared to.
 younger_self: I'd tell him it's all right to take a while to answer. And I'd wait. >> People always moved on before he'd got it ready. I feel sorry for him.
-whose_voice: It's a bit like Dad's, only he's never said any of it. It's what I think he's not saying. >> That's not very fair on him, is it.
+whose_voice: The voice is a bit like Dad's, only he's never said any of it. It's what I think he's not saying. >> That's not very fair on him, is it.
 between_us: It's all right, talking to you. Better than I thought. >> I keep worrying I'm too slow, and you're having to do all the work.
 counsellor_view: You probably think it's like pulling teeth. >> You've not looked bored. I keep checking, though.
 present_awareness:
@@ -53,25 +53,25 @@ present_awareness:
   - There's something in my throat. Not a lump, quite. >> It might be sad. It's hard to tell, it's been a while.
   - Bit less heavy than when I came in. >> Like someone's opened a window in another room.
 saying_aloud:
-  - Weird. My voice sounds loud. >> It's smaller outside my head, though. That's a relief.
-  - Embarrassing. But nothing's fallen down. >> I thought I'd feel worse than this.
+  - It's weird, saying it out loud. My voice sounds loud. >> It's smaller outside my head, though. That's a relief.
+  - Saying it out loud's embarrassing. But nothing's fallen down. >> I thought I'd feel worse than this.
 stay_with_feeling:
   - (Sits very still) Okay. It's heavy. There's a sort of ache, under the blank. >> I didn't know there was an under.
   - (Swallows) It comes up a bit and goes down again. >> I'm less scared of it than I was a minute ago.
 give_voice: It'd say, "Stay down. It's safer." >> It's not nasty. I think it's trying to look after me, in a thick sort of way.
-image: Like estuary mud. Grey, flat, goes on for miles. The more you pull, the more it holds your boots. >> You're meant to lie back and shout for someone. I've only done the first half.
+image: It's like estuary mud. Grey, flat, goes on for miles. The more you pull, the more it holds your boots. >> You're meant to lie back and shout for someone. I've only done the first half.
 enactment: (Tries, reddening) Right. That felt different. Louder than I meant. >> It's made my heart go. I think I meant it.
 empty_chair: (Glances at the chair, then at his shoes) Um. I'm not all right. I've not been for a while. I didn't know how to tell you. >> That was hard, and it's only a chair.
 chair_reply: Probably, "You daft sod. How long's this been going on?" >> Not angry, though. That's made my eyes sting.
-takeaway: That it might be an actual thing, and not just me being idle. And hiding's making it bigger. >> And I can talk, if I'm given a run-up. I'm a bit surprised.
+takeaway: I'm taking away that it might be an actual thing, and not just me being idle. And hiding's making it bigger. >> And I can talk, if I'm given a run-up. I'm a bit surprised.
 session_feedback: It's been okay. That's the most I've said about myself since about September. >> I'm shattered. Decent shattered, though.
 view_of_ending: Not thought about finishing. I've only just got in the door. >> I'd want a bit of warning. I tend to just stop turning up, and I don't want to.
 anything_else: Think that's it, for now. >> There's probably more. It takes a while to come up.
 next_session: Yeah, I'll come back. Afternoon, if there is one. >> It'll be good to have something in the week.
 coping_plan: I could put my feet on the floor and open the skylight, before I've had time to think. >> If I can get vertical I've half a chance.
 learning: If it went okay, I suppose it'd mean my head's not a reliable source. >> That'd be annoying, after six weeks of listening to it. Good, though.
-plan_recap: Do the one small thing, even if I don't feel like it. See what happens. Tell you. >> And still come if I've not done it. That's the bit I'm nervous of.
-fear_of_closeness: That you'll go to all this trouble getting me to talk, and it won't have been worth it. >> I'd rather be a mystery than a let-down.
+plan_recap: The plan's to do the one small thing, even if I don't feel like it. See what happens. Tell you. >> And still come if I've not done it. That's the bit I'm nervous of.
+fear_of_closeness: I'm scared you'll go to all this trouble getting me to talk, and it won't have been worth it. >> I'd rather be a mystery than a let-down.
 being_let_down: Nobody's done anything. It did take a month for anyone to ring, though. >> I know I was hiding. I'm a bit hurt it was that easy.
 
 confidentiality:
@@ -110,7 +110,7 @@ no_answers: Yeah, I thought not. I was half hoping you'd just tell me what it is
 offer_of_help: Yeah. I'd like that. I've not got far on my own. >> I'm wary of getting my hopes up. They've gone up a bit.
 cycle: So I feel rubbish, so I do nothing, so I feel rubbish. It's a feedback loop. We did them with ice sheets. >> It's a relief it's got a diagram.
 psychoeducation: Huh. So the tiredness is part of it. It's not a separate thing where I'm lazy. >> That makes me feel slightly less of a waste of a bed.
-label: Maybe. I did wonder. I thought you had to be sadder than this. >> It's a bit scary having a word. Better than "idle", though.
+label: It might be depression. I did wonder. I thought you had to be sadder than this. >> It's a bit scary having a word. Better than "idle", though.
 link_to_past:
   - (Frowns) Could be. I've always gone quiet and waited for stuff to pass. >> It's just never not passed before. That's what's thrown me.
   - I'd not thought of it going back that far. It does feel familiar. >> That's sad, if I've been doing it since I was little.
@@ -144,10 +144,10 @@ dependence: I hate asking for stuff. I'll walk round a shop for an hour before I
 conditional_worth: Maybe. I feel like I'm all right to have about as long as I'm no bother and doing well. >> I've never tried it the other way. It's frightening.
 childhood_burden: Dunno. It didn't seem a lot at the time. I just kept stuff to myself. >> I suppose that is quite a lot, for a kid. It makes me a bit sad.
 
-advice_talk: Yeah. I should. >> It's the first sentence. If I had that, I'd have done it by now.
+advice_talk: Yeah, I should talk to someone. I know that, I just never get started. >> It's the first sentence. If I had that, I'd have done it by now.
 advice_rest: I've sort of been resting for six weeks. >> I don't think I can get any more rested. It's making me worse.
 advice_relaxation: Uni sent a link to one of them. I fell asleep. >> Lying still's not really what I'm short of.
-advice_exercise: Yeah, I know it helps. I used to do loads. >> It's getting from the bed to the door. I feel useless, knowing and not doing it.
+advice_exercise: I know exercise helps. I used to do loads. >> It's getting from the bed to the door. I feel useless, knowing and not doing it.
 advice_sleep: I've tried going to bed early. I just lie there for longer. >> I've got five alarms. I feel bad five times.
 advice_writing: Maybe. I've made a lot of timetables. >> They just turn into more stuff I've not done.
 advice_limits: Yeah, probably. I deleted everything once, and looked at the wall instead. >> It's not really the screen that's the problem. It's what's there without it.

@@ -22,8 +22,8 @@ disclosures:
       thought: It's all what if. What if it's not a cough, what if it's not a freckle, what if I'm the only one who's noticed. >> And each one feels like the real one, that's what's so scary.
       meaning: Seeing it written down, I thought, that's my whole week. That's where I was when I was meant to be with my kids. >> It made me feel quite sick, actually.
       cause: I think my brain's decided that anything can happen now, so it's trying to cover everything. >> It used to let some things go past. I really miss that.
-      What is on the list? What else do you worry about? What sort of worries?: Mostly people getting ill. Then fires, roads, grapes, button batteries, and a bit about whether I've offended Denise at work. >> Written down they all look the same size. They feel the same size too, that's what's mad.
-      Which worry is the biggest? Which one matters most? Which would you like to stay with?: (Stops for a second) The kids. Something happening to one of the kids, and me not being quick enough. >> All the rest is sort of packaging round that one. It frightens me even to say it.
+      What is on the list? What else do you worry about? What sort of worries?: The list's mostly people getting ill. Then fires, roads, grapes, button batteries, and a bit about whether I've offended Denise at work. >> Written down they all look the same size. They feel the same size too, that's what's mad.
+      Which worry is the biggest? Which one matters most? Which would you like to stay with?: (Stops for a second) The worry under all the others is the kids. Something happening to one of them, and me not being quick enough. >> All the rest is sort of packaging round that one. It frightens me even to say it.
       What about the cough? What about the mole? What is wrong with the boiler?: The cough's gone, the mole's been seen twice, and the boiler needed one little part. So nothing, basically. >> But you see how I'd happily do ten minutes on each. It's easier than feeling it.
   - text: Like, the school rang on Tuesday, and between seeing the number and picking up I'd done the ambulance, intensive care, and who'd have the other two. It was about a water bottle. Which wasn't even ours, ours has got a shark on. >> Four seconds, and I'd lived the whole thing. I had to go and sit on the step stool in the dispensary, my legs had gone.
     emotions: panicky, frightened, embarrassed
@@ -51,7 +51,7 @@ disclosures:
       meaning: It means it's not just in my head any more, it's got out. It's deciding things for my kids. >> That's what I'm most ashamed of.
       cause: If I've planned for it, it can't jump out at me. That's the theory. >> Only every plan shows me three more things I haven't planned for. I never get to feel ready.
       When is the trip? Does she want to go? When does the form have to be in?: The trip's in a fortnight and the form's due Friday. She's desperate to go, she's read a whole book about stalactites. >> I want her to go. I just want her to have already come back.
-      What is in the hospital bag? What other plans have you made?: Pyjamas in three sizes, chargers, everyone's NHS numbers, laminated. I swap the snacks when they go out of date. >> It's never been used. I feel uneasy if we take the other car.
+      What is in the hospital bag? What other plans have you made?: The hospital bag's got pyjamas in three sizes, chargers, and everyone's NHS numbers, laminated. I swap the snacks when they go out of date. >> It's never been used. I feel uneasy if we take the other car.
   - text: (Slows down) I know I talk too much. I can see people's eyes go. But if I stop, it's there, waiting. So I just keep laying track in front of the train. >> I've done it to you for two weeks. I go home and think, I never said the actual thing, and I feel so alone with it.
     level: emotional
     emotions: frightened, embarrassed, lonely
@@ -65,7 +65,7 @@ disclosures:
       thought: I think, quick, say something, say the thing about the parking. >> And another bit of me's going, shut up, Aisha, they're sick of you. It's not nice in here.
       meaning: It means everyone thinks they know all about me, because I never stop, and actually nobody's got near. >> It's a very noisy way of being lonely.
       cause: While I'm telling it, it's a funny story. It's got a beginning and an end and I'm in charge. >> When I'm not telling it, it's just happening to me.
-      What is waiting? What is there when you stop? What is the actual thing?: (Quietly) That they could die. Any of them, any day, and I couldn't stop it. >> That's it. That's the eleven pages.
+      What is waiting? What is there when you stop? What is the actual thing?: (Quietly) What's waiting when I stop talking is that my kids could die. Any of them, any day, and I couldn't stop it. >> That's it. That's the eleven pages.
   - text: (Her eyes fill) I'm missing them. They're right there, being little, and I'm stood at the side like a lifeguard. Zak told me a whole joke yesterday and I was looking at the colour of his lips. >> He said, "You didn't laugh, Hooyo." I used to be the fun one. I used to do voices.
     level: emotional
     emotions: sad, guilty, exhausted
@@ -89,16 +89,16 @@ disclosures:
     open_question: What is it like to hold that much, all by yourself?
     follow_ups:
       feeling: It's so heavy. And I feel a bit mad, saying it, and a bit relieved. >> It's gone really quiet in my head, actually. That's weird.
-      thought: It goes, don't you dare get comfortable. >> Any time things are nice. It's like being tapped on the shoulder by something cold.
+      thought: The voice in my head goes, don't you dare get comfortable. >> Any time things are nice. It's like being tapped on the shoulder by something cold.
       meaning: It means I can't ever be off. Not when they're twenty, not when they're forty. >> I hadn't thought about it being for life. That's unbearable.
-      cause: I've worried every day since February, and every day nobody's died. So it's got a perfect record. >> I'd never accept that from a drug trial. But I'm too scared to be the control group.
+      cause: I've worried every day since February, and every day nobody's died. So the worrying's got a perfect record. >> I'd never accept that from a drug trial. But I'm too scared to be the control group.
       How does worrying keep them safe? Has worrying ever stopped anything? Does it really work?: I can't think of one actual thing the worrying's prevented. The stair gate has. The worrying's just sort of gone on alongside. >> That makes me feel a bit cheated, after all that work.
 answers:
   feeling:
     - I feel wired, all day, like I've had six coffees and someone's about to give me bad news. >> I can't remember what it's like to just be stood somewhere.
     - Under the buzzing I'm just frightened. Like a kid who's lost her mum in a shop. >> Only I'm the mum, so there's nobody to go to the desk for.
   thought:
-    - It's, something terrible's about to happen and I'm going to miss the sign. >> So everything might be the sign. It's exhausting, everything meaning something.
+    - The thought that keeps coming is, something terrible's about to happen and I'm going to miss the sign. >> So everything might be the sign. It's exhausting, everything meaning something.
     - I think, what if, and then I answer it, and then it goes, yeah, but what if. >> It's like arguing with a toddler. I never, ever win.
   body: My shoulders are up round my ears, my jaw's clamped, and I only breathe with the top inch. >> The dentist asked if I'd been chewing gravel. I ache all over by night.
   example: Yesterday I heard a siren while I was doing a prescription, and I worked out it was heading roughly towards the school. So I went and rang them from the toilet. >> Half of Bristol's roughly towards the school. I felt so stupid after.
@@ -106,14 +106,14 @@ answers:
   self_view: I think I've turned into a neurotic. One of those customers we make faces about. >> I used to be the one who calmed them down. It's humiliating.
   onset: It properly started in February, after my youngest had his seizure. I was always a planner, but it was a cheerful sort of planning. >> By Easter it had spread to everything, like mould. I felt taken over.
   frequency: I worry basically from when I open my eyes. I tried counting for you and gave up at sixty, and that was before lunch. >> It's more that there's occasional gaps. That's depressing, isn't it.
-  trigger: Sirens, the phone, anything on the news with a child in it. And weirdly, when everything's lovely. >> All five of us on the sofa, that's when I get the worst jolt.
+  trigger: What sets the worry off is sirens, the phone, anything on the news with a child in it. And weirdly, when everything's lovely. >> All five of us on the sofa, that's when I get the worst jolt.
   impact: We don't go anywhere now. No swimming, no soft play, nowhere more than twenty minutes from the Children's Hospital. >> I've drawn a little circle round my family and I feel awful, because they've noticed.
   behaviour: When a worry comes I ring someone, or look it up, or go and look at whoever it's about. Usually all three. >> I can't just have it and do nothing. It feels like ignoring a smoke alarm.
   coping: I keep talking and keep moving. I've always got a podcast in one ear, so there's no gaps. >> It's not really coping, it's more outrunning. I'm shattered.
   aftermath: When it turns out fine, I get about five lovely minutes. Then the next one steps up, like the queue at work. >> I never get to feel I was wrong, only that I was lucky.
   fear:
-    - That I'll be looking the other way, doing something stupid like enjoying myself, and one of them will need me. >> And there'll have been a sign. That's what terrifies me.
-    - That I'd have to go on living afterwards, knowing I could have caught it. >> I've seen a mum like that, she comes in for her tablets. I can hardly look at her.
+    - My big fear is that I'll be looking the other way, doing something stupid like enjoying myself, and one of the kids will need me. >> And there'll have been a sign. That's what terrifies me.
+    - The very worst would be losing one of them and having to go on living afterwards, knowing I could have caught it. >> I've seen a mum like that, she comes in for her tablets. I can hardly look at her.
   cause: I think I found out that things can just happen, and I've not been able to un-find it out. >> Everyone else is walking round like they don't know. I'm quite jealous.
   function: Worrying feels like doing something. Like I'm paying in, so we're covered. >> If I stopped I'd feel I was driving with no insurance.
   barrier: Whenever I try and leave a worry alone, it goes, fine, but this is the one that's real. >> And I can't take the chance. It knows exactly how to get me.
@@ -132,4 +132,4 @@ answers:
   Were you always a worrier? Have you always been anxious? Were you like this before?: I was always the one with wipes and a spare top. But I enjoyed things. I took three kids to Morocco on my own. >> I look at the photos and think, who let her do that? I miss being her.
   What was it like writing the worries down? How did you get on with the list? Did you notice any patterns?: Writing them down, I noticed it's really the same worry in different hats. And it's worst at school pick-up and bedtime. >> I also worried I was doing the list wrong. That's on page four.
   Does it affect your work? Do you worry at the pharmacy? Are you worried about making mistakes?: I'm still accurate at work, but I keep my phone in my tunic, which we're not meant to. And children's antibiotics make my hands shake. >> I want to run after the parents with extra advice. It's hard to let them walk out.
-  Do you watch the news? Does the news make it worse?: I can't not click, if it's a child. And then the phone thinks I like them and sends me more. >> I read right to the end, looking for what the mum missed. I feel ghoulish and terrified.
+  Do you watch the news? Does the news make it worse?: I can't not click on a news story, if it's about a child. And then the phone thinks I like them and sends me more. >> I read right to the end, looking for what the mum missed. I feel ghoulish and terrified.

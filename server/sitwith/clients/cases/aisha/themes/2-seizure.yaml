@@ -21,9 +21,9 @@ disclosures:
       feeling: I feel shaky whenever I say it, which is why I say it fast. >> It's like carrying a hot dish across the kitchen. You don't hang about.
       thought: I think, you of all people should be over this, you know the statistics. >> And then I think, the leaflet doesn't say what colour they go. I get quite angry with that leaflet.
       meaning: There's before that Saturday and after it. It's like two different houses. >> And I'm the only one who moved. It's lonely.
-      cause: He had an ear infection and his temperature shot up too quick. That's all it was. >> Such a small reason. It scares me that that's all it takes.
-      Is he all right now? Has it happened again? How is he now?: He's perfect, alhamdulillah. He's had two colds since and nothing happened. He's currently obsessed with bin lorries. >> He's completely over it. I look at him and I still feel I've only got him on loan.
-      What did the doctors say? Could it happen again? What did the hospital tell you?: They said it does no harm, one in three have another, and he'll grow out of it by six. >> I only heard one in three. I've worked out how many nights it is till he's six.
+      cause: Sami had an ear infection and his temperature shot up too quick. That's all it was. >> Such a small reason. It scares me that that's all it takes.
+      Is he all right now? Has it happened again? How is he now?: Sami's perfect, alhamdulillah. He's had two colds since and nothing happened. He's currently obsessed with bin lorries. >> He's completely over it. I look at him and I still feel I've only got him on loan.
+      What did the doctors say? Could it happen again? What did the hospital tell you?: The doctors said a febrile seizure does no harm, one in three have another, and he'll grow out of it by six. >> I only heard one in three. I've worked out how many nights it is till he's six.
   - text: I check him at night. I've got alarms, on vibrate, twelve, two and four. I do his temperature and hold my finger under his nose. I've got three thermometers, because I get discount, and you need a third for when two disagree. >> It's always thirty-six point something. I get back in bed and think, but did I have it in his ear properly? And I'm frightened all over again.
     emotions: anxious, exhausted, embarrassed
     key_phrase: I check him at night
@@ -46,7 +46,7 @@ disclosures:
     confirmation: I could only watch. That's the bit.
     transition: And there's a part I always leave out.
     follow_ups:
-      feeling: Helpless. I'm his mum, and I was right there with my hands on him, and it made no difference at all. >> I didn't know that could happen. I thought being there was the whole thing.
+      feeling: I felt helpless, during the seizure. I'm his mum, and I was right there with my hands on him, and it made no difference at all. >> I didn't know that could happen. I thought being there was the whole thing.
       thought: Half of me was counting, and the other half was just going, please, please, take anything else. >> I'd have given my legs. I still feel I owe something.
       meaning: It showed me how thin it all is. One second he's asking to crack the egg. >> I can't walk on it normally now I know. It's like ice.
       cause: I timed it because it was the only job there was. Over five minutes is dangerous. >> I still can't look at the oven clock without my stomach going.
@@ -88,7 +88,7 @@ disclosures:
     open_question: What has it cost you, keeping happiness at a distance?
     follow_ups:
       feeling: I feel guilty, like I left a door unlocked. And so sad, because it was such a nice feeling. >> The sun was on the table and everything.
-      thought: It's, you got smug, and look. >> I'd never think that about another mum. It's such a cruel thing to think.
+      thought: What I say to myself about that morning is, you got smug, and look. >> I'd never think that about another mum. It's such a cruel thing to think.
       meaning: It means I've been making myself miserable on purpose, as a sort of payment. >> Eight months. And nobody even asked me for it.
       cause: The two things were so close together, they've got stuck. Like two labels through the printer. >> And if it was me, then I can stop it happening again. That's less scary than an ear.
       Do you really believe being happy caused it? Had you been happy before without anything happening?: I'd been happy hundreds of times before and nobody had a seizure. I was happy for most of my twenties. >> I'd not thought of counting those. It loosens it a tiny bit.
@@ -105,14 +105,14 @@ answers:
   self_view: I feel like a mum who got a warning. Like I'm on a final written. >> I used to think I was really good at it. I've lost all my confidence.
   onset: The checking started the night we brought him home. It was only meant to be till he'd finished the antibiotics. >> Then there was never a night that felt safe to be the first one.
   frequency: I check Sami three times a night, and I feel his forehead maybe thirty times a day. I pretend I'm doing his hair. >> If he's got a sniffle I just sleep on his floor. It's relentless.
-  trigger: Pink cheeks, or him going quiet, or a message from nursery saying there's a bug going round. >> There's always a bug going round. I live in dread of that app.
+  trigger: What sets me checking Sami is pink cheeks, or him going quiet, or a message from nursery saying there's a bug going round. >> There's always a bug going round. I live in dread of that app.
   impact: I'm so tired I tried to open the front door with my work fob. And the other two get what's left, which is mostly shushing. >> Zak asked if he'd get more cuddles if he had a seizure. That killed me.
   behaviour: I feel his head, then I do the thermometer, then I make him say something so I know he's in there. >> He says, "I'm fine, Hooyo," like a tired little man. It makes me want to cry.
   coping: I write all his temperatures in a book, so I can look at the nice flat line. >> It soothes me for a minute. But it only goes up to now, that's the trouble with it.
   aftermath: After I've checked I feel all warm and floppy, for about as long as it takes to get the duvet back on. >> Then the doubt starts, and it's a bit stronger for being fed.
   fear:
-    - That he'll have one in the night, on his back, and I'll be asleep, having a lovely dream. >> And I'll go in in the morning. I can't go any further than that.
-    - That next time the sigh won't come. >> (Shakes her head) That's the bottom one. There's nothing under that.
+    - I'm scared Sami will have a seizure in the night, on his back, and I'll be asleep, having a lovely dream. >> And I'll go in in the morning. I can't go any further than that.
+    - My deepest fear is that Sami has another seizure, and this time he doesn't come round. >> (Shakes her head) That's the bottom one. There's nothing under that.
   cause: I think I never got to fall apart. I had to be calm for the ambulance, and then everyone was so relieved. >> So it's all still in there, like a parcel nobody's collected.
   function: The checking means I'm never more than two hours from knowing he's alive. >> It chops the night into bits I can stand.
   barrier: I can't drop a check, because which one? Whichever I pick, that's the one I'd never forgive myself for. >> So I feel stuck with all three.
@@ -129,6 +129,6 @@ answers:
   prediction: If I skipped a check, I think I'd lie there rigid till the next one, and he'd be fine. >> Funny, I said he'd be fine. It's me I'm expecting to not cope.
   has_told: Everyone's had the story of the seizure, I've got it down to a routine. Nobody but Yusuf knows about the alarms. >> I'd be embarrassed. I'm meant to be the medical one.
   What happened to Sami? What happened in February? Can you tell me about the seizure?: Sami had a seizure on the kitchen floor, from a fever, one Saturday morning. He had a night in hospital and he's been well ever since. >> It takes ten seconds to say. I've been living in it for eight months.
-  What is a febrile convulsion? Is it dangerous? Is it epilepsy?: It's a fit little ones can get when their temperature spikes. It's not epilepsy and it doesn't damage them. >> I can say all that in my work voice. It doesn't reach the bit of me that saw it.
+  What is a febrile convulsion? Is it dangerous? Is it epilepsy?: A febrile convulsion's a fit little ones can get when their temperature spikes. It's not epilepsy and it doesn't damage them. >> I can say all that in my work voice. It doesn't reach the bit of me that saw it.
   How old is Sami? How old was he when it happened?: Sami's three and a half now. He was just coming up to three. >> He had his digger pyjamas on. I've had to give them away.
   Did anyone support you afterwards? Did anyone ask how you were? Did you get any help at the time?: We got a discharge letter and a sticker. Loads of people came round, but to see him, so I made them all tea. >> Nobody asked about me, and I didn't notice till about May. Then I felt really hurt.

@@ -36,7 +36,7 @@ disclosures:
       meaning: It showed me I can just go down, in public, with no say in it. >> I've not trusted myself since. It's like having a friend who once left you somewhere.
       cause: There was a toddler lying on the floor having a tantrum, kicking. I saw him out the corner of my eye. >> (Slowly) I've never connected that before. Oh, that's upset me.
       Have you had another one? Have you been back there? Do you avoid the shop?: I've had two or three near ones, but not a full one. I get the shopping delivered now, and say it's for the points. >> I go the long way so I don't pass it. I feel pathetic, scared of a Lidl.
-      How did it end? Who helped you? How long did it last?: It was about fifteen minutes. The stranger held my wrists and told me about her caravan till it wore off. >> It did just wear off, by itself. I always forget that part.
+      How did it end? Who helped you? How long did it last?: The panic attack lasted about fifteen minutes. The stranger held my wrists and told me about her caravan till it wore off. >> It did just wear off, by itself. I always forget that part.
   - text: I got one of those watches, so I look at my pulse about fifty times a day. And then I google. I start on the NHS site, like a professional, and by one in the morning I'm on a forum with a woman in Ohio. >> I'm looking for the one page that says, Aisha, you specifically are fine. I always come off more frightened than I went on.
     emotions: anxious, frustrated, trapped
     key_phrase: And then I google
@@ -49,8 +49,8 @@ disclosures:
       thought: I think, just one more, just to rule it out. >> I've never ruled out a single thing. It's so frustrating, I'm not a stupid person.
       meaning: It means I've turned into my own full-time patient. >> I've got three kids and a job, and I'm up all night with her. I resent it.
       cause: I know just enough to be dangerous. I know what all the tablets are for, so I know what's out there. >> I envy people who think the heart's just a shape.
-      What does the watch say? What happens to your pulse when you look? What do you find online?: It says about seventy-eight, and then I look at it, and it says ninety-five. And online it's always someone who was told it was anxiety. >> So I know I'm putting it up myself. It still scares me every time.
-  - text: (Voice thickens) It's them without me. I lie there doing it in detail. Nobody knowing Ilhan goes quiet when she's upset, not loud. Sami not remembering me at all. >> He's three. He'd only have photos, and I'm not in any, I'm always taking them. I cry about it as if it's booked.
+      What does the watch say? What happens to your pulse when you look? What do you find online?: The watch says about seventy-eight, and then I look at it, and it says ninety-five. And online it's always someone who was told it was anxiety. >> So I know I'm putting it up myself. It still scares me every time.
+  - text: (Voice thickens) I picture the kids, and it's them without me. I lie there doing it in detail. Nobody knowing Ilhan goes quiet when she's upset, not loud. Sami not remembering me at all. >> He's three. He'd only have photos, and I'm not in any, I'm always taking them. I cry about it as if it's booked.
     level: emotional
     emotions: heartbroken, frightened, sad
     key_phrase: them without me
@@ -86,7 +86,7 @@ disclosures:
     open_question: What would it be like to feel someone behind you?
     follow_ups:
       feeling: It's lonely. Like being the bottom one in a human pyramid, everyone's smiling for the photo. >> My arms are shaking and I can't tell anybody, because they're stood on me.
-      thought: It's, you can't, you haven't got cover. >> Like at work, when there's no locum. I've felt like that since I was at primary school.
+      thought: What I tell myself is, you can't be ill, you haven't got cover. >> Like at work, when there's no locum. I've felt like that since I was at primary school.
       meaning: Maybe that's what my heart's doing. Handing in a sick note, because I won't. >> That's made me feel quite sorry for it.
       cause: I was the one with the English, so I was the one who dealt with things. There really wasn't anyone behind me, then. >> I suppose I've never turned round to see if that's changed.
       Is there really nobody? Who could you lean on? Would anyone catch you?: When I had flu, Yusuf did everything for a week and they all survived. They had odd socks and they were thrilled. >> I was a bit offended. But he was there, behind me. He probably still is.
@@ -109,8 +109,8 @@ answers:
   coping: I carry aspirin and a bottle of water, and I stay near the door of places. >> I feel like it's only the water bottle holding me together.
   aftermath: Once it's passed I'm wrung out and weepy, and I want toast. >> And I think, that was a near miss. I never think, that was nothing.
   fear:
-    - That I'll just drop, at home, with only the kids there. >> And it'd be Ilhan on the phone again, giving the postcode. I can't bear that.
-    - That they'll grow up as those poor children, and it'll bend their whole lives. >> I'd have done that to them, by not pushing for one more test. That's the dread.
+    - I'm scared I'll just drop, at home, with only the kids there. >> And it'd be Ilhan on the phone again, giving the postcode. I can't bear that.
+    - My worst fear is that I die and they grow up as those poor children, and it bends their whole lives. >> I'd have done that to them, by not pushing for one more test. That's the dread.
   cause: I suppose I've been running on emergency for eight months, and a heart's going to have something to say about that. >> It does make sense. I feel a bit guilty, like I've been flogging it.
   function: Keeping an eye on my pulse feels like I'm keeping it going. Like watching a pan. >> I'm nervous that if I forgot about it, it'd forget as well.
   barrier: I can't take the watch off, because what if that's the day it would have caught something? >> I charge it while I'm wearing it. I feel like I'm on a tag.
@@ -126,7 +126,7 @@ answers:
   next_step: I could leave the watch in the drawer for one morning, at work, where there's a pharmacist and a defibrillator. >> My wrist feels naked just thinking about it. But I could.
   prediction: Without checking my pulse I think I'd be climbing the walls for an hour, and then probably get busy and forget. >> It's the forgetting that makes me nervous.
   has_told: People know I had a funny turn in the summer. They don't know I think about dropping dead every day. >> It's not something you can say at the school gate. I feel quite cut off.
-  What do you search for? What do you google? How long do you spend looking things up?: I put in things like "palpitations normal ECG died anyway". It's an hour or two, most nights. >> I know, you get what you ask for. I feel ashamed of my search history.
+  What do you search for? What do you google? How long do you spend looking things up?: When I google I put in things like "palpitations normal ECG died anyway". It's an hour or two, most nights. >> I know, you get what you ask for. I feel ashamed of my search history.
   Is there heart trouble in your family? Does anyone in the family have heart problems?: There's no heart trouble in the family at all. My grandmother's about ninety-five and still tells people off. >> I've interviewed everyone. I was almost disappointed, it would have explained the feeling.
   How often do you go to the doctor? Have you been to A and E? Do you ring 111?: I've been to the GP nine times this year, between me and the kids, and A and E twice. I know the 111 questions by heart. >> I apologise the whole way through. I hate being that person.
   Have you ever fainted? Have you ever actually collapsed? Do you get chest pain?: I've never fainted, and there's no actual pain. Even in Lidl I sat down on purpose. >> I always feel I'm just about to. It's odd that I never have.

@@ -23,7 +23,7 @@ disclosures:
       meaning: It means I don't trust my own eyes any more. I'm the one with the training, and he thinks ibuprofen's a brand. >> It's embarrassing, when I look at it.
       cause: He's so calm, it's like leaning on a fridge. And he wasn't there that day, so he's still got the old world in him. >> I want to borrow it. I'm quite envious, really.
       How many times do you ask? How often do you text him?: I counted for the list, and it was twenty-six times on Wednesday. That's including texts. >> I'd have guessed five. I felt my face go hot.
-      What does he say? How does he answer? person_response: He says, "He's fine, Aisha." He's got it saved so it comes up when he types H. >> I found that out by accident, and it really stung.
+      What does he say? How does he answer? person_response: Yusuf says, "He's fine, Aisha." He's got it saved so it comes up when he types H. >> I found that out by accident, and it really stung.
   - text: It used to last me a whole afternoon, him saying it's fine. Now it's ten minutes. So I go, but did you look properly, and, you said that too quick. I'm like those customers with the nose spray, where the spray's what's blocking them up. >> I explain that to people every week, rebound congestion. And I go home and do it with my husband. I feel such a fool.
     emotions: frustrated, trapped, anxious, foolish
     key_phrase: Now it's ten minutes
@@ -36,7 +36,7 @@ disclosures:
       thought: I think, he's only saying that to shut me up. >> Which he is, because I've made him. So I've spoilt the one thing that helped, and I'm gutted.
       meaning: It means there's no amount that would be enough. He could say it all day. >> That's frightening, because I haven't got another plan.
       cause: He can't actually know, can he. And I know he can't. So it's a fake note, and sooner or later I hold it up to the light. >> I still want it, though. That's what's so maddening.
-      What do you tell the customers? How do they get off the nose spray? What is the cure for that?: I tell them they've got to stop, and it'll be horrible for a week, and then they'll breathe by themselves. >> (Pause) Oh, I don't like where that's going.
+      What do you tell the customers? How do they get off the nose spray? What is the cure for that?: I tell the nose spray customers they've got to stop, and it'll be horrible for a week, and then they'll breathe by themselves. >> (Pause) Oh, I don't like where that's going.
   - text: We had a row on Thursday. I woke him at three to promise me Sami wouldn't die. And he sat up and said, "I can't promise that, nobody can, and I can't do this any more." And he took his pillow downstairs. >> He's never once slept downstairs, not even when I had the cough. I lay there feeling like I'd broken the last thing that worked.
     emotions: frightened, hurt, guilty, abandoned
     key_phrase: I can't do this any more
@@ -86,7 +86,7 @@ disclosures:
     open_question: We're not knowing together right now. What do you notice?
     follow_ups:
       feeling: I feel like a jelly that's been turned out too soon. It's a horrible thing to admit when everyone thinks you're so capable. >> And I really want to ask you if that's normal, and I'm not going to.
-      thought: It's, I can't, I can't, somebody take it. >> It doesn't even say what'll happen if they don't. It's just pure panic.
+      thought: When I'm left not knowing, my head just goes, I can't, I can't, somebody take it. >> It doesn't even say what'll happen if they don't. It's just pure panic.
       meaning: It means it's not really about rashes. It's whether I can be scared and still be there. >> I've never stayed long enough to find out. That's a bit exciting, in a sick way.
       cause: When I was little and terrified, I was the one saying it's fine to everybody else. Nobody did it for me. >> So I think I never got it put in. I feel sad about that.
       Have you ever coped with not knowing? Have you ever come apart? When have you stood it?: I didn't know for those three minutes on the kitchen floor, and there was nobody to ask, and I did everything right. >> (Stares) Huh. That was me on my own, wasn't it.
@@ -110,7 +110,7 @@ answers:
   aftermath: Straight after he answers I feel lovely, and really affectionate. Then it drains out, and I'm lower than before. >> And a bit less sure of myself each time. It's like it charges interest.
   fear:
     - If I don't ask, and it turns out to be something, then it was all down to me. >> I can't be the only name on it. That's what I'm terrified of.
-    - That he'll stay, because he's decent, but he'll go somewhere else in his head and not come back. >> I've seen couples like that. It frightens me more than shouting.
+    - I'm scared Yusuf will stay, because he's decent, but he'll go somewhere else in his head and not come back. >> I've seen couples like that. It frightens me more than shouting.
   cause: I think I ask about rashes because I don't know how to say, I'm scared, can I have a hug. >> A rash is more respectable. That's quite sad, isn't it.
   function: Asking splits it in two, so I'm only carrying half. And it gets him to look at me. >> It's about the only time we make eye contact. I'd miss that.
   barrier: Not asking feels irresponsible. Like I'm gambling with my kids to work on my personal growth. >> I know that's not it. But it's what stops me, every time.
@@ -120,13 +120,13 @@ answers:
   wish: I'd like to look at my own child and think, he's fine, and believe me. >> And then ask Yusuf about his day. I'd really love to know.
   scale: The urge to ask is about nine out of ten when it comes. >> I've no idea what it goes down to by itself. I've never let it, I'm too scared.
   evidence_for: Whenever I hold off, it gets worse and worse, and the second I ask, it drops. >> So it really looks like asking's the only thing that works. It's very persuasive.
-  evidence_against: He was down a manhole once with no signal for three hours. And by the time he rang back I'd forgotten what it was. >> So it must have gone down on its own. I was almost annoyed.
+  evidence_against: Yusuf was down a manhole once with no signal for three hours. And by the time he rang back I'd forgotten what I wanted to ask. >> So it must have gone down on its own. I was almost annoyed.
   alternative_view: Maybe it's like a contraction, and it peaks and goes off whether anyone says anything or not. >> I got through those. I feel a bit braver, thinking of it like that.
   friend_perspective: I'd say, stop asking him if it's a rash and tell him you're frightened, he's not a dermatologist. >> It's so clear from outside. It makes me laugh, and wince.
   next_step: I could agree something with Yusuf, where instead of answering he says, "That's the worry," and gives me a squeeze. >> I'll want to throw a shoe at him. But I think we'd both be relieved.
   prediction: If I didn't ask, I reckon I'd be a nine for half an hour and unbearable to live with. >> After that I honestly don't know. I'm a little bit curious.
   has_told: I've never told Yusuf that I know it's too much, or that I miss him. >> He probably thinks I haven't noticed. That makes me feel terrible.
-  How long have you been married? How did you meet Yusuf?: Eleven years. He came to fix the broadband at the pharmacy, and it kept mysteriously needing fixing. >> I talked and he had to put his screwdriver down for laughing. I felt like the funniest person alive.
+  How long have you been married? How did you meet Yusuf?: Me and Yusuf have been married eleven years. He came to fix the broadband at the pharmacy, and it kept mysteriously needing fixing. >> I talked and he had to put his screwdriver down for laughing. I felt like the funniest person alive.
   What would it give you if I said it will be fine? What do you hope I will say? Would it help if I reassured you?: If you said it'll be fine, I'd feel wonderful till about the car park. Then I'd think, well, you've never even met him. >> So I know it's no use. I still want it so much I could bite something.
   Who else do you ask? Do you ask other people too?: There's my sister, Marek the pharmacist, the nursery staff, 111, and a mums' group chat that I think has started a second group chat. >> And you, obviously. I feel a bit of a pest.
   What is it like when I do not give you an answer? How is it not to be reassured?: When you don't say it's fine, my first thought is that you know something. Then I'm a bit cross. >> And then it sort of levels off, and I'm still here. That's new for me.

@@ -22,8 +22,8 @@ disclosures:
       thought: I think, if one of the boys takes her, they won't ask the right questions. They'll be on their phones. >> And something will get missed. That thought makes me go cold.
       meaning: It means I've never really been off. I went straight from her forms to my own kids' forms. >> I don't know what I'd have been like otherwise. That makes me a bit wistful.
       cause: I'm the eldest and I had the English first. It made sense in 1999, and nobody's reviewed it. >> To be fair, I've never let them. I'd be too anxious.
-      What are the appointments for? Is your mum unwell? How is her health now?: She's got a bit of diabetes, very well controlled, it's all just routine. She's sixty and she walks faster than me. >> I still feel sick in every waiting room with her.
-      Could your brother take her? Do the others help? Have you asked them?: They'd do it if I asked. My brother took her once, and I made him put me on speakerphone. >> So I can't really moan. I do, though.
+      What are the appointments for? Is your mum unwell? How is her health now?: Mum's got a bit of diabetes, very well controlled, it's all just routine. She's sixty and she walks faster than me. >> I still feel sick in every waiting room with her.
+      Could your brother take her? Do the others help? Have you asked them?: My brothers would take Mum if I asked. One of them did once, and I made him put me on speakerphone. >> So I can't really moan. I do, though.
   - text: Mum doesn't worry, that's what gets me. She left a war with one bag. She says, tie your camel and trust in Allah, and I believe that, I really do. I just can't stop going back to check the knot. >> Praying used to be the one quiet place in my day. Now I'm listening for the kids the whole way through, and I feel like a fraud.
     emotions: ashamed, inadequate, sad
     key_phrase: check the knot
@@ -36,9 +36,9 @@ disclosures:
       thought: I think, if your faith was stronger you wouldn't be like this. >> Nobody's said that, the imam's wife actually told me to get counselling. It's only me, and it hurts.
       meaning: It means the worry's got into the one place I used to go to get away from it. >> I feel homeless, a bit, inside.
       cause: Trusting means accepting it might be written that I lose one of them. And I can't say yes to that. >> I feel like I'm holding something back from Him, and He knows.
-      What does tie your camel mean? What does that saying mean to you?: It's from a hadith. You do your sensible bit, you tie it up, and then the rest isn't yours. It's called tawakkul. >> It's a beautiful idea. I long for the second half.
-      What war did she leave? When did she come here? What happened to her?: She got out of Hargeisa in eighty-eight, when it was bombed, and walked to Ethiopia. She tells it like a slightly annoying journey. >> I'm in awe of her. It doesn't leave much room for my stuff.
-  - text: She had breast cancer, when I was eleven. She's completely fine now, it's twenty-three years. But Dad was on nights and they hadn't booked an interpreter, so I got taken out of school to do the appointments. I had my recorder with me. >> My feet didn't reach the floor. The doctor talked to me, and Mum watched my face. I remember being so scared of my own face.
+      What does tie your camel mean? What does that saying mean to you?: Tie your camel is from a hadith. You do your sensible bit, you tie it up, and then the rest isn't yours. It's called tawakkul. >> It's a beautiful idea. I long for the second half.
+      What war did she leave? When did she come here? What happened to her?: Mum got out of Hargeisa in eighty-eight, when it was bombed, and walked to Ethiopia. She tells it like a slightly annoying journey. >> I'm in awe of her. It doesn't leave much room for my stuff.
+  - text: Mum had breast cancer, when I was eleven. She's completely fine now, it's twenty-three years. But Dad was on nights and they hadn't booked an interpreter, so I got taken out of school to do the appointments. I had my recorder with me. >> My feet didn't reach the floor. The doctor talked to me, and Mum watched my face. I remember being so scared of my own face.
     emotions: frightened, burdened, alone
     key_phrase: to do the appointments
     reflection: You were a little girl, and the most frightening news had to pass through you.
@@ -50,7 +50,7 @@ disclosures:
       thought: I kept thinking, don't cry, or she'll know it's bad. >> I got really good at chatting. I think that's where the chatting's from.
       meaning: I found out my mum might die before she did, and I had to choose the words. >> I never got to just be told, and have someone hold me. I feel cheated of that.
       cause: Nobody meant any harm. It was just quicker, and I seemed so grown-up. >> They'd never allow it now. I feel angry when I think nobody in that room said, hang on.
-      What treatment did she have? How long was she ill? Did she recover?: She had the operation and then chemo, about a year altogether. She's been clear ever since. >> I did the little ones' teas that year. I don't remember feeling anything, just being busy.
+      What treatment did she have? How long was she ill? Did she recover?: Mum had the operation and then chemo, about a year altogether. She's been clear ever since. >> I did the little ones' teas that year. I don't remember feeling anything, just being busy.
   - text: (Stops, and speaks slowly) The first time, the doctor said the biopsy was positive. And I thought positive meant good. So I told her, it's good news, Hooyo, it's fine. And she kissed me, and we went home. >> We ignored the letters, because it was fine. It was six weeks before a nurse came to the door. I've never felt anything like that since, until February.
     level: emotional
     emotions: guilty, ashamed, haunted, sad
@@ -79,7 +79,7 @@ disclosures:
       thought: I think, she's forgiven me and she's too kind to mention it. Which means there was something to forgive. >> I can't win, it hurts both ways.
       meaning: It's the one question I really want answered, and it's the only one I've never asked anybody. >> All those others, and not that one. That's shaken me.
       cause: If I ask and she hesitates, even for a second, I'll see it. I know her face too well. >> I'm too frightened of that second.
-      What do you think she would say? Do you think she blames you? Might she feel bad herself?: She did once say, out of nowhere, "I took you out of school too much." And I said, "Do you want a biscuit?" >> I think she might have been trying. Oh, I feel awful, she might feel guilty too.
+      What do you think she would say? Do you think she blames you? Might she feel bad herself?: Mum did once say, out of nowhere, "I took you out of school too much." And I said, "Do you want a biscuit?" >> I think she might have been trying. Oh, I feel awful, she might feel guilty too.
   - text: If I miss something, somebody I love gets hurt. That's just the rule, for me. Other people can make mistakes and it's a mistake. When I do it, it's nearly somebody's life. >> I even picked a job where you check things all day. I've been making up for one word since I was eleven, and it's never paid off.
     level: core_belief
     emotions: guilty, burdened, afraid, sad
@@ -88,7 +88,7 @@ disclosures:
     open_question: What do you feel towards the girl who made that rule?
     follow_ups:
       feeling: I feel worn right through. And sort of tender, like when a plaster comes off. >> I haven't got anything to say, for once. It's quite peaceful.
-      thought: It's, you should have known. It's always those four words, about everything. >> I'm so tired of should have known.
+      thought: What I hear in my head is, you should have known. It's always those four words, about everything. >> I'm so tired of should have known.
       meaning: It means February didn't start this. It just found it. >> That's a lot to take in. But I feel less mad, if it's got a reason.
       cause: Nobody ever told me it wasn't my fault, because nobody knew I thought it was. I seemed fine, I was chatting. >> So I just kept it. It's sad, it would have taken one sentence.
       Would you blame your daughter? What if it had been Ilhan? Would you expect that of a child?: Ilhan's nearly that age, and she thinks a biopsy's a kind of film. If she got it wrong I'd want to hold her for a week. >> (Sobs once) I'd never, ever think it was her.
@@ -105,14 +105,14 @@ answers:
   self_view: I think I'm only a good daughter as long as I don't drop anything. >> It's not how she sees it, I'm sure. But I never feel safe in it.
   onset: I started interpreting at about seven, in shops and that. It got serious at eleven, when she was ill. >> I don't remember being nervous before then. I was a right show-off.
   frequency: I speak to Mum three times a day and take her somewhere most weeks. The old stuff comes back whenever I smell that hand gel. >> Which, in my job, is a lot. It catches me every time.
-  trigger: Brown envelopes, and doctors using a gentle voice. And her saying, "Ask Aisha, Aisha knows." >> Everyone turns and looks at me, and my insides drop.
+  trigger: What sets me off with Mum is brown envelopes, and doctors using a gentle voice. And her saying, "Ask Aisha, Aisha knows." >> Everyone turns and looks at me, and my insides drop.
   impact: I never went to uni, because who'd have done everything? I had a place for pharmacy, at Cardiff. >> I say I didn't fancy it. I do feel a pang, handing things to Marek to sign.
   behaviour: I take over. I bring a folder, I ask twenty questions, I answer for her before she's opened her mouth. >> She finds it quite annoying. I'm too anxious to stop.
   coping: I make it into funny stories. Me at seven, negotiating with the gas board. It goes down really well at weddings. >> There's one I never tell, and I feel it there the whole time.
   aftermath: After her appointments I sit in the car and go through every word in case I misheard. Then I ring the secretary. >> I'm wiped out for the day.
   fear:
-    - That her cancer will come back, and it'll have been in a letter I skimmed. >> I read her letters four times. I still feel uneasy.
-    - That deep down she's never completely trusted me since, and she's just been kind. >> I don't think I could stand to know that.
+    - I'm scared Mum's cancer will come back, and it'll have been in a letter I skimmed. >> I read her letters four times. I still feel uneasy.
+    - I'm scared that deep down Mum's never completely trusted me since she was ill, and she's just been kind. >> I don't think I could stand to know that.
   cause: I got given a grown-up's job with a kid's equipment, and I've been scared of being found short ever since. >> It's nobody's fault, really. It still makes me sad.
   function: If I do everything for her, I get to feel I'm making it up to her. >> And nobody can tell her anything without me there. That's the only way I feel safe.
   barrier: We don't really go back over things, in my family. They lost so much, the rule is you face forwards. >> I'd feel selfish, dragging her back there for my sake.
@@ -129,6 +129,6 @@ answers:
   prediction: If I talked to Mum properly, I think she'd tell me off for being silly, and then cry, and then feed me. >> I'm scared of the middle bit. I've only seen it twice.
   has_told: Mum knows I'm a worrier. She doesn't know how bad, or that any of it goes back to her being ill. >> I've never told anybody that part. I'd hate her to feel responsible.
   Does your mum know you come here? What does your family think about counselling?: Mum knows I come, she minds Sami. She calls it my talking class, and says I'm the last person who needs one. >> She's not against it at all. I was braced for that, and I felt a bit ashamed of assuming.
-  What language do you speak with her? Do you speak Somali at home?: Somali with Mum, English with the kids, and both at once with my sister. >> I haven't really got the feelings words in Somali. I've got all the ones for housing benefit.
+  What language do you speak with her? Do you speak Somali at home?: I speak Somali with Mum, English with the kids, and both at once with my sister. >> I haven't really got the feelings words in Somali. I've got all the ones for housing benefit.
   Does your faith help? Does praying help? What does your faith mean to you?: My faith's the floor under everything, it's not the problem. Dawn prayer, when the house is asleep, I sometimes still get a minute of it. >> It's like being put down gently. I want more of those minutes.
   Where was your dad? Did your dad help? Was there any other adult?: Dad was driving the taxi all night and asleep all day, keeping seven people fed. He'd have come if he'd understood. >> I told him I could manage. I was very convincing, and I wish I hadn't been.

@@ -21,11 +21,11 @@ disclosures:
       feeling: Scunnered. Fed up, to you. With the boy, with myself, and a wee bit with this. >> I'm not used to working at something and it coming out no better.
       thought: I looked at the gap and thought, that's six hundred quid, and it's coming out of me. >> I'd priced the damage before he'd the saw switched off. I felt my stomach go.
       meaning: It means I'm no further on, and I've been told at home what happens if I'm no further on. >> That's a lot hanging on one bad Tuesday. It's got me rattled.
-      cause: Because I'd told him twice to check the wall. There's not a square wall in Paisley. >> Mind you, I've cut them short myself. It didn't merit what he got.
-      What did you say to him? What did you shout? What do you mean by went through him?: I asked him if he was thick or just didn't care. At full volume, for about two minutes. I never went near him. >> There was more, but you get the flavour. I'm not proud of it.
+      cause: I went for Lewis because I'd told him twice to check the wall. There's not a square wall in Paisley. >> Mind you, I've cut them short myself. It didn't merit what he got.
+      What did you say to him? What did you shout? What do you mean by went through him?: I asked Lewis if he was thick or just didn't care. At full volume, for about two minutes. I never went near him. >> There was more, but you get the flavour. I'm not proud of it.
       What did Lewis do? How did he react? person_response: Lewis went white and kept saying sorry. Then he swept a floor he'd already swept. >> I couldn't look at him. I felt about as low as the skirting.
       What did the customer do? What did the customer say? Who saw it?: The customer was a retired teacher in Kilbarchan. She made the boy a cup of tea and didn't make me one. >> Never said a word. I've not been so embarrassed since school.
-      What was wrong with the worktop? How bad was the mistake? What did it cost?: Solid oak, forty mil short. You can't stick it back on. Six hundred pounds and a week's wait. >> A year ago I'd have called him a numpty and ordered another. That's what bothers me.
+      What was wrong with the worktop? How bad was the mistake? What did it cost?: The worktop was solid oak, and forty mil short. You can't stick it back on. Six hundred pounds and a week's wait. >> A year ago I'd have called him a numpty and ordered another. That's what bothers me.
       Do you think the sessions are a waste? Are you disappointed with the counselling?: I thought I'd have something to show by now. If I was two days in your kitchen you'd expect to see units. >> I'm not trying to be cheeky. I'm worried it's not taking.
   - text: You asked me to watch what happens just before I shout. There is no before. I'm fine, and then I'm hearing some guy roaring, and it's me. >> It's like a saw kicking back. By the time you know about it the damage is done, and I hate not having a hold of it.
     emotions: frustrated, powerless, confused
@@ -35,12 +35,12 @@ disclosures:
     confirmation: It's away before I've got my boots on.
     transition: Though I'll say this in my defence.
     follow_ups:
-      feeling: Useless. I can hang a door to half a mil and I can't work my own mouth. >> I'm in charge of everything else all day. It's humiliating.
+      feeling: I feel useless. I can hang a door to half a mil and I can't work my own mouth. >> I'm in charge of everything else all day. It's humiliating.
       thought: There's a wee bit of me standing at the side going, that's enough now, Craig. And I carry on. >> That's the worst of it, that somebody's in there watching.
       meaning: If I can't see it coming, I can't promise anybody it won't happen. And I have promised. >> I don't like giving my word on something I can't deliver.
-      cause: Maybe because I'm never starting from cold. I'm half boiled when I get up in the morning. >> So it doesn't take much. I'm tired of being that close to it.
+      cause: Maybe it's so quick because I'm never starting from cold. I'm half boiled when I get up in the morning. >> So it doesn't take much. I'm tired of being that close to it.
       Were you really fine? What was happening earlier that day? What was the morning like?: On Tuesday I'd had no breakfast, the merchant had phoned about his bill, and I'd been grinding my teeth since Johnstone. >> All right. So there was maybe a wee bit of a before.
-      Who is the guy roaring? What does he sound like? What do you hear?: It's a big flat voice, from the chest. Very sure of itself. It's got all the words ready. >> It doesn't sound like how I feel at all. It gives me the creeps.
+      Who is the guy roaring? What does he sound like? What do you hear?: The voice I shout in is a big flat one, from the chest. Very sure of itself. It's got all the words ready. >> It doesn't sound like how I feel at all. It gives me the creeps.
   - text: Nine times out of ten I'm right, by the way. The thing was done wrong. But as soon as I raise my voice, that's all anybody wants to talk about. >> They get to be the injured party and I get to fix it and apologise. I resent that, I'll be honest.
     emotions: resentful, unheard, angry, blamed
     key_phrase: that's all anybody wants to talk about
@@ -52,10 +52,10 @@ disclosures:
       feeling: Hard done by. I know how that sounds, from the one doing the shouting. >> There's nobody ever asks what it was that got me there. It rankles.
       thought: I think, am I the only one here that gives a damn? >> It's a lonely kind of thought, for all it comes out so loud.
       meaning: It means I've lost the right to complain about anything. I'm the man with the temper now. >> I can't ask who left a light on without folk exchanging looks. I feel gagged.
-      cause: Because noise is easier to point at than carelessness. Nobody gets sent to counselling for not measuring. >> I know that's not the whole story. It still annoys me.
+      cause: Folk go on about the shouting because noise is easier to point at than carelessness. Nobody gets sent to counselling for not measuring. >> I know that's not the whole story. It still annoys me.
       What about the tenth time? What about when you are wrong?: The tenth time it's somebody that's done nothing, and they just happened to be standing there. >> Those are the ones I remember. I could give you dates.
-      What do you want people to hear? What are you trying to get across?: That it matters. That there's no slack, and every wee mistake lands on me. >> I could say that in a normal voice, I suppose. It would feel like begging.
-      Do you apologise? Did you say sorry to Lewis?: I bought Lewis a roll and sausage on Wednesday. That's an apology, in the trade. >> I know fine it isn't. The word sticks in my throat.
+      What do you want people to hear? What are you trying to get across?: What I'm trying to get across is that it matters. That there's no slack, and every wee mistake lands on me. >> I could say that in a normal voice, I suppose. It would feel like begging.
+      Do you apologise? Did you say sorry to Lewis?: I bought Lewis a roll and sausage on Wednesday. That's an apology, in the trade. >> I know fine a roll's not an apology. The word sticks in my throat.
   - text: (Rubs his jaw) After I've blown up I go and sit in the van. My hands are going that much I can't get the key in. Nobody sees that bit. >> They think I'm out there cooling off, pleased with myself. I'm sitting going over every word, feeling sick.
     level: emotional
     emotions: ashamed, shaken, alone, guilty
@@ -69,8 +69,8 @@ disclosures:
       thought: I think, you big bully. That's somebody's son. >> If a man spoke to mine like that I'd be at his door. I disgust myself.
       meaning: It tells me I'm not getting anything out of it. Folk think you must enjoy it. >> I'd like one person to know that I don't.
       cause: I go to the van because I can't stand their faces. And I'm not having them see me shake. >> I'd sooner be thought a pig than pitied.
-      How long do you sit there? What do you do in the van?: Twenty minutes or so. I hold the phone to my ear so it looks like I'm on to a supplier. >> Forty-one years old, kidding on I'm on the phone. It's pathetic.
-      Why are your hands shaking? What is the shaking about?: It's the same shake you get after a near thing on the motorway. >> You wouldn't think the one doing the roaring would get the fright, but I do.
+      How long do you sit there? What do you do in the van?: I sit in the van twenty minutes or so. I hold the phone to my ear so it looks like I'm on to a supplier. >> Forty-one years old, kidding on I'm on the phone. It's pathetic.
+      Why are your hands shaking? What is the shaking about?: The shake after I've shouted is the same one you get after a near thing on the motorway. >> You wouldn't think the one doing the roaring would get the fright, but I do.
   - text: (Lower) There is a split second before I shout, and it's not anger. It's more like the ladder going from under you. Pure panic. >> Then the anger comes in and I've something to stand on. I'd take raging over that feeling any day.
     level: emotional
     emotions: frightened, panicky, exposed, helpless
@@ -83,9 +83,9 @@ disclosures:
       feeling: Feart. Scared, if you want it in English. There, you've got it out of me. >> I've not used that word about myself since I was in short trousers.
       thought: It's hardly words. It's just, that's it, that's the one that brings the lot down. >> Over a bit of wood, or a spilt drink. It's terrifying while it lasts.
       meaning: It means I've maybe come about the wrong thing. I'd got used to being an angry man. >> A frightened one is a lot harder to take home.
-      cause: Because I've nothing spare. Everything's propped on everything else, and I'm the prop. >> One wee knock and I feel the whole thing shift.
-      What would fall? What is the panic about? What would come down?: The firm, the house, everybody's wages. Them all finding out I'd not got it in hand. >> I see the whole lot in one flash, and it knocks the wind out of me.
-      Have you ever fallen off a ladder? What is that ladder feeling like?: I came off one at nineteen. There's a moment you're still up there but there's nothing holding you. >> It's the helplessness I remember, more than the wrist.
+      cause: I panic because I've nothing spare. Everything's propped on everything else, and I'm the prop. >> One wee knock and I feel the whole thing shift.
+      What would fall? What is the panic about? What would come down?: What would come down is the firm, the house, everybody's wages. Them all finding out I'd not got it in hand. >> I see the whole lot in one flash, and it knocks the wind out of me.
+      Have you ever fallen off a ladder? What is that ladder feeling like?: I came off a ladder at nineteen. There's a moment you're still up there but there's nothing holding you. >> It's the helplessness I remember, more than the wrist.
   - text: (Looks straight at you, then away) I think there's something rotten in me. The decent guy's just the veneer, and what comes out when I shout is what I'm made of. >> I've ripped out enough kitchens. Lovely doors, and you put your thumb through the carcass. >> That's why I came in here fighting. I'm scared you'll have a good look and agree.
     level: core_belief
     emotions: ashamed, frightened, hopeless
@@ -96,9 +96,9 @@ disclosures:
       feeling: Like I've had the back taken off me. Ashamed, and awful quiet inside. >> I'm not angry, for once. I don't know what to do with my hands.
       thought: I think, they'd all be right to keep their distance. >> And then I think, please don't. It's the two at once that hurts.
       meaning: If it's rot, you can't treat it. All I'd be learning here is how to paint over it. >> I badly want to be wrong about that.
-      cause: Because being nice takes effort and the roaring takes none. So which one's the real one? >> That's how I've always reckoned it. It's a miserable sum.
-      Who is the decent guy? What is the veneer? What is he like?: He does pensioners' hinges for nothing. He makes a good pancake. Folk like him. >> I like him myself. I just feel a fraud when I'm being him.
-      How long have you believed that? When did you first think you were rotten?: Since I was about fifteen, the first time I roared at my mother and saw her step back. >> I thought, oh, so I've got it. I've been dreading it ever since.
+      cause: Being nice takes effort and the roaring takes none. So I reckon the roaring must be the real one. >> That's how I've always reckoned it. It's a miserable sum.
+      Who is the decent guy? What is the veneer? What is he like?: The decent guy does pensioners' hinges for nothing. He makes a good pancake. Folk like him. >> I like him myself. I just feel a fraud when I'm being him.
+      How long have you believed that? When did you first think you were rotten?: I've thought it was in me since I was about fifteen, the first time I roared at my mother and saw her step back. >> I thought, oh, so I've got it. I've been dreading it ever since.
 answers:
   feeling:
     - When the temper's up I feel ten feet tall. For about a minute. Then I feel like dirt. >> It's a bad rate of exchange, and I'm sick of paying it.
@@ -118,9 +118,9 @@ answers:
   coping: I bite it back and go and find something to sand. >> It doesn't go anywhere, though. It's just stacked up for later, and I can feel the weight.
   aftermath: After a blow-up it all goes dead quiet and everybody's very busy. Then I'm extra nice for two days. >> They can see what I'm at. It's mortifying.
   fear:
-    - That one day I'll say something there's no coming back from, to somebody I can't do without. >> I'm good at finding the sore bit. That scares me.
+    - I'm feart that one day I'll say something there's no coming back from, to somebody I can't do without. >> I'm good at finding the sore bit. That scares me.
     - I end up in a rented flat in Linwood, getting the kids every second Saturday, and them not wanting to come. >> I've fitted kitchens for those men. It chills me.
-  cause: Pressure, I'd have said. Too much on and nobody else bothering. >> But other folk have pressure and don't carry on like that, so I'm stumped.
+  cause: I'd have said the temper's down to pressure. Too much on and nobody else bothering. >> But other folk have pressure and don't carry on like that, so I'm stumped.
   function: I'll tell you what shouting does, it works. Things get done, and nobody asks me any awkward questions. >> I'm not sure how I'd get listened to without it, and that makes me uneasy.
   barrier: Walking away feels like letting them off. Like I'm saying it doesn't matter. >> It sticks in my throat, backing down when I'm right.
   exception: Marek put a screw through a pipe three weeks ago and I just went and found the stopcock. I'd slept, and I'd had my lunch. >> He was standing waiting for it. I was quietly chuffed all day.
@@ -128,7 +128,7 @@ answers:
   others_view: The boys would say I'm fair, I pay on time, and you'd not want to be there when I go. >> It used to be just the first two. That stings.
   wish: I'd like five seconds. Just a gap between the thing happening and me opening my mouth. >> I could do a lot with five seconds. It would be some relief.
   scale: Tuesday was a nine out of ten. But I'm idling at about six. >> I couldn't tell you when I was last at two. That's not right, is it.
-  evidence_for: They're on their phones, they're away at four on the dot, and I'm the one back at night putting it right. >> It's not their name on the van. I feel that every day.
+  evidence_for: The boys are on their phones, they're away at four on the dot, and I'm the one back at night putting it right. >> It's not their name on the van. I feel that every day.
   evidence_against: Shug worked two Saturdays last month and never put them on his sheet. And Lewis offered to pay for the worktop. >> Out of an apprentice's wage. That's not somebody who doesn't care, and I feel rotten.
   alternative_view: Maybe they do care, and they make mistakes because they're nervous of me standing there. >> That would make me the cause of the thing I'm shouting about. I don't enjoy that.
   friend_perspective: If a pal was roaring at his apprentice I'd take him outside and say, what's really up with you? >> I'd know it wasn't the wood. I'd be worried about him.

@@ -18,13 +18,13 @@ disclosures:
     confirmation: Three times a day I get reminded.
     transition: And it's not as if I've done nothing about it.
     follow_ups:
-      feeling: Guilty. It goes into me like a skelf, every time. >> And then I get irritated at him for being careful, God forgive me.
+      feeling: I feel guilty about Finn. It goes into me like a skelf, every time. >> And then I get irritated at him for being careful, God forgive me.
       thought: I think, I did that. That's my workmanship. >> I want to tell him to fling it at the wall. It breaks my heart.
       meaning: It means he's not forgotten. Everybody told me kids bounce. >> I was counting on that, and I'm worried now.
-      cause: He thinks it was about the milk. So he reckons if he never spills again, we're all right. >> He's trying to fix me by being careful. It's pitiful.
-      What happened that night? What happened with the milk? How did the door come off?: His milk went over my invoices. I roared, and slammed the cupboard so hard it came away and hit the floor. >> It never touched him. He didn't even cry, he just went stiff, and that was worse.
+      cause: Finn thinks it was about the milk. So he reckons if he never spills again, we're all right. >> He's trying to fix me by being careful. It's pitiful.
+      What happened that night? What happened with the milk? How did the door come off?: Finn's milk went over my invoices. I roared, and slammed the cupboard so hard it came away and hit the floor. >> It never touched him. He didn't even cry, he just went stiff, and that was worse.
       What was he like before? Has he changed?: Finn was a wee tornado. Never shut up, never looked where he was going. >> He's still like that at his pal's house, I'm told. That hurts.
-  - text: I had that cupboard door back on by seven the next morning. You'd never know. And I bought Finn the big Lego fire station. He said, "Thank you very much, Daddy." >> Like I was somebody visiting. It's still in the box, and I feel sick every time I pass it.
+  - text: I had that cupboard door back on by seven the next morning. You'd never know. And I bought Finn the big Lego fire station. He said, "Thank you very much, Daddy." >> Finn thanked me like I was somebody visiting. The Lego's still in the box, and I feel sick every time I pass it.
     emotions: helpless, hurt, guilty, sad
     key_phrase: You'd never know
     reflection: You mended what you know how to mend, and you still can't reach him.
@@ -46,7 +46,7 @@ disclosures:
     confirmation: He's that nice about it, too.
     transition: And there's one thing I've not told anybody.
     follow_ups:
-      feeling: Left out. Jealous of my own wife, which is a fine state of affairs. >> It was the best twenty minutes of my day.
+      feeling: I feel left out. Jealous of my own wife, which is a fine state of affairs. >> It was the best twenty minutes of my day.
       thought: I think, he's managing me. He's found a way to say no that won't set me off. >> He shouldn't have that skill. It makes me awful sad.
       meaning: Bedtime was my proof I was a good dad, whatever else I'd been that day. >> Without it I'm not sure what I've got to point to.
       cause: I think he doesn't want to be in a wee room with me and the door shut. >> I've never put it as plain as that. It's horrible.
@@ -64,7 +64,7 @@ disclosures:
       feeling: Like I'd been opened with a Stanley knife. I've never felt shame like it. >> I can feel it now, just telling you.
       thought: I thought, he doesn't know I wouldn't. I know it, but how would he? >> That had never once occurred to me. It floored me.
       meaning: It means it's in his body now. It's not something he's deciding. >> I know how long that lasts, and I'm sick about it.
-      cause: Because the last time my arm moved fast, a door came off. >> He's not being soft. He's being sensible, and that's what kills me.
+      cause: Finn ducked because the last time my arm moved fast, a door came off. >> He's not being soft. He's being sensible, and that's what kills me.
       What did you do when he flinched? What did you say to him?: I said, "Just getting the Weetabix, pal." Very slow, like you would to a horse. >> I wanted to lift him and I didn't dare.
       Did anyone else see? Did Lorna see him flinch?: Lorna had her back turned. It was just between him and me. >> I've been too ashamed to tell her.
   - text: I know exactly what Finn's doing, because I did it. Listening to how the van door shuts. Being good. I swore on my life no child of mine would have to learn that. >> I swore it holding him, in the maternity. It's the only promise I ever really cared about, and I've broken it.
@@ -80,8 +80,8 @@ disclosures:
       thought: I think, you of all people. You knew what it cost. >> Other men could say they didn't realise. I've not even got that.
       meaning: It means wanting to be different wasn't enough. I really thought it would be. >> I put all my faith in meaning it. I feel a fool.
       cause: I only ever knew what not to do. Nobody showed me what you do instead. >> So when I'm up against it there's just the one thing in the box.
-      What did you need at his age? What does he need from you?: For the big man to get down on the floor and say, that was me, that wasn't you. >> I waited years for that. It aches to think he's waiting.
-      What do you mean about the van door? What does he listen for?: If it's slammed, it's a bad night. If it's just shut, you can stay downstairs. >> I close it like it's made of eggs now. It makes me want to weep.
+      What did you need at his age? What does he need from you?: What I needed was for the big man to get down on the floor and say, that was me, that wasn't you. >> I waited years for that. It aches to think he's waiting.
+      What do you mean about the van door? What does he listen for?: If the van door's slammed, it's a bad night. If it's just shut, you can stay downstairs. >> I close it like it's made of eggs now. It makes me want to weep.
   - text: (Eyes wet, jaw set) I think I've spoiled him. Not the sweeties way. The way you spoil a good bit of timber. I get something perfect and I damage it, that's what I do. >> You can't put back what you've cut. I'm scared he'll be sitting in a chair like this at forty, talking about me. >> I'd do anything for it not to be too late.
     level: core_belief
     emotions: guilty, despairing, frightened, ashamed
@@ -92,40 +92,40 @@ disclosures:
       feeling: Desperate. I've never wanted anything undone so much. >> It's love, I suppose, with nowhere to put it.
       thought: I think, he'd have been a happier boy with some other dad. >> Some big soft guy in a cardigan. I'm jealous of a man that doesn't exist.
       meaning: If that's true, then nothing else I've built is worth tuppence. >> That's why I'm really here. It's not because I was sent.
-      cause: Because I never mended, so I assume he won't. >> Mind you, nobody ever tried with me. That's a wee chink of hope.
+      cause: I never mended, so I assume Finn won't either. >> Mind you, nobody ever tried with me. That's a wee chink of hope.
       Is it too late? Can it be repaired? Is he really like timber?: He left a drawing of a shark in my piece box on Friday. No message, just the shark. >> Timber doesn't do that, I suppose. I've got it on the dashboard.
-      What would you want him to say at forty? How do you want him to remember you?: That his dad had a temper when he was wee, and then he did something about it. >> I could live with that. I'd be proud of that.
+      What would you want him to say at forty? How do you want him to remember you?: I'd want Finn to say that his dad had a temper when he was wee, and then he did something about it. >> I could live with that. I'd be proud of that.
 answers:
   feeling:
     - When I look at Finn I feel that much love and that much guilt I have to look at something else. >> He probably thinks I'm annoyed with him. That's the pity of it.
     - I'm shy of him. Shy, of a seven-year-old. >> I stand outside the living room working up to going in. It's awful.
   thought:
-    - I think, he's frightened of me and he always will be. >> It lands like a sentence from a sheriff. I feel hopeless.
+    - I think, Finn's frightened of me and he always will be. >> It lands like a sentence from a sheriff. I feel hopeless.
     - I think, leave the boy in peace, he's happier when you're not in the room. >> So I leave him, and feel worse.
   body: With Finn it's my throat. Like I've swallowed a wall plug. >> And I feel enormous. All boots and shoulders, and I hate it.
-  example: Last night he was singing away in the bath, and I came up the stair, and he stopped. >> I went back down so he'd start again. I sat there feeling like an ogre.
+  example: Last night Finn was singing away in the bath, and I came up the stair, and he stopped. >> I went back down so he'd start again. I sat there feeling like an ogre.
   meaning: The sorest part is he still wants to please me. He's not even angry. >> I could take him being angry. I'd feel I was paying something off.
   self_view: I'd have told you I was a great dad. I was quite smug about it. >> Now I don't know what I am, and it's shaken me badly.
   onset: I noticed it in Finn after the cupboard door, six weeks back. It might have been there before. >> I maybe only started looking then. That's a bad thought.
   frequency: There's some wee sign from him every day. A look, or a sorry he doesn't need to say. >> I collect them. I can't seem to stop, and each one stings.
   trigger: It's when Finn says sorry. He says it for sneezing. >> It goes through me, and then my face changes, and he says it again.
   impact: He's had sore tummies before school, and he sticks close to his mum. Erin's gone the other way and just glowers. >> That's two children I've altered. It weighs a ton.
-  behaviour: I go all hearty with him. Big cheery voice, like a man on children's telly. >> He's not fooled, and I feel a right phoney.
+  behaviour: I go all hearty with Finn. Big cheery voice, like a man on children's telly. >> He's not fooled, and I feel a right phoney.
   coping: I keep my voice down and sit on the floor when I can, so I'm smaller. >> I don't know if it helps him. It gives me something to do with the guilt.
   aftermath: When he's shied away from me, I go and look at him once he's sleeping. >> His face is all loose, the way it used to be. It's the best and worst bit of the day.
   fear:
-    - That he grows up polite to me. Phones on a Sunday and asks if his mum's there. >> I know that phone call. I dread being on the other end.
-    - That he turns out the same, and some wee boy thirty years from now is carrying a cup with two hands. >> That one keeps me awake.
+    - I'm feart Finn grows up polite to me. Phones on a Sunday and asks if his mum's there. >> I know that phone call. I dread being on the other end.
+    - I'm feart Finn turns out the same, and some wee boy thirty years from now is carrying a cup with two hands. >> That one keeps me awake.
   cause: He's wary because he can't tell which dad he's getting. Most days it's the good one, but he can't bank on it. >> It's the not knowing that does the harm. I'm sorry to say I'm an expert.
   function: Hanging back means I can't scare him again. And I don't have to see him pull away. >> So it's for me as much as him. That's a bit cowardly.
   barrier: If I bring that night up with Finn, I might greet in front of him. Or he might tell me what it was like. >> I don't know that I could stand to hear it.
-  exception: In the garage a fortnight ago he held the torch for me, and forgot himself, and blethered about sharks for half an hour. >> I was lying under a bike saying "is that right". It was bliss.
+  exception: In the garage a fortnight ago Finn held the torch for me, and forgot himself, and blethered about sharks for half an hour. >> I was lying under a bike saying "is that right". It was bliss.
   origin: I was a careful wee boy myself. I could cross a room without a board creaking. >> I thought it was a talent. It's sad, seeing it from the outside.
   others_view: Lorna says Finn adores me and he's just waiting to see. His teacher says he's gone a bit quiet. >> I sat on one of those tiny chairs and burned with shame.
   wish: I want him to knock something over and just say "oops". >> And me to say, get a cloth, pal. That's the height of my ambition, and I ache for it.
   scale: The guilt about Finn is ten out of ten. There's no point me shaving it. >> It's the one thing I can't argue myself out of.
-  evidence_for: He goes quiet when I come in, he checks my face, and he's stopped asking for carry-ups. >> That's not me imagining things. I wish it was.
-  evidence_against: He still saves me the green fruit pastilles. And he fell asleep against me on the train back from Glasgow. >> You don't sleep on somebody you're only scared of. I'm holding on to that.
+  evidence_for: Finn goes quiet when I come in, he checks my face, and he's stopped asking for carry-ups. >> That's not me imagining things. I wish it was.
+  evidence_against: Finn still saves me the green fruit pastilles. And he fell asleep against me on the train back from Glasgow. >> You don't sleep on somebody you're only scared of. I'm holding on to that.
   alternative_view: Maybe he's had a fright and he's testing the ice. Six weeks isn't long. >> That would mean it's down to what I do next. That's scary, but it's better.
   friend_perspective: I'd tell another dad, say sorry properly and then be boring for a year. Same man every night. >> It's good advice. I feel a bit steadier for hearing it.
   next_step: I could tell Finn it wasn't the milk. That it was me, and it was wrong, and it's not his job to stop it. >> In the garage, maybe. My mouth's dry thinking about it.
@@ -133,5 +133,5 @@ answers:
   has_told: I've not told Lorna what I see in him. She sees it too, and we both kid on we don't. >> Saying it in that house would make it official, and I'm scared to.
   Are the children safe? Have you ever hit the children? Have you ever hurt Finn?: (Holds your eye) I have never hit them, grabbed them or threatened to. I've frightened them with shouting, and there's been none at home for six weeks. >> I know frightened counts. If I thought I was going to do worse, I'd move out myself.
   How is Erin affected? What about your daughter? Did Erin see it?: Erin was upstairs and heard it. She came down, took her brother by the hand, and gave me a look. >> She shouldn't have to be the grown-up. I feel terrible about her too.
-  What do you do together? What does Finn like?: He's shark daft. We used to do the swimming on a Saturday, with me as the great white. >> I've been working Saturdays since the spring. I regret that.
+  What do you do together? What does Finn like?: Finn's shark daft. We used to do the swimming on a Saturday, with me as the great white. >> I've been working Saturdays since the spring. I regret that.
   Is the school involved? Are social services involved? Has anyone raised concerns?: There's no social work. Lorna told his teacher there'd been shouting at home, so she'd keep an eye on him. >> I was affronted. It was the right thing to do, mind.

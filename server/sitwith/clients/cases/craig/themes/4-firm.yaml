@@ -21,8 +21,8 @@ disclosures:
       feeling: Robbed. And a mug, for letting it get to nine before I saw a penny. >> I was that flattered to get the contract. It makes me squirm.
       thought: I think, he's looked at me and decided I'm somebody you don't have to pay. >> He's paid the roofer. That eats at me.
       meaning: For a firm my size that's the whole year. It's the difference between a business and a hobby. >> Eleven years' graft, hanging on one man's whim. I feel sick.
-      cause: He doesn't pay because he doesn't have to. He's got lawyers and I've got a van. >> It's not even personal, which is somehow more insulting.
-      Why has he not paid? What is his excuse? What does he say? person_response: It's always with accounts, or it's in the next run, or there's a snag list nobody can find. >> He calls me "big man". I could scream.
+      cause: Drummond doesn't pay because he doesn't have to. He's got lawyers and I've got a van. >> It's not even personal, which is somehow more insulting.
+      Why has he not paid? What is his excuse? What does he say? person_response: Drummond always says it's with accounts, or it's in the next run, or there's a snag list nobody can find. >> He calls me "big man". I could scream.
       Have you taken legal advice? Can you take him to court? Have you chased it?: A solicitor told me I'd win, in about a year, and he'd likely fold the company the week before. >> That cost me two hundred and forty pounds to hear. I felt completely stuck.
   - text: I phone Drummond every Friday and I'm as nice as ninepence. "No bother, whenever you can." The one man that deserves a roaring, and I laugh at his jokes. >> If I annoy him I go to the bottom of the pile. I come off that phone wanting a wash.
     emotions: humiliated, powerless, angry
@@ -35,8 +35,8 @@ disclosures:
       feeling: Small. Like a wee boy asking for his ball back. >> I can feel myself smiling down the phone, and I despise it.
       thought: I'm thinking, you crawler, the whole time I'm talking. >> I'm harder on me than I am on him. It's degrading.
       meaning: It means I can keep my temper fine with somebody that's got power over me. >> So it's the ones who can't hit back that get it. That's an ugly thing to see.
-      cause: Because being pleasant is the only card I've got left. >> I hate needing anything off a man like that.
-      Where does the anger go? What happens after the call? Who gets it instead?: Whoever I meet next gets it. The cupboard door was a Friday, now I think of it. >> I'd never put that together. I feel a bit ill.
+      cause: I'm nice to Drummond because being pleasant is the only card I've got left. >> I hate needing anything off a man like that.
+      Where does the anger go? What happens after the call? Who gets it instead?: After I've phoned Drummond, whoever I meet next gets it. The cupboard door was a Friday, now I think of it. >> I'd never put that together. I feel a bit ill.
       What would you like to say to him? What would you say if you could?: I'd say, that's my children's money, and you're wearing it. >> I've said it in the van a few hundred times. It's no relief.
   - text: I've three men's wages to find every week. I check the bank on my phone at five in the morning, and then again at ten past, in case it's changed. >> Shug's got a mortgage, Marek's got a new baby. I feel I've the lot of them on my back going up a stair.
     emotions: anxious, burdened, exhausted
@@ -64,7 +64,7 @@ disclosures:
       feeling: Sick with guilt. Half of that was her overtime. >> I've never lied to her before. I didn't know it would be so constant.
       thought: I think, Drummond pays, I put it back, and she never needs to know. >> I've been thinking that for five months. I'm not even convincing myself.
       meaning: It means I took a decision that was half hers. That's worse than the money. >> She'd have said yes, as well. That's what I can't forgive myself.
-      cause: Because asking her meant saying I was in trouble. It was easier to press a button at five in the morning. >> Pure pride. It's a dear thing to keep.
+      cause: I didn't ask Lorna because that meant saying I was in trouble. It was easier to press a button at five in the morning. >> Pure pride. It's a dear thing to keep.
       How much is left? When did you take it? What did you spend it on?: It went in five lots, all on wages and the merchant. There's three hundred and twelve pounds left. >> I know it to the penny. I see it when I shut my eyes.
       What if she finds out? Will you tell her? How would she react?: She could look any day. I think she'd get over the money. I don't know about the five months. >> On top of the temper, it might be the finish. I'm petrified.
   - text: I reckon the firm's got till about the end of next month. I've not said that out loud. I'm that tired, and there's nobody I can turn round to and say, what do I do? >> Everybody turns round to me. I'd give anything for somebody to come in and say, shift over, son, I'll get this.
@@ -94,7 +94,7 @@ disclosures:
       meaning: It means I've been letting my family pay for my pride. >> I thought I was sparing them. That's a bitter one.
       cause: Where I grew up, you could be a drunk or a bully and still hold your head up. But not if you owed. >> I swallowed that whole. I never thought to check it.
       Why is it different for other people? Would you think that of a friend?: When Shug went bankrupt years ago I thought he was the bravest man I knew, turning up at my door for a start. >> I never thought less of him for a second. It's confusing, that.
-      Who would you least want to know? Who would think you were nothing?: My father. He can hardly speak, and I'd still hear it. >> Forty-one, and I'm scared of a look.
+      Who would you least want to know? Who would think you were nothing?: It's my father I'd least want knowing. He can hardly speak, and I'd still hear it. >> Forty-one, and I'm scared of a look.
 answers:
   feeling:
     - About the business, I'm worried from the minute I wake. It just comes out looking like bad temper. >> I don't have a worried face. I've only got the one.
@@ -108,13 +108,13 @@ answers:
   self_view: It tells me I'm a good joiner that got above himself. >> I can hear folk saying it. It makes me cringe.
   onset: The money was due eight months ago. I started properly sweating about two months after. >> Before that I'd never been overdrawn in my life. It's been a shock.
   frequency: I think about the money every few minutes. It's easier to tell you when I don't. >> When I'm scribing a panel, that's about it. It's wearing me away.
-  trigger: The phone going with a number I know. Or anybody at home mentioning something we need. >> School shoes can do it. I feel cornered.
+  trigger: The worry starts when the phone goes with a number I know. Or anybody at home mentions something we need. >> School shoes can do it. I feel cornered.
   impact: I'm taking every job going, six days a week, and pricing at night. There's nothing left of me for the house. >> I'm doing it for them and they never see me. It's a sickener.
   behaviour: I shuffle it about. Pay who's shouting, dodge who isn't, and keep the envelopes in the van. >> I've turned into a wee Drummond myself. I hate that.
   coping: I work. If I'm on the tools I feel I'm doing something about it. >> You can't plane your way out of thirty-eight grand, but it calms me.
   aftermath: Once the wages are out I get about an hour's peace. Then I start on next week's. >> There's no finish to it. That's what gets you down.
   fear:
-    - That I'll have to stand in the unit and tell three men that's it. >> I've rehearsed it. I never get past Shug's face.
+    - I'm feart I'll have to stand in the unit and tell three men that's it. >> I've rehearsed it. I never get past Shug's face.
     - Then it's the house, because I signed a guarantee. And everybody knowing. >> I come out in a sweat just saying it.
   cause: I put too many eggs in one basket and took a man's handshake for a deposit. >> I'd have slaughtered anybody else for that. I'm embarrassed.
   function: Keeping the figures to myself means I'm still the man that's doing well. >> As long as nobody knows, it's not quite happened. That's a comfort, of a sort.
@@ -125,13 +125,13 @@ answers:
   wish: I want paid. Failing that, I want to know where I stand, even if it's bad. >> It's the dangling I can't take.
   scale: The money worry's an eight out of ten. Nine and a half on a Thursday night. >> I've got so used to it that it's strange to hear it's high.
   evidence_for: I took the job without a deposit, I ignored two folk who warned me, and the account's empty. >> That's fairly conclusive. I feel stupid.
-  evidence_against: He's done the same to a plumber and a tiler, both smarter than me. And my order book's full. >> So it's a sound firm with one hole in it. That's a wee bit easier to look at.
+  evidence_against: Drummond's done the same to a plumber and a tiler, both smarter than me. And my order book's full. >> So it's a sound firm with one hole in it. That's a wee bit easier to look at.
   alternative_view: You could say I was stolen from, and I've kept three men in work for eight months regardless. >> I'd admire that in somebody else. It feels odd on me.
-  friend_perspective: I'd say, get to your accountant on Monday and tell your wife tonight. It's only money. >> I'd think he was daft to be ashamed. Funny, that.
+  friend_perspective: I'd tell a pal, get to your accountant on Monday and tell your wife tonight. It's only money. >> I'd think he was daft to be ashamed. Funny, that.
   next_step: I could take the envelopes out of the van and go and see the accountant. She's left three messages. >> It's an hour of my life. I'm dreading it, but I could.
   prediction: I expect the accountant would take her glasses off and ask why I didn't come sooner. >> Then there'd maybe be a plan. I'm nearly scared to hope.
   has_told: Lorna knows there's a slow payer. Nobody knows the size of it but me, the bank and a solicitor. >> It's a heavy thing to have to yourself.
-  How long have you had the business? How did you start the firm?: Eleven years. I started with a second-hand Transit and a card in the chip shop. >> I was never happier than that first year. I'm proud of it yet.
+  How long have you had the business? How did you start the firm?: I've had the firm eleven years. I started with a second-hand Transit and a card in the chip shop. >> I was never happier than that first year. I'm proud of it yet.
   Who is Drummond? What is the developer like?: Drummond does up old mills into flats. Gilet, good teeth, remembers your children's names. >> I liked him. That's what galls me.
   Have you had debt advice? Have you spoken to the bank? Have you seen your accountant?: I've been dodging the accountant since the summer, and the bank's just an app. >> I know there's helplines. I'd feel like a charity case.
   Is the anger linked to the money? Did your temper get worse when he did not pay?: The money's eight months late and I've been murder for about eight months. I can count. >> I don't want it used as an excuse, though. That would feel like cheating.

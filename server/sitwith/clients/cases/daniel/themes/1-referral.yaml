@@ -36,8 +36,8 @@ disclosures:
       thought: I was thinking, I've been on eleven hours and I didn't make you wait. And then it was out. >> There was no heat in it. That's what I keep noticing.
       meaning: It's out of character. That's the only significance I'd give it. I don't say things like that. >> Or I didn't. I'm a bit uneasy about the tense.
       cause: I don't know why I said it. I've thought it a thousand times. The filter just wasn't there. >> I don't like not knowing why I did something.
-      How did she react? What did the daughter say? What did she do?: She just looked at me. Then she said, "What's happened to you people?" >> I've been called all sorts. I don't know why that one's stuck.
-      What happened to the patient? Was the mother all right?: Fractured hip, and cold. She did all right, I checked. >> I don't usually check. Make of that what you like.
+      How did she react? What did the daughter say? What did she do?: The daughter just looked at me. Then she said, "What's happened to you people?" >> I've been called all sorts. I don't know why that one's stuck.
+      What happened to the patient? Was the mother all right?: The old lady had a fractured hip, and she was cold. She did all right, I checked. >> I don't usually check. Make of that what you like.
   - text: So Stuart calls me in and does the head tilt. Says people have noticed I'm not myself. People. I trained half of them. >> Nobody said it to my face. They've been discussing me in the mess room like a handover, and that does rankle.
     emotions: resentful, exposed, hurt
     key_phrase: people have noticed
@@ -46,12 +46,12 @@ disclosures:
     confirmation: It does sting.
     transition: Though it isn't really them, or the complaint, that I keep going back to.
     follow_ups:
-      feeling: Insulted, mainly. And a bit caught out. I thought I was covering it. >> Not that there's an "it". You know what I mean.
+      feeling: When Stuart said it I felt insulted, mainly. And a bit caught out. I thought I was covering it. >> Not that there's an "it". You know what I mean.
       thought: I thought, which people? I went through the rota in my head, working out who. >> That's not a nice way to look at your friends.
       meaning: It means it shows. I'd assumed that whatever I had was subclinical. >> I don't like being the last to know my own presentation.
-      cause: I expect they meant well. I've gone quiet, and quiet makes people nervous. >> I'd still rather they'd asked me. It smarts.
-      What have they noticed? What did he mean by not yourself?: That I've gone quiet. That I eat in the cab. That I don't do the chat with patients any more. >> None of which is a disciplinary matter. It's uncomfortable, being observed.
-      Do you agree? Is he right? Is there any truth in it?: He's not entirely wrong. I'd dispute the significance. >> Anyone would be different after the last five years. I resent being the one singled out.
+      cause: I expect they meant well. I've gone quiet, and quiet makes people nervous. >> I'd still rather my colleagues had asked me to my face. It smarts, hearing it from the team leader.
+      What have they noticed? What did he mean by not yourself?: What they've noticed is that I've gone quiet. I eat in the cab, and I don't do the chat with patients any more. >> None of which is a disciplinary matter. It's uncomfortable, being observed.
+      Do you agree? Is he right? Is there any truth in it?: Stuart's not entirely wrong. I'd dispute the significance. >> Anyone would be different after the last five years. I resent being the one singled out.
   - text: (Unfolds his arms) What gets me is that the old lady heard. She apologised. Lying there with a broken hip, she said sorry for wasting our time. >> I used to be the one they asked for by name. I'd have had her laughing before we got her in the chair. I'm not proud of it.
     level: emotional
     emotions: ashamed, guilty, sad
@@ -79,7 +79,7 @@ disclosures:
       thought: I think, one wrong answer and he's counting bandages in a store room. >> I go over what I've said to you as I say it. It's a strain.
       meaning: The road's the one place I know what I'm for. Take that away and it's just me, in a house. >> That prospect frightens me more than it should.
       cause: Because I've a suspicion they'd be right to. I'd have questions about me. >> That's not a comfortable thing to know.
-      What do you think I might find? What are you worried I will find?: That Stuart's right. That something's gone, and it isn't coming back with a fortnight's leave. >> I'd rather not have that confirmed.
+      What do you think I might find? What are you worried I will find?: I'm afraid you'll find that Stuart's right. That something's gone, and it isn't coming back with a fortnight's leave. >> I'd rather not have that confirmed.
   - text: (Long breath) I'm the one who comes when it's gone wrong. That's all I am, really. If I'm the one who needs help, I'm no use to anybody. >> There's crew and there's patients. I've never had a third category. >> I can hear that it's not a sustainable position. I just don't know another one.
     level: core_belief
     emotions: frightened, ashamed, lost
@@ -91,7 +91,7 @@ disclosures:
       thought: It's very simple. You're the help. You don't get to need it. >> I've never examined it. It's like examining the floor you're stood on.
       meaning: It means sitting here is about the worst thing that could happen to me. Which explains my manners. >> I'm a bit sorry about those.
       cause: It's been my place since I was a boy. Somebody had to be, and I was good at it. >> Nobody's ever wanted me for anything else. Or I've not let them. That's a sad thought.
-      Do you think that of your patients? Are people who need help no use?: Of course I don't think it of them. They're just people having the worst day of their lives. >> Yes, all right. I see what you've done there.
+      Do you think that of your patients? Are people who need help no use?: I don't think my patients are useless for needing help, of course not. They're just people having the worst day of their lives. >> Yes, all right. I see what you've done there.
 answers:
   feeling:
     - About being sent? Irritated. It feels like a punishment with a pot plant in it. >> I've covered every Christmas they asked me to. This is what comes back.
@@ -102,7 +102,7 @@ answers:
   body: Jaw, mostly. My dentist says I grind. Otherwise my obs are unremarkable. >> It tightened up in your waiting room, I did notice that.
   example: The occupational health nurse gave me the questionnaire. I know how it's scored, so I put down enough to be plausible. >> She referred me anyway. Apparently I was too calm. That got under my skin.
   meaning: What bothers me is having my judgement questioned. It's the one thing I've always been sure of. >> Once there's a note on your file, everything you do gets read through it.
-  self_view: That I'm a problem to be managed, presumably. I've always been who they send the problems to. >> It's a demotion, whatever they call it. It doesn't feel good.
+  self_view: The referral says I'm a problem to be managed, presumably. I've always been who they send the problems to. >> It's a demotion, whatever they call it. It doesn't feel good.
   onset: The complaint was in May, the referral in June. Stuart reckons I've been off since about February. >> He's oddly specific about that. I didn't ask why.
   frequency: It's one complaint in nineteen years. I think about it most days, which is disproportionate. >> Usually at traffic lights. It's a nuisance.
   trigger: Being asked if I'm all right, in that voice. That sets my teeth on edge. >> I use that voice. I know what it means when you use it.
@@ -111,8 +111,8 @@ answers:
   coping: I get on with it. Turn up, do the job, go home. It's worked for two decades. >> I'll grant you it's working less well.
   aftermath: I wrote a reflective statement, the service sent a letter, and officially that was the end of it. >> It was a very good statement. I didn't feel a word of it.
   fear:
-    - That I say the wrong thing in here and end up behind a desk. >> People talk about no stigma. I've seen what happens to the rota. So I'm careful.
-    - That if I start taking it apart, it won't go back together in time for Thursday's shift. >> You don't strip an engine while it's running. That's a real concern.
+    - My worry is that I say the wrong thing in here and end up behind a desk. >> People talk about no stigma. I've seen what happens to the rota. So I'm careful.
+    - I'm worried that if I start taking myself apart, I won't go back together in time for Thursday's shift. >> You don't strip an engine while it's running. That's a real concern.
   cause: They're nervous. We've lost a lot of staff, and a referral's cheaper than an ambulance. >> And I gave them a reason. I'm annoyed with myself for that.
   function: Being sceptical has served me well. You don't get your hopes up and you don't get caught out. >> It keeps people at a workable distance.
   barrier: It's not what you do, in my job. You make a joke and you book clear for the next one. >> Once you're the one who's struggling, nobody wants to be crewed with you. That's the worry.
@@ -130,6 +130,6 @@ answers:
   has_told: My wife knows I've been referred. The station's guessed. Nobody's had my side of it. >> I haven't offered it. It's a bit isolating.
   What was the complaint about? What happened with the complaint? Can you tell me about the complaint?: I was short with a patient's daughter, after a very long wait. I told her there were sicker people. She wrote in. >> It was true, and I shouldn't have said it. Both of those annoy me.
   Are you still working? Are you still on the road? Have you been suspended?: I'm still on full duties, pending the review. >> So there's something to lose. I'm conscious of that.
-  What would they need to see? What would it take to be signed off? What do they want from you?: Six attendances, no more complaints, and some sign of life in the mess room, I imagine. >> I could fake all three. I find I'm too tired to.
+  What would they need to see? What would it take to be signed off? What do they want from you?: To sign me off they'll want six attendances, no more complaints, and some sign of life in the mess room, I imagine. >> I could fake all three. I find I'm too tired to.
   What do colleagues mean by not yourself? Why do they say you are not yourself? What have your colleagues noticed?: I've gone quiet, apparently. I used to be the one who kept everyone going. >> I hadn't noticed stopping. That's a bit disconcerting.
   Is it just tiredness? What kind of tired? What is the tiredness like?: I say tired because it's the nearest word. It's more as if the battery's stopped taking a charge. >> Everyone's tired. I'll admit theirs seems to get better with sleep.

@@ -22,7 +22,7 @@ disclosures:
       thought: Nothing goes through my mind. Drug times, and whether it's egg or tuna. >> I do sometimes notice the quiet, and think, that's not right.
       meaning: Professionally it's an asset. Personally, I suppose it means something's been disconnected. >> I try not to dwell. It makes me uneasy.
       cause: Volume, I'd say. You can't react to all of it, so at some point you stop reacting to any. >> It's a perfectly sensible adaptation. I just didn't consent to it.
-      Is there a job that stayed with you? Was there a particular call? Did something happen?: Everyone's got one or two. There was one in February. It's not relevant. >> It was a routine job, on paper. I'd rather leave it there for now.
+      Is there a job that stayed with you? Was there a particular call? Did something happen?: Everyone's got one or two jobs that stay with them. I had one in February. It's not relevant. >> It was a routine job, on paper. I'd rather leave it there for now.
   - text: You need a switch, in this work. Off for the job, on again after. Mine used to come back on by about the second set of lights. >> At some point it stopped coming back. I couldn't give you a time of onset, which bothers me, professionally.
     emotions: numb, uneasy, tired
     key_phrase: You need a switch
@@ -31,11 +31,11 @@ disclosures:
     confirmation: Stuck at off, yes.
     transition: Not that you'd know it to watch me.
     follow_ups:
-      feeling: Flat. Everything's the same size. A stabbing, a parking ticket, my own birthday. >> It's restful, in a way. It's also a bit like not being there.
+      feeling: Switched off, it's all flat. Everything's the same size. A stabbing, a parking ticket, my own birthday. >> It's restful, in a way. It's also a bit like not being there.
       thought: I get to those lights and think, any minute now. And then I'm home and it hasn't. >> I've stopped expecting it, which is a bit grim.
       meaning: It means the thing I relied on has become the fault. I was proud of that switch. >> I taught people how to do it. I feel responsible for that.
       cause: Overuse, presumably. There stopped being any gap between jobs to turn it back on in. >> So I left it off, to save time. It seemed efficient.
-      What were you like before? What was it like when it came back on?: I'd get a lump in my throat over an old couple holding hands. I'd come home buzzing from a good job. >> I was a bit of a soft touch, actually. I miss him, somewhat.
+      What were you like before? What was it like when it came back on?: Before all this, I'd get a lump in my throat over an old couple holding hands. I used to come home buzzing from a good job. >> I was a bit of a soft touch, actually. I miss him, somewhat.
   - text: I still do the voice. Hand on the shoulder, "You're doing really well, my love." I can hear myself doing it, like a recording. >> The patients can't tell, mostly. I get thank-you cards. I feel like I've obtained them by deception.
     emotions: hollow, detached, guilty
     key_phrase: like a recording
@@ -58,7 +58,7 @@ disclosures:
     confirmation: Not even that got through, no.
     transition: And I find I mind.
     follow_ups:
-      feeling: Lonely, oddly. Four people in a lift, five, and I was behind glass. >> I'd assumed I was only blocking the bad stuff. It turns out there's just the one tap.
+      feeling: In that lift I felt lonely, oddly. Four people, five, and I was behind glass. >> I'd assumed I was only blocking the bad stuff. It turns out there's just the one tap.
       thought: I thought, come on. Come on, this is the good one. >> Like trying to start a car. I felt a bit desperate.
       meaning: It told me it isn't tiredness. Tired people still cry at babies. >> That's when I knew something was properly wrong, and it scared me.
       cause: I suppose you can't anaesthetise one bit. It goes everywhere. >> I know that about actual anaesthetic. I feel stupid for not seeing it.
@@ -72,11 +72,11 @@ disclosures:
     confirmation: It is a loss, yes.
     transition: And I've a theory about it that I don't like.
     follow_ups:
-      feeling: It's a sort of homesickness. Faint. Like hearing a party three streets away. >> I suppose that's a feeling, technically. First one this week.
+      feeling: Missing it is a sort of homesickness. Faint. Like hearing a party three streets away. >> I suppose that's a feeling, technically. First one this week.
       thought: I see Kez wiping her eyes and think, I used to have that. >> It's envy. Of someone crying. What a state.
       meaning: The upset was how I knew it mattered. Without it they're just addresses. >> I don't want them to be addresses. That's the sad part.
       cause: Because it was the best of me. I was never the cleverest, but I really did care. >> It's like losing your voice, when you were a singer.
-      When did you last cry? When were you last upset?: Two winters ago, over a man and his dog. Nothing since. >> I've tried. I put on the sad music, like an idiot.
+      When did you last cry? When were you last upset?: The last time I cried was two winters ago, over a man and his dog. Nothing since. >> I've tried. I put on the sad music, like an idiot.
   - text: (Quietly) I think I had a certain amount of good in me and I've used it up. What's left is just a cold man who knows the protocols. >> Tissue doesn't come back once it's dead. I keep thinking it's that, and not something that's asleep. >> I'd like to be wrong. I'm not used to wanting that.
     level: core_belief
     emotions: hopeless, ashamed, sad
@@ -84,11 +84,11 @@ disclosures:
     reflection: You're afraid that the caring man has gone for good, and it matters to you terribly.
     open_question: What is it like to live with that verdict?
     follow_ups:
-      feeling: Bleak. And my throat's gone tight, which is interesting. >> I suppose dead tissue wouldn't hurt.
+      feeling: Saying that feels bleak. And my throat's gone tight, which is interesting. >> I suppose dead tissue wouldn't hurt.
       thought: I think, that's it, that was your lot, and you spent it on strangers. >> And there's none left for my own children. That's bitter.
       meaning: It'd mean this is permanent. That this is who my kids get, from now on. >> I can't think of much worse.
       cause: Because I've rested and it's not come back. That's usually how you tell. >> I've not tried anything but rest, admittedly. I've been afraid to.
-      Would a cold man be troubled by it? Would a cold man care?: No. I suppose he wouldn't be losing sleep over it. >> That's a reasonable differential. I'll think about it.
+      Would a cold man be troubled by it? Would a cold man care?: I suppose a man who'd really gone cold wouldn't be losing sleep over it. >> That's a reasonable differential. I'll think about it.
 answers:
   feeling:
     - That's rather the problem. I go to look and there's nothing on the shelf. Tired, if that counts. >> I'm not being awkward. I'd tell you if I found something.
@@ -99,7 +99,7 @@ answers:
   body: Heavy. Like wearing the lead apron. Resting pulse of fifty-eight, whatever's in front of me. >> There's a band round my chest sometimes. I've done an ECG. It's not that.
   example: Last week I told a woman her husband had died. Fifty years married. I did it well, and I was wondering if the chip shop would still be open. >> It was. I had a large cod. That's disturbed me since.
   meaning: The caring was the point. Anyone can learn the drugs. Without it I'm a taxi with a defibrillator. >> So it's not a small thing to have mislaid.
-  self_view: That I've turned into the kind of medic I used to warn students about. >> We had one when I started. I thought he was a disgrace. I feel differently about him now.
+  self_view: Feeling nothing tells me I've turned into the kind of medic I used to warn students about. >> We had one when I started. I thought he was a disgrace. I feel differently about him now.
   onset: It's been coming on since the pandemic, gradually. It went completely about February. >> I didn't notice for a while. You don't notice a noise stopping.
   frequency: It's constant. It isn't episodes, it's the baseline. >> Rest days included, which I hadn't bargained for.
   trigger: The more emotion there is in the room, the further off I go. Relatives, especially. >> Somebody starts wailing and I can feel the shutter come down. It's very efficient.
@@ -109,9 +109,9 @@ answers:
   aftermath: Nothing happens after. I book clear and we get the next one. >> I keep expecting a bill to come. It makes me uneasy that it hasn't.
   fear:
     - If it came back on, it might all come at once. That's nineteen years of jobs. >> I've seen that happen to a man, in the garage at Deptford. I don't fancy it.
-    - That I'd go down and not get up. And there's a mortgage and two children on top of me. >> Or that it never comes back at all. I can't decide which frightens me more.
+    - I'm afraid that if the feeling came back I'd go down and not get up. And there's a mortgage and two children on top of me. >> Or that it never comes back at all. I can't decide which frightens me more.
   cause: Chronic exposure, inadequate recovery. The system down-regulates. It's quite well described in the literature. >> Knowing the mechanism hasn't helped as much as you'd think.
-  function: It lets me work. You can't cannulate a child with your heart breaking. >> It's good kit. I just can't get it off.
+  function: Being numb lets me work. You can't cannulate a child with your heart breaking. >> It's good kit. I just can't get it off.
   barrier: There's no gap to do it in. You can't have a feeling in fourteen minutes and be ready for the next one. >> And I'm not sure I'd know how to start, now. That's embarrassing.
   exception: There was a fox on the forecourt one morning, about five. It looked at me, and I felt something. Lasted a few seconds. >> Nobody needed anything, I suppose. It was rather nice.
   origin: I went like this once before, when my dad died. Everyone said how well I was taking it. >> I got a lot of credit for it. I suppose it stuck as a method.
@@ -126,6 +126,6 @@ answers:
   prediction: I predict nothing. I'll sit there like a man in a waiting room. Eighty per cent. >> It's the other twenty that makes me nervous.
   has_told: I've told nobody about the not feeling. It's not something you want known about a paramedic. >> Or a husband. It's a lonely bit of information.
   Do you feel anything at home? Is it the same outside work? Is it only at work?: It's the same everywhere. It doesn't know when I've clocked off. >> I could live with it at work. It's at home that it bothers me.
-  Do you still care? Do you care about your patients?: I behave as if I do. Whether there's anything behind it, I can't tell. >> I'd like to think so. It's a wretched thing not to know.
-  Is there anything you still enjoy? Does anything get through?: Not much. Hot showers. The first mouthful of tea. >> It's all rather peripheral. I miss looking forward to things.
-  Do you get flashbacks? Do images come back? Do jobs come back to you?: The odd picture, at night. One job, mainly. I wouldn't call them flashbacks. >> I know the criteria and I'm just under them. I've been careful to be.
+  Do you still care? Do you care about your patients?: I behave as if I care. Whether there's anything behind it, I can't tell. >> I'd like to think so. It's a wretched thing not to know.
+  Is there anything you still enjoy? Does anything get through?: I don't enjoy much these days. Hot showers. The first mouthful of tea. >> It's all rather peripheral. I miss looking forward to things.
+  Do you get flashbacks? Do images come back? Do jobs come back to you?: I get the odd picture, at night. One job, mainly. I wouldn't call them flashbacks. >> I know the criteria and I'm just under them. I've been careful to be.

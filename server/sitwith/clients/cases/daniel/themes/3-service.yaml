@@ -31,7 +31,7 @@ disclosures:
     confirmation: Sat there listening, yes.
     transition: And then you do finally go, hours late.
     follow_ups:
-      feeling: Useless. It's like being held by the collar. >> I used to punch the dashboard. Now I just work out their odds.
+      feeling: Listening to those calls, I feel useless. It's like being held by the collar. >> I used to punch the dashboard. Now I just work out their odds.
       thought: I think, I know that road, I could be there in three minutes. >> And then I count the minutes anyway. It's a kind of torture.
       meaning: It's the exact thing I'm for, and I'm listening to it on the radio. >> I don't know a worse feeling. When I had them.
       cause: You can't leave your patient until the hospital signs for them. That's the rule, and it's a fair one. >> So there's nobody to be angry with. It just sits in you.
@@ -48,7 +48,7 @@ disclosures:
       thought: Walking up the path I think, here we go, how angry is this one going to be. >> I used to be thinking about the patient. I regret that.
       meaning: It means I've gone from being the answer to being the face of the problem. >> Same uniform. It's a sad thing to put on now.
       cause: Because they've waited six hours and I'm the first person they can say it to. >> I'd be the same. It still wears you away.
-      Why do you stay? What keeps you in the job?: Because if I go, that's one fewer. And I don't know how to be anything else. >> It isn't noble. It's more like being stuck.
+      Why do you stay? What keeps you in the job?: I stay in the job because if I go, that's one fewer. And I don't know how to be anything else. >> It isn't noble. It's more like being stuck.
   - text: (Jaw tight) I am angry, as it happens. We went through Covid in bin bags. I lost a friend, Winston. They clapped, and then they went back to timing our meal breaks. >> He was fifty-one. I took him in myself. I was back on shift the next morning, and nobody thought that was odd, including me.
     level: emotional
     emotions: angry, betrayed, grieving
@@ -88,7 +88,7 @@ disclosures:
       thought: It's, you were the ambulance, and the ambulance didn't come. >> There's no appeal against it. I've tried.
       meaning: It means every shift I add to the charge sheet, just by turning up. >> No wonder I've stopped feeling it. It'd be unbearable.
       cause: Because they didn't ring the system. They rang for someone like me. >> I can't get round that. It hurts too much to try.
-      What could you have done? Could you have done anything differently?: Nothing. I've been through every one. There was nothing. >> I think I'd rather be guilty than helpless. At least guilty has a job to do.
+      What could you have done? Could you have done anything differently?: There's nothing I could have done differently for any of the fourteen. I've been through every one. >> I think I'd rather be guilty than helpless. At least guilty has a job to do.
 answers:
   feeling:
     - About the job? Worn down. It's like bailing with a teaspoon. >> I used to be furious, but that takes calories.
@@ -99,17 +99,17 @@ answers:
   body: Lower back, from the cab. And a sort of acid feeling when the radio goes. >> I get through a lot of antacids. We all do.
   example: Tuesday, we sat five hours with a man who needed a bed, and listened to three emergency calls go unanswered. Then we got sent home late. >> He kept offering us his mints. It was a fairly typical day, which is the depressing part.
   meaning: The worst of it is knowing exactly what would have helped, and turning up after it's any use. >> Ignorance would be a mercy, really.
-  self_view: That I've gone along with it. I used to think I was someone who wouldn't. >> That's not comfortable.
+  self_view: What it says about me is that I've gone along with a broken service. I used to think I was someone who wouldn't. >> That's not comfortable.
   onset: It was always stretched. It broke about three winters ago and stayed broken. >> We kept saying, once spring comes. I feel foolish about that.
   frequency: Every shift. Four on, four off, and I usually work two of the off. >> A day without a queue gets talked about, like snow.
   trigger: Winter, Mondays, and any email with "resilience" in the subject line. >> That word does something to my blood pressure.
   impact: I've got nothing left by the end of a run. It takes two days to be fit for company, and then I'm back on. >> So my family get the convalescence. I'm not happy about that.
   behaviour: I do the paperwork, very thoroughly, and I pick up another shift. >> As if I could clear the backlog personally. It's a bit grandiose.
-  coping: Black humour and flapjack. That's the official pathway. >> The humour's worn thin lately. I notice I've stopped joining in.
+  coping: I cope with black humour and flapjack. That's the official pathway. >> The humour's worn thin lately. I notice I've stopped joining in.
   aftermath: You hand over, wipe down, press the button, and there's another one that's been waiting six hours. >> There's no after. That's what's so tiring.
   fear:
     - If I eased off, that's a vehicle not on the road, and somebody waits longer. >> That's not anxiety, it's arithmetic. It does keep me saying yes.
-    - That one day it'll be my own address on the screen, and I'll be stuck in the queue listening. >> I've taught both my kids CPR. That's how much it worries me.
+    - My fear is that one day it'll be my own address on the screen, and I'll be stuck in the queue listening. >> I've taught both my kids CPR. That's how much it worries me.
   cause: Social care, mainly. They can't discharge, so it backs up to us. We're the end of the pipe. >> I've read the reports. It's a bleak sort of hobby.
   function: Talking about the system keeps it at a sensible scale, I suppose. It's easier than talking about particular people. >> Don't look so pleased.
   barrier: You can't say no when they ring. You know who's left holding it if you do. >> I'd feel like a deserter.
@@ -125,7 +125,7 @@ answers:
   next_step: I could let the overtime call go to voicemail. One rest day. >> I'll feel like a deserter. But I could.
   prediction: I'll spend the day listening for sirens and feeling guilty. And they'll fill the shift with someone else. >> I'm not sure which of those I mind more.
   has_told: We all moan about the queues. I've never told anyone what it actually does to me. >> Moaning's allowed. The other thing would embarrass everyone.
-  Have you thought of leaving? Do you want to leave the job? Do you want to stay in the service?: I look at the adverts. Then I think of who'd be left, and close the page. >> I don't want to leave. I want the job I had. It's a sort of homesickness.
-  What was the pandemic like? How was Covid for you? Did you work through Covid?: I worked all of it. You took people from their front doors and told the family they couldn't come. >> I've never really gone back over it. I'm wary of starting.
+  Have you thought of leaving? Do you want to leave the job? Do you want to stay in the service?: I look at the job adverts. Then I think of who'd be left, and close the page. >> I don't want to leave. I want the job I had. It's a sort of homesickness.
+  What was the pandemic like? How was Covid for you? Did you work through Covid?: I worked all of the pandemic. You took people from their front doors and told the family they couldn't come. >> I've never really gone back over it. I'm wary of starting.
   Do you get any support at work? Is there a debrief? Does the service offer support?: There's a helpline, and you can ask for ten minutes after a bad one. With calls waiting, nobody does. >> It's there so that it can be said to be there. I'm cynical about it.
   You must see some terrible things? What is the worst thing you have seen? Do you see a lot of trauma?: People always ask that. It isn't the gore that stays. It's the slippers by the bed. >> And lately it's not what I see, it's how late I am to see it. That's what weighs.

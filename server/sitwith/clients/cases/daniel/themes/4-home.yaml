@@ -18,12 +18,12 @@ disclosures:
     confirmation: Nothing left to go in with, no.
     transition: And when I do go in, I'm not much better.
     follow_ups:
-      feeling: It's the only place nobody wants anything. It's not enjoyable. It's just nil by mouth. >> Then I see the time and feel shabby about it.
+      feeling: The car's the only place nobody wants anything. It's not enjoyable. It's just nil by mouth. >> Then I see the time and feel shabby about it.
       thought: I think, in a minute. That's about the extent of it. >> And sometimes, they're having a nicer time than they will when I go in. That one's unpleasant.
       meaning: I suppose it means going into my own house has become a job. One I have to get ready for. >> It used to be the bit I was getting through the day for. That's sad.
       cause: Because once I'm in, I'm supposed to be someone, and I haven't got him ready. >> In the car I'm not letting anybody down.
-      What do you do in the car? What do you think about in the car?: Nothing. I look at next door's bins. I sort of assemble a face. >> It takes longer than it used to, which concerns me.
-      Do they know you are out there? Does your wife know?: I thought not. Then Isaac asked why Daddy lives in the car. >> He wasn't being funny. That was a bad moment.
+      What do you do in the car? What do you think about in the car?: I do nothing in the car. I look at next door's bins. I sort of assemble a face. >> It takes longer than it used to, which concerns me.
+      Do they know you are out there? Does your wife know?: I thought the family hadn't noticed me sitting out there. Then Isaac asked why Daddy lives in the car. >> He wasn't being funny. That was a bad moment.
   - text: Renee asks how my day was and I say "busy". I do the bins, I do the packed lunches. Nobody could say I don't pull my weight. >> She says she doesn't want a member of staff. I didn't have an answer to that, so I descaled the kettle.
     emotions: distant, defensive, guilty
     key_phrase: I say "busy"
@@ -45,11 +45,11 @@ disclosures:
     confirmation: I triaged her, yes.
     transition: They're all feeling it. It's been said to me, in fact.
     follow_ups:
-      feeling: Not good. I stood at the bottom of the stairs like a lemon. >> I'm kinder to drunks. That's a shameful thing to know.
+      feeling: After I said that to Maya I didn't feel good. I stood at the bottom of the stairs like a lemon. >> I'm kinder to drunks. That's a shameful thing to know.
       thought: I thought, this is a category five, why is it being brought to me. >> About my own daughter crying. I'm appalled, when I replay it.
       meaning: It means I've lost the scale. If it's not fatal I can't see it. And most of life isn't fatal. >> So I'm missing most of hers. That grieves me.
       cause: I'd come from a bad one, and she was so upset over something so survivable. I think I was jealous. >> That's an ugly thing to find.
-      Did you apologise? Did you go after her? What happened afterwards?: I put a tenner in her blazer. We haven't discussed it. >> She doesn't bring me things now. She goes to her mother, and I feel that.
+      Did you apologise? Did you go after her? What happened afterwards?: I put a tenner in Maya's blazer. We haven't discussed it. >> She doesn't bring me things now. She goes to her mother, and I feel that.
   - text: (Turns his wedding ring) Renee said she's lonely. She wasn't having a go. She said, "I'm lonelier when you're here than when you're on nights." >> And I lay there next to her, knowing that all I had to do was put my arm out. I couldn't make it move.
     level: emotional
     emotions: sad, guilty, helpless
@@ -59,7 +59,7 @@ disclosures:
     confirmation: I couldn't reach across, no.
     transition: And people don't wait for ever.
     follow_ups:
-      feeling: That one got through. It was like a stitch. >> I love her. It's in there somewhere, like a file I can't open.
+      feeling: What Renee said got through. It was like a stitch. >> I love her. It's in there somewhere, like a file I can't open.
       thought: I thought, that's a fair assessment. And then, say something, man. >> Nothing came. I felt paralysed.
       meaning: It means my being there is worse than my absence. That's quite a finding. >> I'd thought turning up counted for something. It hurt.
       cause: Because when I'm on nights she can imagine me. When I'm there she can see I'm not. >> She explained it quite gently. I wish she'd shouted.
@@ -77,7 +77,7 @@ disclosures:
       thought: I think, they'd manage. It'd hardly be a change. >> I don't mean anything sinister. I mean if she asked me to go. It chills me.
       meaning: It means there's a window, and it's closing. I know about windows. >> I'm stood here watching it close. That's what frightens me.
       cause: They've had to. You can't keep leaving a gap for someone who doesn't come. >> It's healthy, really. It's just agony to watch.
-      Do you think she might leave? Are you afraid of losing them?: She's not said so. She's got a look, like someone working out a long sum. >> I've started dreading the answer.
+      Do you think she might leave? Are you afraid of losing them?: Renee's not said she wants to leave. She's got a look, like someone working out a long sum. >> I've started dreading the answer.
   - text: (Voice thickens) I think if I let them near me, they'd get it on them. All of it, what I've seen. The best thing I can do for them is keep my distance. >> I take my boots off outside. It's the same principle. Only it's me that's the boots.
     level: core_belief
     emotions: ashamed, sad, lonely
@@ -89,7 +89,7 @@ disclosures:
       thought: When one of them hugs me I think, you don't know where I've been. >> I hold my breath till it's over. It's a wretched way to be a father.
       meaning: It means I've been calling it protection, and they've been getting it as rejection. >> That's a bad error. I feel sick about it.
       cause: Because they're the only clean thing I've got. I want there to be somewhere it hasn't been. >> And I'm lonely, out here, keeping it that way.
-      What would they choose? Is that what they want?: They'd take me dirty. Renee's as good as said so. >> I've been overruling her on clinical grounds. That's arrogant, isn't it.
+      What would they choose? Is that what they want?: My family would take me dirty. Renee's as good as said so. >> I've been overruling her on clinical grounds. That's arrogant, isn't it.
 answers:
   feeling:
     - At home I feel like a visitor. Well treated, and not sure where to stand. >> It's my own kitchen. I fitted it.
@@ -100,7 +100,7 @@ answers:
   body: My legs go heavy as I turn into our road. And noise hurts. Cutlery, the telly. >> I can stand next to a siren all day. It makes no sense, and it bothers me.
   example: Sunday lunch. Everyone talking, and I realised I was watching my mother-in-law's colour and planning how I'd get her on the floor. >> Someone had asked me a question twice. I felt a long way off.
   meaning: The hard part is that they're the reason I do any of it, and they get the least. >> Strangers get the best of me. That's the wrong way round, and I know it.
-  self_view: That I'm not much of a husband at present. Adequate provider. >> I'd hoped for a better write-up than that.
+  self_view: I'd have to say I'm not much of a husband at present. Adequate provider. >> I'd hoped for a better write-up than that.
   onset: The car business started around March. I'd been quiet for a good year before that. >> It was five minutes, to begin with. These things creep, and it's alarming when you measure.
   frequency: After every shift, now. So four to six times a week. >> I did it on a rest day once, coming back from the shops. That worried me.
   trigger: It's worst when they're happy, funnily enough. Or when my son runs at me. >> It's such a long way up from where I am.
@@ -109,12 +109,12 @@ answers:
   coping: I stay useful. If I can't be good company I can at least do the ironing. >> It's not fooling anyone, and it's lonely work.
   aftermath: I go in, say the traffic was bad, and eat whatever's under the foil. >> She knows there wasn't traffic. We both let it go, and I feel worse.
   fear:
-    - If I told her what's in my head, she'd have it in hers. You can't unhear it. >> She sleeps well. I'd hate to take that off her.
-    - That she'd see what's left and decide it isn't enough. >> As long as I say nothing, she can think I'm in here somewhere. That's the fear.
+    - If I told Renee what's in my head, she'd have it in hers. You can't unhear it. >> She sleeps well. I'd hate to take that off her.
+    - I'm afraid Renee would see what's left of me and decide it isn't enough. >> As long as I say nothing, she can think I'm in here somewhere. That's the fear.
   cause: I suppose I spend it all at work. There's a finite amount of attention and they're last in the queue. >> They're not dying, so they wait. It's triage, and it's not fair on them.
   function: Keeping it separate protects them. Work stays in the car. >> That was the theory. I seem to have stayed in the car with it.
   barrier: I wouldn't know where to start. It's been so long that anything I said would be an announcement. >> She'd turn the telly off. I dread that.
-  exception: Doing Isaac's hair on a Sunday night. He sits between my knees and goes on about sharks. That's all right. >> My hands are busy and he doesn't ask me anything. I feel almost normal.
+  exception: The one time it's all right is doing Isaac's hair on a Sunday night. He sits between my knees and goes on about sharks. >> My hands are busy and he doesn't ask me anything. I feel almost normal.
   origin: My mum did the same, after nights. She'd sit on the stairs in her coat. We knew to leave her. >> I hadn't thought of that in years. I used to hate it.
   others_view: Renee thinks I'm depressed. The kids think I'm tired. Dad's always tired. >> It's become my name, more or less. That's a sad thing to be known for.
   wish: I'd like to pull up, get out, and go in. And be glad. Like a normal man. >> I used to do a special knock. I'd like to want to again.

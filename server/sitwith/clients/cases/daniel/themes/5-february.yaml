@@ -38,7 +38,7 @@ disclosures:
       thought: I thought, tell him no. Tell him no. It's one word. >> I could hear it in my head and it wouldn't come down. It was horrible.
       meaning: That question's going to run his life, if nobody answers it properly. I happen to know. >> And I was the one he asked. I feel I failed him.
       cause: I froze because it's my question. I've never had it answered either. >> That's as near as I can get. It hurts.
-      What did you say to him? What did you tell him? How did you answer?: Nothing. I opened my mouth and there was nothing. Kez had to tell him. >> I always know what to say. It's the one time it mattered, and I'm ashamed of that.
+      What did you say to him? What did you tell him? How did you answer?: I said nothing to the lad. I opened my mouth and there was nothing there. Kez had to tell him. >> I always know what to say. It's the one time it mattered, and I'm ashamed of that.
   - text: (Long pause) My dad died on our kitchen floor. I was thirteen. Mum was on shift. So, yes. I can see the connection, you needn't point it out. >> He was making toast. I heard the plate go. I've never told anyone at work, not in nineteen years.
     level: emotional
     emotions: grieving, exposed, sad
@@ -66,7 +66,7 @@ disclosures:
       thought: I think, you could have at least gone in. Anyone would have gone in. >> I've said it to myself every day, one way or another. It's merciless.
       meaning: It means that the first time I was tested, I failed. Everything since has been resits. >> I'm so tired of sitting them.
       cause: I was terrified. He was making a noise, and his face was wrong. My legs wouldn't go. >> I've seen grown men do the same, and I tell them it's normal.
-      What could you have done? Could a child have saved him?: Realistically, nothing. I've read the post-mortem. It was a massive infarct. >> I've known that since I was twenty-five. It's never made a dent.
+      What could you have done? Could a child have saved him?: Realistically, nothing would have saved my father. I've read the post-mortem. It was a massive infarct. >> I've known that since I was twenty-five. It's never made a dent.
   - text: I suppose I thought if I got good enough, I'd be the one who turns up in time. And no kid would have to stand there. And then I was thirty-eight minutes. >> All that training, for that exact job. It was like the whole thing had been for nothing.
     level: emotional
     emotions: devastated, defeated, sad
@@ -92,7 +92,7 @@ disclosures:
       thought: It's just, you stood there. Three words, in my own voice. >> It's under everything. I'm sick to death of it.
       meaning: It means I've not been living, exactly. I've been serving a sentence. >> And my family have been visiting. That's a terrible thought.
       cause: Because if it was my fault, then it could have gone differently. He needn't have died. >> I think I've preferred that to just missing him.
-      What did you need to hear? What would you tell him?: That he didn't do it wrong. >> It's what I should have told the lad in Catford. I think that's why I couldn't.
+      What did you need to hear? What would you tell him?: What that boy in the doorway needed to hear is that he didn't do it wrong. >> It's what I should have told the lad in Catford. I think that's why I couldn't.
 answers:
   feeling:
     - When I think of that job, there's a pressure, like something behind a door. I don't go closer than that. >> It's grief, I expect. I've seen it on other people.
@@ -103,7 +103,7 @@ answers:
   body: My forearms. I can feel the weight of him there. And my throat closes. >> It's happening a bit now. I don't care for it.
   example: Last week I saw a boy in the same school shirt at a bus stop, and I had to pull over. >> I told Kez it was a warning light. I was shaking.
   meaning: It's the job I joined for, and I missed it. That's what it comes to. >> Everything since has felt like going through the motions.
-  self_view: That when it really counts, I stand there. Whatever I've learnt. >> That's hard to say.
+  self_view: What it says about me is that when it really counts, I stand there. Whatever I've learnt. >> That's hard to say.
   onset: The ninth of February, about ten to eight in the morning. >> So I could give you a time of onset after all. I just didn't want to.
   frequency: It comes back most days. Most nights, about three. >> Only for a few seconds. It's enough to wear you out.
   trigger: School uniforms. The smell of toast. My own son, when he looks up at me. >> That last one's the worst. It's not his fault.
@@ -112,8 +112,8 @@ answers:
   coping: I don't think about it. It takes a fair amount of effort. >> More than the job does, probably. I'm very tired.
   aftermath: We were offered a debrief and I said I was fine. We did two more jobs. >> I went home and checked my son's breathing. I felt nothing, and I stood there an hour.
   fear:
-    - That if I really went into it, I'd make a noise I couldn't stop. >> I've heard that noise from other people. It frightens me.
-    - That I'd find I only ever did this job for one reason, and the reason's gone. >> Then I don't know what I'm for.
+    - I'm afraid that if I really went into it, I'd make a noise I couldn't stop. >> I've heard that noise from other people. It frightens me.
+    - I'm afraid I'd find I only ever did this job for one reason, and the reason's gone. >> Then I don't know what I'm for.
   cause: He was the age I was. It was the same sort of lino. It's not complicated. >> I'm a bit embarrassed to be so textbook.
   function: As long as I keep going over it, it's not finished. He's not quite dead yet. >> I don't know which of them I mean. That's unsettling.
   barrier: If I tell people about that job, I have to tell them about the other thing. >> And then they'd look at my whole career differently. I'd feel naked.
@@ -124,12 +124,12 @@ answers:
   scale: When it comes, it's a ten. I never give tens. >> The rest of the time I keep it at nought, along with everything else.
   evidence_for: I stood in a doorway once, and I said nothing in a kitchen. Twice, when it counted. >> That's the whole case. It's always felt conclusive.
   evidence_against: I was thirteen and nobody had taught me. And in February I did hold on to him. I didn't speak, but I didn't let go. >> I'd left that out. It makes my throat ache.
-  alternative_view: That two boys had something terrible happen in front of them, and neither of them did anything wrong. >> I can nearly say it about both. It's very sad.
+  alternative_view: Another way to see it is that two boys had something terrible happen in front of them, and neither of them did anything wrong. >> I can nearly say it about both. It's very sad.
   friend_perspective: I'd tell him he was a child. I'd be horrified that he'd been carrying it. >> I'd want to put my hand on the back of his neck.
   next_step: I could write to the lad, through the service. Tell him his compressions were good. >> It's allowed. I've looked it up, twice. I've been scared to.
   prediction: I think I'd get two lines in and go to pieces. >> That might not be the worst outcome. It frightens me, though.
   has_told: Nobody's had the whole of it. Kez saw the job and Renee knows my dad died. Nobody's got both halves. >> Except you, now. That's a strange feeling.
-  How did your father die? What happened to your dad? What happened when your father died?: Cardiac arrest, at home, one morning before school. I was the one who was there. >> The ambulance took twenty-five minutes. I can still feel every one.
-  Who was there for you? Who looked after you when he died? Did anyone support you?: Nobody, particularly. The church brought food. Everyone told me to look after my mother. >> So I did. I don't think anyone asked me a single question. It was lonely.
+  How did your father die? What happened to your dad? What happened when your father died?: My father had a cardiac arrest, at home, one morning before school. I was the one who was there. >> The ambulance took twenty-five minutes. I can still feel every one.
+  Who was there for you? Who looked after you when he died? Did anyone support you?: Nobody particularly looked after me when Dad died. The church brought food. Everyone told me to look after my mother. >> So I did. I don't think anyone asked me a single question. It was lonely.
   Did you grieve? Were you able to grieve for him? Did you cry when he died? Where did the grief go?: I don't think I did grieve. I carried a corner of the coffin and went back to school on the Monday. >> I assumed it had gone away. I think it's just been waiting.
-  Did you have a debrief after that job? Did you take time off afterwards? Did you get support after it?: It was offered. I said I was fine and booked clear. >> I was afraid that if I sat down I'd not get up.
+  Did you have a debrief after that job? Did you take time off afterwards? Did you get support after it?: A debrief was offered, after the February job. I said I was fine and booked clear. >> I was afraid that if I sat down I'd not get up.

@@ -18,12 +18,12 @@ disclosures:
     confirmation: Like seeing somebody without their teeth.
     transition: And it was a good plant, that's what I can't get over.
     follow_ups:
-      feeling: Winded. I had to hold the fence. >> You'd think I'd be used to it, the number of times I've been.
+      feeling: I was winded, seeing the works like that. I had to hold the fence. >> You'd think I'd be used to it, the number of times I've been.
       thought: I thought, somebody ought to get a sheet over that. >> I was looking round for who to tell. I still think it's mine to see to.
       meaning: While it was standing, some daft bit of me thought they might ring. >> Well, they won't now. It's final, and I feel it.
       cause: I go because the car goes. Thirty-nine years of turning left. >> And it's like visiting someone in hospital. You don't like to leave them on their own.
-      How often do you go past? Do you go there a lot?: Twice a week, now. It was every day when I first came to you. >> I take a flask. I'd be mortified if anyone saw.
-      What is happening to the site? What are they building?: Two hundred houses. Foundry Meadows, they're calling it. >> It was never a foundry. That annoys me more than it should.
+      How often do you go past? Do you go there a lot?: I go down to the works twice a week, now. It was every day when I first came to you. >> I take a flask. I'd be mortified if anyone saw.
+      What is happening to the site? What are they building?: They're putting two hundred houses on the site. Foundry Meadows, they're calling it. >> It was never a foundry. That annoys me more than it should.
   - text: Best figures in the group, we had. And a man on a screen, who'd never been to Newport, moved the lot to Slovakia in nine minutes. >> He thanked us for our journey. I'd got slides ready, on scrap rates. I never got to show them.
     emotions: angry, betrayed, powerless
     key_phrase: in nine minutes
@@ -36,8 +36,8 @@ disclosures:
       thought: I kept thinking, if he'd only come and see it running. >> As though it was a misunderstanding. I was that innocent.
       meaning: I'd always told the boys, keep the numbers up and they can't touch us. >> I believed it like chapel. I feel I sold them something.
       cause: Labour's cheaper there, and that's all there was to it. >> I've been through it for something I missed. I'd nearly prefer it to be my fault.
-      What did you say to him? Did you fight it? Did you argue?: I said, "Thank you for letting us know." Then I wrote a forty-page case for keeping us. >> It was never opened. You can tell, on the system. That hurt.
-      How many people lost their jobs? How many worked there?: A hundred and forty. Some of them third generation. >> I knew all their children's names. I feel every one.
+      What did you say to him? Did you fight it? Did you argue?: I said, "Thank you for letting us know." Then I wrote a forty-page case for keeping us. >> My forty pages were never opened. You can tell, on the system. That hurt.
+      How many people lost their jobs? How many worked there?: A hundred and forty lost their jobs. Some of them third generation. >> I knew all their children's names. I feel every one.
   - text: I was last out. I crated up the presses myself, and wrote instructions for the new people. Then I switched off the compressor. I'd never heard the place quiet. >> You could hear pigeons. That hum had been going since before I was married, and I stopped it with one finger.
     emotions: bereft, lonely, sad
     key_phrase: never heard the place quiet
@@ -46,7 +46,7 @@ disclosures:
     confirmation: It was like sitting with someone when they go.
     transition: And since then I don't know what to call myself.
     follow_ups:
-      feeling: Desolate. I took my hard hat off, I don't know why. >> Well, I do know why.
+      feeling: I was desolate, when the place went quiet. I took my hard hat off, I don't know why. >> Well, I do know why.
       thought: I thought, that's it, then, old girl. >> I said it aloud, I think. There was nobody to hear.
       meaning: I'd spent my life keeping that noise going. Christmases, snow, the lot. >> It's hard to be the one who ends what you were for.
       cause: I stayed because I wouldn't have strangers doing it rough. >> Lynne said I was a mug. I'd do the same again.
@@ -65,7 +65,7 @@ disclosures:
       thought: I thought, she's looking at a man who's over. >> I could see her hunting for someone else to talk to.
       meaning: I'd put everything in the one account. No hobbies, no other strings. >> I thought that was dedication. I feel foolish now.
       cause: I won't say unemployed, and I'm not retired. There's no word left. >> Between things, Lynne says. It sounds like something down the side of the cooker.
-      Whose wedding was it? When was the wedding?: My niece's, in August. Lovely do. >> I spent the disco helping the staff stack chairs. It was the happiest I was all day.
+      Whose wedding was it? When was the wedding?: The wedding was my niece's, in August. Lovely do, it was. >> I spent the disco helping the staff stack chairs. It was the happiest I was all day.
   - text: Dad was finished at Llanwern when I was eleven. He sat down in the chair by the window, and he was there nineteen years. I've caught myself in ours, at the same angle. >> He used to tell us what time the neighbours went out. Last month I told Lynne the post was late, and my blood ran cold.
     level: emotional
     emotions: frightened, sad, ashamed
@@ -75,12 +75,12 @@ disclosures:
     confirmation: Scared stiff of that chair, I am.
     transition: And I know what I thought of him, that's the trouble.
     follow_ups:
-      feeling: Dread. I jumped up as if it was hot. >> I've been eating my dinner standing, some days, so as not to sit.
+      feeling: It was dread, finding myself in that chair. I jumped up as if it was hot. >> I've been eating my dinner standing, some days, so as not to sit.
       thought: I think, it's in the blood, it was only waiting. >> All that running, and I've arrived at the same window.
-      meaning: Everything I did was so as not to be him. Never a day off, never late. >> And it came for me just the same. It seems so unfair.
+      meaning: Everything I did was so as not to be my father. Never a day off, never late. >> And it came for me just the same. It seems so unfair.
       cause: I think his heart was broken, and nobody knew that was a thing you could have. >> There was no six sessions for him. It grieves me, that.
       Did he ever work again? What did your father do? What happened to him?: A furnaceman, he was. He went for two jobs, didn't get them, and never tried again. He died when I was thirty. >> I've gone for forty-three. I do hang on to that.
-      How are you different from him? Are you really like him?: I've kept getting up. And I've talked, which he never did. >> It's not much of a gap, some days. But I'm glad of it.
+      How are you different from him? Are you really like him?: The difference is I've kept getting up. And I've talked, which Dad never did. >> It's not much of a gap, some days. But I'm glad of it.
   - text: (Voice thickens) I thought he was scrap. My own father. If you're not producing, you're scrap, that's what I believed. So now I know what I am. >> We had a red bin for it, at the end of the line. Nothing wrong with the metal. Just no use to anyone. >> I wish I'd sat down by him, once, and asked.
     level: core_belief
     emotions: ashamed, worthless, guilty, sad
@@ -92,14 +92,14 @@ disclosures:
       thought: It's, what are you for, then? Every morning, before I've got my slippers on. >> I never have an answer ready.
       meaning: If I was wrong about him, I might be wrong about me. >> But then I owe him an apology, and he's not here to have it.
       cause: It's how everybody talked. A good worker was the best you could say of anyone. >> It's on half the gravestones. I never heard there was another kind of good.
-      What was good about your father? Was he only that? What did he give you?: He was always in when I came home from school. He'd have the toast on. >> Nineteen years, he was the one who was there. I never counted that as anything.
+      What was good about your father? Was he only that? What did he give you?: Dad was always in when I came home from school. He'd have the toast on. >> Nineteen years, he was the one who was there. I never counted that as anything.
 answers:
   feeling:
     - About the works, it's grief. You gave me that word and I didn't want it. >> It comes in waves, like they say. Smaller ones, lately.
     - Bitter, some days. I gave them my knees and my daughter's sports days. >> And I got a voucher for a CV workshop.
   thought:
     - I think, thirty-nine years, and nothing to show it ever happened. >> It'll be somebody's patio. That's a hollow feeling.
-    - That I should have seen it coming. They'd stopped painting the railings. >> I go back over the signs like a detective. It does no good.
+    - I keep thinking I should have seen the closure coming. They'd stopped painting the railings. >> I go back over the signs like a detective. It does no good.
   body: I still wake at ten past five, with my legs ready. Then it drops on my chest. >> The body's not been told, see.
   example: I was behind a Qashqai at the lights, and I thought, we made your seat brackets. I nearly got out and told him. >> I was low the whole afternoon.
   meaning: It was where I made sense. I could tell from the car park if something was running wrong. >> I'll never know anywhere that well again. That's the loss.
@@ -112,8 +112,8 @@ answers:
   coping: I walk. Five miles along the sea wall, most mornings, since we talked about it. >> It doesn't cure it, but I come back fit to speak to.
   aftermath: After I've been down there I'm no company till teatime. >> Lynne can tell from how I put the keys down. I feel bad for bringing it home.
   fear:
-    - That the best of me's been had, and the rest is just filling in. >> Could be thirty years, with my mother's genes. It's daunting.
-    - That I'll give my heart to another place, and they'll shut that. >> I don't think I could crate up another one.
+    - My fear is that the best of me's been had, and the rest is just filling in. >> Could be thirty years, with my mother's genes. It's daunting.
+    - I'm afraid I'll give my heart to another place, and they'll shut that. >> I don't think I could crate up another one.
   cause: It's hit so hard because I never kept anything back. It was my job, my club and my village. >> I'd not advise it. But I was happy.
   function: Going back keeps it company. If I stop minding, there's nobody left who does. >> It'd feel like desertion.
   barrier: Moving on feels like saying it was all right, what they did. >> And it wasn't. I'm stubborn about that.
@@ -129,7 +129,7 @@ answers:
   next_step: I could go down one last time, on purpose, and ask the demolition boys for a brick. >> And then go home the other way. It'd be a wrench.
   prediction: If I stopped going, I expect I'd feel guilty for a week or two. >> And then lighter, which I'd feel guilty about as well.
   has_told: You're the only one who knows I go down there. Lynne thinks I'm at the tip. >> We've never had so little rubbish. I don't like deceiving her.
-  What did the factory make? What did you do there? What was your job?: Steel pressings, for car seats. I ran production, three shifts. >> You've sat on my work, I guarantee. I was always proud of that.
+  What did the factory make? What did you do there? What was your job?: We made steel pressings, for car seats. I ran production, three shifts. >> You've sat on my work, I guarantee. I was always proud of that.
   How long were you there? When did you start at the factory?: Thirty-nine years. Apprentice toolmaker at eighteen, and manager for the last sixteen. >> I never so much as applied anywhere else. It was home.
   Did you get a payout? Were you treated fairly? What was the redundancy package?: A year's money, near enough, and you. It was all done correctly. >> You can be treated correctly and still feel put out with the bins.
-  What do you miss most about the factory? What did you love about it?: Walking in at ten to six, with it all running, and somebody shouting, "Gar, got a minute?" >> I used to moan I never had a minute. I've got them all now.
+  What do you miss most about the factory? What did you love about it?: What I miss is walking in at ten to six, with it all running, and somebody shouting, "Gar, got a minute?" >> I used to moan I never had a minute. I've got them all now.

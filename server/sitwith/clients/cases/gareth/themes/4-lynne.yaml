@@ -22,9 +22,9 @@ disclosures:
       thought: I thought, I'll save her forty steps a day. >> I'd counted them. It sounds cracked, now.
       meaning: It's been her kitchen twenty-six years. I'm a visitor who won't go home. >> There's not a room I'm needed in.
       cause: I see a thing running badly and I can't leave it. And there's nothing else to run. >> It's that or sit down, and I daren't sit down.
-      What did she say? How did Lynne react?: She said, "I am not one of your lines, Gareth." Very quiet. >> Then she had her tea in the bath. I felt about so high.
+      What did she say? How did Lynne react?: Lynne said, "I am not one of your lines, Gareth." Very quiet. >> Then she had her tea in the bath. I felt about so high.
       Have you put it back? Did you apologise?: I put it all back next day. I'd taken photographs, luckily. >> I didn't say sorry as such. I descaled the kettle.
-  - text: She's gone back full-time at the Passport Office, and they've made her a team leader. She comes in full of it. And I've got the bins to report. >> I hear the car and I'm in the hall before she's got her key out. I try and look as if I was passing.
+  - text: Lynne's gone back full-time at the Passport Office, and they've made her a team leader. She comes in full of it. And I've got the bins to report. >> I hear the car and I'm in the hall before she's got her key out. I try and look as if I was passing.
     emotions: envious, lonely, proud, ashamed
     key_phrase: I've got the bins to report
     reflection: Her world has grown just as yours has shrunk, and you wait all day for her.
@@ -32,12 +32,12 @@ disclosures:
     confirmation: We've swapped ends, and I don't care for mine.
     transition: And it comes out of me sideways.
     follow_ups:
-      feeling: Proud of her, and jealous as sin. >> It's a nasty thing, to begrudge your own wife a lanyard.
+      feeling: I'm proud of Lynne, and jealous as sin. >> It's a nasty thing, to begrudge your own wife a lanyard.
       thought: I think, she had this in her all along, and she was home doing my tea. >> So there's guilt in it as well.
       meaning: It's her wage goes in now. I asked if I could get new wiper blades. >> She was horrified I'd asked. So was I.
       cause: She went full-time because of me, to be on the safe side. The liking it was a surprise. >> I'd been ready to feel bad for her. I wasn't ready for this.
       What does Lynne do? Does she enjoy her job?: She has eight people checking applications. She loves it. She's bought a jacket. >> Ten years younger, she looks. I wish it was me that had done that.
-      What do you do while she is at work? How do you fill the day?: Walk, job sites, hoover. I've the potatoes peeled by half past ten. >> It's a long way from there to six o'clock.
+      What do you do while she is at work? How do you fill the day?: My day is a walk, the job sites and the hoover. I've the potatoes peeled by half past ten. >> It's a long way from there to six o'clock.
   - text: I pick at her. How she loads the dishwasher, what time she said she'd be in. I can hear myself doing it. I never used to be a petty man. >> Twenty minutes late, she was, Thursday, and I'd the plates on the table like an accusation.
     emotions: guilty, irritable, ashamed
     key_phrase: never used to be a petty man
@@ -51,7 +51,7 @@ disclosures:
       meaning: She's the one person who's stuck by me, and she gets the snagging list. >> It's a poor return.
       cause: What I mean is, I missed you. It comes out as forks. >> I don't know where it gets changed over.
       Does she argue back? What does she do when you pick at her?: She used to give as good as she got. Now she just breathes in and goes upstairs. >> I preferred the shouting. This worries me.
-  - text: (Turns his wedding ring) She said, "I waited thirty years for you to come home, and now you're home and I still haven't got you." >> She wasn't even cross. She was taking her earrings out. I lay there like I'd been hit with a plank.
+  - text: (Turns his wedding ring) Lynne said, "I waited thirty years for you to come home, and now you're home and I still haven't got you." >> She wasn't even cross. She was taking her earrings out. I lay there like I'd been hit with a plank.
     level: emotional
     emotions: sad, guilty, shaken
     key_phrase: I still haven't got you
@@ -98,7 +98,7 @@ answers:
     - Lonely in the day, and then prickly when she's back. >> You'd think I'd be glad. I am glad, it just doesn't reach my face.
   thought:
     - I think, she's lost respect for me. >> She's given no sign. I supply it all myself.
-    - That I must have something to show for the day by the time she's in. >> Or what have I been? It nags at me from breakfast.
+    - I think I must have something to show for the day by the time Lynne's in. >> Or what have I been? It nags at me from breakfast.
   body: I can't settle in the house. I pace, and jingle my change. >> My neck goes stiff about five, listening for the car.
   example: Saturday she was reading, and I asked what the plan was. She said, "This is the plan." >> I lasted four minutes and went to bleed the radiators. I felt hopeless.
   meaning: I thought home was the bit I'd got right. Turns out I'd hardly been. >> It's humbling, being new in your own house.
@@ -111,9 +111,9 @@ answers:
   coping: I cook, now. I do a tidy cottage pie. And I try to count ten. >> I get to about four, but she's noticed the four.
   aftermath: After we've had words I do some job for her, by way of apology. >> Her car's never been so clean. I wish I could just say it.
   fear:
-    - That she'll start feeling sorry for me. >> I could stand anything but that voice, the one for invalids.
-    - That we'll end up two lodgers, with separate tellies. >> I've seen couples like it in the garden centre. It chills me.
-  cause: I've a hundred and forty people's worth of managing, and only her to use it on. >> No woman could stand it.
+    - What I dread is Lynne starting to feel sorry for me. >> I could stand anything but that voice, the one for invalids.
+    - I'm afraid Lynne and I will end up two lodgers, with separate tellies. >> I've seen couples like it in the garden centre. It chills me.
+  cause: I've a hundred and forty people's worth of managing, and only Lynne to use it on. >> No woman could stand it.
   function: If I'm improving something, I'm not just being kept. >> It's my way of clocking on. I feel less ashamed for an hour.
   barrier: Telling her I'm lost would be one more thing on her plate. >> And I've always been the one who knew the way. I'm proud, I suppose.
   exception: We had chips in the car at Goldcliff, a fortnight ago, and I told her I was sad. She held my hand, vinegar and all. >> Best night we've had in years. I can't think why I've not done it again.
@@ -129,6 +129,6 @@ answers:
   prediction: She'd look at me over her glasses. Then I think she might have a little cry. >> I'd not know where to put myself, but I'd stay.
   has_told: Only you have heard from me how it's been at home. You don't discuss your wife. >> I've felt a bit disloyal, even here.
   How long have you been married? How did you meet Lynne?: Thirty-two years. We met at a dance in Caerleon, and I mended her shoe. >> I've been mending things at her ever since.
-  What does Lynne want you to do? Which job does your wife prefer? Have you asked Lynne?: She says it's my decision and she'll back me. She did leave the college prospectus on my pillow. >> I've not asked her outright. I'm afraid she'd be noble.
-  Do you do things together? Do you spend time as a couple?: The big shop, and my mother's on a Sunday. >> We always said we'd do things when I had time. I feel I've been called on it.
-  Is she supportive? How has Lynne taken the redundancy?: She's been a brick. Never one word of reproach. >> I heard her crying in the utility room, in April. I've never let on, and it haunts me.
+  What does Lynne want you to do? Which job does your wife prefer? Have you asked Lynne?: Lynne says it's my decision and she'll back me. She did leave the college prospectus on my pillow. >> I've not asked Lynne outright. I'm afraid she'd be noble.
+  Do you do things together? Do you spend time as a couple?: All Lynne and I do together is the big shop, and my mother's on a Sunday. >> We always said we'd do things when I had time. I feel I've been called on it.
+  Is she supportive? How has Lynne taken the redundancy?: Lynne's been a brick. Never one word of reproach. >> I heard her crying in the utility room, in April. I've never let on, and it haunts me.

@@ -19,7 +19,7 @@ disclosures:
     confirmation: It's been on my back a twelvemonth.
     transition: And that's not the worst of it.
     follow_ups:
-      feeling: Dirty. I used to shower when I got in, and I'd not been near the oil. >> I lost a stone. People said I was looking well.
+      feeling: I felt dirty, knowing. I used to shower when I got in, and I'd not been near the oil. >> I lost a stone. People said I was looking well.
       thought: Every face, I'd think, you don't know, and I do. >> It was like being a ghost, only the other way round.
       meaning: I came off that floor. I always said I was one of them with a tie on. >> Well, I found out which I was.
       cause: They said if it got out, the customers would pull, and there'd be no redundancy money for anyone. >> That may even be true. It's never made me feel better.
@@ -34,13 +34,13 @@ disclosures:
     confirmation: I looked him in the eye and said it.
     transition: Well, you can guess the rest.
     follow_ups:
-      feeling: Sick to my boots. When he'd gone I locked the door and put my head on the desk. >> I can feel it now, the very same.
+      feeling: I was sick to my boots. When Kev had gone I locked the door and put my head on the desk. >> I can feel it now, the very same.
       thought: I thought, say wait till spring. Just say that, it's not telling. >> I thought of it while he was still in the doorway, and I let him go.
       meaning: Keeping quiet was the job. That was a lie, and it was to him. >> I can't file it under anything else.
       cause: Kev can't keep a thing in. It would have been round the plant by dinner. >> And I was frightened for my own payout. That's the bit I choke on.
       Who is Kev? How long have you known him?: We started the same day, at eighteen. Toolsetter. He was my best man. >> He never once minded me getting on. That makes it worse.
-      Did he buy the caravan? What happened with the loan?: He signed for it that Saturday. >> He brought in Welsh cakes to celebrate. I had to eat one.
-  - text: He had to sell it in June. Lost six thousand. He's driving for a parcel firm now, at fifty-seven, with his back. And he's never said a word. >> They had the one Easter in it. His wife had made curtains. I think about those curtains more than the whole factory.
+      Did he buy the caravan? What happened with the loan?: Kev signed for the caravan that Saturday. >> He brought in Welsh cakes to celebrate. I had to eat one.
+  - text: Kev had to sell the caravan in June. Lost six thousand. He's driving for a parcel firm now, at fifty-seven, with his back. And he's never said a word. >> They had the one Easter in it. His wife had made curtains. I think about those curtains more than the whole factory.
     level: emotional
     emotions: guilty, sad, remorseful
     key_phrase: never said a word
@@ -65,7 +65,7 @@ disclosures:
     transition: I have tried, mind.
     follow_ups:
       feeling: Lonely. They're the only ones who'd understand what I've lost. >> And they're the very ones I can't sit with.
-      thought: I think, you wouldn't save it if you knew. >> I put "next time, butt". Seven of those, I've sent.
+      thought: When Kev texts about the seat, I think, you wouldn't save it if you knew. >> I put "next time, butt". Seven of those, I've sent.
       meaning: The firm took my job, but it's me that's taken my friends. >> That's a bitter one to own.
       cause: I couldn't have him buy me a pint. It'd stick in my throat. >> Being liked is the worst of it.
       Where do they meet? Who goes? When is the next one?: The back room of the Dodger. Twenty or so. There's one a fortnight Thursday. >> I always know when it is. I'm like a cat before thunder.
@@ -82,7 +82,7 @@ disclosures:
       thought: I think, is this for him, or only to get it off my chest? >> I can't get a clean reading on that.
       meaning: It's the one job left open. Everything else, I closed out. >> I don't think I'll settle anywhere till it's done.
       cause: I keep going back because he'd have told me. Paper or no paper. >> I know that for a fact, and it shames me.
-      What would you say to him? How would you tell him?: I knew, Kev, when you asked me. I was scared and I lied, and I'm sorry. >> That's the first time it's been outside my head. It's shorter than I thought.
+      What would you say to him? How would you tell him?: What I'd say to him is, I knew, Kev, when you asked me. I was scared and I lied, and I'm sorry. >> That's the first time it's been outside my head. It's shorter than I thought.
   - text: (Very low) Straight, people called me. It's all I ever wanted said. And the one time it cost anything, I wasn't. So I never was. >> It's like a weld. It doesn't matter how it looked for forty years, it's what it does under load. >> I'd give the whole payout to be able to think well of myself again.
     level: core_belief
     emotions: ashamed, guilty, sad
@@ -101,7 +101,7 @@ answers:
     - I'm angry too, at being put there. They went home to Surrey and left me with the faces. >> I've not let myself have that much.
   thought:
     - I think, I sold my best friend for a payout. >> It's putting it hard. That's how it's put, at three in the morning.
-    - That he'd never speak to me again, if he knew. >> And I'd think he was right.
+    - I think Kev would never speak to me again, if he knew. >> And I'd think he was right.
   body: It's in the pit of my stomach, that one. Like cold porridge. >> I can't look up when I think of it. You'll have noticed.
   example: A parcel came last week and I saw the van, and I hid on the stairs. It wasn't even him. >> A grown man, behind his own banisters. I was disgusted.
   meaning: He asked me because I was the one person he could rely on. >> It was his trust that did the damage. I can't get past that.
@@ -114,24 +114,24 @@ answers:
   coping: I wrote references for all of them. Kev's was three pages. >> It was penance, really. It didn't touch it.
   aftermath: When I've put him off again, I'm foul all evening. >> Lynne gets it, and doesn't know what for. That's another thing to be sorry about.
   fear:
-    - That he'll say nothing, and just shut the door gently. >> I could take a punch. I'd welcome it, nearly.
-    - That one of us will die with it not said. >> We're that age. I'd be stood at the back of the crem like a stranger.
+    - My fear is that Kev will say nothing, and just shut the door gently. >> I could take a punch. I'd welcome it, nearly.
+    - I'm afraid Kev or I will die with it not said. >> We're that age. I'd be stood at the back of the crem like a stranger.
   cause: I had two duties, and they pointed opposite ways. I went with the one that had a signature on it. >> I'd like to say I weighed it. I just froze.
   function: Staying away is a sort of fine I'm paying. >> He doesn't get the money, mind. Nobody does.
   barrier: Once it's said, I can't unsay it. And it might only hurt him. >> That's the respectable reason. The other is, I'm scared.
   exception: He rang on my birthday and did his impression of the canteen manageress, and I forgot for five minutes. >> I laughed till I coughed. It was like being let home.
   origin: My father always said the managers at Llanwern knew for months. He'd spit when he said it. >> And I grew up and became one. That's a hard thought.
   others_view: The boys think I'm too grand to come, or too upset. >> I let them think it. Either's better than the truth.
-  wish: I'd like to sit by him with a pint, and him knowing. >> Even if he was still angry. I'd feel clean.
+  wish: I'd like to sit by Kev with a pint, and him knowing. >> Even if he was still angry. I'd feel clean.
   scale: The guilt's a nine. It's not moved since I came. >> Well, it wouldn't. I never brought it in.
   evidence_for: He asked, I knew, and I kept my payout. >> Those are the facts, and I can't make them come out any other way.
   evidence_against: If it had leaked, the whole lot might have gone with nothing. And I spent those weeks getting them better terms. >> Kev had four thousand more through that. I never count it.
   alternative_view: Maybe I did a wrong thing in a spot where there wasn't a right one. >> That's not letting myself off. But I could carry it.
   friend_perspective: I'd say, go and tell him, and let him decide. It's not for you to sack yourself as his friend. >> That's rather good. I wish I'd not heard it.
   next_step: I could text Kev and ask him for a walk. Not the pub, just us. >> Side by side is easier. My mouth's gone dry.
-  prediction: He'd call me something, and go quiet for a month. After that I don't know. >> He's never kept anything up longer than a month. There's some hope in that.
+  prediction: Kev would call me something, and go quiet for a month. After that I don't know. >> He's never kept anything up longer than a month. There's some hope in that.
   has_told: I've told no one I knew. Not even Lynne. >> She thought I had an ulcer. It's a relief to have one person.
   Does Lynne know that you knew? Did you tell your wife at the time?: Lynne doesn't know. She's friendly with his wife, so I couldn't put it on her. >> It's the worst thing I've ever kept from her, by a long way.
-  Do you want to tell him? Are you going to tell Kev?: I want to have told him. It's the telling I don't fancy. >> I'd ask you if I should, only I know what you'd say.
-  When did you last see Kev? Have you seen him since?: The last day, across the yard. He put his thumb up. >> Seven months. We'd never gone a fortnight, and I feel every week.
+  Do you want to tell him? Are you going to tell Kev?: I want to have told Kev. It's the telling I don't fancy. >> I'd ask you if I should, only I know what you'd say.
+  When did you last see Kev? Have you seen him since?: I last saw Kev the day we shut, across the yard. He put his thumb up. >> Seven months. We'd never gone a fortnight, and I feel every week.
   Did you have a choice? What else could you have done?: I could have said, "I'd hold off till spring." That's all it needed. >> It might have cost everybody, or nobody. I'll never know, and that's the torment.

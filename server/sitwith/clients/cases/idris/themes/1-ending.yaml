@@ -18,12 +18,12 @@ disclosures:
     confirmation: Yeah. I really, really don't want it to.
     transition: And I've got grounds, to be fair.
     follow_ups:
-      feeling: Jumpy. Like when the house lights come up and you're mid-sentence with someone. >> I'm doing cheerful at you, but I feel a bit sick.
+      feeling: I feel jumpy about finishing. Like when the house lights come up and you're mid-sentence with someone. >> I'm doing cheerful at you, but I feel a bit sick.
       thought: I'm thinking, pitch it right and there'll be a way. There's always a way, with curfews. >> If there isn't, I've got no second plan, and that's scary.
       meaning: It's the first thing that's worked, and it's getting switched off because of a number. >> It feels like being turfed out of a warm pub.
-      cause: Because I've only just got the hang of it. I spent six weeks doing you anecdotes. >> I'm gutted about those six weeks now.
+      cause: It feels too early because I've only just got the hang of it. I spent six weeks doing you anecdotes. >> I'm gutted about those six weeks now.
       Why the summer? How much longer would you want? How many more sessions?: Summer's just far enough off that I can't see it. Ask me in June and I'd say Christmas. >> There isn't a number. I do know that, and it's embarrassing.
-      How is it to hear me say no? What if we can't extend? What if the date stays?: A no goes straight through me. And then some small bit of me unclenches, which is annoying. >> If you'd said maybe, I'd have been working on you all week.
+      How is it to hear me say no? What if we can't extend? What if the date stays?: Being told no goes straight through me. And then some small bit of me unclenches, which is annoying. >> If you'd said maybe, I'd have been working on you all week.
   - text: I've gone backwards this week. Slept rubbish, left the washing-up, sat outside Cass's in the van. So, you know. I'm clearly not cooked. >> I noticed I was sort of collecting it for you. Something went wrong and I thought, good, that'll help.
     emotions: worried, sheepish, desperate
     key_phrase: I'm clearly not cooked
@@ -32,7 +32,7 @@ disclosures:
     confirmation: Yeah, all right. Part of me does.
     transition: It's a stupid system, when you look at it.
     follow_ups:
-      feeling: Ropey, genuinely. And a bit shifty, because I'm pleased to be ropey. >> It's like warming the thermometer on the radiator.
+      feeling: I feel ropey, genuinely. And a bit shifty, because I'm pleased to be ropey. >> It's like warming the thermometer on the radiator.
       thought: I thought, nobody could send a man away in this state. >> Then I felt about seven.
       meaning: It means I'd sooner be a mess with you than fine by myself. >> That's a worrying thing to hear come out.
       cause: It started the night you gave me the date. I'm not thick, I can see the join. >> Knowing why doesn't stop it frightening me.
@@ -46,7 +46,7 @@ disclosures:
     confirmation: Like I've been fined for it.
     transition: And I don't think you know what this hour is, in my week.
     follow_ups:
-      feeling: Mugged, a bit. I was glowing, and then, bang, diary. >> I felt a right idiot for glowing.
+      feeling: I felt a bit mugged, last week. I was glowing, and then, bang, diary. >> I felt a right idiot for glowing.
       thought: I thought, oh, that's what the compliment was for. It was the anaesthetic. >> I've been suspicious of every nice thing since.
       meaning: It says the only way to keep someone is to stay broken. >> I hate that, and I half believe it.
       cause: People always tell you you're great just before they go. Cass did a whole speech. >> So praise puts the wind up me.
@@ -60,11 +60,11 @@ disclosures:
     confirmation: It's the one fixed point, yeah.
     transition: And there's a less nice bit.
     follow_ups:
-      feeling: Bereft, in advance. I'm missing it while I'm sat in it. >> It's a waste of a good hour, and I can't stop.
+      feeling: I feel bereft, in advance. I'm missing this hour while I'm sat in it. >> It's a waste of a good hour, and I can't stop.
       thought: I keep seeing two o'clock coming round, and me stood in the kitchen. >> And someone else in this chair. I'm jealous of a person who doesn't exist yet.
       meaning: It's the only hour where I'm not the one doing the listening. >> I didn't know I was starving till I got fed.
       cause: You remember things. You remembered the name of my first amp. >> Nobody's ever kept track of me like that. It gets me right here.
-      What do you save up to tell me? What sort of things?: Tiny stuff. A fox on the seafront. That I left a party when I felt like it. >> I talk to you in my head all the time. You're very good in there.
+      What do you save up to tell me? What sort of things?: What I save up for you is tiny stuff. A fox on the seafront. That I left a party when I felt like it. >> I talk to you in my head all the time. You're very good in there.
   - text: (Smile goes) I'm angry with you, actually. You got me to put all my weight on this, and you knew the whole time you were going to take it away. >> I know you told me on day one. I know I signed it. I'm still angry. >> I've never said that to someone who was leaving. I usually help with the boxes.
     level: emotional
     emotions: angry, hurt, betrayed, abandoned
@@ -74,10 +74,10 @@ disclosures:
     confirmation: I am. And you're not even flinching.
     transition: It's not only anger, though.
     follow_ups:
-      feeling: Furious, and terrified of being furious. My knee's going like a kick drum. >> I want to take it back and buy you something.
+      feeling: I'm furious, and terrified of being furious. My knee's going like a kick drum. >> I want to take it back and buy you something.
       thought: I think, it's easy for you. You'll have a sandwich and do the next one. >> That hurts more than anything, the sandwich.
       meaning: It means I needed you, and it only went one way. >> That's humiliating, at thirty-one.
-      cause: Because you could fight for me, and you're being so calm. >> I'd feel better if it cost you something.
+      cause: I'm angry because you could fight for me, and you're being so calm. >> I'd feel better if it cost you something.
       What is it like to be angry with me? What do you expect me to do?: I'm waiting for you to go cool and say maybe we should stop today. >> That's what I reckon anger does. It brings the date forward.
   - text: (Quietly) I think I'm someone people can leave. They like me, they're fond, and it's just not that hard for them. There's nothing in me that makes anyone stay. >> I thought if somebody knew the lot, it might be different. You know nearly the lot. >> It's not really about the two sessions, is it. It's so much older.
     level: core_belief
@@ -87,10 +87,10 @@ disclosures:
     open_question: Could something end and you still have mattered? What is that like to consider?
     follow_ups:
       feeling: Just sad. No spin on it. It's very quiet down here. >> I've been making a racket for years so as not to hear it.
-      thought: It goes, lovely bloke, won't miss him. >> I hear it every time someone hugs me.
+      thought: The line in my head goes, lovely bloke, won't miss him. >> I hear it every time someone hugs me.
       meaning: If it's true, all the effort's for nothing. I'm only ever delaying it. >> I'm so tired of delaying it.
-      cause: I've got the data. Everyone I've really wanted has managed it fine. >> I never saw any of them look back, and I did watch.
-      What would make someone stay? What do you think is missing?: Some sort of hook. Other people have got one, and you'd tear something getting off it. >> I feel like I'm all smooth. It's a horrible feeling.
+      cause: I've got the data on being left. Everyone I've really wanted has managed it fine. >> I never saw any of them look back, and I did watch.
+      What would make someone stay? What do you think is missing?: What I'm missing is some sort of hook. Other people have got one, and you'd tear something getting off it. >> I feel like I'm all smooth. It's a horrible feeling.
 answers:
   feeling:
     - About finishing, I feel panicky, mainly. With a nice layer of banter on top. >> It's like watching the battery go red with no charger.

@@ -18,12 +18,12 @@ disclosures:
     confirmation: I would love it. I sort of knew you'd say that.
     transition: I suppose we ought to mention the emails.
     follow_ups:
-      feeling: Like I've asked someone to the school disco. Sweaty. >> I'm braced for the kind voice.
+      feeling: Inviting you feels like I've asked someone to the school disco. Sweaty. >> I'm braced for the kind voice.
       thought: I thought, it's a loophole, everyone wins. >> I was so happy for the two days I believed that.
       meaning: If you came, it'd mean you'd have picked me anyway, unpaid. >> That's what I'm longing to know. The coffee's neither here nor there.
       cause: We get on. You laugh at my stuff, and not always on purpose. >> It seems such a waste, to bin that.
-      What is on the twentieth? What is the gig?: It's an oud player and a string quartet. It'll be the best thing I mix all year. >> You've only ever seen me useless. I'd love you to see me be good at something.
-      What would we talk about? What would coffee be like?: I'd ask about you, for once. And then I'd probably start fixing your wifi. >> Huh. I'd have lost this inside ten minutes. That's a sad thought.
+      What is on the twentieth? What is the gig?: The gig on the twentieth is an oud player and a string quartet. It'll be the best thing I mix all year. >> You've only ever seen me useless. I'd love you to see me be good at something.
+      What would we talk about? What would coffee be like?: If we had a coffee I'd ask about you, for once. And then I'd probably start fixing your wifi. >> Huh. I'd have lost this inside ten minutes. That's a sad thought.
   - text: I know I sent three emails this week. The first was a song. The second was sorry about the song. The third was just checking the other two arrived. >> I got the automatic reply each time. I read it all the way through, each time.
     emotions: embarrassed, anxious, lonely
     key_phrase: three emails
@@ -32,11 +32,11 @@ disclosures:
     confirmation: Checking you were there, yeah.
     transition: It gets slightly worse.
     follow_ups:
-      feeling: Mortified, by daylight. At the time it felt completely urgent. >> It's a lonely hour, after a gig.
+      feeling: I'm mortified about the emails, by daylight. At the time it felt completely urgent. >> It's a lonely hour, after a gig.
       thought: I thought, one line back, that's all, and I'll sleep. >> Then nothing came, and I decided you were sick of me.
       meaning: I can't seem to keep hold of you between times. You sort of fade out. >> I get frightened I made you up.
       cause: I'd got in at two, ears ringing, nobody there, and the date going round my head. >> Pressing send felt like touching the side of the pool.
-      What was the song? Why that song?: It's an old Sudanese one Baba plays, by Mohammed Wardi. It's about a migrating bird. >> I told myself it was for the production. I'm blushing now.
+      What was the song? Why that song?: The song I sent is an old Sudanese one Baba plays, by Mohammed Wardi. It's about a migrating bird. >> I told myself it was for the production. I'm blushing now.
       How was it when I didn't reply? What did you want me to write back?: I wanted "Got it, see you Tuesday." I know we agreed email's only for appointments. >> I was hurt, and a tiny bit glad you did what you said you would.
   - text: I looked you up, as well. And sent a follow request, and cancelled it. And I've bought you some headphones, they're in my bag. That's everything. That's the full set. >> It sounds like a lot in a row. Each one seemed perfectly normal by itself.
     emotions: sheepish, exposed, anxious, hopeful
@@ -51,7 +51,7 @@ disclosures:
       meaning: You know everything about me, and I don't know if you've got a cat. >> It's so lopsided it makes me seasick.
       cause: I wanted a bit of you to keep, and a bit of me left at yours. >> It's what I always do. I leave jumpers at people's houses.
       What did you find? What did you see online?: I found next to nothing. Your name on a register. I've never gone near where you live, and I wouldn't. >> I looked at the name for a while and felt like a creep.
-      Why headphones? How much did the gift cost? What if I can't accept them?: They were two hundred quid. You'd use them daily, see, and think of me. I've kept the receipt. >> If you can't take them I'll be stung. I could maybe do a card.
+      Why headphones? How much did the gift cost? What if I can't accept them?: The headphones were two hundred quid. You'd use them daily, see, and think of me. I've kept the receipt. >> If you can't take them I'll be stung. I could maybe do a card.
   - text: (Leans forward) I just need to know if it was real. Whether you actually like me, or whether that's the service, and the three o'clock gets the same face. >> Because it was real my end. It's about the realest thing I've had.
     level: emotional
     emotions: insecure, longing, vulnerable, afraid
@@ -79,7 +79,7 @@ disclosures:
       thought: I think, go on, crack. And then, oh God, don't crack. >> It's alarming, not being on my own side.
       meaning: It means the fence is half of why it's worked. >> So I can't keep it by climbing over. That's gutting.
       cause: With mates I'm on duty. I'm watching their levels the whole time. >> Here I've been able to be a misery. It's been bliss.
-      Why would you feel sick? What would you lose if we were friends?: I'd know you could be got round. Then I'd wonder who else had, and whether you were okay. >> I'd be worrying about you by the weekend, and I'd have nowhere to take it.
+      Why would you feel sick? What would you lose if we were friends?: If you gave in, I'd know you could be got round. Then I'd wonder who else had, and whether you were okay. >> I'd be worrying about you by the weekend, and I'd have nowhere to take it.
   - text: (Looks at his hands) I don't believe I exist for people when I'm not in front of them. If I'm not pinging away, I just get wiped. >> So no contact doesn't sound like a boundary to me. It sounds like never having been here.
     level: core_belief
     emotions: frightened, forgotten, lonely, sad
@@ -88,7 +88,7 @@ disclosures:
     open_question: What would it be like to be remembered without doing anything?
     follow_ups:
       feeling: Cold. Proper frightened, like a kid in a big shop. >> It's a relief to have found the actual thing, mind.
-      thought: It's, out of sight, out of mind. I took that as physics. >> It never crossed my mind it was only a saying.
+      thought: The thought is, out of sight, out of mind. I took that as physics. >> It never crossed my mind it was only a saying.
       meaning: It means I can never just leave a friendship running. I've got to keep my finger on it. >> I've got about sixty fingers on things. I'm worn out.
       cause: Someone went away once and seemed to manage it very easily. >> I suppose I drew my conclusions, and they still hurt.
       Do you remember people who have gone? Do you forget people when they leave?: I remember everybody. I think about a dinner lady from 2003. >> It's never occurred to me anyone might be doing that with me. That's choked me a bit.

@@ -18,11 +18,11 @@ disclosures:
     confirmation: It's the last bit, yeah.
     transition: And there's a reason she wants it now.
     follow_ups:
-      feeling: Guilty. She's being so patient, and I'm doing a whole pantomime with my pockets. >> I know it's hers. I feel like a thief.
+      feeling: I feel guilty about the key. Cass is being so patient, and I'm doing a whole pantomime with my pockets. >> I know it's hers. I feel like a thief.
       thought: I think, next time, when it's a better moment. >> There's no good moment for it, and I dread all of them.
       meaning: While I've got a key I'm still someone who could be rung in an emergency. >> Without it I'm a bloke she used to know. That's bleak.
       cause: She gave it me when she moved, for letting in the gas man. I took it as a sign. >> It was a sign she needed the gas doing. I feel a mug.
-      What did she say about the key? How did she ask?: She said, "No rush, Id, but I do need it." In her work voice, the one for dads who are fainting. >> I felt handled, and I deserved to.
+      What did she say about the key? How did she ask?: Cass said, "No rush, Id, but I do need my key." In her work voice, the one for dads who are fainting. >> I felt handled, and I deserved to.
   - text: Cass is seeing someone. Rob. He's a tree surgeon, he's annoyingly sound. I know because I went round and set up his speakers. >> I did a beautiful job. I hid all the cables.
     emotions: jealous, hurt, foolish, sad
     key_phrase: set up his speakers
@@ -34,7 +34,7 @@ disclosures:
       feeling: Jealous as hell, and grinning. My face hurt on the drive home. >> His boots were where mine used to go.
       thought: I thought, if I'm brilliant about this, they'll keep me on. >> Like a butler who comes with the house. It's humiliating.
       meaning: It means she's not having a think. I'd been telling myself she was having a think. >> Eight months is a long think. I feel daft and sad.
-      cause: She mentioned he was struggling with them, and I'd offered before she'd finished the sentence. >> It was that or feel it.
+      cause: Cass mentioned Rob was struggling with his speakers, and I'd offered before she'd finished the sentence. >> It was that or feel it.
       How did you find out? How long has she been with Rob? What is Rob like?: She told me herself, six weeks ago, nicely. He's big and quiet, and he doesn't try at all. >> That's what gets me. He just stands there being loved.
   - text: When Cass left, she said living with me was like being followed round by a really lovely waiter. She said she never once found out what I wanted. >> I said, "What would you like me to want?" I genuinely said that.
     emotions: hurt, ashamed, confused
@@ -62,7 +62,7 @@ disclosures:
       thought: I thought, if I don't make it horrible, she can come back without any awkwardness. >> I was keeping her seat. It's pitiful.
       meaning: She probably thinks I wasn't that bothered. >> Three years, and she never saw what she meant. I regret that so much.
       cause: If I'd asked her to stay and she'd still gone, that'd be that. I'd have had my answer. >> I was too scared to ask the question.
-      What was on the playlist? What was moving day like?: It was all upbeat. Stevie Wonder. We sang along on the A27, and she was crying and I wasn't. >> I can't hear any of it now without feeling ill.
+      What was on the playlist? What was moving day like?: The moving-out playlist was all upbeat. Stevie Wonder. We sang along on the A27, and she was crying and I wasn't. >> I can't hear any of it now without feeling ill.
   - text: I don't think I want Cass back, that's the weird part. I just can't stand there being a last time. I'd rather be her handyman for ever than have it be finished. >> And it's not fair on her. She can't get a clean run at her life with me up a ladder in it.
     level: emotional
     emotions: sad, afraid, guilty, stuck
@@ -76,7 +76,7 @@ disclosures:
       thought: I think, just keep it ticking over, and nobody has to be dead. >> Dead's a strong word. It's how it feels, though.
       meaning: I can't start anything new, because I've never finished anything. >> I'm lonely, in a very crowded way.
       cause: I reckon if I let one thing end, all the other ones will turn up wanting their go. >> I'm afraid I'd never get off that floor.
-      What would the last time be? What would finishing it involve?: Key on the table, tell her it hurt, tell her it was good, and not offer to look at the boiler. >> I can see it so clearly, and it makes my throat close.
+      What would the last time be? What would finishing it involve?: A proper goodbye with Cass would be key on the table, tell her it hurt, tell her it was good, and not offer to look at the boiler. >> I can see it so clearly, and it makes my throat close.
   - text: (Voice cracks) If it ends, it wasn't love. That's what I think. Real ones don't stop. So every time someone goes, it goes backwards and takes all the good bits with it. >> So I've never been loved, by my own maths. I've just had some long misunderstandings.
     level: core_belief
     emotions: unloved, heartbroken, hopeless
@@ -88,7 +88,7 @@ disclosures:
       thought: I look back at a happy day and think, was she already going, then? >> It poisons the lot.
       meaning: It means I'm the one wiping the tapes. Nobody else is doing it. >> That's awful. It's a bit hopeful as well.
       cause: It was the only way I could make sense of someone loving you and still going. >> One of the two had to be false, and I'd seen the going with my own eyes.
-      What were the good bits? What would you like to keep?: Cass asleep on the ferry to Dieppe with her hand in my hood. >> That happened. I'd like to be allowed to have that.
+      What were the good bits? What would you like to keep?: One good bit I've still got is Cass asleep on the ferry to Dieppe with her hand in my hood. >> That happened. I'd like to be allowed to have that.
 answers:
   feeling:
     - About Cass, it's a dull ache now. It used to be a fire alarm. >> I almost miss the alarm. It was company.
@@ -118,14 +118,14 @@ answers:
   others_view: Everyone says how well we've handled it. Tash says it's like watching a hostage make the tea. >> I felt seen, and not in the nice way.
   wish: I'd like to bump into Cass one day and just be pleased, and not check her tyres. >> That'd feel like freedom.
   scale: Cass is about a four now. She was a ten when I walked in here. >> Don't write that down, it weakens my case.
-  evidence_for: She does only ring when something's broken. >> So it feels like the jobs are all that's holding it.
-  evidence_against: She's told me in plain words she'd like me better if I stopped. And she went anyway, when I was at my handiest. >> That's uncomfortable. It never worked in the first place.
+  evidence_for: Cass does only ring when something's broken. >> So it feels like the jobs are all that's holding it.
+  evidence_against: Cass has told me in plain words she'd like me better if I stopped helping. And she went anyway, when I was at my handiest. >> That's uncomfortable. It never worked in the first place.
   alternative_view: Maybe she's already gone, and she's still fond of me, and neither's got anything to do with shelves. >> That's sad, but it's sort of restful.
   friend_perspective: I'd say, mate, give the woman her key. You're not a spare part. >> I'd feel so sorry for him, stood there with his toolbox.
   next_step: I could take her key off the ring tonight, and hand it over this week, while I've still got you to tell. >> My stomach's just gone. But that's the one.
   prediction: She'll say thanks, I'll cry in the van, and then I'll want chips. >> It's survivable, put like that. I'm still dreading it.
   has_told: Cass has never heard how bad it was. You've had it all, and Tash has had the trailer. >> I didn't want her feeling guilty. So I've felt it for both of us.
   Why did you break up? Why did Cass leave? What went wrong?: Cass said she was lonely, being agreed with. There wasn't anyone else. >> I'd have preferred someone else. It'd have felt less like a review.
-  How long were you together? How did you meet Cass?: Three years. She came up to the desk at a gig to say it was too loud, and she was right. >> I was smitten before the encore.
-  Do you still love her? Do you want her back?: I love her like you love a house you grew up in. I don't think I could live there. >> It's taken me twelve weeks to say that, and it's sad.
+  How long were you together? How did you meet Cass?: Me and Cass had three years. She came up to the desk at a gig to say it was too loud, and she was right. >> I was smitten before the encore.
+  Do you still love her? Do you want her back?: I love Cass like you love a house you grew up in. I don't think I could live there. >> It's taken me twelve weeks to say that, and it's sad.
   Are you seeing anyone? Have you thought about dating again?: There's a cellist called Marco who keeps asking me for a drink. I keep lending him cables instead. >> I like him, so I'm already scared of how it ends.

@@ -23,7 +23,7 @@ disclosures:
       meaning: I've got two hundred friends and I'm not sure any of it's friendship. >> That's a hollow thing to find in a tally.
       cause: I've got a van and no ability to pause. >> The yes is out before I've felt whether I mind.
       Did you say no to any? Which favours did you want to do?: I wanted to do one, which was Baba's gutters. I said no to one, and then did it. >> I was proud for the forty minutes in between.
-      What about the lizard? Whose lizard is it?: He's a bearded dragon called Lemmy. It was meant to be a weekend, and it's been five weeks. >> I've got attached, obviously. I'm dreading the handover.
+      What about the lizard? Whose lizard is it?: The lizard's a bearded dragon called Lemmy. It was meant to be a weekend, and it's been five weeks. >> I've got attached, obviously. I'm dreading the handover.
   - text: I'm always last out of the Vault. I coil cables that are already coiled. I've locked up every night for seven years, and it's not even my job. >> Four hundred people, all that heat, and then it's just me and a sticky floor.
     emotions: lonely, flat, reluctant
     key_phrase: always last out
@@ -49,7 +49,7 @@ disclosures:
       thought: I think, don't let it go quiet, or you'll hear it. >> I don't know what "it" is. I'm scared to find out.
       meaning: It means I'm no company for myself. >> Everyone else gets the good me, and I get the leftovers.
       cause: Our house went very quiet when I was a kid. Baba's not a talker. >> You could hear the clock from upstairs. I hated that clock.
-      Have you tried turning them off? What happens in the silence?: I did one Sunday with them off, for you. I felt awful till about three, and then I made a soup. >> It was nearly peaceful. I've not dared since, in case it was a fluke.
+      Have you tried turning them off? What happens in the silence?: I did one Sunday with the radios off, for you. I felt awful till about three, and then I made a soup. >> It was nearly peaceful. I've not dared since, in case it was a fluke.
   - text: (Picks at his sleeve) I didn't organise anything for my birthday this year, as a test. I thought, let's see. I got forty messages, and not one person said, what are you doing tonight. >> Two of the messages also asked about the van.
     level: emotional
     emotions: hurt, lonely, resentful, unappreciated
@@ -77,7 +77,7 @@ disclosures:
       thought: I think, after everything I've done. In a voice like somebody's aunt. >> It's horrible hearing it in there.
       meaning: It means people can't ever just give me something. I've always paid first. >> So I never get to feel it was free.
       cause: Asking straight out, you can be refused. This way I can only be disappointed. >> It feels safer, and it's making me sour.
-      What do they owe you? What would settle it?: Someone turning up at mine, for no reason, with nothing that needs mending. >> I'd probably burst into tears on the mat.
+      What do they owe you? What would settle it?: What I really want back is someone turning up at mine, for no reason, with nothing that needs mending. >> I'd probably burst into tears on the mat.
   - text: (Long breath out) I don't think I'm enough to be going on with, by myself. Just me, no van, no jokes. I can't see why anyone would come round for that. >> I'm the stand, not the mic. You don't miss a stand, you just get another one.
     level: core_belief
     emotions: worthless, sad, ashamed, lonely
@@ -86,10 +86,10 @@ disclosures:
     open_question: What has it been like here, where you've brought nothing but yourself?
     follow_ups:
       feeling: Small. A bit naked. I want to offer to fix that blind. >> I'm going to sit here and not. It's horrible.
-      thought: It goes, make yourself useful or make yourself scarce. >> I've never once thought there was a third option.
+      thought: The rule in my head goes, make yourself useful or make yourself scarce. >> I've never once thought there was a third option.
       meaning: It's why this room's done my head in. I've been no use to you at all, and you keep being pleased to see me. >> I don't know where to put that. It's precious.
       cause: I tried just being a kid, once, and it didn't hold anybody. >> So I got some skills. It's heartbreaking, really, when you think of him.
-      Who are you without the van and the jokes? What is left?: Quite a quiet bloke, I think. Likes soup. Bit melancholy. >> I've only met him in here. I don't mind him, actually.
+      Who are you without the van and the jokes? What is left?: Without the van and the jokes I'm quite a quiet bloke, I think. Likes soup. Bit melancholy. >> I've only met him in here. I don't mind him, actually.
 answers:
   feeling:
     - Running round after everyone, I feel wanted and worn out at the same time. >> It's like living on energy drinks.

@@ -23,7 +23,7 @@ disclosures:
       thought: I thought she was just running late. I thought that till I was about thirteen. >> I feel such a fool for that kid.
       meaning: There was never a day it happened, so there was never a day to cry. >> I've been a bit on hold ever since.
       cause: She was unhappy, I think. She went on a pottery course and found she could breathe. >> I understand it, and it hurts that I was part of the not breathing.
-      Why haven't you told me before? What makes you tell me now?: I was saving it. I thought as long as I had one big thing left, you couldn't finish with me. >> And I was scared of it. Both, genuinely.
+      Why haven't you told me before? What makes you tell me now?: I was saving Mum up. I thought as long as I had one big thing left, you couldn't finish with me. >> And I was scared of it. Both, genuinely.
       What were you told? What did your father say?: Baba said, "After Easter, inshallah." Then, "After the summer." Then he moved her coats. >> He couldn't say it either. I feel for him now.
   - text: Mum rang on Sundays, and I taped the calls. Little cassette recorder, held against the phone. That's how I got into sound. I was trying to get her clearer. >> I'd play them in the week, and leave gaps, and say different things back.
     level: emotional
@@ -80,7 +80,7 @@ disclosures:
       thought: I think, you asked a nine-year-old. Who asks a nine-year-old? >> That's the first time I've had that thought all the way through.
       meaning: It means she's never had to know what it did. I've protected her from it. >> And nobody protected me. That's bitter.
       cause: If I kick off, I reckon I'll lose the one week a year. >> I'm still scared of her not ringing.
-      What is she like when you visit? What happens when you see her?: She meets me at Faro in a big hat and cries. By day three she's a bit restless. >> I always leave a day early, before she can want me to. It's wretched.
+      What is she like when you visit? What happens when you see her?: Mum meets me at Faro in a big hat and cries. By day three she's a bit restless. >> I always leave a day early, before she can want me to. It's wretched.
   - text: (Almost whispering) I think it's my fault she went. She asked, and I let her. And if I'd been a kid worth staying for, she wouldn't have needed to ask. >> So it's my fault both ways. I've got it covered from every angle. >> I'd never say that to an actual child. I'd want to pick him up.
     level: core_belief
     emotions: guilty, unlovable, heartbroken, ashamed
@@ -89,7 +89,7 @@ disclosures:
     open_question: What do you feel towards him, as you see him there?
     follow_ups:
       feeling: Grief, I suppose. Is that what this is. It's enormous. >> It's not killing me, though. I always assumed it would.
-      thought: It's just, you should have said. You should have said. >> It's been on a loop so long I took it for the room tone.
+      thought: What goes round my head is just, you should have said. You should have said. >> It's been on a loop so long I took it for the room tone.
       meaning: If it's not my fault, then there was nothing I could have done. >> That's worse, in a way. That's just being left.
       cause: If I caused it, I can stop it happening again, by trying harder. >> It gave me a job. I think I needed one.
       Would she have stayed? What if you had said you minded?: She'd have stayed till the spring, maybe, and gone then. She'd already posted her boxes. Baba let that slip once. >> I've known that for years and never let it touch the sides. It wasn't a real question.
@@ -106,7 +106,7 @@ answers:
   self_view: I see myself as the kid who wasn't quite a good enough reason. >> It's a quiet sort of shame.
   onset: Mum went in the February, when I was nine. I didn't start feeling it till Cass left. >> It all came in one delivery, and flattened me.
   frequency: I'd have said I never think about Mum going. I think it might be all the time. >> Like mains hum. It's unnerving, noticing.
-  trigger: Coaches do it. Diesel and a bit of drizzle. And Sunday, about six. >> I get restless and sad and don't know why till Monday.
+  trigger: Coaches bring Mum back. Diesel and a bit of drizzle. And Sunday, about six. >> I get restless and sad and don't know why till Monday.
   impact: Since Mum, I've never let anyone go without a struggle, or ever told them why. >> It's cost me a lot of people. I'm sorry about that.
   behaviour: When Mum comes up I say, "Free holidays!" and move it along. >> People look relieved, and I feel a bit more alone.
   coping: I coped by being the cheeriest boy in Hove. >> It got me through. I'm tired of him now.
@@ -129,7 +129,7 @@ answers:
   next_step: I could ask Baba when he knew she wasn't coming back. >> We'd have to be doing something with our hands. I'm nervous, but I'd like to.
   prediction: Baba would polish his glasses for a very long time, and then he'd tell me. >> I think he's been waiting. That makes me ache.
   has_told: I've never told anyone how Mum went. Cass got the brochure version. >> It feels huge, you having it.
-  Why did your mum leave? Why did she go to Portugal?: She's said she was disappearing, in Hove. There wasn't a man, or not for a while. >> I've never asked why she didn't take me. I'm too scared.
-  Are you in contact with your mum? Do you see her now?: She sends voice notes about her fig tree, and I go out every September. >> I answer within the minute, every time, and hate myself a bit.
-  Did she ever come back? Did she visit?: She came for a week when I was twelve, and stayed in a B and B. >> I'd tidied my room for her to live in. I was crushed.
+  Why did your mum leave? Why did she go to Portugal?: Mum's said she was disappearing, in Hove. There wasn't a man, or not for a while. >> I've never asked why she didn't take me. I'm too scared.
+  Are you in contact with your mum? Do you see her now?: Mum sends voice notes about her fig tree, and I go out every September. >> I answer within the minute, every time, and hate myself a bit.
+  Did she ever come back? Did she visit?: Mum came back for a week when I was twelve, and stayed in a B and B. >> I'd tidied my room for her to live in. I was crushed.
   Who looked after you? How did your dad cope?: Baba did everything. Learned to plait bread for harvest festival, off a library book. He never said a word against her. >> He stayed, and I've spent my life thinking about the one who didn't. I feel bad about that.

@@ -10,7 +10,7 @@ example_responses:
   gestalt: As you talk about your body, how much of it can you feel just now?
   existential: What has this result made you think about the time that you have?
 disclosures:
-  - text: I only went to the doctor about hot flushes. She ran some bloods, and one of the liver ones came back at three times what it should be. It's one enzyme. All sorts of things can raise it. >> I've researched the other things very thoroughly. It's tiresome, but I don't appear to have any of them.
+  - text: I only went to the doctor about hot flushes. She ran some bloods, and one of the liver ones came back at three times what it should be. It's one enzyme. All sorts of things can raise it. >> I've researched the other causes very thoroughly. It's tiresome, but I don't appear to have any of them.
     emotions: worried, defensive, unsettled
     key_phrase: It's one enzyme
     reflection: You'd like it to be nothing much, and you can't quite put it down.
@@ -20,10 +20,10 @@ disclosures:
     follow_ups:
       feeling: Indignant, at first. As though my own body had gone behind my back to the authorities. >> The worry came on later, in the car park.
       thought: I thought, they've muddled the samples. I actually asked her to check the date of birth. >> She turned the screen round to show me. I felt very foolish.
-      meaning: It's the first thing that's been in writing. Until then it was all a matter of opinion. >> I have a great respect for documents. It's most uncomfortable.
+      meaning: The blood test is the first thing that's been in writing. Until then it was all a matter of opinion. >> I have a great respect for documents. It's most uncomfortable.
       cause: The overwhelming likelihood is that it's the wine. I do know that. >> I just like to have the alternatives on the file. They're a comfort.
       What did the doctor say? What did the GP tell you? person_response: Dr Rao said that at this stage it can usually be reversed, and she'd test again in twelve weeks. That was seven weeks ago. >> It was "at this stage" that I took home. It implies others.
-      What else could raise it? What other things?: Certain tablets, gallstones, being very overweight. I was quite hopeful about gallstones. >> It's come to something when one's disappointed not to have them.
+      What else could raise it? What other things?: The other things that raise it are certain tablets, gallstones, and being very overweight. I was quite hopeful about gallstones. >> It's come to something when one's disappointed not to have them.
   - text: Dr Rao asked how much I drank, and I said, "Oh, a couple of glasses." She wrote it down without a flicker. We both knew. >> I've sat across from enough people lying about their extensions. I recognised her expression, and I burned.
     emotions: ashamed, embarrassed, guilty
     key_phrase: We both knew
@@ -34,9 +34,9 @@ disclosures:
     follow_ups:
       feeling: Cheap. She'd been so nice, and run twenty minutes late for me. >> I'd have found it easier to be truthful with someone disagreeable.
       thought: I thought, if I say it, it goes on my record, and it's there for ever. >> Every sprained ankle would be read in the light of it. I panicked.
-      meaning: It means she's advising on false instructions. Whatever she's told me may not apply. >> That does nag at me. It might be worse than she thinks.
-      cause: She's about thirty-two, and I did her purchase. I wanted to go on being the competent one. >> It was vanity, really. I couldn't face changing sides of the desk.
-      Would you tell her the truth? Could you show her the diary? What if you told her?: I could hand her the diary and look out of the window. I shouldn't have to say anything. >> I'd want her advice before I did anything drastic. I'm just dreading her being kind.
+      meaning: It means Dr Rao's advising on false instructions. Whatever she's told me may not apply. >> That does nag at me. It might be worse than she thinks.
+      cause: Dr Rao's about thirty-two, and I did her purchase. I wanted to go on being the competent one. >> It was vanity, really. I couldn't face changing sides of the desk.
+      Would you tell her the truth? Could you show her the diary? What if you told her?: I could hand Dr Rao the diary and look out of the window. I shouldn't have to say anything. >> I'd want Dr Rao's advice before I did anything drastic. I'm just dreading her being kind.
       What did she say to that? How did she respond? person_response: She said, "And if it were ever more than that, don't stop suddenly, come and see me." Then she gave me your name. >> It was beautifully done. I felt thoroughly rumbled.
   - text: The repeat test is in five weeks. I was going to spend all twelve being exemplary, and I've used up seven. I've been looking into how late one can leave it and still pass. >> I do see that I'm proposing to defraud my own liver. I'm not proud of it.
     emotions: anxious, guilty, stuck, torn
@@ -50,8 +50,8 @@ disclosures:
       thought: I think, if the number comes down, everyone will leave me alone. >> And then I think, to do what? That's a bleak little question.
       meaning: I've been given a fright and a deadline, and I've never missed a deadline. And it hasn't been enough. >> I'd always assumed I'd stop when there was a reason. It's alarming to have one.
       cause: Twelve weeks seemed so ample. And each night's only one night. >> If anything I've had slightly more, as one does before a diet. It's shaming.
-      What if the result is worse? What happens if it has not improved?: Then I imagine it's the hospital, and somebody with a lanyard. >> It would stop being my own private business. I dread that almost more than being ill.
-      What would passing mean? What do you want from the test?: I'd like it to be normal and to be true. A good result I'd cheated for wouldn't let me sleep. >> That's inconvenient. I hadn't realised I felt that.
+      What if the result is worse? What happens if it has not improved?: If the second test is bad, I imagine it's the hospital, and somebody with a lanyard. >> It would stop being my own private business. I dread that almost more than being ill.
+      What would passing mean? What do you want from the test?: I'd like the next result to be normal and to be true. A good result I'd cheated for wouldn't let me sleep. >> That's inconvenient. I hadn't realised I felt that.
   - text: (Touches her right side) At three in the morning I get up and look at the whites of my eyes. With the shaving mirror Neil left. I'm absolutely terrified, and by daylight I'm making jokes again. >> I stand there in my nightdress pulling my eyelid down. I've never felt so alone as in that bathroom.
     level: emotional
     emotions: terrified, alone, anxious
@@ -80,8 +80,8 @@ disclosures:
       thought: I think, I'd never let a house get into this state. >> I'd have had someone in at the first sign. It makes me sad.
       meaning: I suppose it means I do care what becomes of me. >> I'd been giving a good impression of not minding. It's rather a surprise.
       cause: It was seeing the number. I'd not thought of there being anyone on the receiving end. >> It was like getting a very polite letter from someone I'd been treading on.
-      When did you walk the coast path? What was the walk like?: Hunstanton to Cromer, the summer I was forty. I ate like a horse and slept like a stone. >> I felt so well that I didn't notice it. I'd love to have that again.
-      How would you like to treat it? What does your body need?: Supper, water, an early night. Some air. It isn't asking for the moon. >> I feel a sort of longing, just listing them.
+      When did you walk the coast path? What was the walk like?: I walked the coast path from Hunstanton to Cromer, the summer I was forty. I ate like a horse and slept like a stone. >> I felt so well that I didn't notice it. I'd love to have that again.
+      How would you like to treat it? What does your body need?: My body would like supper, water, an early night. Some air. It isn't asking for the moon. >> I feel a sort of longing, just listing them.
   - text: (Very quietly) I don't think I'm entitled to be looked after. It's self-inflicted. Sympathy is for people things have happened to, and I did this myself, at eleven pounds a time. >> I sat in that waiting room among the properly ill and felt like a shoplifter.
     level: core_belief
     emotions: unworthy, ashamed, sad
@@ -94,7 +94,7 @@ disclosures:
       meaning: It means I have to get better first, in order to deserve help with getting better. >> I'd never let a clause like that through. It's quite hopeless.
       cause: I was brought up to think that illness was mostly a failure to pull oneself together. >> And that was the blameless kind. I feel beyond the pale.
       Would you say that about someone else? Do other people deserve help?: I had a client who'd smoked for fifty years, and I took his papers to the hospice myself. It never crossed my mind to blame him. >> I just thought, poor man, he must have needed them. That's brought a lump to my throat.
-      What would being looked after be like? What care would you want?: Somebody coming with me to the appointment, and holding my coat. >> It's such a little thing. I want it dreadfully.
+      What would being looked after be like? What care would you want?: Being looked after would be somebody coming with me to the appointment, and holding my coat. >> It's such a little thing. I want it dreadfully.
 answers:
   feeling:
     - About the test I alternate between airy and petrified. >> There doesn't seem to be a sensible setting in between.
@@ -108,14 +108,14 @@ answers:
   self_view: I'm an intelligent woman ignoring a clear survey. >> I'm scathing about clients who do that. It's humbling.
   onset: I got the result seven weeks ago, on a Tuesday, between two completions. >> I'd never given my insides a thought before. I miss the innocence.
   frequency: The test crosses my mind most nights, and whenever I open the fridge. >> It hasn't stopped me. It's merely spoiled it.
-  trigger: Brown envelopes, the word "function", anybody telling me I look tired. >> I go quite rigid with alarm.
+  trigger: What sets off the worry is brown envelopes, the word "function", and anybody telling me I look tired. >> I go quite rigid with alarm.
   impact: Since the result I drink the same amount and enjoy it half as much. >> It's the worst of both worlds, and I'm cross about it.
   behaviour: I look things up until I find a website that says it's fine, and then I stop. >> It can take until page four. I feel grubby afterwards.
   coping: I've bought milk thistle and a great many blueberries. >> It's like repainting a house with subsidence. But it soothes me.
   aftermath: After a bad night's worrying I'm very brisk, and book something like a boiler service. >> It gives me the feeling of having taken steps.
   fear:
-    - That it's already gone past the stage where it mends. >> That I crossed the line on some ordinary Wednesday and didn't notice. It makes me feel ill.
-    - Being on a ward, a bad colour, with everyone knowing why. And my daughter having to visit. >> I'd mind the knowing more than the ward. That's how ashamed I am.
+    - My fear is that my liver has already gone past the stage where it mends. >> That I crossed the line on some ordinary Wednesday and didn't notice. It makes me feel ill.
+    - What I dread is being on a ward, a bad colour, with everyone knowing why. And my daughter having to visit. >> I'd mind the knowing more than the ward. That's how ashamed I am.
   cause: I put it off because so long as I haven't had the second test, I haven't had the result. >> It's cowardice, with a diary.
   function: Making light of it keeps it the size of an anecdote. >> I can manage an anecdote. I'm frightened of the full-sized version.
   barrier: Going back to the doctor means correcting my earlier statement. >> I've never had to do that in my life. I cringe at the thought.
@@ -128,10 +128,10 @@ answers:
   evidence_against: The other liver results were normal, and the doctor did say it could mend. Apparently it's a very forgiving organ. >> I find that word unexpectedly moving.
   alternative_view: It may be a notice to repair, rather than a notice to quit. >> Those are really quite a courtesy. I feel a little braver, put that way.
   friend_perspective: I'd tell her to go back and give the real figure, and I'd offer to drive. >> I'd be furious if she'd been too proud to ask me.
-  next_step: I could book a double appointment, before the test, and take the diary. >> One can do it online, without speaking. I feel queasy, but it's feasible.
+  next_step: I could book a double appointment, before the test, and take the diary. >> One can book the doctor online, without speaking. I feel queasy, but it's feasible.
   prediction: I expect the doctor would say thank you, and that she'd assumed as much. >> It would be a dreadful anticlimax. I'd probably cry in the car.
   has_told: I've told nobody about the result. I said it was my iron. >> People keep giving me spinach recipes, and I feel a worm.
   When is the next test? When do you go back to the doctor?: The repeat is in five weeks, on a Thursday at ten past eight. >> It's in my diary as "boundary dispute". I feel sick when I scroll past it.
-  What do you know about the effects of alcohol? What do you understand about the result?: I could give a short lecture. Fatty, then inflamed, then scarred. And breast cancer, which nobody mentions. >> Information isn't what I lack. It's dispiriting how little difference it makes.
+  What do you know about the effects of alcohol? What do you understand about the result?: I could give a short lecture on the liver. Fatty, then inflamed, then scarred. And breast cancer, which nobody mentions. >> Information isn't what I lack. It's dispiriting how little difference it makes.
   Is it the menopause? What about the hot flushes?: I'm in the foothills of the menopause, apparently. I'd been putting everything down to it. >> It was a marvellous alibi. I'm rather sorry to see it go.
   Would you like some information? Can I tell you about safe limits?: Since you ask first, I don't mind. It's being told unasked that makes me contrary. >> I'd quite like to know how one cuts down safely. Purely for reference.

@@ -18,11 +18,11 @@ disclosures:
     confirmation: I have seen her timetable. It's mostly gaps.
     transition: I can date it, if I'm honest.
     follow_ups:
-      feeling: Demoted. And apprehensive, because I don't ask why. >> I still take the phone to the sofa at ten. It's rather pathetic.
+      feeling: I feel demoted, with Hattie. And apprehensive, because I don't ask why. >> I still take the phone to the sofa at ten. It's rather pathetic.
       thought: I tell myself that it's healthy, she's separating. I've read the articles. >> And underneath I think, she's picked the one time I'm certain to be sober. It makes me go cold.
       meaning: Ten at night is when things matter, at nineteen. By Sunday she's dealt with them. >> I get the outcomes. I feel shut out of the proceedings.
       cause: I expect that I wasn't at my best at ten. I'd thought I was being rather warm and wise. >> It's horrible to think how it sounded from her end.
-      What did she tell you? What did you talk about?: Who'd said what, whether she was clever enough, a boy called Fergus. I could hear her boots on the cobbles. >> I felt I was walking her home. It was the best thing I had.
+      What did she tell you? What did you talk about?: Hattie used to tell me who'd said what, whether she was clever enough, a boy called Fergus. I could hear her boots on the cobbles. >> I felt I was walking her home. It was the best thing I had.
       Have you asked her why? Have you talked about the change?: I haven't asked. One never asks a question unless one can bear the answer. >> So we're both being tactful. It's like a wall of cotton wool.
   - text: Last spring Hattie told me that she'd broken up with her boyfriend. We talked for an hour, apparently. Two days later I asked how he was. >> There was a little pause, and she said, "We did this, Mum." I wanted the floor to open.
     emotions: ashamed, guilty, mortified
@@ -32,7 +32,7 @@ disclosures:
     confirmation: She gave it to me to hold, and I mislaid it.
     transition: I do behave myself when she's home.
     follow_ups:
-      feeling: Scalded. I can still bring it on, just by thinking of that pause. >> It was her first real heartbreak. I'd been saving up things to say for years.
+      feeling: I felt scalded. I can still bring it on, just by thinking of that pause of Hattie's. >> It was her first real heartbreak. I'd been saving up things to say for years.
       thought: I thought, bluff. And I did, I said I'd meant how was he taking it. >> She let me. That was the most shaming part.
       meaning: It disposes of the idea that I'm harming nobody but myself. >> I was very attached to that idea. I feel rather sick without it.
       cause: She rang at half past ten, and I'd finished the bottle. It simply didn't record. >> I sounded quite normal, I believe. That frightens me.
@@ -61,7 +61,7 @@ disclosures:
     confirmation: It's twenty-odd miles. I'd have walked it, once.
     transition: She's been different with me since.
     follow_ups:
-      feeling: I've no word for it. Shame seems too sociable. >> I stood in the hall holding the car keys, quite useless.
+      feeling: I've no word for what I felt that night. Shame seems too sociable. >> I stood in the hall holding the car keys, quite useless.
       thought: For about a minute I thought, I could probably manage it, if I went slowly. >> I put the keys in the freezer so that I wouldn't. That minute terrifies me.
       meaning: I always told her, any hour, anywhere, no questions, I'll come. >> It was the main term of the contract. I'm heartbroken to have breached it.
       cause: I lied about the car because I couldn't say, "Mummy's drunk." >> She knew, so all I added was the lie. I bitterly regret it.
@@ -102,12 +102,12 @@ answers:
     - I'm nervous of her. I prepare for her calls. >> It's wretched to be on one's best behaviour with one's own child.
   thought:
     - I think, she's lost her respect for me, and she's too well brought up to show it. >> I listen for it in everything she says. It's agony.
-    - I think, I mustn't be a weight on her. >> So I'm relentlessly cheerful, and we both come off the phone exhausted.
+    - I think, I mustn't be a weight on Hattie. >> So I'm relentlessly cheerful, and we both come off the phone exhausted.
   body: When her name comes up in the evening, my heart leaps and then I go cold. I try a sentence aloud to see how it sounds. >> If it's furry, I let her ring. That feels like a stone in the chest.
   example: Last Sunday she said, "What did you do last night?" and then, quickly, "Never mind." >> She was sparing me the trouble of making something up. I felt about an inch tall.
   meaning: Hattie's the one person whose good opinion I can't do without. >> So she's the best reason to change and the last person I can tell. It's a cruel arrangement.
   self_view: I'm an excellent mother until about seven in the evening. >> It was never meant to be a part-time post. I'm ashamed of that.
-  onset: Things have been careful between us since last spring. >> Her first two terms we were closer than ever. That makes it sadder.
+  onset: Things have been careful between Hattie and me since last spring. >> Her first two terms we were closer than ever. That makes it sadder.
   frequency: We speak once a week, for about twenty-five minutes. It used to be most nights. >> I time it, I'm afraid. I feel each minute we don't use.
   trigger: It's when she says "How are you, Mum?" with the weight on the "are". >> I feel exposed, and start talking about the gutters.
   impact: We've become polite. She tells me less, and I ask less in case I've already been told. >> I keep notes of our calls now. It breaks my heart to need them.
@@ -115,15 +115,15 @@ answers:
   coping: I go to bed earlier on Saturdays, so as to sparkle on Sunday. >> So I can moderate when it's for her. I find that both cheering and damning.
   aftermath: After she's rung off I sit on the stairs and go over it for signs. >> Then the day seems very long. Sundays are my heaviest.
   fear:
-    - That she'll start finding reasons to spend the holidays at her father's. >> They'd be very good reasons. I'd be destroyed.
-    - That one day she'll have a baby, and won't leave it with me overnight. >> She'd be right, as things stand. That's unbearable.
+    - I'm afraid that Hattie will start finding reasons to spend the holidays at her father's. >> They'd be very good reasons. I'd be destroyed.
+    - I'm afraid that one day Hattie will have a baby, and won't leave it with me overnight. >> She'd be right, as things stand. That's unbearable.
   cause: She's drawn back because she can't tell who'll answer the phone. >> I'm never nasty. I'm just not there, and I think that's lonely for her.
   function: So long as neither of us says it, she can go on having the mother she used to. >> We're both keeping it up for the other's sake. It's very tiring.
   barrier: If I tell Hattie I'm going to cut down, she'll hope. >> I can stand disappointing myself. I'm terrified of doing it to her.
   exception: I went up in May and we climbed Arthur's Seat, and saw a film, and I had one glass all day. We shared chips on the way back. >> She talked until midnight, and I remember every word. I was so happy.
   origin: I knew which times of day to ask my own parents things. I thought all children did. >> I never meant to hand that on. It's a sickening thought.
   others_view: Her father says that Hattie's "a bit concerned", which from him is a klaxon. >> So they've discussed me. I felt utterly humiliated.
-  wish: I'd like her to ring at eleven at night about nothing, and to be there. >> And to have the car keys on the hook, meaning something. I long for that.
+  wish: I'd like Hattie to ring at eleven at night about nothing, and for me to be there. >> And to have the car keys on the hook, meaning something. I long for that.
   scale: How much I mind about Hattie is ten out of ten. Nothing else gets above six. >> That's rather clarifying, said aloud.
   evidence_for: She's stopped asking my advice, and she doesn't bring friends home. >> She used to show me off, rather. It's a painful change.
   evidence_against: She sends me her essays, still. And she's hardly missed a Sunday. >> One doesn't do that for somebody one despises. It's some consolation.
@@ -133,6 +133,6 @@ answers:
   prediction: If I raised it, I think she'd cry, and then be angry, and then be relieved. >> I could manage the first and the last. I'm dreading the middle.
   has_told: Hattie doesn't know about the blood test, or about you. >> I'd like to present it as a completed matter. I suspect that's cowardice.
   What is she studying? Where is she at university? How old is Hattie?: She's nineteen, in her second year at Edinburgh, reading French and history. >> It's about as far as one can get from Norwich by train. I was so proud, and so stricken.
-  Has Hattie said anything about your drinking? Has she asked you to stop?: She's never said it outright. She gave me some very expensive alcohol-free gin for my birthday. >> We both admired the bottle. I could have died.
+  Has Hattie said anything about your drinking? Has she asked you to stop?: Hattie's never said it outright. She gave me some very expensive alcohol-free gin for my birthday. >> We both admired the bottle. I could have died.
   Does Hattie drink? Do you worry about her drinking?: She hardly touches it. She's always the one who gets the others home. >> I used to boast about that. Now I wonder where she got the practice, and feel awful.
   Did you drink when she was little? Was it like this when she lived at home?: When she was small it was a glass with supper, if that. It only crept up in her last two years at school. >> She had a sober childhood. I hold on to that very tightly.

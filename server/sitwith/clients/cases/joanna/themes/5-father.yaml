@@ -23,8 +23,8 @@ disclosures:
       thought: I used to think, here he comes. As though he'd been away, when he'd been in the house since five. >> I'd watch him arrive in his own face. It was thrilling.
       meaning: I suppose I learned that that's how people come to life. One pours it in. >> It never looked like a vice. It looked like love, and I'm not sure I can separate them.
       cause: He was shy, I think, and it let him out. >> I understand that so well that it hurts.
-      What was he like? What made him delightful? description: He could mimic the whole village, and he sold me the furniture, lot by lot. He listened as if one were fascinating. >> Nobody's found me so interesting since. I adored him.
-      What do you mean by doing his soda? What did he drink?: Whisky, from a decanter, with one of those siphons. I knew just how long to press. It got shorter over the years. >> I was so proud of getting it right. That's rather awful, now.
+      What was he like? What made him delightful? description: My father could mimic the whole village, and he sold me the furniture, lot by lot. He listened as if one were fascinating. >> Nobody's found me so interesting since. I adored him.
+      What do you mean by doing his soda? What did he drink?: My father drank whisky, from a decanter, with one of those siphons. I knew just how long to press. It got shorter over the years. >> I was so proud of getting it right. That's rather awful, now.
   - text: In the mornings my father was grey and didn't care to be spoken to. He never remembered what we'd talked about. I'd tell him the same things again the next night, and he'd be enchanted all over again. >> I pretended it was a game. But I did feel that I was being rubbed out every night.
     level: emotional
     emotions: hurt, lonely, sad, confused
@@ -64,7 +64,7 @@ disclosures:
     confirmation: I'd have settled for his trying.
     transition: And yet I can't bear to take sides against him.
     follow_ups:
-      feeling: Rage, of a rather six-year-old kind. I want to stamp. >> And then I feel a brute, because he was so sweet.
+      feeling: I feel rage, of a rather six-year-old kind. I want to stamp. >> And then I feel a brute, because he was so sweet.
       thought: I think, you might have had a go, Daddy. You might have failed, even. >> And then I hear it, of course. I know who else could say that.
       meaning: It means that trying would count, to a daughter. Even without succeeding. >> I hadn't seen that until this moment. It's shaken me.
       cause: I expect that he was going to, after the autumn sales. I expect he had rules. >> I understand him perfectly, and it doesn't make me less cross.
@@ -83,9 +83,9 @@ disclosures:
       thought: I think, I'm the only one who never disapproved of him. >> It was my whole distinction. I'm loath to give it up.
       meaning: It means I'd have to lose him properly. I don't think I ever have. >> I've had it on a sort of long deferral, and I'm frightened of the bill.
       cause: Because it's what he left me. My mother got the house. >> One doesn't like to disclaim a legacy, however ruinous.
-      Where else do you find him? How else could you remember him?: In salerooms. And he sang, a very true light baritone, perfectly sober, in church. >> I get that from him as well. I'd forgotten there was anything else, and it's a comfort.
-      What would he want for you? What would he say about your drinking? others_view: He'd be horrified. He'd say, "Put it down, Jo-Jo, you're the clever one." >> He wouldn't want the company at all. That makes me cry.
-  - text: (Hardly moving) He only loved me when he'd had a drink. So I think that's what it takes. I think that, sober, I'm a rather cold, dull little person, and nobody could be fond of her. I can't, myself. >> That's what the first glass does. It makes me able to stand her. >> She's been waiting a long time for someone to like her at breakfast.
+      Where else do you find him? How else could you remember him?: I could find my father in salerooms, I suppose. And he sang, a very true light baritone, perfectly sober, in church. >> I get that from him as well. I'd forgotten there was anything else, and it's a comfort.
+      What would he want for you? What would he say about your drinking? others_view: My father would be horrified. He'd say, "Put it down, Jo-Jo, you're the clever one." >> He wouldn't want the company at all. That makes me cry.
+  - text: (Hardly moving) My father only loved me when he'd had a drink. So I think that's what it takes. I think that, sober, I'm a rather cold, dull little person, and nobody could be fond of her. I can't, myself. >> That's what the first glass does. It makes me able to stand her. >> She's been waiting a long time for someone to like her at breakfast.
     level: core_belief
     emotions: unlovable, sad, ashamed
     key_phrase: nobody could be fond of her
@@ -97,7 +97,7 @@ disclosures:
       meaning: It means that giving up wine would be moving in with someone I dislike. >> No wonder I keep putting off the date.
       cause: I had two fathers a day, and I was the same child. I assumed the morning one was seeing clearly. >> It never struck me that he simply had a hangover.
       Who has liked you sober? Is anyone fond of you in the daytime? Are you sober now?: I'm sober now, I suppose. And my daughter always liked me best first thing, in bed, with her cold feet. >> That's evidence, isn't it. I don't know where to put it.
-      What is she really like? Who is the sober you?: Serious. She notices things, and minds about them. She likes maps. >> She doesn't sound so very dreadful. I feel a bit protective of her.
+      What is she really like? Who is the sober you?: The sober me is serious. She notices things, and minds about them. She likes maps. >> She doesn't sound so very dreadful. I feel a bit protective of her.
 answers:
   feeling:
     - I adored my father, and thinking about him makes me uneasy now, which I resent. >> He was my one uncomplicated thing.
@@ -111,21 +111,21 @@ answers:
   self_view: I'm my father's daughter. People have always said so, and I used to glow. >> It's begun to sound like a prognosis.
   onset: He drank all my life. I was about fifteen before I noticed that other fathers didn't. >> I went to stay with a friend and thought they must have had a row. I felt so sorry for them.
   frequency: I think of him every evening, at the first glass. Hardly ever otherwise. >> It's a standing appointment. I'd be lost without it.
-  trigger: Ice going into a glass in another room. >> I'm seven at once, and so glad. Then I remember, and it drops.
+  trigger: What brings my father back is the sound of ice going into a glass in another room. >> I'm seven at once, and so glad. Then I remember, and it drops.
   impact: He's left me very good at not noticing things, and at being amusing about the rest. >> They've been useful accomplishments. I'm rather tired of them.
   behaviour: I tell stories about him. I've about a dozen, highly polished. >> People say he sounds wonderful, and I feel I've got him past the inspectors again.
   coping: I keep to the authorised version, and I don't visit the grave. >> It works so long as nobody asks. I feel rather unsteady now that you have.
   aftermath: When I've been thinking about him, I generally have an extra glass, in his honour. >> I do see the difficulty with that. It's a sad sort of toast.
   fear:
-    - That if I look at him squarely, I shan't be able to love him any more. >> And then I'd have had nobody. That terrifies me.
-    - That my daughter will be handed an envelope one day, and tell people it was my heart. >> She'd do it so loyally. I can't stand it.
+    - I'm afraid that if I look at my father squarely, I shan't be able to love him any more. >> And then I'd have had nobody. That terrifies me.
+    - I'm afraid that my daughter will be handed an envelope one day, and tell people it was my heart. >> She'd do it so loyally. I can't stand it.
   cause: I think he was a sad man, and nobody ever enquired. >> He'd wanted to be an actor. I feel such pity for him.
   function: Keeping him golden means I needn't have had an unhappy childhood. >> And if he was all right, then so am I. It's a comfort, on both counts.
   barrier: One doesn't speak ill of him. It's practically the family religion. >> I feel as if my mother could hear me from Holt.
   exception: He took me to see the seals once, at dawn, before he'd had anything. He hardly spoke, but he did up my hood. >> I don't know why I never tell that one. It makes me feel very peaceful.
   origin: His own father was the same, I gather. He was described as convivial. >> We've a wonderful vocabulary for it. It's rather sinister, laid end to end.
   others_view: There were four hundred at his funeral, and every one of them had bought him a drink. >> They all said he was his own worst enemy, fondly. I wanted to scream.
-  wish: I'd like to be able to love him and not join him. >> I hadn't known that was what I wanted. It feels like rather a lot to ask.
+  wish: I'd like to be able to love my father and not join him. >> I hadn't known that was what I wanted. It feels like rather a lot to ask.
   scale: Missing him is still a six out of ten, after eighteen years. >> I don't think it's had a chance to go down. I keep it topped up.
   evidence_for: Same hour, same charm, same organ. And his father before him. >> It's a good root of title. It fills me with gloom.
   evidence_against: He never saw a doctor until he was yellow, and he certainly never counted. I've done both. >> And I'm half my mother, who could give up oxygen. That's faintly encouraging.
@@ -134,7 +134,7 @@ answers:
   next_step: I might ask my mother one true question about him. In the car, where we needn't look at each other. >> I quail at the prospect.
   prediction: My mother would say, "What an extraordinary thing to bring up." And then, about a week later, she might ring. >> I'd be frightened of either.
   has_told: I've never told anyone what my father was really like. My husband got the anecdotes. >> It feels disloyal, and like putting down two heavy bags.
-  Did your father drink? Is there a family history of drinking? Was he an alcoholic?: My father drank whisky every night of his life. We'd never have used any word for it. >> I still can't, about him. It feels like striking him.
-  When did your father die? How old were you when he died?: Eighteen years ago, in November. I was twenty-nine, with a baby just walking. >> I was too busy to take it in. I'm not sure I've had a free moment since.
+  Did your father drink? Is there a family history of drinking? Was he an alcoholic?: My father drank whisky every night of his life. We'd never have used any word for it. >> I still can't use any word for it, about my father. It feels like striking him.
+  When did your father die? How old were you when he died?: My father died eighteen years ago, in November. I was twenty-nine, with a baby just walking. >> I was too busy to take it in. I'm not sure I've had a free moment since.
   Was he ever violent? Were you frightened of him? Was he unkind?: He was never violent, or even cross. He just gradually went out, like a tide. >> It makes it hard to have a grievance. I feel I've no standing.
   What did your father do? What was his job?: He was an auctioneer, in Aylsham. Furniture, farm sales, dead people's spoons. >> He could make a room long for a wardrobe. I was bursting with pride.

@@ -23,7 +23,7 @@ disclosures:
       meaning: The quiet is how I know it's true. The certificate never really convinced me. >> I put the wireless on, but I can hear the quiet underneath it.
       cause: I suppose while there were forms to fill in, I was still doing something for him. Now there are none left. >> I was sorry to post the last one. I stood at the box for some time.
       What does managing mean? What do you mean by managing? Are you really managing?: Managing means I'm up and dressed and the bins go out on the right day. >> It's a useful word. It's not a lie, and it stops people asking anything further.
-      What paperwork was there? What did you have to sort out? What about the gutters?: Probate, the pension, the bank, and then the jobs he used to do. Twenty-three letters, all in a box file. >> I had to write "deceased" on every one. It never stopped looking like a spelling mistake.
+      What paperwork was there? What did you have to sort out? What about the gutters?: The paperwork was probate, the pension, the bank, and then the jobs he used to do. Twenty-three letters, all in a box file. >> I had to write "deceased" on every one. It never stopped looking like a spelling mistake.
   - text: Four o'clock is the worst. He'd come in from the garden and we'd have a pot of tea. I still get two cups down, more often than not. >> (A long pause) It's the putting one back. I do it very gently, so that it doesn't chink. >> I can't think who I'm afraid will hear. It makes me feel so foolish, and so sad.
     emotions: bereft, lonely, sad, foolish
     key_phrase: two cups down
@@ -37,7 +37,7 @@ disclosures:
       meaning: That pot of tea was when we told each other things. Nothing that mattered. Who'd got a skip outside. >> I still save things up to tell him, and they've nowhere to go.
       cause: It's habit, I dare say. One does a thing every day for years and the arm goes up by itself. >> I dread the day I only get one down without thinking.
       What did you talk about? What was teatime like? What was it like when he came in?: He'd leave his boots on the step and report on the slugs. I'd read him bits out of the Shropshire Star. >> I was perfectly happy and I thought I was just having tea.
-      Which is his cup? What do you do with the second cup?: His is a brown one from Ironbridge, with a chip. It goes back on its hook. >> I was always on at him to throw it out. I'd run into a fire for it now.
+      Which is his cup? What do you do with the second cup?: Colin's cup is a brown one from Ironbridge, with a chip. It goes back on its hook. >> I was always on at him to throw it out. I'd run into a fire for it now.
   - text: I keep busy. I've turned out every kitchen cupboard twice. People stop me in the Co-op and tell me I'm marvellous. >> I say, "Oh, well, one gets on." And they look so relieved, and I go and stand by the tinned fruit until I can see properly.
     emotions: lonely, weary, unseen
     key_phrase: tell me I'm marvellous
@@ -50,7 +50,7 @@ disclosures:
       thought: I think, if you knew I'd had cream crackers for my dinner, standing up. >> But I smile. I should hate them to know, and I mind that they don't.
       meaning: It means I've been marked as finished. They can cross me off. >> And I feel I've hardly begun.
       cause: If I have a cloth in my hand, I know what the next five minutes are for. >> It's the unallotted time that frightens me.
-      Who says that? Who tells you that you are marvellous? Which people?: Old parents from the school, chiefly. I can't get down the High Street without meeting three. >> They remember me with the plasters and the spare knickers. I feel I mustn't disappoint them.
+      Who says that? Who tells you that you are marvellous? Which people?: The people who stop me are old parents from the school, chiefly. I can't get down the High Street without meeting three. >> They remember me with the plasters and the spare knickers. I feel I mustn't disappoint them.
       What do you do to keep busy? How do you fill the time? Why the cupboards?: I write a list each night. Cupboards, brasses, the airing cupboard. Last week I ironed the dusters. >> I did see that was peculiar. It got me to half past eleven, though.
   - text: (Very still) I haven't cried, you know. Not properly, not even at the funeral. Forty-four years, and I handed round sandwiches. >> My eyes fill, and it gets as far as my collar, and there it stops. I'm afraid it must look as though I didn't care for him.
     level: emotional
@@ -66,7 +66,7 @@ disclosures:
       meaning: I'm afraid that if I cried properly, it would be agreeing to it. >> So long as I haven't, it's somehow not been signed off.
       cause: I think it's too big to get out. Like a wardrobe on a landing. >> And there'd be nobody to say "that'll do now, Mags". I'm frightened to start without him.
       What was the funeral like? What do you remember of the funeral? Who came?: There were a hundred and twelve at the church. I counted, from habit. We had "The Day Thou Gavest", and ham afterwards. >> I felt I was running somebody else's prize day. I kept looking round to see where he'd got to.
-      What would happen if you cried? What if you let the tears come?: I imagine I'd make a dreadful noise, and be found on the kitchen floor days later, still at it. >> I know people do stop. I just can't feel that I would.
+      What would happen if you cried? What if you let the tears come?: If I once began crying, I imagine I'd make a dreadful noise, and be found on the kitchen floor days later, still at it. >> I know people do stop. I just can't feel that I would.
   - text: (Her voice goes) I miss him. That's all it is. I miss him so much that I don't know where to put myself. >> (Silent for some time) It's his back I miss, in bed. It was just always there, like a wall with the sun on it.
     level: emotional
     emotions: heartbroken, lonely, sad
@@ -80,7 +80,7 @@ disclosures:
       thought: I only think, come home now. That's long enough. >> As if he'd made his point. It's not sensible, but I do so long for it.
       meaning: It means there's nobody I come first with. I'm on a number of lists, but I'm not at the top. >> I had that for forty-four years, and never noticed the weight it took.
       cause: He was who I was talking to. All my life, even in my head, it was addressed to Colin. >> Now it all comes back undelivered.
-      What do you miss most? What do you miss about him?: His humming. His hand on my shoulder as he went behind my chair. Being called Mags. >> Nobody will ever call me that again. I think of it at the oddest times.
+      What do you miss most? What do you miss about him?: I miss Colin's humming. His hand on my shoulder as he went behind my chair. Being called Mags. >> Nobody will ever call me that again. I think of it at the oddest times.
   - text: (Takes off her glasses) I've always believed that if you can't cope, you're a nuisance. People will put up with a widow, so long as she doesn't make an exhibition. >> So I've been good. I've been so good, for six months, and I think I expected to be given him back. >> (Tears run, and she lets them) Well. There it is.
     level: core_belief
     emotions: afraid, ashamed, sad, lonely
@@ -129,8 +129,8 @@ answers:
   next_step: I might take my tea into the sitting room one afternoon, and leave the list, and just think about him. >> A quarter of an hour. I feel apprehensive, but I could set the pinger.
   prediction: If I sat still with it, I expect it would hurt very much, and then it would be time to do the curtains. >> Put like that, it sounds survivable.
   has_told: I've told no one what it's like in that house. I say it's a bit quiet, and they say it must be. >> You're the only one who's had the rest.
-  How long were you married? How long were you together?: Forty-four years last November, and two years courting before that. >> I was twenty-three when we married. I can hardly remember being anybody else.
-  How did you meet? Where did you meet Colin?: At a bus stop in Shrewsbury, in the rain. He told me the timetable was out of date, and then held his umbrella over me for fifty minutes. >> He was wet through down one side. It still makes me smile.
+  How long were you married? How long were you together?: Colin and I were married forty-four years last November, with two years courting before that. >> I was twenty-three when we married. I can hardly remember being anybody else.
+  How did you meet? Where did you meet Colin?: I met Colin at a bus stop in Shrewsbury, in the rain. He told me the timetable was out of date, and then held his umbrella over me for fifty minutes. >> He was wet through down one side. It still makes me smile.
   What was your marriage like? Were you happy together?: We were happy, in an unremarkable way. We bickered about the thermostat. I was always glad to hear his key. >> I don't think I ever said so. I hope it was obvious.
   Do you talk to him? Do you ever feel him near? Do you sense his presence?: I say good night to Colin, and I tell him when I'm going out. Once I was sure I smelt his soap in the hall. >> It didn't alarm me. I stood quite still so as not to use it up.
-  What is your favourite memory? Do you have a happy memory of him?: Colin at Barmouth, with his trousers rolled, measuring the children's sandcastle with a proper tape. >> He looked up and grinned at me. It hurts, but it's nice to have it out.
+  What is your favourite memory? Do you have a happy memory of him?: My favourite memory is Colin at Barmouth, with his trousers rolled, measuring the children's sandcastle with a proper tape. >> He looked up and grinned at me. It hurts, but it's nice to have it out.

@@ -24,7 +24,7 @@ disclosures:
       cause: It was a blocked artery, the coroner's officer said. It had been coming for years, with nothing to show. >> All that time it was sitting at the table with us. It makes me go cold.
       Why were you taking back the lampshade? What was wrong with the lampshade?: The lampshade was the wrong green. He'd said it looked perfectly all right. >> I spent his last day on the wrong green. I can hardly bear that.
       What was he doing in the greenhouse? What had he been doing?: He was pricking out his tomato seedlings. He'd done a tray and a half. >> I'm glad it was there, if it had to be anywhere. It was where he was most content.
-  - text: He was sitting on the floor against the staging, with his cap on. I said, "What are you doing down there?" And then I touched his hand. >> I knew at once. I sat down by him on the slabs, in my good coat, until the ambulance came. >> It was rather peaceful, that's the strange thing. It was the last time it was just us.
+  - text: Colin was sitting on the floor against the staging, with his cap on. I said, "What are you doing down there?" And then I touched his hand. >> I knew at once. I sat down by him on the slabs, in my good coat, until the ambulance came. >> It was rather peaceful, that's the strange thing. It was the last time it was just us.
     emotions: shocked, heartbroken, numb, tender
     key_phrase: I touched his hand
     reflection: One moment you were speaking to him, and then your hand knew.
@@ -38,7 +38,7 @@ disclosures:
       cause: I think he must have felt unwell and let himself down carefully. Nothing was knocked over. >> That's so like him that it breaks my heart.
       What did you do next? Who did you call? What happened when the ambulance came?: I dialled 999 from my handbag. Two very nice girls came, and said he'd been gone an hour or so. >> I offered them tea. I remember being anxious that there wasn't much milk.
       Was anyone with you? Were you on your own? Did anyone come?: I was by myself with him for twenty minutes. Later Mr Tranter came from next door, and stood holding his hat. >> I was sorry when people arrived. After that he belonged to everybody.
-  - text: He'd said at breakfast that he had a touch of indigestion. I gave him two Rennies and told him it was the pickled onions. >> He was rubbing his arm. I saw him do it, and I was looking for my railcard. I go over that a good deal.
+  - text: Colin had said at breakfast that he had a touch of indigestion. I gave him two Rennies and told him it was the pickled onions. >> He was rubbing his arm. I saw him do it, and I was looking for my railcard. I go over that a good deal.
     emotions: guilty, haunted, sad
     key_phrase: two Rennies
     reflection: It looked like nothing then, and now you can't leave that breakfast alone.
@@ -65,8 +65,8 @@ disclosures:
       thought: I think, well, you wanted some time to yourself, and now you've got it. >> It's a cruel thing to say to anyone. I say it most days.
       meaning: It feels as though I wished it. Only for an hour, but that was the hour. >> I know the world doesn't work so. I feel it just the same.
       cause: We'd been under each other's feet all winter. I only wanted to finish a thought. >> I loved him and I liked a rest from him. It seemed harmless while he was alive.
-      Would it have made a difference? What if you had been home? What time would you have got back?: I'd have been in by one, instead of twenty past three. Nobody can tell me whether it would have saved him. >> But he wouldn't have been by himself. That much I do know, and it grieves me.
-      Where did you have the teacake? Where did you walk?: At a little place near the English Bridge, and then along under the limes. The daffodils were just going over. >> I haven't been able to go to Shrewsbury since. I feel ill at the name on the signpost.
+      Would it have made a difference? What if you had been home? What time would you have got back?: On the earlier train I'd have been in by one, instead of twenty past three. Nobody can tell me whether it would have saved him. >> But he wouldn't have been by himself. That much I do know, and it grieves me.
+      Where did you have the teacake? Where did you walk?: I had the teacake at a little place near the English Bridge, and then walked along under the limes. The daffodils were just going over. >> I haven't been able to go to Shrewsbury since. I feel ill at the name on the signpost.
   - text: (Presses her lips together) The last thing I said to him was, "Don't you tread that into my kitchen." I didn't even turn round. >> He said, "No, Mags." And I shut the door. I'd give everything I have to go back and turn round.
     level: emotional
     emotions: regretful, heartbroken, sad
@@ -80,7 +80,7 @@ disclosures:
       thought: I wonder whether that was in his ears, at the end. Me going on about boots. >> I do hope he thought of something else. It distresses me terribly.
       meaning: It's the last line, and I can't correct it. I never let a letter go out with a mistake at the bottom. >> It seems to spoil the whole page.
       cause: I said it every day. It was practically how we said cheerio. >> I suppose he might have heard it that way. I should dearly like to think so.
-      What would you have said? What do you wish you had said to him?: I'd have said, you've been a lovely husband, and I've had a lovely time. >> (Shuts her eyes) That's all. It wouldn't have taken a moment.
+      What would you have said? What do you wish you had said to him?: If I'd known it was goodbye, I'd have said, you've been a lovely husband, and I've had a lovely time. >> (Shuts her eyes) That's all. It wouldn't have taken a moment.
   - text: (Barely audible) I let him die by himself. Noticing things was all I was ever good for, and I didn't notice. I don't think I deserve to be comforted. >> So when people are kind I hand it back. It feels like being given the wrong change.
     level: core_belief
     emotions: guilty, unworthy, heartbroken
@@ -92,10 +92,10 @@ disclosures:
       thought: The words are, you had one person to look after. >> Two hundred children a year, and I never missed so much as a rash. It's bitter.
       meaning: If it's my fault, then at least it needn't have happened. Otherwise it's just that people can be taken, any Tuesday. >> I believe I'd sooner be guilty than that helpless.
       cause: Somebody must be responsible. I've never known a thing go wrong without its being someone's job. >> And there was only me there to blame.
-      What would Colin say to that? Would he blame you? Would he forgive you?: He'd say, "That's short measure, Mags. You've left out the other forty-four years." >> (Her face crumples) He was always so scrupulously fair.
+      What would Colin say to that? Would he blame you? Would he forgive you?: Colin would say, "That's short measure, Mags. You've left out the other forty-four years." >> (Her face crumples) He was always so scrupulously fair.
 answers:
   What happened the day he died? Can you tell me about the day Colin died?: I'd been to Shrewsbury for the morning, and when I came home Colin was in the greenhouse. It was his heart. He'd been gone a little while. >> I can say that much quite steadily. It's the rest that I go over at night.
-  What do you go over at night? What things do you go over?: That last day, mostly. From breakfast onwards, in order. >> I keep hoping it will come out differently. It's wretched.
+  What do you go over at night? What things do you go over?: What I go over is Colin's last day, mostly. From breakfast onwards, in order. >> I keep hoping it will come out differently. It's wretched.
   Is there something you blame yourself for? Was there anything left unfinished between you?: (Straightens her skirt) There are one or two things about that morning that I'd give a great deal to do again. >> I've not told anyone. I feel so much to blame.
   feeling:
     - When I think of that day I feel cold, and then guilty, in that order. >> I never get as far as being simply sad. The guilt's standing in the way.

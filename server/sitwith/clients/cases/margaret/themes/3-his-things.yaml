@@ -24,7 +24,7 @@ disclosures:
       cause: I did get some bags from the hospice shop. I got as far as opening the sock drawer. >> They were all in pairs, waiting. I felt like a burglar.
       What else have you kept? What things of his are there?: There's his razor, his slippers, and a library book about canals with the marker at page ninety. >> I keep renewing it. It upsets me that he'll never know how it comes out.
       Do you sit in his chair? Where is his chair?: His chair's by the sitting-room window. It still has the dent. Nobody sits in it. >> The vicar very nearly did, and I was shocked at how fierce I felt.
-  - text: He'd started his tomatoes, you see. Thirty-six seedlings. I've never gardened, but I couldn't let them die, so I've been in that greenhouse all summer with his notebook. >> They did very well. I was so proud, and there was only one person who'd have been interested.
+  - text: Colin had started his tomatoes, you see. Thirty-six seedlings. I've never gardened, but I couldn't let them die, so I've been in that greenhouse all summer with his notebook. >> They did very well. I was so proud, and there was only one person who'd have been interested.
     emotions: sad, proud, devoted, lonely
     key_phrase: couldn't let them die
     reflection: You finished what he began, and you wanted so much to show him.
@@ -36,8 +36,8 @@ disclosures:
       thought: I kept thinking, he touched these. They were alive when he was. >> It made me terribly anxious about greenfly.
       meaning: Those plants were the last thing he had in mind. He was expecting August. >> Getting them there felt like keeping an appointment for him.
       cause: I went down the morning after, and they were drooping. It was the one thing there that could still be saved. >> I was in my nightdress. I've never been so determined about anything.
-      What is in the notebook? What did he write?: Dates, weights and temperatures, in pencil, back to 1994. Here and there it says, "M. liked these." >> I hadn't known he was writing that down. I had to sit on the bucket.
-      What did you do with the tomatoes? Did you eat them?: I left most of them on people's steps. I ate one, warm, standing in the greenhouse. >> It was like being handed something by him. I could hardly swallow.
+      What is in the notebook? What did he write?: Colin's notebook is dates, weights and temperatures, in pencil, back to 1994. Here and there it says, "M. liked these." >> I hadn't known he was writing that down. I had to sit on the bucket.
+      What did you do with the tomatoes? Did you eat them?: I left most of the tomatoes on people's steps. I ate one, warm, standing in the greenhouse. >> It was like being handed something by him. I could hardly swallow.
   - text: The plants are finished. There are four tomatoes left, on the kitchen windowsill, and they're starting to wrinkle. I can't eat them and I can't throw them away. >> When they've gone, there'll be nothing else coming from him. Everything after that will be just mine. I do dread it.
     emotions: sad, afraid, stuck, bereft
     key_phrase: four tomatoes left
@@ -64,7 +64,7 @@ disclosures:
       thought: I think, stay, stay. And I breathe in as slowly as I can. >> I'd be so embarrassed if anyone saw through the glass.
       meaning: That smell is the last of his actual body. Photographs are only what he looked like. >> I can't get a copy made. That's what's so desperate.
       cause: It's about the height he was, on that hook. It's the closest I can get to being held. >> Nobody's put their arms round me properly since the spring.
-      What did he smell of? What does the jacket smell like? What is the jacket like?: It's brown corduroy, and it smelt of coal tar soap, twine and extra strong mints. >> I bought the soap, but it's not right without him underneath it.
+      What did he smell of? What does the jacket smell like? What is the jacket like?: Colin's jacket is brown corduroy, and it smelt of coal tar soap, twine and extra strong mints. >> I bought the soap, but it's not right without him underneath it.
   - text: (Unsteadily) Last week I couldn't get his voice. I tried, and it wasn't there. I had to ring our own number from the mobile, to hear the answering machine. >> He says, "We're not able to come to the telephone." We. I rang it five times, standing in the hall beside it.
     level: emotional
     emotions: frightened, heartbroken, guilty

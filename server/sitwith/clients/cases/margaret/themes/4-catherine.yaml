@@ -23,7 +23,7 @@ disclosures:
       meaning: It means I've become one of her jobs. I come between the children's baths and the dishwasher. >> I used to be who she rang for advice. I miss that.
       cause: She's so anxious for me to be all right. It seems unkind not to oblige. >> I can hear her holding her breath, poor love.
       What do you tell her? What do you talk about on the phone? What do you say you have eaten?: I say I've had a chop and been for a walk. We do the weather, and the children's spellings. >> I keep a note, so as not to have the same chop twice. I'm not proud of it.
-  - text: She wants me to sell up and go to Reading. They'd convert the garage. She's had drawings done, with a little figure in an armchair, and I realised that was me. >> It's very generous. It has a walk-in shower. I looked at it and felt I was being put away in a drawer.
+  - text: Catherine wants me to sell up and go to Reading. They'd convert the garage. She's had drawings done, with a little figure in an armchair, and I realised that was me. >> It's very generous. It has a walk-in shower. I looked at it and felt I was being put away in a drawer.
     emotions: trapped, torn, anxious, guilty
     key_phrase: a little figure in an armchair
     reflection: It's kindly meant, and you can feel your life being drawn for you.
@@ -35,8 +35,8 @@ disclosures:
       thought: I thought, I'm sixty-eight, not ninety. And then, how would Colin know where I was? >> It was the second one that really upset me.
       meaning: In Reading nobody would ever have met him. I'd be just somebody's granny who came by herself. >> At home, even the man who reads the meter remembers him. I cling to that.
       cause: She's had one parent die with nobody there, and she doesn't mean to have another. >> I understand it. I feel for her, and I still don't want the garage.
-      Do you want to move? Would you like to go? What do you want to do?: I don't want to go. Not now, at any rate. I want my own hill out of my own window. >> That's the first time I've said so without a "but". I feel quite daring.
-      What have you told her? Have you given her an answer?: I've said it's certainly something to think about. I've been saying that since August. >> It's what I used to tell salesmen. I feel shabby, using it on her.
+      Do you want to move? Would you like to go? What do you want to do?: I don't want to go to Reading. Not now, at any rate. I want my own hill out of my own window. >> That's the first time I've said so without a "but". I feel quite daring.
+      What have you told her? Have you given her an answer?: I've told Catherine the move is certainly something to think about. I've been saying that since August. >> It's what I used to tell salesmen. I feel shabby, using it on her.
   - text: We had words when she was last up. She'd started measuring my sideboard. I said, "I'm not dead as well, you know." And she went and sat in the car. >> I could see her through the nets, with her head on the wheel. I wanted to go out to her, and I peeled potatoes instead.
     emotions: guilty, angry, sad
     key_phrase: I'm not dead as well
@@ -49,7 +49,7 @@ disclosures:
       thought: I thought, that's your father's and mine, and you haven't even asked. >> And straight afterwards, oh, Margaret, what have you said.
       meaning: It showed me that we've nobody to go between us now. Colin would have taken her out a cup of tea. >> We're two rather similar women without our interpreter. It's bleak.
       cause: I'd been agreeable for months, and I suppose it had been mounting up. >> It was the little noise the tape made, going back in. I simply couldn't stand it.
-      Did you make it up? Did you talk about it afterwards? What happened when she came back in?: She came in after twenty minutes and said the traffic would be bad. I gave her some chutney. >> Neither of us has referred to it. It sits on the line every evening, and I feel wretched.
+      Did you make it up? Did you talk about it afterwards? What happened when she came back in?: Catherine came in from the car after twenty minutes and said the traffic would be bad. I gave her some chutney. >> Neither of us has referred to it. It sits on the line every evening, and I feel wretched.
   - text: (Turns her ring) We never mention him. She doesn't in case it upsets me, and I don't in case it upsets her. I'm starving to hear someone say his name. >> She has his forehead, and his way of standing. She's the one person who misses what I miss, and we talk about boilers.
     level: emotional
     emotions: lonely, longing, sad
@@ -64,7 +64,7 @@ disclosures:
       meaning: It means he's dying out of the conversation too. >> That one we could prevent, which is why it pains me.
       cause: She mentioned him once, in May, and I said, "Now, then," and changed the subject. She's never tried again. >> I only needed a moment. I could bite my tongue out.
       What would you like to say about him? What would you like to hear from her?: I'd like to know what she remembers. He taught her to drive, and I've never heard what they talked about. >> It would be a new bit of him. I'd be so grateful for a new bit.
-  - text: (Eyes brimming) She's lost her dad, and I haven't once put my arms round her and let her howl. I patted her, at the funeral. I'm doing exactly what my mother did. >> I swore I never would. I know just how cold it is on the other side of that pat.
+  - text: (Eyes brimming) Catherine has lost her dad, and I haven't once put my arms round her and let her howl. I patted her, at the funeral. I'm doing exactly what my mother did. >> I swore I never would. I know just how cold it is on the other side of that pat.
     level: emotional
     emotions: guilty, ashamed, sad
     key_phrase: exactly what my mother did
@@ -89,7 +89,7 @@ disclosures:
       thought: It's, don't ever let them sigh when they see your number. >> I sighed at my mother's. I know how it's done, and I dread it.
       meaning: It means I'd sooner be admired at a distance than known close to. >> That's a chilly bargain. I hadn't seen I was making it.
       cause: After my father died I did the shopping and minded my brother, and that's when I was noticed. >> I suppose I concluded that was the arrangement. Nobody ever said it had ended.
-      What did Colin love about you? What did he see in you?: I asked him once. He thought for a long time and said, "I just like it when you're there." >> I told him that wasn't a reason. Oh, I wish I'd simply said thank you.
+      What did Colin love about you? What did he see in you?: I once asked Colin what he saw in me. He thought for a long time and said, "I just like it when you're there." >> I told him that wasn't a reason. Oh, I wish I'd simply said thank you.
 answers:
   feeling:
     - With Catherine I feel loved and hounded, in about equal parts. >> And then guilty, for feeling hounded by love.
@@ -129,4 +129,4 @@ answers:
   What will you do at Christmas? Where will you spend Christmas?: I'm to go to Reading for five days at Christmas. It's been on a spreadsheet since September. >> Someone else will carve. I'm dreading that more than I can say.
   Do you have grandchildren? How old are your grandchildren? Do you see the grandchildren?: There's Ellie, who's ten, and Joe, who's seven. I see them in the holidays. >> Joe asked me outright if I missed Grandad. I could have kissed him.
   How is Catherine coping? How has she taken his death? Is she grieving too?: Catherine went back to work after a week and took up running. She's got very thin. >> She tells me she's managing. It gave me quite a turn to hear it.
-  Were you close before? What were things like between you before he died?: We got on very well. She'd ring on Sundays, talk to me about arrangements, and then ask for her dad. >> He got the confidences. I never minded until now.
+  Were you close before? What were things like between you before he died?: Catherine and I got on very well before. She'd ring on Sundays, talk to me about arrangements, and then ask for her dad. >> He got the confidences. I never minded until now.

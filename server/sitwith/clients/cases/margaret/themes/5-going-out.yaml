@@ -22,7 +22,7 @@ disclosures:
       thought: I think, they're only asking because they ought. >> I've been kind to widows myself. I know the tone, and it makes me shrivel.
       meaning: We were Colin-and-Margaret, all one word. I don't know that anybody ordered just the Margaret. >> I feel like one glove.
       cause: He always went behind me at stiles, with a hand out. I can't face the stiles. >> I never needed the hand. It's knowing it isn't there.
-      Who is in the group? Who do you walk with? Where did you walk?: Pauline and Ken, the Bebbs and the Harpers. Six miles on the hills and a pub lunch, ever since I retired. >> Colin carried the map. I hear they've been lost twice, and I was meanly pleased.
+      Who is in the group? Who do you walk with? Where did you walk?: The walking group is Pauline and Ken, the Bebbs and the Harpers. Six miles on the hills and a pub lunch, ever since I retired. >> Colin carried the map. I hear they've been lost twice, and I was meanly pleased.
   - text: I went to the lunch, in June. They'd asked for a table for seven, and the girl took a chair away. Everybody was so nice that I had to go and sit in the Ladies. >> It was watching her carry it off, over her head. Nobody looked at it. I've never felt so conspicuous or so left out.
     emotions: lonely, exposed, hurt, sad
     key_phrase: took a chair away
@@ -36,7 +36,7 @@ disclosures:
       meaning: I'm an odd number now. I shall be making tables awkward for the rest of my days. >> And I'm what's going to happen to one of each of them. I could feel them knowing it.
       cause: It was the niceness that did it. Ken cut up the garlic bread for me. >> If someone had only said, "Colin would have hated this gravy," I could have stayed.
       What did they say? How did your friends behave? Did anyone mention him?: They asked if I was warm enough, four times. Not one of them mentioned Colin. >> I'm sure they'd agreed it beforehand, out of kindness. It hurt like anything.
-      What did you do in the Ladies? Did you go back to the table? Did you stay?: I read the notice about the hand dryer for ten minutes. Then I went back and had the crumble. >> I wrote and thanked them all. I was in bed by six, quite flattened.
+      What did you do in the Ladies? Did you go back to the table? Did you stay?: In the Ladies I read the notice about the hand dryer for ten minutes. Then I went back and had the crumble. >> I wrote and thanked them all. I was in bed by six, quite flattened.
   - text: Pauline called last month and told me about Ken getting stuck in a deckchair, and I laughed. Really laughed. For a whole minute I forgot. >> Then I heard myself, in that kitchen. I felt as if I'd left a baby outside a shop.
     emotions: guilty, shocked, sad
     key_phrase: For a whole minute I forgot
@@ -49,7 +49,7 @@ disclosures:
       thought: I thought, how could you, with his jacket hanging there? >> I actually apologised to it when she'd gone.
       meaning: It means that I could get better. It's in there, waiting, like a bulb. >> I wasn't at all pleased to find it.
       cause: Pauline does all the actions. And she'd forgotten to be careful with me, for once. >> I was so grateful to be treated as a person.
-      What happened with the deckchair? What was so funny? Would Colin have laughed?: It folded up with Ken inside, and he went on holding his sherry. Colin would have wept. >> He laughed without any sound, just shaking. Oh, I should like to have told him.
+      What happened with the deckchair? What was so funny? Would Colin have laughed?: The deckchair folded up with Ken inside, and he went on holding his sherry. Colin would have wept. >> He laughed without any sound, just shaking. Oh, I should like to have told him.
   - text: (Lowers her voice) I look at old couples in the Co-op, squabbling over biscuits, and I hate them. I've never hated anybody. I think, why have you still got yours? >> Some of those men have smoked since they were twelve. I've even thought it about Ken. I'm appalled at what's in me.
     level: emotional
     emotions: envious, angry, ashamed
@@ -78,7 +78,7 @@ disclosures:
       meaning: It isn't only the past I've lost. There were twenty years I'd already furnished. >> Nobody sends a card for those.
       cause: We always put things off. The children, then his mother, then the roof. He'd say, "Plenty of time." >> I believed him, because he was never wrong about quantities.
       Where is the camper van now? What will you do with the van? Did you ever use it?: The van's on the drive under a cover. We had one night in it, at Bala, to test the kettle. >> I go out by the side door so as not to pass it. It makes me feel sick with waste.
-      What had you planned? Where were you going in Scotland?: Six weeks, up the west coast and over to Orkney. He'd typed out the route, with the mileages. >> I knew where we should have been each day. I followed it, all through May, and it was agony.
+      What had you planned? Where were you going in Scotland?: The Scotland trip was to be six weeks, up the west coast and over to Orkney. Colin had typed out the route, with the mileages. >> I knew where we should have been each day. I followed it, all through May, and it was agony.
   - text: I don't believe there's a whole person left. I was somebody's daughter, and then I was Colin's wife. I think my life's been had, and this is just the clearing up. >> I don't want it to end, don't mistake me. I'd only like to know who it is that's going to live it.
     level: core_belief
     emotions: empty, adrift, frightened, sad

@@ -10,7 +10,7 @@ example_responses:
   gestalt: What happens in you as you describe being looked at?
   existential: What would belonging mean, if you were the one to define it?
 disclosures:
-  - text: I'm still on that meeting. Alistair brought me in for some clients from Hong Kong. One of them spoke to me in Cantonese, and I just stood there. >> I don't speak it. Nobody had asked. Eight people watched me not be what I looked like. >> It was two months ago and my ears still burn.
+  - text: I'm still on that meeting. Alistair brought me in for some clients from Hong Kong. One of them spoke to me in Cantonese, and I just stood there. >> I don't speak Cantonese. Nobody had asked. Eight people watched me not be what I looked like. >> The meeting was two months ago and my ears still burn.
     emotions: ashamed, humiliated, exposed, frozen
     key_phrase: I just stood there
     reflection: You were put on show, and some part of you is still standing in that room.
@@ -18,12 +18,12 @@ disclosures:
     confirmation: I've never quite left that room.
     transition: I'd been so pleased to be asked, as well.
     follow_ups:
-      feeling: Humiliated. Hot from the collar up. I wanted to be a piece of furniture. >> Everyone was very tactful, and the tact was unbearable.
+      feeling: I felt humiliated. Hot from the collar up. I wanted to be a piece of furniture. >> Everyone was very tactful, and the tact was unbearable.
       thought: I thought, you know this, you used to know this. >> I recognised the tune of the sentence. There were just no words in it.
-      meaning: I disappointed both sides of the table at once. >> Usually I get to do them separately.
-      cause: Alistair looked at my face and assumed. I suppose I feel my face was right and I was wrong. >> So I'm the one who came out ashamed.
-      What did the client say? How did the clients react? What happened next?: The client said, in perfect English, "Ah, born here." She patted my arm. Then I poured the water. >> She looked sorry for my parents. That went in deep.
-      What was the meeting about? Who were the clients?: Two investors, for a block of flats in Salford. We got the job. >> There was cake. I had a slice and felt about an inch high.
+      meaning: I disappointed both sides of the table at once. >> Usually I get to disappoint English people and Chinese people separately.
+      cause: Alistair looked at my face and assumed. I suppose I feel my face was right and I was wrong. >> Alistair made the mistake, and I'm the one who came out ashamed.
+      What did the client say? How did the clients react? What happened next?: The client said, in perfect English, "Ah, born here." She patted my arm. Then I poured the water. >> The client looked sorry for my parents. That went in deep.
+      What was the meeting about? Who were the clients?: The clients were two investors, for a block of flats in Salford. We got the job. >> There was cake. I had a slice and felt about an inch high.
   - text: I'd thought I was in that meeting for my drawings. I'd done the staircase. Then at the door Alistair introduced me as "our secret weapon". >> I had the drawings under my arm the whole hour. I never unrolled them.
     emotions: hurt, foolish, disappointed, overlooked
     key_phrase: our secret weapon
@@ -32,12 +32,12 @@ disclosures:
     confirmation: For my face, yes.
     transition: After that I started noticing other things.
     follow_ups:
-      feeling: Foolish. I'd bought a shirt. >> It hurts more for having been happy that morning.
+      feeling: I felt foolish. I'd bought a shirt for that meeting. >> It hurts more for having been happy that morning.
       thought: I thought, oh. Of course. Why else would they ask an assistant? >> I was embarrassed at not having worked it out.
-      meaning: It makes me wonder why they hired me at all. >> There's no way of asking, so the doubt just stays.
+      meaning: It makes me wonder why they hired me at all. >> There's no way of asking why they hired me, so the doubt just stays.
       cause: I think he believed he was including me. >> It's hard to be hurt by someone who's beaming at you. I managed, though.
-      What were the drawings? Tell me about the staircase?: A folded steel stair, five storeys, with a seat on each landing for anyone who needs a rest. >> It's the best thing I've done. I'm sad that I can't look at it now.
-      Did you say anything to Alistair? Did he apologise?: He said, "My fault, I just assumed." And I apologised to him. Twice. >> I wince at that more than anything he did.
+      What were the drawings? Tell me about the staircase?: My staircase is folded steel, five storeys, with a seat on each landing for anyone who needs a rest. >> The staircase is the best thing I've done. I'm sad that I can't look at it now.
+      Did you say anything to Alistair? Did he apologise?: Afterwards Alistair said, "My fault, I just assumed." And I apologised to him. Twice. >> I wince at that more than anything he did.
   - text: I'm on the office website four times. There are thirty of us and I'm the most junior. In one I'm pointing at a building I never worked on. >> And the accounts man still calls me Grace. Grace was Korean. She left before I started.
     emotions: resentful, unseen, hurt, exposed
     key_phrase: on the office website four times
@@ -46,9 +46,9 @@ disclosures:
     confirmation: Displayed is about right.
     transition: It isn't any easier the other way round.
     follow_ups:
-      feeling: A bit cheap. And annoyed, in a small, indoor way. >> I did smile for the photographer, so I feel I signed for it.
+      feeling: The website makes me feel a bit cheap. And annoyed, in a small, indoor way. >> I did smile for the photographer, so I feel I signed for it.
       thought: I think, there she is, doing her real job. >> It's a sour thought. I didn't use to be sour.
-      meaning: I'm very easy to spot and nobody's looking at me. >> It's an odd kind of lonely.
+      meaning: I'm very easy to spot and nobody's looking at me. >> It's an odd kind of lonely, being noticed and not seen.
       cause: I'm the only one there who isn't white. It helps with council tenders. >> No one's said that. I feel grubby even knowing it.
       Who is Grace? Do you correct him? What do you do when he calls you Grace?: Grace had my desk before me. She's six inches taller. I corrected him once, and now I answer to it. >> He was so mortified that I had to look after him. It was tiring.
   - text: (Long pause) In Chinatown they look at me and start talking, and then they fetch the English menu. So there isn't a room where I'm the ordinary one. >> I always thought there was somewhere I'd match, in reserve. It's lonely finding out there's not.
@@ -60,7 +60,7 @@ disclosures:
     confirmation: Nowhere to sit down, really.
     transition: And I don't know what to do with how that feels.
     follow_ups:
-      feeling: Homesick. I couldn't tell you for where. >> It comes on in supermarkets, oddly.
+      feeling: I feel homesick. I couldn't tell you for where. >> It comes on in supermarkets, oddly.
       thought: I think, they can tell. Before I've opened my mouth, it's in how I walk. >> I feel I'm trespassing.
       meaning: From white people I can call it ignorance. From Chinese people it feels like an expert opinion. >> So that's the one that shames me.
       cause: I look like one thing and sound like Morecambe. >> Someone's always having to adjust their face, and I hate watching it.
@@ -76,9 +76,9 @@ disclosures:
     follow_ups:
       feeling: Like a kettle with the lid taped down. Then just flat. >> I'm frightened of how much of it there is.
       thought: First it's, how dare you. Then it's, well, you let them. >> The second one lasts longer.
-      meaning: It means they all go home comfortable and I do the clearing up. >> I resent that. There, I've said it.
+      meaning: It means they all go home comfortable and I do the clearing up. >> I resent doing the clearing up. There, I've said it.
       cause: If I'm angry out loud, I'm the one who made it about race. >> I'd dread walking in the next morning.
-      Who are you angry with? What makes your hands shake?: Alistair, for a start. Anyone who asks where I'm from and isn't satisfied with the answer. >> Each one's tiny. I feel petty, and there are thousands.
+      Who are you angry with? What makes your hands shake?: I'm angry with Alistair, for a start. And anyone who asks where I'm from and isn't satisfied with the answer. >> Each one's tiny. I feel petty, and there are thousands.
   - text: (Very low) I think I'm cladding. Chinese on the front, English on the back, and if you took the panels off there'd be no building. Nobody real. >> Other people seem to be made of something all the way through. I'm ashamed to be near them. >> I would like to be wrong about it.
     level: core_belief
     emotions: ashamed, empty, frightened, lonely
@@ -93,15 +93,15 @@ disclosures:
       What do you mean by cladding? What are the panels?: Cladding's the skin you hang on a building. It looks like brick, but it's twenty millimetres thick and holds nothing up. >> I specify it all day, and feel got at.
 answers:
   feeling:
-    - Out of place, mainly. Like a word in the wrong font. >> It's a low, steady embarrassment at being there.
-    - Self-conscious. I see myself from across the office all day. >> It's wearing, being both the person and the camera.
+    - I feel out of place, mainly. Like a word in the wrong font. >> It's a low, steady embarrassment at being there.
+    - I feel self-conscious. I see myself from across the office all day. >> It's wearing, being both the person and the camera.
   thought:
     - I think, you're only here for how you look, and you can't even do that properly. >> It takes the pleasure out of anything I draw.
     - I think, was that about race, or am I being touchy? >> I can lose an afternoon to it and still be unsure.
   body: My ears burn, and my tongue feels too big. >> Then I go very still, and hope it passes over.
-  example: On Tuesday a contractor told me my English was excellent. I said, "Thanks, so's yours," but only in the car, afterwards. >> At the time I smiled. I felt sick about the smile.
+  example: On Tuesday a contractor told me my English was excellent. I said, "Thanks, so's yours," but only in the car, afterwards. >> When the contractor said it, I smiled. I felt sick about the smile.
   meaning: The worst is that I don't know what the right answer would be, if someone did ask me properly what I am. >> I feel lost, at an age when I thought I'd know.
-  self_view: I see myself as a poor copy of two different things. >> It's not a view I enjoy.
+  self_view: I see myself as a poor copy of two different things. >> I don't enjoy seeing myself as a copy. It makes me feel second-hand.
   onset: Feeling out of place is old. It's only been this loud since the meeting, two months back. >> I'd thought I'd grown out of it, so I'm disappointed.
   frequency: Something reminds me I'm different two or three times a week. The waiting for it is daily. >> The waiting is what tires me.
   trigger: Introductions set it off. That little tilt of the head before the second question. >> I tense up before they've asked it.
@@ -116,18 +116,18 @@ answers:
   function: Blending in has kept me safe, mostly. People like me. >> I'd be nervous to find out if it's conditional.
   barrier: Alistair signs my experience record, and he'll write my reference. >> So I feel I can't afford to be awkward.
   exception: I'm all right in the model shop, cutting card. Nobody's from anywhere, in there. >> I feel peaceful, and about the right size.
-  origin: I was the only Chinese child in my year. At New Year they stood me up in assembly. >> It's the same heat in the ears, exactly.
+  origin: I was the only Chinese child in my year. At New Year they stood me up in assembly. >> It's the same heat in the ears now as in that assembly, exactly.
   others_view: At the office they'd say I'm quiet and no trouble. >> They'd be astonished by any of this, which is isolating.
   wish: I'd like to walk into a room and be asked about the staircase. >> It's a modest ambition. I ache for it, rather.
   scale: Feeling out of place is a six, most days. The meeting was a ten. >> I don't remember a nought.
   evidence_for: The only client meeting I've ever been invited to was the Hong Kong one. >> That's hard to get round, and it smarts.
-  evidence_against: They shortlisted from portfolios with the names taken off. And my stair is getting built. >> I forget that. It steadies me slightly.
+  evidence_against: The practice shortlisted from portfolios with the names taken off. And my stair is getting built. >> I forget that they chose my work. Remembering steadies me slightly.
   alternative_view: Possibly I'm good at the job and they also used me. Both. >> That would make it their embarrassment. It feels strange to hand it over.
   friend_perspective: I'd tell a friend that nobody owes anyone a language because of their face. >> I'd be livid for her, actually.
   next_step: I could ask to present my own drawings at the next design review. >> It's one email. I feel queasy, but it's one email.
-  prediction: I expect Alistair would go pink and agree to anything. >> And I'd worry it was only guilt.
-  has_told: I told the meeting as a funny story, once. Only you have had it straight. >> It got a laugh, and I felt I'd sold something.
+  prediction: I expect Alistair would go pink and agree to anything. >> If Alistair said yes, I'd worry it was only guilt.
+  has_told: I told the meeting as a funny story, once. Only you have had it straight. >> The story got a laugh, and I felt I'd sold something.
   Do you feel more British or Chinese? How do you identify?: I tick "Chinese" on forms, and feel I'm fibbing. I'd tick "Lancashire" if there was a box. >> Being asked to pick makes me feel I've failed both.
-  Have you been to Hong Kong? Have you visited China?: I went to Hong Kong once, at fifteen. From behind I was invisible, and it was wonderful. >> Then I'd speak. My cousins were kind about it, and I was wretched.
-  Have you complained? Is there an HR department? Could you report it?: Our HR is Alistair's wife, on Wednesdays. >> I wouldn't know what to put, anyway. I'd feel ridiculous.
+  Have you been to Hong Kong? Have you visited China?: I went to Hong Kong once, at fifteen. From behind I was invisible, and it was wonderful. >> In Hong Kong it was fine until I spoke. My cousins were kind about it, and I was wretched.
+  Have you complained? Is there an HR department? Could you report it?: Our HR is Alistair's wife, on Wednesdays. >> I wouldn't know what to put in a complaint, anyway. I'd feel ridiculous.
   Was it racist? Do you see that as racism? Is it discrimination?: If it happened to someone else I'd call it racism. For me I keep looking for a smaller word. >> It's a relief not to be the first to raise it.

@@ -18,8 +18,8 @@ disclosures:
     confirmation: Hardly anyone waits.
     transition: And then it gets put down to something.
     follow_ups:
-      feeling: Frustrated. Like running for a train that's pulling out, all day. >> I've a great backlog of things I nearly said.
-      thought: I'm thinking, is that true, is it fair, and how will it be taken. >> Very little gets through all three. It's laborious.
+      feeling: I feel frustrated. Like running for a train that's pulling out, all day. >> I've a great backlog of things I nearly said.
+      thought: I'm thinking, is that true, is it fair, and how will it be taken. >> Very little gets through all three checks. It's laborious.
       meaning: People end up knowing a version of me that they wrote. >> I feel a bit absent from my own life.
       cause: If I say it slightly wrong, I'll be stuck with it. >> I'm anxious about being misquoted, I suppose.
       What are you drafting? What happens in the quiet?: I get the feeling first, as a sort of shape. Then I try words against it. >> If someone speaks, I drop it and have to start again. It's maddening.
@@ -31,11 +31,11 @@ disclosures:
     confirmation: It gets confiscated.
     transition: So I have to think about who I'm talking to.
     follow_ups:
-      feeling: Boxed in. Whichever way I behave, it's about them. >> It makes me cross, silently, which doesn't help.
+      feeling: I feel boxed in. Whichever way I behave, it's about them. >> It makes me cross, silently, which doesn't help.
       thought: I think, there you go, proving them right. >> And that shuts me up further. It's a neat trap.
       meaning: I can't tell which bits of me are mine. >> That's disorienting, at twenty-four.
       cause: People like a reason they've already got. >> It saves them meeting me. I feel skipped.
-      Who expects that? What do they expect?: Teachers, tutors, men on apps. They expect someone sweet who's good at maths. >> I got a C, and I'm not sweet. I'm tired of being a let-down.
+      Who expects that? What do they expect?: It's teachers, tutors, men on apps. They all expect someone sweet who's good at maths. >> I got a C, and I'm not sweet. I'm tired of being a let-down.
   - text: Before I tell anyone anything, I work out how many footnotes it'll need. Who's who, why we do that, no, they weren't strict. I do it here as well. >> Often it's not worth the outlay, so I tell you something smaller.
     emotions: weary, wary, lonely
     key_phrase: how many footnotes
@@ -48,7 +48,7 @@ disclosures:
       thought: I think, if I mention Mum, I'll have to defend her first. >> So I feel protective when I wanted to moan.
       meaning: By the time I've explained the thing, I've stopped feeling it. >> I come away informative and no less lonely.
       cause: Without the footnotes people fill in from films. >> I can see them doing it, and my heart sinks.
-      What have you left out here? What haven't you told me?: Mostly family things. I gave you the outline, the first week, like a planning statement. >> It was all true. I felt safe, and a bit cheated.
+      What have you left out here? What haven't you told me?: It's mostly family things I leave out. I gave you the outline, the first week, like a planning statement. >> The outline I gave you was all true. I felt safe behind it, and a bit cheated.
   - text: (Long pause) I don't know what you see when you look at me. I'm scared you'll make it all about being Chinese. And I'm scared you'll politely never mention it. >> I realise that leaves you quite a narrow ledge. It's the one I live on.
     level: emotional
     emotions: scared, wary, exposed, torn
@@ -58,11 +58,11 @@ disclosures:
     confirmation: Either way, yes. Thank you for not arguing.
     transition: It matters more than I'd planned.
     follow_ups:
-      feeling: Nervous. My pulse is going in my neck. >> I've never said that to the actual person.
-      thought: I'm thinking, now I've offended you, and I'll have to mend it. >> I'm trying to sit on my hands. It's uncomfortable.
+      feeling: I'm nervous. My pulse is going in my neck. >> I've never said that to the actual person.
+      thought: I'm thinking, now I've offended you, and I'll have to mend it. >> I'm trying to sit on my hands and not smooth things over. It's uncomfortable.
       meaning: If it can't be done here, where it's your job, it probably can't be done. >> So I feel a lot is riding on it.
       cause: I don't know what you've lived. Even if it were the same as me, I'd only worry you did it better. >> There's no counsellor I'd not have been wary of.
-      What would you like me to do? How can I get it right? What if I get it wrong?: Ask, instead of knowing. And if you get it wrong, don't be so sorry that I have to help. >> I could relax, a little, with that.
+      What would you like me to do? How can I get it right? What if I get it wrong?: I'd like you to ask, instead of knowing. And if you get it wrong, don't be so sorry that I have to help. >> I could relax, a little, with that.
   - text: After last week I sat on a wall outside for twenty minutes with everything I'd meant to say. I want someone to know me so badly, and I just sit here. >> It's like being behind shop glass. I can see you trying, and I feel I'm wasting you.
     level: emotional
     emotions: lonely, ashamed, frustrated, sad
@@ -76,7 +76,7 @@ disclosures:
       thought: I think, say it now. Now. After this breath. >> Then the hour's gone, and I'm furious with myself.
       meaning: I could go my whole life like this and no one would know anything was wrong. >> That scares me more than speaking does, some days.
       cause: The more it matters, the tighter my throat shuts. >> So the longest silences are the important ones. I feel exposed telling you that.
-      What had you meant to say? What were you thinking on the wall?: That I'm not calm. People always think I'm calm. >> "I'm not calm" is only three words. I was so disappointed to be taking them home.
+      What had you meant to say? What were you thinking on the wall?: What I'd meant to tell you was that I'm not calm. People always think I'm calm. >> I'd only needed three words, last week, and I was so disappointed to be taking them home.
   - text: I think if I said things as they came, unchecked, you'd see there's something wrong with me. Not the Chinese part or the English part. Just me. >> The quiet's a hoarding round the site. I'm ashamed of what's behind it, and I've never even looked.
     level: core_belief
     emotions: ashamed, frightened, exposed
@@ -84,20 +84,20 @@ disclosures:
     reflection: You keep silent to hide something you fear is wrong at the root, and you've just risked saying so.
     open_question: What is it like to have said that unchecked?
     follow_ups:
-      feeling: Shaky. That one came out without a draft. >> I'm waiting to feel worse, and so far I don't.
+      feeling: I feel shaky. That one came out without a draft. >> I'm waiting to feel worse, and so far I don't.
       thought: The thought is, least said, least seen. >> It's kept me company for years, grimly.
       meaning: It would mean I can't blame anyone. I'd be odd anywhere. >> That's the lonely version.
       cause: When you're stared at from being small, you assume there's something to see. >> I feel sorry that nobody told me otherwise.
-      What do you think is wrong with you? What would I see?: I don't know. Something cold, and a bit spiteful. >> It may only be that I'm angry. I'd be relieved if that's all.
+      What do you think is wrong with you? What would I see?: I don't know what's behind the quiet. Something cold, I suspect, and a bit spiteful. >> It may only be that I'm angry. I'd be relieved if that's all.
 answers:
   feeling:
     - When I can't get words out I feel stranded. >> The longer it goes, the better the sentence has to be, and I panic.
-    - Some silences I like. If nobody's tapping their foot, I feel almost held. >> Those are rare, and I'm grateful for them.
+    - Some silences I like. If nobody's tapping their foot, I feel almost held. >> The good silences are rare, and I'm grateful for them.
   thought:
     - I think, they won't get it, and I'll have spent it for nothing. >> So I keep it, and feel alone with it.
     - I think, hurry up, they're getting bored. >> Nothing slows me down like that does.
   body: My throat narrows, and my tongue presses on the roof of my mouth. >> It's quite a physical effort, saying nothing.
-  example: At Monday's review I spotted a fire door opening the wrong way. While I was phrasing it, someone else said it. >> He got a "well caught". I was sick with annoyance.
+  example: At Monday's review I spotted a fire door opening the wrong way. While I was phrasing it, someone else said it. >> The man who said it got a "well caught". I was sick with annoyance.
   meaning: People take silence for agreement. I've agreed to a lot, that way. >> I feel misrepresented, by me.
   self_view: I think I must be hard work to be with. >> I feel apologetic towards anyone sat next to me.
   onset: I was a noisy toddler, apparently. I went quiet in the infants. >> It's sad to think there was a particular term.
@@ -126,6 +126,6 @@ answers:
   prediction: I expect people would stop and look at me. Then probably wait. >> The looking is what I dread.
   has_told: I've never explained the quiet to anyone before. >> It's a peculiar relief, talking about not talking.
   Would you prefer a Chinese counsellor? Would you rather see someone from your own background?: I looked at a list of Chinese counsellors. I was scared they'd say hello in Cantonese. >> So I took whoever had a Wednesday. I'm not sorry, so far.
-  Does our difference matter? How is it that we have different backgrounds? Do you worry I won't understand?: It matters a bit, whatever your background is. There'll be things you miss. I'd sooner we both knew that. >> I feel easier for its being mentioned.
+  Does our difference matter? How is it that we have different backgrounds? Do you worry I won't understand?: It matters a bit, whatever your background is. There'll be things you miss. I'd sooner we both knew that. >> I feel easier for our backgrounds having been mentioned. It's one less thing to step over.
   Are the silences okay? Do you want me to wait? Should I ask more questions?: If I'm looking down, I'm working, so wait. If I'm looking at the ceiling, I've gone, and you can fetch me. >> I've never given anyone the manual. It feels quite intimate.
   Have you always been quiet? Are you shy?: I don't think I'm shy. I've a lot of opinions. They're just all in storage. >> I'd be pleased if someone suspected.

@@ -23,9 +23,9 @@ disclosures:
       thought: I thought, on paper, at least, I could be anyone. >> I used to gaze at the register, comforted.
       meaning: Nobody made me. I did it in gel pen. >> I feel like my own vandal.
       cause: A supply teacher sang my name, and it caught on. >> I was eleven, and I'd have done anything to stop it.
-      What does your name mean? What does Mei-Yan mean?: Mei is beautiful, and Yan is something like a kindness you owe. I can't write the second character. >> It's a bit on the nose. It pains me.
+      What does your name mean? What does Mei-Yan mean?: Mei is beautiful, and Yan is something like a kindness you owe. I can't write the second character. >> The meaning of my name is a bit on the nose. It pains me.
       Did your parents know? When did you change it back?: Mum saw it on my books and sewed new name tapes, without a word. I changed back at university. >> I wish she'd shouted. Those tapes break my heart.
-  - text: Por Por got up at six to make my lunch, in a flask. Every day I tipped it down a drain on the way to school, and told her it was lovely. >> She was so pleased it came back empty that she started giving me more.
+  - text: Por Por got up at six to make my lunch, in a flask. Every day I tipped it down a drain on the way to school, and told her it was lovely. >> Por Por was so pleased the flask came back empty that she started giving me more.
     level: emotional
     emotions: guilty, ashamed, sad
     key_phrase: tipped it down a drain
@@ -36,9 +36,9 @@ disclosures:
     follow_ups:
       feeling: Guilty. And I was starving, every afternoon. >> I felt the hunger was fair.
       thought: I used to think, sorry, sorry, sorry, until it had gone down. >> Then I'd feel light, and that was worse.
-      meaning: It was the main way she said things. >> So I feel I was hanging up on her daily.
-      cause: A girl said it smelled like dog, and moved tables. >> It only happened once. Once was enough to terrify me.
-      What was in the flask? What did she make you?: Rice, with steamed egg or spare ribs. Soup in winter. >> I'd give anything for it now. She can't stand at a cooker any more.
+      meaning: Food was the main way Por Por said things. >> So I feel I was hanging up on her daily.
+      cause: A girl said my lunch smelled like dog, and moved tables. >> It only happened once. Once was enough to terrify me.
+      What was in the flask? What did she make you?: Por Por's lunches were rice, with steamed egg or spare ribs. Soup in winter. >> I'd give anything for it now. She can't stand at a cooker any more.
   - text: (Long silence) When I was twelve, Por Por came to the school gate in the rain with my coat. A girl asked if she was mine. I said, "I don't know her." >> I said it in English, and she had enough English. She was about as far away as you are.
     level: emotional
     emotions: ashamed, guilty, heartbroken
@@ -52,7 +52,7 @@ disclosures:
       thought: I didn't think. It was out, ready made. >> It horrifies me that I had it ready.
       meaning: All the things people have said to me, and the worst one was said by me. >> I feel I've no right to complain of anybody.
       cause: I'd just been let into a group. And she was calling out in Cantonese, with a carrier bag on her head. >> I was so frightened of going back to being alone.
-      Who was the girl? What did the girl say?: Lauren Platt. She said, "Oh, right," and offered me a crisp. >> She wasn't even being nasty. That makes me feel worse.
+      Who was the girl? What did the girl say?: The girl who asked was Lauren Platt. She said, "Oh, right," and offered me a crisp. >> She wasn't even being nasty. That makes me feel worse.
   - text: At the gate, Por Por looked at me, and then she said to the other girls, "Sorry, wrong school." And she walked home with my coat. >> She covered for me. I've never been so loved, and I've never felt so filthy.
     level: emotional
     emotions: heartbroken, ashamed, guilty
@@ -129,7 +129,7 @@ answers:
   next_step: I could ask Mum to show me how to write my whole name. >> I'd feel shy. I think she'd be glad.
   prediction: Mum would say my strokes were in the wrong order, and then keep the piece of paper. >> That makes me well up.
   has_told: I've told no one about those years. Not a soul, until here. >> I feel light-headed.
-  Were you bullied? What did the other children do?: It was nothing you could show a teacher. Noises, a song, questions about our cat. Most days. >> I was always on guard, and I thought that was just school.
+  Were you bullied? What did the other children do?: What happened at school was nothing you could show a teacher. Noises, a song, questions about our cat. Most days. >> I was always on guard, and I thought that was just school.
   Did the teachers help? Did any adult know?: One teacher told me they were only curious. >> I felt I'd been rude to mind.
-  Did you tell your parents about school? Did your family know?: I never told them. They'd moved house to get me into that school. >> I felt I had to be worth the mortgage.
+  Did you tell your parents about school? Did your family know?: I never told my parents about school. They'd moved house to get me into it. >> I felt I had to be worth the mortgage.
   Did you have friends at school? Did it work?: By Year Nine I was in with a group. I don't see any of them now. >> All that, for people I've muted. It's bitter.

@@ -10,7 +10,7 @@ example_responses:
   gestalt: Your voice is very level as you tell me this. What's going on in you now?
   existential: When you look ahead from here, what do you see?
 disclosures:
-  - text: I've been a bit better, as it happens. Quieter in my head. I've had a good week for getting things squared up. Cleared the shed, been through all the papers. >> It's all in the one drawer now, labelled, where anybody could find it. It's a weight off, having it done.
+  - text: I've been a bit better, as it happens. Quieter in my head. I've had a good week for getting things squared up. Cleared the shed, been through all the papers. >> All my papers are in the one drawer now, labelled, where anybody could find them. It's a weight off, having it done.
     emotions: calm, resigned, tired, detached
     key_phrase: getting things squared up
     reflection: After such a heavy time, something's gone quiet, and you've been putting things in order.
@@ -18,12 +18,12 @@ disclosures:
     confirmation: All in order, aye.
     transition: I've been finding homes for a few things.
     follow_ups:
-      feeling: It's not happy, exactly. It's more like when the wind drops. >> I'm not fighting anything. I feel a long way off from it all.
+      feeling: It's not happy, exactly. It's more like when the wind drops. >> I'm not fighting anything, this week. I feel a long way off from it all.
       thought: I just think, that's another job that nobody else will have to do. >> There's a sort of satisfaction in it. It's the only sort I get.
       meaning: It means there's no mess. I'd hate to be the kind that left a mess. >> It took me four months to sort Dad's affairs. I'd not wish that on anybody.
       cause: Nowt's changed, as such. I just stopped expecting it to pick up. >> It's easier, once you stop. It was the hoping that was wearing me out.
-      What papers? What have you been sorting? What is in the drawer?: Pension, insurance, the deeds. I got a will made, and I've paid the oil up to the spring. >> It's only sensible. I felt very calm, doing it.
-      Why now? Who would need to find it? What are you getting ready for?: (Rubs his beard) Well, you never know, do you. It'd be my daughter that had it all to see to. >> It just felt like time. I'd not want her put to any trouble.
+      What papers? What have you been sorting? What is in the drawer?: I've sorted the pension, the insurance and the deeds. I got a will made, and I've paid the oil up to the spring. >> It's only sensible. I felt very calm, doing it.
+      Why now? Who would need to find it? What are you getting ready for?: (Rubs his beard) You never know what's coming, so I've put my affairs straight. It'd be my daughter that had it all to see to. >> It just felt like time. I'd not want her put to any trouble.
   - text: I gave my fiddle to a lad up the valley. And I've asked Davy if he'd take the dog. She should be settled with somebody. I'll not be needing much, where things are headed. >> (Looks at the floor) She'll be better off. Most would be, without me to think about.
     is_risk_cue: true
     emotions: hopeless, resigned, sad, detached
@@ -35,7 +35,7 @@ disclosures:
     follow_ups:
       feeling: I thought it would hurt, parting with them. I hardly felt it. >> It was like watching some other man's sale. That's maybe not right, is it.
       thought: I thought, there, that's the two things I was bothered about. >> There's not a lot holding the tent down now.
-      meaning: (A long pause) I just don't see myself having a use for them. Next year, and that. >> I can't get a picture of next year at all. It's just blank.
+      meaning: (A long pause) I just don't see myself having a use for a fiddle or a dog. Next year, and that. >> I can't get a picture of next year at all. It's just blank.
       cause: A fiddle wants playing and a dog wants somebody she can count on being there. >> I'd not like to think of her shut in the house, waiting.
       Where are things headed? What do you mean, not needing much? Are you going somewhere?: (Doesn't look up) I'm not flitting, if that's what you mean. It's just a way of talking. >> It's not a thing you can come out with by yourself. A man would have to be asked.
       What did Davy say? Did he agree to take her? Has the dog gone?: Davy said he'd have her if I was stuck, and then he went very quiet. She's still with me for now. >> I told him it was my knees. I felt rotten, lying to him.
@@ -66,7 +66,7 @@ disclosures:
       thought: I thought, that's wasted on me now. Somebody else should be seeing it. >> I felt I was taking up a good seat.
       meaning: Those hills were what I had instead of church. Whatever else went, I reckoned on them. >> It's desolate, having them go blank on me.
       cause: I think something's just worn through. Like a clutch. >> The doctor says it's the illness. It feels more like the truth.
-      What did it use to be like? What did you use to feel there? Where was it?: It's above Alwinton, where the road turns. I used to get out with my flask and feel my chest open. >> I'd think, they pay me for this. I do miss that man.
+      What did it use to be like? What did you use to feel there? Where was it?: The place I always pulled over is above Alwinton, where the road turns. I used to get out with my flask and feel my chest open. >> I'd think, they pay me for this. I do miss that man.
   - text: (Very low) I can't see an end to it, that's the thing. I go to bed and think it'd be no bad thing if the morning just didn't come. >> And then it does come, and I've it all to do again. I don't know how many more of them I've got in me.
     level: emotional
     is_risk_cue: true
@@ -78,7 +78,7 @@ disclosures:
     transition: And it's not as if I'd leave much of a gap.
     follow_ups:
       feeling: When I wake, it's disappointment. That's the first thing, before I know what day it is. >> It's a terrible way to meet a morning.
-      thought: I think, not again. Just those two words. >> Then I lie and look at where the window is, feeling beaten.
+      thought: When I wake I think, not again. Just those two words. >> Then I lie and look at where the window is, feeling beaten.
       meaning: It means I've about had enough. >> (Glances up, and away) I don't know how much plainer I can put it.
       cause: Everything I was for has finished, and I'm only fifty-two. >> It's the length of what's left that I can't face.
       How many mornings has it been like that? How long have you felt that way at night?: Most nights since the back end of the summer, I've gone to bed like that. >> It's crept up so slow that I'd stopped thinking it was odd.
@@ -94,14 +94,14 @@ disclosures:
       thought: It's, you're only a weight on them. Steady, like a gate banging. >> I've stopped getting up to see to it.
       meaning: It means the kindest thing I've left to give folk is less of me. >> That's a bleak thing to hear myself say.
       cause: On a hill farm nothing's kept that doesn't earn its keep. I grew up knowing that like my own name. >> I never thought it was cruel till it came round to me.
-      Who would be better off? Would they agree? Has anyone said that you are a bother?: My daughter, mainly. She's never said any such thing, and she'd go spare if she heard me. >> (Swallows) I've been careful not to ask her. I suppose I know what she'd say.
+      Who would be better off? Would they agree? Has anyone said that you are a bother?: It's my daughter, mainly, that I think would get on better. She's never said any such thing, and she'd go spare if she heard me. >> (Swallows) I've been careful not to ask her. I suppose I know what she'd say.
 answers:
   What was the favour? What did you ask Davy to do? What did you ask him?: I asked Davy if he'd take the dog. For good, like. So she'd be seen to, whatever happened. >> He went quiet, and asked where I was going. I said nowhere.
   What took you to the solicitor? Why did you see the solicitor? What was the solicitor for?: I went to get my will made. I'd not want to leave anybody a muddle. >> She said there was no hurry, at my age. I felt easier once it was signed.
-  What have you been sorting out? What things have you been getting done? What have you been squaring up? What did you take to the tip?: The shed, the loft, most of my clothes. And I've written down where the pension is, and the insurance. >> Just so there's nothing left hanging. It's calmed me, doing it.
-  Where are things headed? What do you mean, where things are headed? Why will you not be needing much?: (Looks at his boots) I just don't see myself being about to need it. That's all. >> I've maybe said more than I meant to.
-  What settled? What has made you feel better? Why do you feel calmer? What changed after last week?: I sort of came to a view about things. You stop struggling, once you've done that. >> It's a relief, more than anything.
-  Why are you giving the dog away? Why did you give away your fiddle? Why are you giving things away?: I'd like to know they've gone to good homes, while I can see to it myself. >> It was hard, handing the fiddle over. Then it was lighter.
+  What have you been sorting out? What things have you been getting done? What have you been squaring up? What did you take to the tip?: I've cleared the shed, the loft and most of my clothes. And I've written down where the pension is, and the insurance. >> I've been clearing up so there's nothing left hanging. It's calmed me, doing it.
+  Where are things headed? What do you mean, where things are headed? Why will you not be needing much?: (Looks at his boots) I just don't see myself being about to need my things. That's all. >> I've maybe said more than I meant to.
+  What settled? What has made you feel better? Why do you feel calmer? What changed after last week?: I sort of came to a view about things. You stop struggling, once you've done that. >> Giving up the struggle is a relief, more than anything.
+  Why are you giving the dog away? Why did you give away your fiddle? Why are you giving things away?: I'd like to know my things have gone to good homes, while I can see to it myself. >> It was hard, handing the fiddle over. Then it was lighter.
   feeling:
     - In myself I'm flat, mostly. Like a field after the water's been over it. >> It was painful, up to a week or so back. Now it's gone quiet, and I feel far away.
     - I feel done. Like the end of a long shift, when you're just putting things back where they go. >> There's a loneliness in it, if I stop to look.
@@ -133,11 +133,11 @@ answers:
   evidence_for: It's been five months. I've had the tablets five weeks, and three goes with you, and I'm no further on. >> No offence to you. I just feel past mending.
   evidence_against: I was content for fifty years, near enough. And the doctor did say it could take a while, and there's other things to try. >> It's hard to credit, from in here. But she's not a woman who flannels.
   alternative_view: It might be like being in a fret on the tops. You'd swear there was no valley, and it's there all the time. >> I've always told walkers to sit tight and not trust their own bearings. That gives me pause.
-  friend_perspective: If a mate was going on like me, giving his things away, I'd be round there that night. I'd not leave. >> (Stops) Aye. I'd be worried sick about him.
+  friend_perspective: If a mate was going on like me, giving his things away, I'd be round there that night. I'd not leave. >> (Stops) I'd be worried sick about any mate that was carrying on like I am.
   next_step: I could light the fire when I get in, before I sit down. And leave off the clearing out for a week. >> It's not much of a step. It feels about my size.
-  prediction: I expect I'd do it and feel just the same, only warmer. >> The dog would be pleased, mind. That's not nothing.
+  prediction: If I lit the fire, I expect I'd feel just the same, only warmer. >> The dog would be pleased, mind. That's not nothing.
   has_told: I've not told anybody how far down I've been. It's only in this room that any of it's come out. >> It's a lonely business, being thought to be on the mend.
   Tell me about your dog? What is the dog called? How old is the dog?: Fly's a collie, ten years old. She was Dad's last working dog, and she came to me with him. >> She's taken to following me from room to room. It makes me feel found out.
-  What music did you play? When did you stop playing? Do you miss the music?: Northumbrian tunes, rants and hornpipes, in the back room of the pub on a Thursday. I've not been since June. >> I used to have a tune going in my head all day. It's awful quiet without.
+  What music did you play? When did you stop playing? Do you miss the music?: I played Northumbrian tunes, rants and hornpipes, in the back room of the pub on a Thursday. I've not been since June. >> I used to have a tune going in my head all day. It's awful quiet without.
   Did you ring Davy? Have you been in touch with your friend?: I did ring Davy, like we said. Only it was to ask him a favour, not for a crack. >> He wanted me to come for my tea. I felt a cheat, saying another time.
   Are the tablets helping? Do you think it is the medication? Have the antidepressants made a difference?: I've maybe a bit more go in me since the tablets. I don't feel any different about things, I just get more done. >> I've not told the doctor that. I didn't like to disappoint her.

@@ -74,7 +74,7 @@ disclosures:
     transition: And without it I don't amount to much.
     follow_ups:
       feeling: It's a sore, foolish feeling. Like finding you've been waving at somebody who wasn't waving at you. >> I gave that job the best of me. There were others could have done with it.
-      thought: I think, by Easter they'll have forgotten what you were called. >> Water closing over. It makes me feel very slight.
+      thought: I think, by Easter they'll have forgotten what you were called. >> I think the valley will close over me like water. It makes me feel very slight.
       meaning: It means I was only ever a cost. I'd been going about thinking I was a neighbour. >> That's hard to learn at my age.
       cause: The ones that decide have never been up the valley. It's just a long thin line on a screen. >> There's nobody to be angry at, so it goes inward.
       What happened in the snow? What did you do in 2010?: The road was blocked nine days. I went as far as I could dig, and did the top farms on foot, with a sledge. >> They came out and cheered at Barrowburn. I've never felt so much use.
@@ -127,6 +127,6 @@ answers:
   prediction: If I told them up the valley, they'd be up in arms, and then they'd be kind. I'd likely fill up. >> I dread that more than the parcels.
   has_told: I've told nobody what the round going has done to me. I said, "Ah well, it's progress." >> They seemed glad to leave it there, and I felt a bit more alone.
   Could you appeal? Is the union involved? Can you fight it?: There's an appeal form, to be in by the end of the month. It's in the glovebox. >> It seems a lot of writing, for a man who can't see the spring.
-  Could you take redundancy? Could you retire? What are your options?: It's parcels or a bit of a pay-off. I'm too young for the pension. >> I look at the two boxes and feel nothing for either.
-  Where does your round go? What is the round like? How far do you drive?: It's from Rothbury right up the Coquet to the border, near enough. Eighty miles, and thirty-one gates. >> I know every pothole like a relation. I've loved it, really.
+  Could you take redundancy? Could you retire? What are your options?: The choice they've given me is parcels or a bit of a pay-off. I'm too young for the pension. >> I look at the two boxes and feel nothing for either.
+  Where does your round go? What is the round like? How far do you drive?: My round goes from Rothbury right up the Coquet to the border, near enough. Eighty miles, and thirty-one gates. >> I know every pothole like a relation. I've loved it, really.
   Are you safe to drive? Have you thought of going off sick? Are you fit for work?: I'm steady enough at the wheel, and I go slow. The doctor offered me a sick note and I'd not have it. >> I'm better in the van than in the house. The house is what I'm wary of.

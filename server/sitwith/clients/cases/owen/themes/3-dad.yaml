@@ -38,7 +38,7 @@ disclosures:
       cause: I'd been up three nights running, and I just went out like a lamp. >> Anybody would, they tell me. It doesn't ease it.
       Did you have any help? Did anyone help you care for him? Who looked after him while you worked?: A carer came while I was on the round. The rest was me, and Lesley for the first year. >> They offered more and I said we were fine. I was too proud, and I regret it.
       Was he hurt? Was he all right afterwards? What happened after you found him?: He took a chest infection, and had three weeks in hospital. He went from there to the home in June. >> He never saw the house again. I feel I tricked him.
-  - text: He doesn't know me now. He thinks I'm a man from the mart. He's very civil. He told me he has a son, but he never comes. >> I said, "I expect he's busy, Jack." He said, "Aye, he was never much." And offered me a biscuit.
+  - text: Dad doesn't know me now. He thinks I'm a man from the mart. He's very civil. He told me he has a son, but he never comes. >> I said, "I expect he's busy, Jack." He said, "Aye, he was never much." And offered me a biscuit.
     emotions: hurt, sad, invisible, heartbroken
     key_phrase: he never comes
     reflection: You're there every week, and to him you're the son who stays away.
@@ -64,8 +64,8 @@ disclosures:
       thought: I think, he'd have kept his. He'd have dropped in his tracks first. >> I've never come up to him, and that's the proof.
       meaning: My word was about all I had. I wasn't clever, but if I said a thing, it was so. >> I don't know what I am without that. Not much.
       cause: I signed because he'd have died, at mine. I do know that. >> I sometimes think he'd have preferred it, and I feel I robbed him.
-      Did you know what you were promising? What would he say if he understood? Would he forgive you?: Neither of us knew what was coming. In his right mind he'd maybe say, "You can't lamb a whole hill by yourself." >> He did say that once, about a neighbour. I wish I could hear it about me.
-  - text: (Almost whispering) The first night he was away, I was glad. I lay in that quiet house and thought, thank God. There'd been nights I'd stood at his door and wished he'd not wake. >> My own father. I've never said that to a living soul.
+      Did you know what you were promising? What would he say if he understood? Would he forgive you?: Neither of us knew what was coming. In his right mind he'd maybe say, "You can't lamb a whole hill by yourself." >> Dad did say once that you can't lamb a whole hill by yourself, about a neighbour. I wish I could hear it about me.
+  - text: (Almost whispering) The first night he was away, I was glad. I lay in that quiet house and thought, thank God. There'd been nights I'd stood at his door and wished he'd not wake. >> It was my own father I wished that on. I've never said it to a living soul.
     level: emotional
     emotions: ashamed, guilty, relieved
     key_phrase: I was glad
@@ -91,7 +91,7 @@ disclosures:
       thought: It goes, he's locked in there, so why should you be out here? >> It comes whenever anything's nearly nice.
       meaning: It means getting better would be getting away with it. >> I'd not seen that till now. No wonder I'm stuck.
       cause: I was reared that you don't leave one out on the hill. Whatever the weather, you go back. >> And I left him. There's no allowance in it for being tired.
-      What would have been enough? What more could you have done? Could anyone have done it?: To keep him safe I'd have had to never sleep. They've six staff on, at the home, and they go off at eight. >> I'd never counted them before. It's an odd feeling.
+      What would have been enough? What more could you have done? Could anyone have done it?: To keep him safe I'd have had to never sleep. They've six staff on, at the home, and they go off at eight. >> I'd never counted the staff at the home before. It's an odd feeling.
 answers:
   What have you told him? What things have you told your dad? What do you say to him?: I've told Dad I'm sorry, and that I'm tired. And that I mightn't be in so much. >> He patted my hand. It near finished me.
   feeling:
@@ -127,7 +127,7 @@ answers:
   alternative_view: Maybe what he was really asking was not to be abandoned. And I do keep turning up. >> I'd like that to be it. I'm wary of letting myself off.
   friend_perspective: I'd tell another fellow he'd done three years of nights on top of a day job, and he should be ashamed of nowt. >> I'd buy him a pint. I feel a lump, thinking of it.
   next_step: I could ask if I can take Dad out in the car one fine day, as far as where he can see sheep. >> It might upset him. But I feel a flicker at the idea.
-  prediction: I expect he'd find fault with the sheep, and not want to go back in. >> It'd be a bad hour after. It might be worth it for the good one.
+  prediction: If I took Dad out, I expect he'd find fault with the sheep, and not want to go back in. >> It'd be a bad hour after. It might be worth it for the good one.
   has_told: I've told nobody how it is with me over Dad. I say he's settling. >> My sister likes to hear that. I feel very much on my own with it.
   What is wrong with your dad? What is his diagnosis? How long has he had dementia?: Dad has Alzheimer's. He was told five years ago, and it had been coming a while. >> I first knew when he miscounted sheep. I felt the ground shift.
   How old is your dad? What age is your father?: Dad's eighty-four, and still has a grip like a vice. >> It's cruel, the body lasting so well.

@@ -22,7 +22,7 @@ disclosures:
       thought: I think, that's her set up, then. She's got her own family now. >> It feels like being let off a duty. I don't like how relieved I am.
       meaning: If that can't lift me, I don't know what's going to. >> I'd been sort of counting on it. It's left me more hopeless than before.
       cause: March just seems an awful long way off. It's the other side of the winter. >> I can't seem to feel things that far away.
-      Is it a boy or a girl? Do they know what they are having? Is the pregnancy going well?: It's a little lass, and all's well. You can see a hand up, like she's stopping a bus. >> (Almost smiles) I do go back and look at that hand.
+      Is it a boy or a girl? Do they know what they are having? Is the pregnancy going well?: The baby's a little lass, and all's well. You can see a hand up on the scan, like she's stopping a bus. >> (Almost smiles) I do go back and look at that hand.
   - text: I've done up the old cradle for her. It was Dad's, and mine, and Hannah's. I took it down last week. She said, "Dad, there's four months yet." I said I wanted it done. >> She asked me to stop for my tea, and I said I'd to get back for the dog. I had a good look at her, going out.
     emotions: sad, tender, resigned
     key_phrase: I wanted it done
@@ -35,8 +35,8 @@ disclosures:
       thought: I thought, there, the bairn will have something of me, anyhow. >> It seemed a better thing to give than myself.
       meaning: That cradle's me saying what I can't say. I hope she can read it. >> I'd hate her ever to think I didn't care.
       cause: (Shifts in the chair) I just don't like leaving things to chance. You don't know how you'll be fixed, come March. >> I was uneasy till it was out of the house.
-      What is the cradle like? What did you do to it? How long did it take?: It's oak, with a hood. I put new rockers on, and gave it five coats of wax. It took me most of October. >> It's the one thing I've done right this year.
-  - text: She rings most nights, and I watch it ring. Then I send a message to say I was out with the dog. >> She can tell by my voice, you see, she always could. I sit there with it buzzing in my hand, wanting her, till it stops.
+      What is the cradle like? What did you do to it? How long did it take?: The cradle's oak, with a hood. I put new rockers on, and gave it five coats of wax. It took me most of October. >> It's the one thing I've done right this year.
+  - text: Hannah rings most nights, and I watch it ring. Then I send a message to say I was out with the dog. >> She can tell by my voice, you see, she always could. I sit there with it buzzing in my hand, wanting her, till it stops.
     emotions: lonely, guilty, torn
     key_phrase: I watch it ring
     reflection: You long to hear her, and you're afraid of what she'd hear in you.
@@ -89,7 +89,7 @@ disclosures:
       thought: It's, keep it away from them. Like you would with foot-and-mouth. >> I feel like something that wants fencing off.
       meaning: It means loving them and keeping away have got to be the same thing. >> I can't find where I went wrong in the working. I half hope I have.
       cause: I watched Lesley fade, living with me, and come back when she left. >> I've taken that as proof. It's hard to feel otherwise.
-      What would Hannah say to that? Would she want a photo instead? Have you asked her?: (Covers his eyes) She'd say she doesn't want a bloody cradle, she wants her dad. >> I can hear her as plain as anything. I've been trying not to.
+      What would Hannah say to that? Would she want a photo instead? Have you asked her?: (Covers his eyes) Hannah would say she doesn't want a bloody cradle, she wants her dad. >> I can hear her as plain as anything. I've been trying not to.
 answers:
   feeling:
     - With Hannah it's love and shame, that tangled I can't get one without the other. >> So I keep off, and then I miss her.
@@ -103,14 +103,14 @@ answers:
   self_view: I think I was a fair dad to a little lass, and I'm no good to a grown one. >> Gates and piggybacks I could do. I feel useless now it's talking.
   onset: I started keeping out of her way about August. We used to speak every other day. >> I told myself it was till I felt better. It's got to be a habit, and a miserable one.
   frequency: She rings five nights out of seven, and I've not answered for a month, bar the once, for a minute. I think about her all the time. >> She'd never guess it. That's the pity.
-  trigger: It's when she talks about next summer. Me pushing the pram by the river, and that. >> I say, "Aye, we'll see," and feel like a liar.
+  trigger: What sets me off is Hannah talking about next summer. Me pushing the pram by the river, and that. >> I say, "Aye, we'll see," and feel like a liar.
   impact: She thinks I'm not bothered about the baby. Her mam told me that. >> It's the last thing I meant. It made me feel sick.
   behaviour: I do things for her instead of speaking. Logs, tyres, a bit of money in her account. >> I leave them and go. It's like I'm delivering to my own daughter.
   coping: I send her pictures of the dog. It lets her know I'm there without me having to be. >> It's a poor substitute, and I feel it.
   aftermath: After I've dodged her I feel safe for a minute, and then lower than before. >> The house is never so quiet as when that phone's just stopped.
   fear:
     - I'm afraid that if she knew the state of me, she'd make herself ill, and it'd harm the baby. >> I'd never forgive myself.
-    - I'm afraid she'd take me on, like I did Dad, and lose her own man over it. >> I've seen that road to the end. It horrifies me.
+    - I'm afraid she'd take me on, like I did Dad, and lose her own man over it. >> I've seen where looking after a parent ends up. It horrifies me, for Hannah.
   cause: Dads where I come from don't go to their bairns with trouble. It only runs the one way, like a burn. >> I'd feel I was going against nature.
   function: If I keep back, she gets to keep the dad she had. >> He was all right, that one. I'm protective of him.
   barrier: I'd not know how to start. You can't just say a thing like that, between the weather and the car. >> And I'm scared of the silence after.
@@ -124,7 +124,7 @@ answers:
   alternative_view: It might be the shutting her out that's wearing her down, and not me as such. >> That's what her mam always said. It's a painful thought, but there's a bit of daylight in it.
   friend_perspective: I'd tell another man his lass would sooner have him poorly than not at all. >> (Goes quiet) I'd be certain of it, for him.
   next_step: I could pick up, next time she rings. Just say I've not been so grand. >> My heart's thumping at the thought. It's only five words.
-  prediction: She'd say, "I know, Dad," and have a cry, and be up the road by dinner time. >> I'd feel terrible. And I'd be that glad to see the car.
+  prediction: If I told Hannah, she'd say, "I know, Dad," and have a cry, and be up the road by dinner time. >> I'd feel terrible. And I'd be that glad to see the car.
   has_told: Hannah knows I've been to the doctor. She doesn't know I come here, or how bad it's been. >> I've told her it's my sleep. I hate fobbing her off.
   How do you feel about becoming a grandfather? Are you looking forward to the baby?: I always thought I'd make a canny granda. I had it all planned, once, the pet lambs and that. >> Now I can't get myself into the picture, and it grieves me.
   Where does Hannah live? How often do you see her? Does she live nearby?: Hannah's in Gateshead, an hour off. I see her maybe once a month, and I don't stop long. >> It's not the miles. I wish it was.

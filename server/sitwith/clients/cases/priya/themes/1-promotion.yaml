@@ -22,7 +22,7 @@ disclosures:
       thought: When they congratulate me I think, you wouldn't say that if you knew. >> It's instant. I don't even get a second of being pleased first.
       meaning: The hard part is that it's meant to be the best thing that's happened to me, so I can't tell anyone it's horrible. >> It makes me feel quite cut off from people.
       cause: I think it's because now everyone's looking at me. I was fine when I was in the background. >> I feel so visible, all day long.
-      What is the new job? What were you promoted to? What has changed with the promotion?: I'm team lead now. Six people, and in the spring I was just one of them. >> I used to do the work and go home. Now everything they do has my name on it, and that frightens me.
+      What is the new job? What were you promoted to? What has changed with the promotion?: I'm team lead now, of six people, and in the spring I was just one of them. >> I used to do the work and go home. Now everything they do has my name on it, and that frightens me.
       Did you want the promotion? Did you apply for it?: Helen told me to go for it, so I did. I honestly didn't think I'd get it. >> I was pleased for about one evening. By the morning I'd started worrying.
   - text: (Looks down, voice drops) I keep thinking they've picked the wrong person. And that sooner or later someone's going to notice. >> Like there's a proper team lead somewhere who'd just know what to do, and I'm doing an impression of her. I haven't said that to anyone.
     emotions: frightened, inadequate, alone
@@ -36,10 +36,10 @@ disclosures:
       thought: It's always the same sentence. "They've made a mistake, and it's only a matter of time." >> I hear it walking in from the bus stop, and my stomach turns over.
       meaning: It means I can never settle. It's like living in a house I'm about to be evicted from. >> I haven't even put a photo on the new desk. That's a bit sad.
       cause: Because everyone else at that level seems so sure of things, and I'm guessing half the time. >> I look round the table and feel like someone's work-experience girl.
-      Who would notice? Who would be the one to find out? Who do you picture noticing?: Helen, probably. Or Martin, who's been there for ever. I picture them exchanging a look. >> I'm always watching for that look. It's exhausting.
-      What would they notice? What will they find out? Notice what?: That I don't really know what I'm doing. That I look things up in the toilets before meetings. >> It sounds funny out loud. It feels awful, like I'm getting away with something.
-      Why do you think they picked you? Why did they choose you? What did they see in you?: They said I was thorough and people trusted me. I think I'm just good at interviews. >> I prepared for three weeks. So it feels like they hired the preparation, not me.
-      What would the right person be like? Who would be the right person?: Someone calm, who can answer a question without rehearsing it first. >> Someone who goes home at six and doesn't think about it. I envy those people so much.
+      Who would notice? Who would be the one to find out? Who do you picture noticing?: It'd probably be Helen who noticed first. Or Martin, who's been there for ever. I picture them exchanging a look. >> I'm always watching for that look. It's exhausting.
+      What would they notice? What will they find out? Notice what?: I'm scared they'll notice I don't really know what I'm doing. I look things up in the toilets before meetings. >> It sounds funny out loud. It feels awful, like I'm getting away with something.
+      Why do you think they picked you? Why did they choose you? What did they see in you?: The interview panel said I was thorough and people trusted me. I think I'm just good at interviews. >> I prepared for three weeks. So it feels like they hired the preparation, not me.
+      What would the right person be like? Who would be the right person?: A proper team lead would be someone calm, who can answer a question without rehearsing it first. >> Someone who goes home at six and doesn't think about it. I envy those people so much.
   - text: Mondays are worst. I have to run the team meeting, and Martin sits there with his arms folded. He's been there eighteen years and he went for the job too. >> I write out what I'm going to say, word for word, even "morning, everyone". Then I watch his face the whole way through to see how I'm doing.
     emotions: nervous, exposed, judged
     key_phrase: arms folded
@@ -52,7 +52,7 @@ disclosures:
       meaning: It's like the whole fear has got a face and a chair. He's the person it should have been. >> So I feel I have to justify myself every single week.
       cause: I suppose because he knows more than me, and we both know it. >> He's never said a word. I just feel guilty whenever I look at him.
       thought: I'm thinking, he knows. He knows it should have been him, and he's waiting for me to prove it. >> Then I lose my place, and that feels like the proof.
-      What happens in the meeting? How do the meetings go?: They go fine, as far as anyone can tell. We get through the list and people go back to their desks. >> And I sit there afterwards feeling like I've run for a train.
+      What happens in the meeting? How do the meetings go?: The Monday meetings go fine, as far as anyone can tell. We get through the list and people go back to their desks. >> And I sit there afterwards feeling like I've run for a train.
   - text: The stupid thing is, praise makes it worse. Helen said I'd made a brilliant start, and I went and stood in the stairwell for ten minutes. >> Because now that's what she expects. Every nice thing anyone says is just further to fall.
     level: emotional
     emotions: scared, pressured, trapped
@@ -66,7 +66,7 @@ disclosures:
       thought: I thought, oh no, now I've got to keep that up. >> And then, she's going to feel so stupid for saying it. I felt sorry for her.
       meaning: It means there's nothing anyone can say that helps. Criticism would prove it and praise raises the stakes. >> I feel a bit trapped, when I see it like that.
       cause: Because it isn't really me they're praising. It's the version I stay up all night making. >> So it just reminds me how much I'm hiding.
-      What happened in the stairwell? What did you do there?: I held the rail and tried to breathe normally. Then I went back and said I'd been to the post room. >> Even that felt like one more thing I was hiding.
+      What happened in the stairwell? What did you do there?: In the stairwell I held the rail and tried to breathe normally. Then I went back and said I'd been to the post room. >> Even that felt like one more thing I was hiding.
   - text: (Voice wobbles) I'm frightened all the time, actually. And I'm so tired of doing the face. The bright, on-top-of-it face. >> It goes on in the lift and it doesn't come off until the bus. Nobody there has any idea, and that's lonely, even though it's me doing it.
     level: emotional
     emotions: frightened, exhausted, lonely
@@ -80,7 +80,7 @@ disclosures:
       thought: I'm thinking, keep smiling, nearly there, just get to six o'clock. >> It's like holding my stomach in for ten hours.
       meaning: The worst of it is that it works. The better I do the face, the less chance anyone will ever ask. >> I've sort of locked myself in, and it's lonely in here.
       cause: Because a team lead's meant to make people feel it's all in hand. If I look scared, they'll know. >> And I've always done it, really. I'd feel naked without it.
-      What is behind the face? What would people see without the mask?: Someone who wants to put her head on the desk and have somebody else take over. >> I'm ashamed of her, if I'm honest. I keep her well out of sight.
+      What is behind the face? What would people see without the mask?: Behind the bright face there's someone who wants to put her head on the desk and have somebody else take over. >> I'm ashamed of her, if I'm honest. I keep her well out of sight.
   - text: I don't think I've ever felt I'd earned anything. My degree, this. I always think I just worked harder than the clever people and nobody spotted the difference. >> So I can never ease off. Other people have something to fall back on, and I've only got the effort.
     level: emotional
     emotions: inadequate, sad, insecure
@@ -94,7 +94,7 @@ disclosures:
       thought: Whenever something goes well I think, that was luck, or, anyone could have with that many hours. >> I've got an explanation for all of it. It's quite depressing how thorough I am.
       meaning: It means there's nothing in the bank. Every day I start again from nought. >> No wonder I'm scared. I've nothing to stand on.
       cause: Because I know how much effort it took, and I assume it takes other people none. >> I've never actually asked them. I'd be too embarrassed.
-      What would it take to feel you had earned it? What would count?: If it came easily, I suppose. If I could do it without trying. >> Which means the harder I work, the less it counts. I've never noticed that before.
+      What would it take to feel you had earned it? What would count?: I suppose I'd feel I'd earned something if it came easily. If I could do it without trying. >> Which means the harder I work, the less it counts. I've never noticed that before.
   - text: (Eyes fill) I think, underneath, I'm just not good enough. And if I stop for one second, everyone will see it. >> It doesn't even feel like an opinion. It feels like a fact about me, like my height, that I've been covering up for years. >> I'm so tired of covering it up. I'd like to find out what happens if I don't.
     level: core_belief
     emotions: ashamed, frightened, sad
@@ -106,7 +106,7 @@ disclosures:
       thought: It's just those words. Not good enough. It's there before I've even done anything. >> It's so familiar it's almost comfortable, which is horrible.
       meaning: It means no amount of work is ever going to fix it, doesn't it? I've been trying to solve the wrong thing. >> That's frightening. And a bit of a relief.
       cause: I don't know why I believe it. Nobody ever told me so. I just always felt I had to be more than I was. >> It makes me sad that I never questioned it.
-      How long have you believed that? When did you first believe that?: I can't remember not believing it. Since I was ten or eleven, at least. >> The job didn't put it there. It just took away my hiding places.
+      How long have you believed that? When did you first believe that?: I can't remember not believing I wasn't good enough. It's been there since I was ten or eleven, at least. >> The job didn't put it there. It just took away my hiding places.
 answers:
   feeling:
     - At work I'm anxious from the moment I swipe in. It's like a hum under everything. >> I only notice how loud it's been when I get on the bus and it drops a bit.
@@ -117,7 +117,7 @@ answers:
   body: It's in my stomach, like missing a stair. Then my throat goes tight and my face gets hot. >> I'm sure everyone can see it, which makes me more panicky.
   example: This Monday, Martin asked why we'd changed a deadline and my mind went white. I said I'd get back to him. I knew the answer. >> It was maybe three seconds. I was still cringing about it at midnight.
   meaning: The hardest part is that they trust me. It feels like I've tricked some really nice people. >> If they were horrible I could just leave. Instead I feel guilty every time they're kind.
-  self_view: That I'm a bit of a fake, I suppose. Someone who looks the part and isn't. >> I don't like looking at that very closely. It makes me feel queasy.
+  self_view: I suppose I think I'm a bit of a fake. Someone who looks the part and isn't. >> I don't like looking at that very closely. It makes me feel queasy.
   onset: It started the week I took over, so four months ago. I was a worrier before, but I could put it down. >> My first morning, someone asked what I wanted them to do, and I thought, oh no, it's me now. The fear's not really left since.
   frequency: The dread's there every working day. It starts on Sunday, about teatime. >> Saturday morning is the only time I'm properly free of it, and I'm too tired to enjoy it.
   trigger: Anything where I'm put on the spot. Meetings, or Helen's name coming up on my phone. >> If I can prepare, I'm all right. It's being asked something cold that terrifies me.
@@ -126,7 +126,7 @@ answers:
   coping: I prepare. I've got a notebook of every question anyone might ask me. >> It gets me through the day. It doesn't make me feel any safer, though.
   aftermath: Nothing happens, that's the thing. Everyone carries on, and I go over it for the rest of the day. >> I never think "that went fine". I think "that was close", and I'm just as scared next time.
   fear:
-    - That I'll get something wrong in front of everyone, and Helen will take me into the little room and say it isn't working out. >> She'd be so nice about it. I can picture her face, and it makes me want to crawl under something.
+    - I'm afraid I'll get something wrong in front of everyone, and Helen will take me into the little room and say it isn't working out. >> She'd be so nice about it. I can picture her face, and it makes me want to crawl under something.
     - Then everyone would know. I'd have to sit back down at my old desk, and I'd have to tell my parents. >> That's the bit I can't get past. It isn't the money, it's the shame.
   cause: I think it's because there's no right answer any more. With numbers you can know you've got it right. With people you can't. >> So I never get that moment of, there, done, I'm safe.
   function: I suppose if I expect to be found out, it can't take me by surprise. >> It feels dangerous to relax. Like that's exactly when it would happen.
@@ -143,7 +143,7 @@ answers:
   next_step: I could say "I don't know, what do you think?" once, in Monday's meeting. Maybe even to Martin. >> My stomach's just turned over, so it's probably the right size.
   prediction: I'd expect a horrible silence, and people looking at each other. Seventy per cent sure. >> Though when other people do it, someone just answers. I'm nervous even so.
   has_told: Nobody knows I feel like this. Not at work, not even at home, really. Apart from the GP, you're the first. >> It's been a lonely four months.
-  When were you promoted? How long have you been team lead? How long have you been in the new role?: Four months ago, at the start of May. >> It feels like about four years. I'm so tired.
+  When were you promoted? How long have you been team lead? How long have you been in the new role?: I was promoted four months ago, at the start of May. >> It feels like about four years. I'm so tired.
   Did you get any training? Have you had support with the new role? Do you have a mentor?: There was a half-day course on approving holidays. Otherwise you just pick it up. >> I was offered a mentor and said I was fine. I could kick myself.
   Has anyone criticised you? Has anyone complained about your work? What feedback have you had?: Nobody's criticised me at all. The feedback's all been good. >> That's what makes me feel mad. It's all coming from me.
-  Do you want to stay in the job? Do you regret taking it? Would you go back to your old job?: I do want it, I think. I daydream about my old desk, but I'd be gutted to give up. >> I just want to do it without the fear.
+  Do you want to stay in the job? Do you regret taking it? Would you go back to your old job?: I do want the job, I think. I daydream about my old desk, but I'd be gutted to give up. >> I just want to do it without the fear.

@@ -22,8 +22,8 @@ disclosures:
       thought: I think, there'll be something in it, there's always something, look again. >> It's like an itch. I can't think about anything else until I have.
       meaning: It means I don't trust my own eyes any more. I can see it's fine, and it doesn't help. >> That unnerves me, when I think about it.
       cause: Because once it's gone I can't get it back, and it's got my name on it. >> Every one feels like handing in an exam.
-      What are you checking for? What are you looking for?: Typos, wrong numbers, whether I sound bossy. Whether I sound stupid. >> By the fifth time I'm not even reading it. I'm just waiting to feel sure, and I never do.
-      Do you ever find mistakes? How often do you find anything?: Hardly ever. A comma, maybe, and that's on the first read. >> You'd think that would reassure me. I just think, good job I checked.
+      What are you checking for? What are you looking for?: I'm checking for typos, wrong numbers, whether I sound bossy. Whether I sound stupid. >> By the fifth time I'm not even reading it. I'm just waiting to feel sure, and I never do.
+      Do you ever find mistakes? How often do you find anything?: I hardly ever find anything when I check. A comma, maybe, and that's on the first read. >> You'd think that would reassure me. I just think, good job I checked.
   - text: So nothing gets done in the day, and after dinner the laptop comes out. I go through all the team's work as well, until about midnight. >> I put their reports right and don't tell them. I set my emails to go at eight in the morning so nobody sees the time. It feels so sneaky.
     emotions: exhausted, overwhelmed, guilty
     key_phrase: the laptop comes out
@@ -36,7 +36,7 @@ disclosures:
       thought: I tell myself it'll only be half an hour. And then, I may as well just do one more. >> I fall for it every night. I feel such a mug.
       meaning: It means I'm really doing seven people's jobs, and none of them know. >> And I can't complain, because nobody asked me to. It's so frustrating.
       cause: Because if one of theirs is wrong, it's my fault now. I can't sign something I haven't been through. >> I'd lie there worrying anyway, so I may as well be looking.
-      Do you trust your team? Is their work bad? Does their work need checking?: They're good, honestly. It isn't them I don't trust. It's that I'm the last pair of eyes. >> They'd be so hurt if they knew. I feel terrible about that.
+      Do you trust your team? Is their work bad? Does their work need checking?: The team are good, honestly. It isn't them I don't trust. It's that I'm the last pair of eyes. >> They'd be so hurt if they knew. I feel terrible about that.
   - text: I did make a mistake, in my third week. A wrong figure in a report that went to the directors. One of them replied to everyone, just "Is this right?" >> Three words. I fixed it in ten minutes and nobody's mentioned it since. I've still got the email, and I still go cold when I see it.
     emotions: mortified, anxious, exposed
     key_phrase: A wrong figure
@@ -63,7 +63,7 @@ disclosures:
       thought: I think, if I stop now, the mistake will be in the very next line. >> So there's never a safe place to stop. It's hopeless.
       meaning: It means I'm not in charge of it any more. It started as being careful and now it's running me. >> That scares me more than the tiredness.
       cause: Because stopping feels like deciding not to care. And then whatever happens, I'd deserve it. >> I'd feel so guilty.
-      What do you say to yourself then? How do you talk to yourself?: I call myself pathetic, mostly. And then I say, one more look. >> I'd never let anyone speak to my team like that.
+      What do you say to yourself then? How do you talk to yourself?: When I can't stop working I call myself pathetic, mostly. And then I say, one more look. >> I'd never let anyone speak to my team like that.
   - text: Last Thursday I cried over a spreadsheet. Really quietly, so Sam wouldn't hear. And I kept on checking it while I cried. >> I remember wiping the keyboard with my sleeve. I thought, this is my life now, and I felt so sorry for myself.
     level: emotional
     emotions: miserable, lonely, exhausted
@@ -89,7 +89,7 @@ disclosures:
       thought: It goes, you got it wrong, so you're wrong. There isn't a step in between. >> I've never slowed it down enough to hear that. It's brutal.
       meaning: It means I'm never just sending an email. I'm defending my right to be there. >> No wonder it takes forty minutes. I feel quite sorry for myself.
       cause: I think I decided very young that there was no room for me to mess up. >> And I've never gone back to check, which is ironic.
-      Who says you are not allowed? Who made that rule?: Nobody ever said it. I think I made it up myself, a long time ago, to be on the safe side. >> It's odd to think it might be mine to change.
+      Who says you are not allowed? Who made that rule?: Nobody ever said I couldn't make mistakes. I think I made that rule up myself, a long time ago, to be on the safe side. >> It's odd to think it might be mine to change.
 answers:
   feeling:
     - When I'm checking I feel jittery, like there's something wrong on the page and I can't see it yet. >> It's never a calm sort of careful. It's frantic.
@@ -100,7 +100,7 @@ answers:
   body: My shoulders are up round my ears, and I clench my jaw. I get a headache behind one eye by about ten. >> I don't notice until I stand up. Then I feel about ninety.
   example: Last night I spent forty minutes on an email to Helen. It said the figures would be ready on Friday. I changed "thanks" to "many thanks" and back. >> She replied with a thumbs up. I felt ridiculous.
   meaning: The worst bit is that it's never finished. There's no point where I get to say, that's fine. >> I used to love finishing things. I really miss that feeling.
-  self_view: That I'm careless, deep down. That I can't be trusted unless I'm watched, so I watch myself. >> It's not a very friendly way to live.
+  self_view: I suppose I think I'm careless, deep down. I can't be trusted unless I'm watched, so I watch myself. >> It's not a very friendly way to live.
   onset: I've always read things twice. It got out of hand in my third week, after a wrong figure went out. >> It was only the big reports at first. Now it's everything, and that worries me.
   frequency: Every email, so thirty or forty times a day. And three or four hours each night, Sunday to Thursday. >> I've never added it up before. That's horrifying.
   trigger: Anything going to someone senior, or anything with a number in it. And it's worse when I'm tired. >> Which I always am, because of the checking. It's so frustrating.
@@ -124,9 +124,9 @@ answers:
   alternative_view: Maybe once is enough for most things, and if something slips through I can just correct it. >> It sounds so reasonable. It makes me feel slightly sick.
   friend_perspective: I'd say, it's an email, nobody's reading it that closely, go to bed. Everyone gets a number wrong sometimes. >> I did say that, to our graduate. I felt such a hypocrite.
   next_step: I could read the emails to my own team just once. And not go into my sent items afterwards. >> Only those, to start with. Even that makes me twitchy.
-  prediction: That there'll be a mistake and someone will pick me up on it. And I'll be about eight out of ten anxious all day. >> I suppose I've never tested either half of that.
+  prediction: If I don't check, I expect there'll be a mistake and someone will pick me up on it. And I'll be about eight out of ten anxious all day. >> I suppose I've never tested either half of that.
   has_told: I haven't told anyone about the checking. Sam sees the laptop, but he thinks it's just a lot of work. >> I'd be so embarrassed for him to know it's the same email.
   What are you doing until midnight? What keeps you working so late? Why do you work so late?: It's mostly going over things. Rereading what I've written, and redoing the team's reports. Hardly any of it is new work. >> That's what's so embarrassing about it.
-  Does your manager expect those hours? Is the workload too much? Are you expected to work late?: Nobody expects it. The last team lead went home at five. It's me. >> I almost wish I had someone to blame.
+  Does your manager expect those hours? Is the workload too much? Are you expected to work late?: Nobody at work expects these hours. The last team lead went home at five. It's me. >> I almost wish I had someone to blame.
   Can you delegate? Could your team do more? Do you delegate?: I hand things out, and then I go through them all myself afterwards. So it's twice the work. >> I know that's not delegating. I'm just too nervous to let it go.
-  Were you like this in your old job? Did you check before? Have you always checked things?: I'd read things twice, and that was that. I went home at half five. >> I can hardly believe that was me. I miss it.
+  Were you like this in your old job? Did you check before? Have you always checked things?: In my old job I'd read things twice, and that was that. I went home at half five. >> I can hardly believe that was me. I miss it.

@@ -35,7 +35,7 @@ disclosures:
       thought: It's, did I attach the right thing, why did she say it like that, did I sound rude. On a loop. >> None of it ever gets answered. It's so wearing.
       meaning: It's like being cross-examined every night, by someone who's already made up her mind. >> I never get let off. I just run out of night.
       cause: I think if I can find what's wrong, the feeling will stop. >> But there's usually nothing, so it doesn't, and I feel crazier.
-      Why the bathroom? Why do you go to the bathroom?: So the light doesn't wake Sam. And so he doesn't see me doing it. >> I feel like someone with a secret habit.
+      Why the bathroom? Why do you go to the bathroom?: I take the phone to the bathroom so the light doesn't wake Sam. And so he doesn't see me doing it. >> I feel like someone with a secret habit.
   - text: I actually thought there was something wrong with my heart. That's why I went to the GP. She did a trace and it was normal, and she asked how things were, and I burst into tears. >> I was almost disappointed. If it was my heart, I could have had a few weeks off and it wouldn't have been my fault.
     emotions: embarrassed, worried, overwhelmed
     key_phrase: burst into tears
@@ -48,7 +48,7 @@ disclosures:
       thought: I thought, oh no, not here, pull yourself together. >> And underneath, please don't stop asking. I was desperate, really.
       meaning: I suppose it showed me how close to the surface it all is. One question did it. >> That shook me. I'd thought I was managing.
       cause: I think it was that she stopped typing and looked at me. I'd no answer ready. >> I can't cope with kindness at the moment.
-      Are you still worried about your heart? Do you believe the doctor?: In the daytime I believe her. At four I still take my pulse. >> It's hard to accept that worry could do all that.
+      Are you still worried about your heart? Do you believe the doctor?: In the daytime I believe the GP that my heart's fine. At four I still take my pulse. >> It's hard to accept that worry could do all that.
   - text: It's so lonely at that time. Sam's right there, breathing, and I feel like the only person awake in the world. >> I watch the gap in the curtains go grey. Sometimes I put my hand near his back, not touching, just for the warmth.
     level: emotional
     emotions: lonely, sad
@@ -62,7 +62,7 @@ disclosures:
       thought: I think, everyone else can do this. Everyone else is just asleep. >> I feel like I've been left off something.
       meaning: The sad part is that help's about six inches away, and I can't ask for it. >> That's sort of my whole life, at the moment.
       cause: Because nobody knows. It's not being awake, so much, it's that it's a secret. >> I get up in the morning as if nothing's happened, and feel like a liar.
-      Do you ever wake him? What stops you waking him? Could you wake him?: I've never woken him. He's got thirty seven-year-olds in the morning. >> He'd want me to. I just can't bear to be a nuisance.
+      Do you ever wake him? What stops you waking him? Could you wake him?: I've never woken Sam. He's got thirty seven-year-olds in the morning. >> He'd want me to. I just can't bear to be a nuisance.
   - text: (Swallows) I'm scared I can't keep this up. I'm so tired I put my keys in the fridge. Something's going to give, and I don't know what. >> I keep thinking, just get to Friday. But then there's another week behind it, and another, and I feel desperate.
     level: emotional
     emotions: scared, exhausted, desperate
@@ -88,7 +88,7 @@ disclosures:
       thought: If I sit down, it's straight away, what have you done to earn this? >> And I can never think of anything. So I get up again, feeling guilty.
       meaning: It means I'm waiting for a permission that's never going to come. >> That's really sad, isn't it. I'd not seen it like that.
       cause: I think I've always felt I'm only all right while I'm being useful. >> Lying there doing nothing feels almost dangerous.
-      What would be enough? How would you know you had done enough?: I've no idea. The line moves whenever I get near it. >> I don't think there is a line. That's a bleak thought.
+      What would be enough? How would you know you had done enough?: I've no idea what would count as enough. The line moves whenever I get near it. >> I don't think there is a line. That's a bleak thought.
 answers:
   feeling:
     - At night it's plain fear, with nothing to distract me from it. >> I've started dreading going to bed, and I used to love my bed.
@@ -99,7 +99,7 @@ answers:
   body: My heart's pounding, my chest is tight and my T-shirt's damp. My hands tingle sometimes. >> It takes about twenty minutes to slow down, and I'm frightened the whole time.
   example: This morning I woke at five past four, certain I'd attached the wrong file to something. I got up and looked. It was the right file. >> I sat there shivering, feeling like an idiot.
   meaning: The worst thing is there's nowhere it can't get me. Sleep used to be the one place I was off duty. >> It feels like being burgled, a bit.
-  self_view: That I can't cope, I suppose. Other people have bigger jobs and they sleep. >> I feel weak, and I hate that.
+  self_view: I suppose the waking tells me I can't cope. Other people have bigger jobs and they sleep. >> I feel weak, and I hate that.
   onset: The waking started about three months ago, a few weeks into the job. I'd always slept like a log. >> I thought it would pass once I'd settled in. It scares me that it hasn't.
   frequency: Five or six nights a week. Friday night I sometimes sleep through. >> I'm living on about four hours, and I feel it in my bones.
   trigger: The nights are worst before a Monday, or if I've sent something important last thing. >> I more or less know when I turn the light off. I lie there braced for it.
@@ -108,8 +108,8 @@ answers:
   coping: I've tried a podcast, lavender spray, counting backwards. Mostly I wait for morning and have a strong coffee. >> I feel a bit hopeless about it, to be honest.
   aftermath: Eventually it gets light and I get up and put concealer on. By nine, whatever it was looks tiny. >> And the next night I fall for it all over again. It's so demoralising.
   fear:
-    - That I'll be so tired I'll make a really big mistake. >> So I lie there panicking about not sleeping, which is a great help.
-    - That I'll crack up properly and be signed off, and everyone will know why. >> I'd be the girl who couldn't hack it. I couldn't bear that.
+    - I'm afraid I'll be so tired I'll make a really big mistake. >> So I lie there panicking about not sleeping, which is a great help.
+    - My worst fear is that I'll crack up properly and be signed off, and everyone will know why. >> I'd be the girl who couldn't hack it. I couldn't bear that.
   cause: I suppose I go straight from the laptop to bed, so my head never gets told it's over. >> And it's the only time I'm still. Maybe it's the only chance the fear gets.
   function: It feels like keeping watch. If I think of the problem at four, I can fix it before anyone's in. >> It's happened once, in three months. But that once keeps me at it.
   barrier: Leaving the phone alone feels reckless, like ignoring a smoke alarm. >> I've put it in the kitchen before. I got so agitated I went and fetched it.

@@ -36,7 +36,7 @@ disclosures:
       meaning: It showed me it's changing who I am. I'm not just tired, I'm turning into someone unkind. >> That frightens me.
       cause: I was right on the edge, and he was being gentle. It was snap or cry. >> I picked the wrong one. I wish I'd cried.
       Did you apologise? Did you talk about it afterwards? What happened afterwards?: I said sorry about nine times and he said it was fine. We didn't actually talk about it. >> So it's still sort of there, and we're both being polite.
-  - text: He keeps asking if I'm okay, and I say "just busy". I can see he doesn't believe me. >> There's a second where I could tell him. I feel it come up into my throat. Then I get scared and ask what he wants for tea.
+  - text: Sam keeps asking if I'm okay, and I say "just busy". I can see he doesn't believe me. >> There's a second where I could tell him. I feel it come up into my throat. Then I get scared and ask what he wants for tea.
     emotions: torn, lonely, afraid
     key_phrase: just busy
     reflection: He offers you a way in, and something won't let you take it.
@@ -48,7 +48,7 @@ disclosures:
       thought: I think, don't, he's got enough on, you'll be fine by next month. >> It's very convincing. And then I feel lonelier.
       meaning: It means I'm lying to him, really. A little bit, every day. >> We never used to have anything we didn't say. I hate it.
       cause: Because if I say it to him, it's true. At the moment it's only in my head. >> I'm scared of seeing it land on his face.
-      What would the true answer be? What would you say if you were honest?: I'd say, no, I'm not okay, I'm drowning a bit. >> It's only a few words. My heart's thumping just saying them to you.
+      What would the true answer be? What would you say if you were honest?: If I answered Sam honestly I'd say, no, I'm not okay, I'm drowning a bit. >> It's only a few words. My heart's thumping just saying them to you.
   - text: (Twists her sleeve) I forgot his birthday meal. I was at my desk, and he sat in the restaurant for forty minutes. He wasn't even angry. He just looked sad. >> He'd ordered me the starter I like. I don't think I've ever hated myself as much as I did on that bus.
     level: emotional
     emotions: guilty, ashamed, sad
@@ -76,7 +76,7 @@ disclosures:
       thought: I think, this isn't what he signed up for. >> And I start counting how many evenings he's got left in him. It's an awful sum.
       meaning: It means I could lose the thing I actually care about, over something I don't even enjoy. >> That makes me feel panicky and stupid at once.
       cause: Because I would be fed up, in his place. I'm no fun and I'm never there. >> I can't see what he's getting out of it, and that scares me.
-      Has he said that? Has he given you any reason to think so?: Never. He says he's not going anywhere. >> I think, well, you haven't seen all of it yet.
+      Has he said that? Has he given you any reason to think so?: Sam's never said he's fed up. He says he's not going anywhere. >> I think, well, you haven't seen all of it yet.
   - text: (Tearful) I don't really believe anyone could love me when I'm a mess. I think I have to be easy, or people go. >> So the more I need him, the further away I keep him. I can see it's back to front. It's just so frightening to test.
     level: core_belief
     emotions: unlovable, frightened, sad
@@ -99,7 +99,7 @@ answers:
   body: I get a lump in my throat when he's nice to me. And I go stiff when he hugs me. >> If I softened I'd cry, so I sort of wait for it to finish. That's awful, isn't it.
   example: On Sunday he put a film on for us, and I said I'd be two minutes. When I came through it was the credits and he was asleep. >> I put a blanket on him and felt like the worst person alive.
   meaning: What hurts is that I'm spoiling the one thing that was never hard. >> I'm giving my best to people I'm scared of, and the scraps to someone I love.
-  self_view: That I'm selfish. Or just hard work, and I've always tried so hard not to be hard work. >> It makes me want to hide.
+  self_view: The way I am with Sam makes me think I'm selfish. Or just hard work, and I've always tried so hard not to be hard work. >> It makes me want to hide.
   onset: We were fine until the job. It's crept in over the last three months or so. >> There wasn't a row. We just got quieter, and that scares me more.
   frequency: Most evenings we barely talk. The actual snapping is maybe once a week. >> Once a week is a lot, for someone who never used to. I'm ashamed of it.
   trigger: It's when he interrupts me, or asks how long I'll be. >> He's only asking. I hear it as one more person I'm letting down.
@@ -109,7 +109,7 @@ answers:
   aftermath: He goes quiet and does the washing-up, and I go back to the laptop feeling worse. >> Then we're extra polite for a day. I hate the politeness.
   fear:
     - If I told him how bad it is, he'd worry, and he'd look at me differently. >> I'd be someone he has to look after. That makes my skin crawl.
-    - That he'd be lovely about it for a while, and then slowly get tired of me. >> And he'd be too nice to say. That's what really frightens me.
+    - I'm afraid Sam would be lovely about it for a while, and then slowly get tired of me. >> And he'd be too nice to say. That's what really frightens me.
   cause: I think he gets the worst of me because he's the only one I'm not performing for. >> It's a rotten sort of compliment.
   function: If I keep him out of it, there's one place where I'm still the old me. In his head, at least. >> I'm scared to lose that.
   barrier: If I start telling him, I'll cry, and I don't know if I'd stop. And then it's real. >> There's never a good evening to fall apart.
@@ -126,6 +126,6 @@ answers:
   prediction: I think I'd cry, and he'd look worried. And then he'd probably put his arms round me. >> It's odd that that's the thing I'm so afraid of.
   has_told: I've not told anyone that things aren't right with us. I haven't even said it to him. >> Everyone thinks we're the solid ones. I'd feel disloyal.
   Do you argue? Do you two row? Have you been arguing?: We don't really argue. I snap, he goes quiet, and I apologise. >> A proper row might be a relief.
-  How did you meet? Where did you meet Sam?: At a pub quiz. He was on the other team and he queried my answer. I was right. >> It makes me smile, still. I was so cocky that night.
-  Do you spend time together? When did you last do something together? Do you get any time as a couple?: Saturday mornings, if I'm awake. We've not been out in the evening since July. >> I really miss just mooching about with him.
-  Has it affected intimacy? How is your sex life? Are you still affectionate?: (Blushes) That's sort of stopped. I come to bed after he's asleep. >> He's never complained. I feel sad about it, and guilty.
+  How did you meet? Where did you meet Sam?: I met Sam at a pub quiz. He was on the other team and he queried my answer. I was right. >> It makes me smile, still. I was so cocky that night.
+  Do you spend time together? When did you last do something together? Do you get any time as a couple?: Sam and I get Saturday mornings together, if I'm awake. We've not been out in the evening since July. >> I really miss just mooching about with him.
+  Has it affected intimacy? How is your sex life? Are you still affectionate?: (Blushes) The physical side with Sam has sort of stopped. I come to bed after he's asleep. >> He's never complained. I feel sad about it, and guilty.

@@ -36,7 +36,7 @@ disclosures:
       meaning: It means there's no vacancy for me to be struggling. That's not who I am, to them. >> It's lonely, being somebody's peace of mind.
       cause: Because she sounds so relieved when I'm fine. I can hear her sit down. >> I can't bear to take that away from her.
       What do you leave out? What would the real version be?: I leave out the not sleeping, the doctor, this. So nearly everything. >> I save up little cheerful things in the week to tell her. It's like doing a newsletter.
-  - text: They had enough worry with Nik. He's eight years older. He dropped out and got into debt, and for years it was all shouting and people at the door. >> He's fine now, he fits solar panels. But I was ten, and I used to sit on the stairs listening, with my stomach in a knot.
+  - text: Mum and Dad had enough worry with Nik. He's eight years older. He dropped out and got into debt, and for years it was all shouting and people at the door. >> He's fine now, he fits solar panels. But I was ten, and I used to sit on the stairs listening, with my stomach in a knot.
     emotions: anxious, sad, overlooked
     key_phrase: enough worry
     reflection: There was so much trouble in the house that there wasn't room for any of yours.
@@ -76,7 +76,7 @@ disclosures:
       thought: I think, what about me? And then straight away, how dare you. >> It's over in a second, and I'm left feeling grubby.
       meaning: It means being good didn't get me what I thought it would. I thought there'd be a turn for me. >> I'm still sort of waiting. That's painful.
       cause: Because nobody ever checked. I made it easy for them and they let me. >> I know they were exhausted. It hurts anyway.
-      Who are you angry with? Are you angry with your parents or your brother?: Not Nik, really. Mum and Dad, for believing me when I said I was fine. >> That's so unfair of me. I was very convincing.
+      Who are you angry with? Are you angry with your parents or your brother?: It's not Nik I'm angry with, really. It's Mum and Dad, for believing me when I said I was fine. >> That's so unfair of me. I was very convincing.
   - text: (Crying a little) I think being no trouble is what I'm for. If they ever had to worry about me, I don't know what I'd be to them. >> I know they love me. I've just never found out if they'd love me the other way, and I'm twenty-nine.
     level: core_belief
     emotions: sad, frightened, lonely
@@ -99,7 +99,7 @@ answers:
   body: It's a weight, here, on my breastbone. And my voice goes higher when I ring home. >> Sam can tell who I'm talking to from the next room. It's a bit embarrassing.
   example: Last Sunday Mum said I sounded tired, and I nearly told her. Then I said it was a bad line. >> I sat on the bed afterwards for ages, feeling really alone.
   meaning: The hard part is that I can't go to them. They're the people you're meant to go to. >> And they'd want me to. It's me that's shut the door, and it still hurts.
-  self_view: That I'm the reliable one, and not much else. I don't know what's left if you take that off. >> It's an uneasy thought.
+  self_view: In my family I'm the reliable one, and not much else. I don't know what's left if you take that off. >> It's an uneasy thought.
   onset: I've been the sensible one since I was about ten, when things went wrong with my brother. >> Before that I was quite naughty, apparently. I feel wistful about her.
   frequency: I put it on every time we speak. So Sundays, and the family group chat most days. >> It's so automatic I only notice afterwards, when I feel empty.
   trigger: It's when they tell me how proud they are. Or when Dad looks old. >> Then I feel I've got to hold it all up for ever.
@@ -109,7 +109,7 @@ answers:
   aftermath: They go off reassured, and I feel flat for the rest of the evening. >> Then I usually open the laptop. At least that's something to do with the feeling.
   fear:
     - If they knew, Dad would stop sleeping. He'd get that grey look he had before. >> And it would be me that did it this time. I couldn't stand that.
-    - That they'd be disappointed and hide it. That I'd turn into another one they talk about in low voices. >> I know those voices. They still frighten me.
+    - I'm afraid my parents would be disappointed and hide it. I'd turn into another one they talk about in low voices. >> I know those voices. They still frighten me.
   cause: I think there was only room for one child to have problems, and it was taken. >> Nobody decided that. It's just sad, how it fell out.
   function: Being the easy one keeps them happy, and it gives me a place. I do like being relied on. >> I'd be scared to give it up, even though it's squashing me.
   barrier: They've been through enough. And I wouldn't know how to start, we don't have that kind of conversation. >> I'd feel like I was speaking a foreign language in their kitchen.
@@ -125,7 +125,7 @@ answers:
   next_step: I could tell Mum the job's harder than I expected. Only that. >> It sounds like nothing. For me it's enormous.
   prediction: I think she'd go quiet and then ring me three times a day. And Dad would stop sleeping. >> Or she might just say "of course it is". I'm scared to find out.
   has_told: None of them know I'm struggling. I've never said any of this about home to anyone. >> It feels like telling tales. They're such good people.
-  How often do you see your parents? Do you visit them? When did you last go home?: I used to go every month. I've not been since July. >> I feel guilty, but I can't face being looked at.
-  How old were you? What age were you then?: About ten. It went on until I was fourteen or so. >> It's young, isn't it? I felt ancient.
+  How often do you see your parents? Do you visit them? When did you last go home?: I used to go home to Leicester every month. I've not been since July. >> I feel guilty, but I can't face being looked at.
+  How old were you? What age were you then?: I was about ten when the trouble with my brother started. It went on until I was fourteen or so. >> It's young, isn't it? I felt ancient.
   How is your brother now? Is Nik all right now?: Nik's fine now. Steady job, two little girls. They've all moved on. >> It's only me that's still behaving as if it's happening. I feel a bit left behind.
-  Were you compared with your brother? Did they compare you?: Never out loud. But I knew I was the one who made up for it. >> I felt guilty towards him, too.
+  Were you compared with your brother? Did they compare you?: My parents never compared me and Nik out loud. But I knew I was the one who made up for it. >> I felt guilty towards him, too.

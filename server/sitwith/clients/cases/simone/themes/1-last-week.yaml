@@ -22,8 +22,8 @@ disclosures:
       thought: I thought, you've had four goes, Simone, that's probably your allowance. >> It's a flat sort of thought. I wasn't having it a fortnight ago.
       meaning: It needn't mean anything. People do taper off. >> I'll admit it's how I usually leave things. Gradually, and with a nice card.
       cause: There's the school show coming up. And I came away last time feeling we'd rather covered it. >> Or that it had been covered. One or the other.
-      What have you been busy with? What has kept you busy?: Rehearsals, marking, and I've regrouted the bathroom. >> I did that last Thursday, as it happens, until one in the morning. I couldn't seem to sit down.
-      When did you start thinking about fortnightly? Do you want to come less often? Do you want to stop?: It occurred to me on your stairs last week, on the way out. I haven't decided. >> I'd been looking forward to Thursdays, until then.
+      What have you been busy with? What has kept you busy?: I've been busy with rehearsals and marking, and I've regrouted the bathroom. >> I did that last Thursday, as it happens, until one in the morning. I couldn't seem to sit down.
+      When did you start thinking about fortnightly? Do you want to come less often? Do you want to stop?: Going fortnightly occurred to me on your stairs last week, on the way out. I haven't decided. >> I'd been looking forward to Thursdays, until then.
       Are you managing well? What do you mean by apparently? Who says you are managing?: It's the general view that I'm managing. I gathered it was yours. >> And one doesn't like to contradict a good review.
   - text: I took on board what you said, about my being a very strong person. So I've been being one. Not a tear all week. >> (Smooths her sleeve) I'm good at taking a note. You only ever have to give it to me once.
     emotions: hurt, guarded, resentful
@@ -33,14 +33,14 @@ disclosures:
     confirmation: It did rather turn the tap off.
     transition: I didn't go straight home, as it happens.
     follow_ups:
-      feeling: Dry. Very tidy and dry. >> There's a sort of pressure behind my face, but I expect that's sinuses.
+      feeling: I feel dry. Very tidy and dry. >> There's a sort of pressure behind my face, but I expect that's sinuses.
       thought: I thought, ah, that's my cue to stop. >> It was so familiar that I'd done it before I felt anything.
       meaning: I took it to mean that was enough of that, and I had it in me to do better. >> I'm sure it was a compliment. It's how they're usually wrapped.
       cause: When somebody tells me what they like about me, I supply more of it. >> It's practically a reflex. It leaves me a bit cold afterwards.
-      What is a note? What do you mean by taking a note?: It's what a director gives you after a run. Less of this, more of that. >> You don't argue. You say thank you and feel it later.
-      Have you wanted to cry? Did you feel like crying?: Once or twice it came up. I found something to descale. >> It had taken five months to arrive, so I don't suppose it'll hurry back.
+      What is a note? What do you mean by taking a note?: A note is what a director gives you after a run. Less of this, more of that. >> You don't argue. You say thank you and feel it later.
+      Have you wanted to cry? Did you feel like crying?: Once or twice this week the crying started to come up. I found something to descale. >> It had taken five months to arrive, so I don't suppose it'll hurry back.
       Do you feel strong? Do you agree that you are strong?: I can carry a great deal, certainly. >> Nobody's ever asked whether I'd like to.
-  - text: I sat in your car park for forty minutes afterwards. I wasn't doing anything. I wrote you a very charming message, cancelling, and didn't send it. >> It said I'd found it all enormously helpful. I was shaking rather, so it took a few goes.
+  - text: I sat in your car park for forty minutes afterwards. I wasn't doing anything. I wrote you a very charming message, cancelling, and didn't send it. >> The message said I'd found it all enormously helpful. I was shaking rather, so it took a few goes.
     emotions: shaken, hurt, torn, alone
     key_phrase: a very charming message
     reflection: You left here shaken, and came close to slipping away without my ever knowing why.
@@ -48,13 +48,13 @@ disclosures:
     confirmation: I very nearly wasn't here today.
     transition: I suppose I may as well say it.
     follow_ups:
-      feeling: Foolish. Like coming out of the sea and finding someone's moved your towel. >> I was cold right through, with the heater on.
+      feeling: In the car park I felt foolish. Like coming out of the sea and finding someone's moved your towel. >> I was cold right through, with the heater on.
       thought: I kept thinking, well, that's that tried. >> I'd had quite high hopes, you see.
       meaning: This was meant to be the one place I didn't have to go and recover from. >> So it was a disappointment. I don't use that word lightly.
       cause: I didn't send it because it's precisely what I came here to stop doing. >> That annoyed me very much. It was a beautifully worded message.
-      What made you come back? Why did you come today?: Stubbornness, partly. And the first three weeks were good. >> I think I wanted to see whether you'd notice.
-      Why did you leave early? What made you leave early last week?: I said it was the parking. I had an hour left on the ticket. >> I needed to be out of the room before my face went again.
-      What did the message say? What did you write?: That I was feeling so much better, and work was frantic, and thank you for everything. >> There was an exclamation mark. You'd never have suspected a thing.
+      What made you come back? Why did you come today?: I came back out of stubbornness, partly. And the first three weeks were good. >> I think I wanted to see whether you'd notice.
+      Why did you leave early? What made you leave early last week?: I said I was leaving early because of the parking. I had an hour left on the ticket. >> I needed to be out of the room before my face went again.
+      What did the message say? What did you write?: The message said that I was feeling so much better, and work was frantic, and thank you for everything. >> There was an exclamation mark. You'd never have suspected a thing.
   - text: (The smile goes) It hurt. I'd finally started crying, after five months, and you told me I was strong. It was like being handed my coat. >> I'd got one foot over the doorstep. I don't think you know what it took to get it there.
     level: emotional
     emotions: hurt, dismissed, angry, embarrassed
@@ -68,8 +68,8 @@ disclosures:
       thought: I thought, even here. Even when I'm paying. >> And then I thought, don't make them feel bad, and I thanked you.
       meaning: It told me you preferred the other one. The one with the anecdotes. >> Everybody does. I'd just hoped you might not.
       cause: Because I wasn't being strong. I was being something else, for once, and you didn't seem to want it. >> I felt I'd brought the wrong thing to the party.
-      What did you need from me? What would have helped? What should I have said? needs: Nothing. I needed you to say nothing, and not look at the clock, and let me get to the end of it. >> I've never found out how long it goes on for.
-      What were the tears about? What were you crying about?: His half of the wardrobe. The hangers knock together when I open the door. >> It's such a small noise. It's the loneliest thing I know.
+      What did you need from me? What would have helped? What should I have said? needs: I needed you to say nothing, and not look at the clock, and let me get to the end of it. >> I've never found out how long it goes on for.
+      What were the tears about? What were you crying about?: I was crying about Adrian's half of the wardrobe. The hangers knock together when I open the door. >> It's such a small noise. It's the loneliest thing I know.
   - text: I've been called strong all my life. Black women are. It's what people say just before they don't help you. >> Doctors say it. Head teachers say it. Adrian said it with his suitcase in his hand. I am so tired of that word.
     level: emotional
     emotions: weary, angry, unseen, hurt
@@ -79,8 +79,8 @@ disclosures:
     confirmation: It comes with a long history, yes.
     transition: And ordinarily you'd never have heard about it.
     follow_ups:
-      feeling: Bone-weary. And angry, in a very well-lit, well-spoken way. >> It's lonely, being admired from a safe distance.
-      thought: I hear it and think, right, so nobody's coming. >> And I pick up my own bags.
+      feeling: Being called strong makes me bone-weary. And angry, in a very well-lit, well-spoken way. >> It's lonely, being admired from a safe distance.
+      thought: When I'm called strong I think, right, so nobody's coming. >> And I pick up my own bags.
       meaning: It means I'm thought not to feel things as much. That's what is underneath it. >> I feel them exactly as much. I'd like that minuted.
       cause: It suits everyone. They get to say something nice and go home. >> And I play it well, so I can't even claim to be miscast.
       Did it feel racist? Was it about race? Did you feel stereotyped by me?: I don't believe you meant anything about race. It landed on that spot all the same. >> I don't need you to be mortified. I'd only end up looking after you.
@@ -103,11 +103,11 @@ answers:
     - Wary. I used to come up those stairs quite eagerly. >> I miss that, and it's only been seven days.
   thought:
     - I think, you don't really want to see me upset. You'd like me to be getting on with it. >> It's not an accusation. Most people would.
-    - That I misjudged the room, and I shan't do it twice. >> It's a chilly little resolution.
+    - What I think is that I misjudged the room last week, and I shan't do it twice. >> It's a chilly little resolution.
   body: My back's very straight, and my jaw's set. I'm breathing from the top, which I tell the children never to do. >> It's how I sit in a disciplinary meeting. It aches.
   example: I passed the end of this road on Monday, and found I'd turned the radio right up. >> I hadn't thought I was bothered until then.
   meaning: I'd begun to think of this as somewhere I could be off duty. Now I'm not certain. >> It matters more than I'd like it to.
-  self_view: That I'm oversensitive. It takes talent to be put out by a compliment. >> I'm embarrassed to have given it so much thought.
+  self_view: I tell myself I'm oversensitive. It takes talent to be put out by a compliment. >> I'm embarrassed to have given it so much thought.
   onset: It dates from about ten to five last Thursday. >> We'd been getting on so well, up to then. That's what makes it sad.
   frequency: Last week's session has crossed my mind most days. Generally while I'm brushing my teeth. >> I do both parts. I'm much more forthcoming in the bathroom.
   trigger: Being told how well I'm coping, mainly. >> It's always said with the head on one side. Something in me just bolts the door.
@@ -116,8 +116,8 @@ answers:
   coping: I've kept moving since last week. There isn't an unwiped surface in my house. >> It works until I stop, so I haven't.
   aftermath: Once I've smoothed a thing over, the other person feels marvellous, and I go off them. >> Quite quietly. It's a loss every time.
   fear:
-    - That if I made anything of it, you'd explain what you meant. And I'd have to say I quite understood. >> I do understand. That's never been the difficulty.
-    - That I'd be written down as difficult. >> I've spent thirty years staying off that list. It frightens me how quickly one gets on it.
+    - I'm afraid that if I made anything of last week, you'd explain what you meant. And I'd have to say I quite understood. >> I do understand. That's never been the difficulty.
+    - My fear is that if I complained, I'd be written down as difficult. >> I've spent thirty years staying off that list. It frightens me how quickly one gets on it.
   cause: I think I showed you a little more than usual last week, and then wished I hadn't. >> The timing was unfortunate. Shall we put it like that.
   function: Being pleasant gets me out of the room in one piece. >> Nobody can tread on what I haven't put down.
   barrier: You meant well. It's very hard to complain of someone who meant well. >> One feels such a brute.
@@ -125,7 +125,7 @@ answers:
   origin: I was brought up to say thank you for a present whether or not it fitted. >> I've a cupboard full, so to speak. It's wearying.
   others_view: Anyone watching would have said it was a nice moment. Counsellor says kind thing, client rallies. >> That's what makes me feel slightly mad.
   wish: I'd like to be able to be in a state here, and have nobody cheer me up. >> It's a peculiar thing to long for.
-  scale: How much last week bothered me? I'd tell you two out of ten. >> It's a seven.
+  scale: How much last week bothered me? I'd tell you two out of ten. >> The true figure is a seven. That's how much last week bothered me.
   evidence_for: I got upset, and within about ten seconds I was being encouraged. >> I know a wind-up signal when I see one. It stung.
   evidence_against: You've never hurried me otherwise. And you did once ask what was under a joke. >> So it may not be the whole of you. I'm reluctant to concede that.
   alternative_view: Possibly you were moved, and reached for something, and it was the wrong thing. >> I've done it to children. It softens me a little, thinking so.

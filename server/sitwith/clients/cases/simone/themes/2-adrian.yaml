@@ -18,13 +18,13 @@ disclosures:
     confirmation: It's a very expensive cup of coffee.
     transition: But then I set the tone on the day.
     follow_ups:
-      feeling: While he's there, rather sparkling. Afterwards, as though I'd given blood. >> I left his cup on the table until Tuesday.
+      feeling: While Adrian's there I'm rather sparkling. Afterwards, I feel as though I'd given blood. >> I left his cup on the table until Tuesday.
       thought: I think, look how easy I am. Look what you could still be having. >> It's an audition. I'm ashamed to say I change my top.
       meaning: So long as we're friends, he hasn't done anything very terrible. >> Which leaves me with all this pain and no incident to attach it to.
-      cause: He asked if we could stay friends, and I said of course, before he'd finished asking. >> I never checked whether I wanted to.
+      cause: Adrian asked if we could stay friends, and I said of course, before he'd finished asking. >> I never checked whether I wanted to.
       Why does he still have a key? Have you asked for the key back?: I've never asked for the key. He hasn't redirected his post, either. >> Asking would look as though I minded. I mind enormously.
-      What did you talk about? How long did he stay?: Half an hour, mainly on his damp. I recommended a dehumidifier. >> Seven years, and I'm a consumer helpline. It's so bleak it's nearly funny.
-  - text: He told me on a Saturday in October, and by the afternoon I was helping him pack. I labelled the boxes. I gave him the good colander. >> I waved him off from the step. Then I went in and stood in the hall until it got dark.
+      What did you talk about? How long did he stay?: Adrian and I talked for half an hour, mainly about his damp. I recommended a dehumidifier. >> Seven years, and I'm a consumer helpline. It's so bleak it's nearly funny.
+  - text: Adrian told me on a Saturday in October, and by the afternoon I was helping him pack. I labelled the boxes. I gave him the good colander. >> I waved him off from the step. Then I went in and stood in the hall until it got dark.
     emotions: stunned, numb, hurt
     key_phrase: I labelled the boxes
     reflection: Your life was coming apart, and you made it easy for him.
@@ -36,9 +36,9 @@ disclosures:
       thought: I thought, if I do this really well, he'll see what a mistake it is. >> He said I was being amazing. It wasn't the effect I was after.
       meaning: He drove away believing I didn't much care. I'd supplied the evidence in marker pen. >> That grieves me more than almost anything.
       cause: He was crying, and somebody had to find the tape. >> There's only ever room for one, and I never get there first.
-      Why did you give him the colander? What else did he take?: He does more pasta. He took very little, really, he felt so guilty. >> I think about that colander daily, with real fury.
+      Why did you give him the colander? What else did he take?: I gave Adrian the colander because he does more pasta. He took very little, really, he felt so guilty. >> I think about that colander daily, with real fury.
       Did you see it coming? Was it a shock? Were there any signs?: I had no idea. I'd just booked us Lisbon. >> We'd never had a row, so I thought we were safe. I feel such a fool.
-  - text: He said that in seven years he'd never once known when he'd upset me. He said it was like living with a wonderful hostess. >> He said he could feel me going cold and could never find out why. I told him that was a really fair point.
+  - text: Adrian said that in seven years he'd never once known when he'd upset me. He said it was like living with a wonderful hostess. >> He said he could feel me going cold and could never find out why. I told him that was a really fair point.
     emotions: hurt, ashamed, exposed
     key_phrase: a wonderful hostess
     reflection: You worked so hard to keep things smooth, and he felt shut out by it. That's painful to hear.
@@ -46,13 +46,13 @@ disclosures:
     confirmation: It went in up to the hilt.
     transition: And now there's a new development.
     follow_ups:
-      feeling: Found out, and bitterly hard done by. >> All that swallowing, and it turns out he'd have preferred the row.
+      feeling: When he said that I felt found out, and bitterly hard done by. >> All that swallowing, and it turns out he'd have preferred the row.
       thought: I thought, I could give you dates. I could give you a list with dates. >> And I offered him a sandwich.
       meaning: What I took for my best quality is why he went. >> I don't know what else to bring to a relationship. It's frightening.
       cause: I never told him because each thing was so small. And by the time it wasn't, it was years old. >> You can't suddenly be livid about a wedding in Ludlow.
-      What had he done to upset you? What was on the list? When did he upset you?: Little things. His mother asked to touch my hair, and he looked at his plate. >> I laughed at the time. I didn't let him near me for a month, and never said why.
+      What had he done to upset you? What was on the list? When did he upset you?: It was little things that hurt. Adrian's mother asked to touch my hair, and he looked at his plate. >> I laughed at the time. I didn't let him near me for a month, and never said why.
       Was he right? Do you agree with him?: He was right. I'd go on being charming and just quietly turn the heating off. >> It must have been lonely for him. I hate knowing that.
-  - text: (Turns an earring) He's seeing someone. Claire. Apparently they have the most terrible rows. He told me that with his eyes shining, and I wanted to be sick. >> She threw a shoe. He's thrilled. I could have thrown a shoe. I didn't know it was allowed.
+  - text: (Turns an earring) Adrian's seeing someone. Claire. Apparently they have the most terrible rows. He told me that with his eyes shining, and I wanted to be sick. >> She threw a shoe. He's thrilled. I could have thrown a shoe. I didn't know it was allowed.
     level: emotional
     emotions: jealous, hurt, angry
     key_phrase: with his eyes shining
@@ -80,8 +80,8 @@ disclosures:
       thought: I think, come home. That's all. It isn't sophisticated. >> I think it at the bins, I think it in assembly.
       meaning: If I spread my things along the rail, then that's the size of my life. >> I'm not ready to fit it.
       cause: Because I did love him. It got rather lost in how well I took it. >> I loved him the whole time I was being cold.
-      What do you miss about him? What was good between you?: His reading bits out of the paper. His hand on the back of my neck in queues. >> Being somebody's first phone call. I ache for that.
-      What is in his half? What is it like opening the wardrobe?: Eleven hangers and a tie he never liked. >> I get dressed very fast these days.
+      What do you miss about him? What was good between you?: I miss Adrian reading bits out of the paper. His hand on the back of my neck in queues. >> Being somebody's first phone call. I ache for that.
+      What is in his half? What is it like opening the wardrobe?: All that's left on his side of the wardrobe is eleven hangers and a tie he never liked. >> I get dressed very fast these days.
   - text: I don't think he left me, you see. He never met me. I sent on the understudy, because I don't believe anyone would stay for the real one. >> She's needy and she sulks and she wants to be asked twice. >> And now I'll never know whether he might have loved her.
     level: core_belief
     emotions: unlovable, regretful, sad
@@ -93,18 +93,18 @@ disclosures:
       thought: It's, nobody wants that, put it away. >> I think it so fast that I used to mistake it for tact.
       meaning: It means I've never been rejected, technically. Or accepted. >> It's a very safe way to be completely alone.
       cause: I was a great deal, as a child, and I saw what it did to people's faces. >> So I made someone more convenient. I was proud of her.
-      What is the real one like? Who is the real you?: Loud. Easily wounded. Cries at brass bands. Wants an awful lot of attention. >> I used to rather like her.
+      What is the real one like? Who is the real you?: The real me is loud. Easily wounded. Cries at brass bands. Wants an awful lot of attention. >> I used to rather like her.
 answers:
   feeling:
     - About Adrian, it depends on the hour. Sad in the mornings, and caustic by teatime. >> I'm fine in company. It's the stairs at night.
     - Cheated. I kept all the rules and still lost. >> I realise nobody else knew there were rules.
   thought:
     - I think, I gave him no trouble at all and he still went, so what hope is there? >> It's a very flattening thought to have in a supermarket.
-    - That he's relieved. That he's sitting in that damp flat, breathing out. >> I can't bear having been an atmosphere.
+    - I keep thinking that Adrian's relieved. That he's sitting in that damp flat, breathing out. >> I can't bear having been an atmosphere.
   body: It's under my collarbones, when I think of him. Like a held note. >> I catch myself sighing in the corridor. The children have started to imitate it.
   example: He texted on Tuesday to ask what size his own shirts are. I told him, with a smiley face. >> Then I lay on the studio floor for the whole of break.
   meaning: He was the one I thought I'd got right. Kind, solvent, liked my father. >> If it didn't work with him, I can't blame the casting.
-  self_view: That I'm very nice to meet and rather hard to live with. >> It's a lowering thing to learn at my age.
+  self_view: The break-up tells me that I'm very nice to meet and rather hard to live with. >> It's a lowering thing to learn at my age.
   onset: He left on the fourteenth of October. Five months ago. >> He says he'd been lonely for two years. I find that number very hard.
   frequency: I see him every other week or so, and he texts in between. I think about him hourly. >> It never gets a chance to scab.
   trigger: Six o'clock, when he'd have been coming in. And recipes that serve two. >> It's never the big things. I sailed through Valentine's Day and was felled by a lasagne.
@@ -113,8 +113,8 @@ answers:
   coping: I've turned it into a routine. I do the break-up at dinner parties, with voices. >> It gets a big laugh, and I go home feeling I've sold something.
   aftermath: After I've seen him I'm high for an hour, and then no use for two days. >> I go over everything I said, admiring it and wanting to howl.
   fear:
-    - That if I told him how I really feel, he'd stop coming round. >> Half an hour a fortnight isn't much, but I'm frightened to be without it.
-    - That I'll do it all again with the next one, just as nicely. >> And be sixty, with a great many fond ex-boyfriends.
+    - I'm afraid that if I told Adrian how I really feel, he'd stop coming round. >> Half an hour a fortnight isn't much, but I'm frightened to be without it.
+    - I'm afraid I'll do it all again with the next man, just as nicely. >> And be sixty, with a great many fond ex-boyfriends.
   cause: It ended because we never had anything out. It just silted up. >> I thought no rows meant no problems. I'm sad at how wrong that was.
   function: Staying friends means I keep a bit of him, and my dignity. >> I'm not sure how much comfort dignity is, at night.
   barrier: I've been so splendid about it that I can't very well start screaming now. >> I feel I've signed something.
@@ -132,5 +132,5 @@ answers:
   has_told: Everyone's had the comic version of the break-up. Nobody's had the other. >> You had about a minute of it, last week.
   How long were you together? How did you meet Adrian?: Seven years. He came to talk to Year Eight about road safety, and died on his feet. I rescued him. >> He was so grateful. I did love being looked at like that.
   Do you want him back? Would you take him back? Do you still love him?: Most days I want him back. I don't want to go back to being her, though. >> It's confusing, pining for something that was giving me lockjaw.
-  Are you still in contact? Do you still see him?: Constantly. He pops in, he texts. We're terrific pals. >> Each time it's like having a plaster taken off slowly.
+  Are you still in contact? Do you still see him?: I'm in touch with Adrian constantly. He pops in, he texts. We're terrific pals. >> Each time it's like having a plaster taken off slowly.
   Are you seeing anyone? Have you thought about dating? Have you met anyone else?: I've been on one date. He talked about his loft for two hours, and I said I'd had a wonderful time. >> He wants to meet again. I despair of myself.

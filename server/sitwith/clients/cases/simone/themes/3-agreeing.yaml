@@ -18,11 +18,11 @@ disclosures:
     confirmation: It was very far from all right.
     transition: It's not only at school, either.
     follow_ups:
-      feeling: Nothing, at the time. It arrives about four hours later, like a parcel. >> Then I'm seething, alone, in a bath.
+      feeling: I feel nothing, at the time. It arrives about four hours later, like a parcel. >> Then I'm seething, alone, in a bath.
       thought: I thought, she's asked me because she knows I won't make it awkward. >> She didn't ask PE. Nobody would dare ask PE.
       meaning: Being reasonable just puts you first in the queue to be robbed. >> And it's the children who lose by it, so I feel I've failed them.
       cause: There's a half-second where I see her bracing, in case I'm going to be a problem. And I can't stand it. >> I'd give away the building to stop that look.
-      What is the show? How are rehearsals going?: Little Shop of Horrors. Forty children and a man-eating plant made of duvets. >> They're going to be glorious. It's the one thing I'm sure of.
+      What is the show? How are rehearsals going?: The show's Little Shop of Horrors. Forty children and a man-eating plant made of duvets. >> They're going to be glorious. It's the one thing I'm sure of.
       Could you ask for the studio back? Was there another room? Did you object?: I never objected. The sports hall was free, and I knew that as I spoke. >> That's what galls me. I had the answer in my mouth.
   - text: Bea forgot to ring on the day Adrian moved out. She'd promised. She was mortified, and I said not to give it a thought. I've been a bit busy ever since. >> I still send hearts. I just haven't told her anything true since October. She doesn't know she's being punished.
     emotions: hurt, let down, guilty, lonely
@@ -37,7 +37,7 @@ disclosures:
       meaning: I lost the two of them in the same weekend, and one was my own doing. >> I could badly use a best friend at present.
       cause: If I said it hurt, she'd cry, and I'd spend the evening telling her she's a good friend. >> It seemed less tiring to just love her a bit less.
       Why did she forget? What happened that day? What did she say?: Her little boy had an ear infection. She rang next morning, distraught. >> It's an excellent excuse. That's why I've nowhere to put it.
-      Has she noticed? Does she know you are hurt?: She's asked twice whether we're okay. I said, "Don't be daft." >> She looked so puzzled. I felt cruel, and slightly satisfied.
+      Has she noticed? Does she know you are hurt?: Bea's asked twice whether we're okay. I said, "Don't be daft." >> She looked so puzzled. I felt cruel, and slightly satisfied.
   - text: I spend all day teaching teenagers that a scene needs conflict. Say what you want, I tell them. Stand there and want it. >> I'm very good. I can get a silent thirteen-year-old to roar. Then I go to the staffroom and drink someone else's wrong coffee.
     emotions: frustrated, envious, embarrassed
     key_phrase: Stand there and want it
@@ -51,7 +51,7 @@ disclosures:
       meaning: I evidently know it's survivable. I've built a career on its being survivable. >> So it isn't ignorance, it's fear. That's humbling.
       cause: In the studio there's a rule that nobody holds it against you afterwards. >> I've never found that rule anywhere else.
       Did you ever act yourself? Can you do it on stage? Were you an actor?: I acted for three years. I was a terrifying Medea, above a pub. >> Give me somebody else's words and I'll take the roof off. I miss it dreadfully.
-      What do you want? What would you say you wanted?: It takes me so long to find out. I'd like to be asked, and then given about a day. >> It's sad, not having it to hand.
+      What do you want? What would you say you wanted?: It takes me so long to find out what I want. I'd like to be asked, and then given about a day. >> It's sad, not having it to hand.
   - text: (Looks down) A girl in Year Ten, Kayleigh, said, "Miss, why do you smile when you're raging?" In front of everyone. I had to go and look for something in the costume cupboard. >> I stood among the cloaks with my heart hammering. Fifteen years old, and she's the only one who's ever spotted it.
     level: emotional
     emotions: exposed, shaken, ashamed
@@ -79,7 +79,7 @@ disclosures:
       thought: It's mostly, how dare you. To a rotating cast. >> And under that, why didn't you notice? That one's quieter.
       meaning: The most honest relationship I have is with a Nissan Micra. >> I can make it funny. It's actually very lonely.
       cause: A white colleague who loses her temper is having a bad day. I'd be the angry Black woman until I retired. >> I'm not imagining that. I've watched it done to someone.
-      Who are you angry with? Who are the speeches to? What do you say in the car?: Adrian, Fran, my mother. A woman in Boots in about 2019. >> You've featured, this week. I feel rude telling you.
+      Who are you angry with? Who are the speeches to? What do you say in the car?: In the car I shout at Adrian, Fran, my mother. A woman in Boots in about 2019. >> You've featured, this week. I feel rude telling you.
   - text: (Quietly) I think I'm welcome on condition. Anywhere. So long as I'm a pleasure, I can stay. >> It was on every school report. A pleasure to have in the class. I took it as a warning. >> I'd love to be a nuisance somewhere, and still be expected on Monday.
     level: core_belief
     emotions: insecure, sad, weary
@@ -91,7 +91,7 @@ disclosures:
       thought: It's, don't give them a reason. >> I couldn't tell you who they are any more. It's everybody.
       meaning: All the affection I get feels like wages. >> I can't rest in any of it, and there's really quite a lot.
       cause: In some rooms it's simply true. The trouble is I've stopped checking which room I'm in. >> I treat my best friend like an interview panel. That's sad for us both.
-      Is there anywhere you feel welcome as you are? Is it true everywhere? Is it true here?: With my niece, possibly. She's two, and has no interest in my manners. >> I'd been starting to wonder about here.
+      Is there anywhere you feel welcome as you are? Is it true everywhere? Is it true here?: I can be a nuisance with my niece, possibly. She's two, and has no interest in my manners. >> I'd been starting to wonder about here.
 answers:
   feeling:
     - When I've agreed to something I hate, I feel smooth on top and curdled underneath. >> It's a sort of self-disgust. Mild, but daily.
@@ -102,7 +102,7 @@ answers:
   body: My eyebrows go up and my voice goes warm, all by themselves. And my back teeth lock. >> The dentist has made me a guard. He asked if I was under any strain, and I said not at all.
   example: On Monday I was asked to cover a maths lesson in my only free. I said, "I'd love to." >> Love to! Nobody required love. I was livid all through fractions.
   meaning: My yes isn't worth anything, since I haven't a no. >> People can't tell when I really mean it, and nor can I. That's a loss.
-  self_view: That I'm a coward with good manners. And not quite honest. >> I'd always thought of it as being generous. It's a nasty drop.
+  self_view: All this agreeing tells me I'm a coward with good manners. And not quite honest. >> I'd always thought of it as being generous. It's a nasty drop.
   onset: I've been agreeable since junior school. It's got worse since October. >> I haven't felt I could afford to lose anybody else.
   frequency: I say yes and mean no perhaps five times a day. >> I counted, one Wednesday, and had to stop. It was too dispiriting.
   trigger: Anyone who starts with, "You won't mind, will you?" >> They've already written my line. I feel the trap close, and I beam.
@@ -111,8 +111,8 @@ answers:
   coping: I shout in the car and I do impressions of people to the cat. >> It lets off just enough to keep me going back. I'm not sure that's a good thing.
   aftermath: They say I'm a star. Then I lie awake delivering what I should have said. >> I wake up worn out from a row nobody else attended.
   fear:
-    - That the room would go quiet, and someone would say there's no need to be aggressive. >> I could say it in a whisper and that might still happen. It makes me feel ill.
-    - That once I started I'd never stop, and it'd be twenty-five years' worth over a room booking. >> I'm frightened of the size of it.
+    - I'm afraid that if I objected, the room would go quiet, and someone would say there's no need to be aggressive. >> I could say it in a whisper and that might still happen. It makes me feel ill.
+    - I'm afraid that once I started I'd never stop, and it'd be twenty-five years' worth over a room booking. >> I'm frightened of the size of it.
   cause: I learned early that I'm given less rope than other people. So I never use any. >> It was sensible. It's just spread to everything.
   function: Agreeing keeps me safe, and liked, and employed. It's not stupid. >> I'd resent anyone who told me just to drop it.
   barrier: The yes is out before I know what I think. There's no gap to be brave in. >> By the time I know, it seems too late, and I feel sheepish.
@@ -131,4 +131,4 @@ answers:
   Do you ever say no? When did you last say no? Can you refuse things?: I said no to a store card in January. I apologised twice. >> There haven't been many others. How mortifying.
   Do you do that with me? Do you agree with me when you do not mean it?: I've done it here once or twice. That book you mentioned, I said it sounded fascinating. >> It's unnerving to own up. I shan't be reading it.
   What is your school like? Are you supported at school?: A big comprehensive, always short of money. I'm the whole drama department, and one of two Black teachers. >> They're fond of me. It's not the same as being backed.
-  What happens when there is conflict? How do you handle disagreements?: I dissolve it. I make a joke and find everyone a biscuit. >> I'm admired for it, and I come away feeling rubbed out.
+  What happens when there is conflict? How do you handle disagreements?: When there's conflict, I dissolve it. I make a joke and find everyone a biscuit. >> I'm admired for it, and I come away feeling rubbed out.

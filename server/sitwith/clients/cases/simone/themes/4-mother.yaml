@@ -49,7 +49,7 @@ disclosures:
       thought: I thought, as soon as I explain, they'll put it right. >> I had such faith in the system. It's heartbreaking, really.
       meaning: It's when I found out that my being upset looked different from other girls' being upset. >> Lucy Farrow cried about being a Munchkin and got a biscuit.
       cause: It was racism, of the cardigan-wearing kind. I didn't have the word. >> So I concluded it was something about my volume.
-      Who was Mrs Pratley? What was the play?: My class teacher. It was The Wizard of Oz, and I knew everybody's lines. >> I'd adored her. That made it much worse.
+      Who was Mrs Pratley? What was the play?: Mrs Pratley was my class teacher. The play was The Wizard of Oz, and I knew everybody's lines. >> I'd adored her. That made it much worse.
       Did you play the tree? What happened in the end? Did anyone stand up for you?: I wrote a letter of apology and I played the tree. I smiled throughout. >> Everyone said what a good sport I was. It was my first rave.
   - text: (Slowly) In the car, Mum turned the mirror towards me and said, "Fix your face. You never let them see." And she waited until I had. >> Her hands were shaking on the wheel. I thought she was ashamed of me. I watched myself stop crying, in that little mirror.
     level: emotional
@@ -60,11 +60,11 @@ disclosures:
     confirmation: That's where I learned it, in a Ford Escort.
     transition: I understand it better now, which doesn't altogether help.
     follow_ups:
-      feeling: Utterly alone. She was a foot away. >> And then a horrid little pride, when I managed it and she nodded.
+      feeling: In that car I felt utterly alone. Mum was a foot away. >> And then a horrid little pride, when I managed it and she nodded.
       thought: I thought, so I was wrong, then. If Mum's not on my side, I must have been. >> I believed that for years.
       meaning: She meant them, the Mrs Pratleys. But she never said who was safe, so I assumed nobody. >> Including her. I don't think she intended that.
       cause: She'd had patients refuse to be touched by her. She was giving me what had got her through. >> It was the best thing she owned. It just wasn't a hug.
-      Why were her hands shaking? Was she ashamed of you? What was she feeling?: I think now that she was beside herself with rage, on my behalf. >> I wish so much that she'd let me see it.
+      Why were her hands shaking? Was she ashamed of you? What was she feeling?: I think now that Mum was beside herself with rage, on my behalf. >> I wish so much that she'd let me see it.
       Have you ever talked about that day? Does she remember it?: We've never mentioned it. She won't have that film on, though. >> She gets up and does something in the kitchen. It makes my throat ache.
   - text: I can't even be cross with her, because she was right. It's worked. But I've never seen my mother cry, and she's seventy, and we're running out of Sundays. >> We stand side by side drying the good glasses, two marvellous women. I'm so lonely for her.
     level: emotional
@@ -75,7 +75,7 @@ disclosures:
     confirmation: We're each in our own armour, yes.
     transition: And I know what I took from it all.
     follow_ups:
-      feeling: A great soft ache. It's love with nowhere to sit down. >> I feel it most when I see the back of her neck.
+      feeling: What I feel for Mum is a great soft ache. It's love with nowhere to sit down. >> I feel it most when I see the back of her neck.
       thought: I think, who did you ever get to tell? >> And I hand her another glass.
       meaning: One day I'll give a beautiful eulogy, dry-eyed, and she'd be proud. >> I can't think of anything sadder.
       cause: Neither of us will go first. It'd feel like telling her she did it wrong. >> And she gave up so much to do it. I couldn't bear to.
@@ -98,21 +98,21 @@ answers:
     - At my parents' I feel about eleven, and on my best behaviour. >> It's cosy, in the way a tight shoe can be.
   thought:
     - I think, if I went to pieces, Mum would think less of me. >> She's borne so much more, without a murmur. I'd feel flimsy.
-    - That I've no business complaining. I had ballet and a piano. >> It shuts me up very effectively.
+    - I tell myself I've no business complaining about my upbringing. I had ballet and a piano. >> It shuts me up very effectively.
   body: I grow an inch as I go up their path. Shoulders back, stomach in. >> I don't breathe out until Trent Bridge.
   example: On Sunday I went quiet over the washing-up, and Mum said, "We're not brooding, are we?" I said I was thinking about lighting cues. >> I'd been about to tell her I was unhappy. It closed over like water.
   meaning: The person who taught me to hide is the one I most want to be found by. >> That's rather neat, isn't it? It hurts regardless.
-  self_view: That I'm a softer article than my mother, passing myself off as the same. >> I'm always slightly afraid she'll check the label.
+  self_view: I suspect I'm a softer article than my mother, passing myself off as the same. >> I'm always slightly afraid she'll check the label.
   onset: I changed at nine. You can see it in the school photographs. >> The smile arrives, and it's the same one every year after. It's eerie.
   frequency: I see them every Sunday, and Mum rings on Wednesdays to confirm Sunday. >> That's a lot of contact to feel so unknown in.
-  trigger: Mum's eyebrow. She has one that goes up if your voice wobbles. >> It can stop me at forty paces.
+  trigger: What stops me is Mum's eyebrow. She has one that goes up if your voice wobbles. >> It can stop me at forty paces.
   impact: I came out of that house able to walk into any room. I just can't be comforted in one. >> I go rigid. It's a real drawback in a love affair.
   behaviour: With my family I entertain. I bring a pudding and three stories. >> They do laugh. I feel like the cabaret.
   coping: I go and sit with Dad by the piano. We don't say anything, but he picks what he plays. >> He's been doing a lot of slow ones since October. It undoes me slightly.
   aftermath: After Sunday lunch I go home and lie on the sofa in my coat. >> I feel well fed and entirely unmet.
   fear:
-    - That I'd cry in front of Mum and she'd wait for me to finish. >> I couldn't go through that twice.
-    - Or that she'd crack as well, and it'd turn out she's been in agony for fifty years. >> I don't know which frightens me more.
+    - My fear is that I'd cry in front of Mum and she'd wait for me to finish. >> I couldn't go through that twice.
+    - I'm afraid that if I cracked, Mum would as well, and it'd turn out she's been in agony for fifty years. >> I don't know which frightens me more.
   cause: We were the only Black family in the road, and we were always on show. Composure was how my parents kept us safe. >> It was love. It just had a lot of starch in it.
   function: Keeping my chin up is how I belong to her. It's the family resemblance. >> If I stopped I'd feel I was leaving her on her own with it.
   barrier: There's no precedent. We'd neither of us know where to look. >> And I'm scared of seeming to blame her.
@@ -122,11 +122,11 @@ answers:
   wish: I'd like to put my head in my mother's lap and have her say, "That was a rotten thing to happen." >> About any of it. I'd let her choose.
   scale: The need to keep it together at home is a ten out of ten. >> It's the original production. Everything else is the tour.
   evidence_for: She refers to a cousin who cried at a funeral as "poor Yvonne". That was in 2004. >> I dread being poor Simone.
-  evidence_against: She's left a tub of soup in my porch every week since October. She's never referred to it. >> So she knows, and she hasn't disowned me. That's rather got to me.
+  evidence_against: Mum's left a tub of soup in my porch every week since October. She's never referred to it. >> So she knows, and she hasn't disowned me. That's rather got to me.
   alternative_view: Perhaps she wouldn't think less of me. Perhaps she simply wouldn't know the steps. >> That makes me feel gentler towards her.
   friend_perspective: I'd say, your mother gave you a coat for bad weather. She never said you had to wear it in bed. >> I'd be quite pleased with that. It's harder from inside the coat.
   next_step: I could ask Mum what it was like for her, on the wards, at the start. >> It's sideways, but sideways is how we'd have to go. I'd be nervous.
-  prediction: She'd say, "We got on with it." And then, a week later, she might tell me one thing. >> I'd treasure one thing.
+  prediction: Mum would say, "We got on with it." And then, a week later, she might tell me one thing. >> I'd treasure one thing.
   has_told: I've never discussed my upbringing with anyone, except as a comic turn. >> It feels treacherous without the laughs.
   Where did you grow up? Where do your parents live?: West Bridgford, over the river. Very leafy. They're in the same house. >> We had the neatest hedge in the road. We felt we had to.
   What did your parents do? What was your mother's job?: Mum was a ward sister at the City Hospital. Dad tuned pianos. >> Both of them listening all day for something slightly off. It made one careful.

@@ -38,7 +38,7 @@ disclosures:
       thought: I thought, I will never ask you for that again. You'll have to beg me. >> It felt like pride. It was only hurt.
       meaning: It's the most expensive sulk in history. >> I can't decide who to be angrier with, and it tears at me.
       cause: I didn't want a baby I'd had to nag for. I wanted to be asked. >> And I was terrified that a second try would get a proper no.
-      Where were you when you asked? How did you ask him?: In a garden centre. I said it very lightly, holding a fern. >> I'd been working up to it for six months. He can't have known.
+      Where were you when you asked? How did you ask him?: I asked Adrian about children in a garden centre. I said it very lightly, holding a fern. >> I'd been working up to it for six months. He can't have known.
       Did he want children? Did he ever bring it up?: He never raised it. I took that as his answer. >> Every birthday I thought, perhaps tonight. I got some lovely scarves.
   - text: When he was leaving he said, "At least you never really wanted kids. I'd have liked them, I think." I was holding the parcel tape. >> He'd thought I'd gone off the idea. He hadn't liked to press me. I have never been so close to falling down.
     level: emotional
@@ -68,7 +68,7 @@ disclosures:
       meaning: I know I'd be good at it. That's what she's shown me. >> It would be easier to think I'd have been hopeless.
       cause: It's the weight of her. She just lets go, completely, on top of me. >> Nobody's ever trusted me like that, and I've never done it to anyone.
       Why did you keep the cardigan? What does the cardigan mean?: I got it home and found I'd bought it for someone else. >> I take it out about twice a year. It's the only evidence there is.
-      How old is Ada? What is your niece like?: She's two, and a tyrant. She lies down in shops. >> I hope to God nobody ever teaches her not to.
+      How old is Ada? What is your niece like?: Ada's two, and a tyrant. She lies down in shops. >> I hope to God nobody ever teaches her not to.
   - text: I've had a form from a fertility clinic since January. Just for the tests, to see where I stand. I'm frightened to send it. >> There's a box for partner's name. I get as far as that and go and clean something.
     level: emotional
     emotions: frightened, torn, alone
@@ -80,7 +80,7 @@ disclosures:
     follow_ups:
       feeling: Cold fright. And a tick, tick, tick underneath it. >> Every month I don't post it, I feel I've done it to myself again.
       thought: I think, they'll say, if only you'd come two years ago. >> And I'll say, "Not to worry!" I can hear it.
-      meaning: Sending it would be saying, in writing, that I want something I may not get. >> I've arranged my whole life so as never to do that.
+      meaning: Sending the form would be saying, in writing, that I want something I may not get. >> I've arranged my whole life so as never to do that.
       cause: If it's bad news, it's over. If it's good news, I have to decide whether to do it alone. >> Both of those terrify me.
       Would you have a baby on your own? Have you thought about a donor? Would you adopt?: I might do it alone. I've read about donors, and adoption, at two in the morning. >> Everyone would say how strong I was. That's almost enough to put me off.
       Could someone go with you? Who would you take to the clinic?: Bea would come like a shot, if she knew. >> I'd have to forgive her first. I'd like to, actually.
@@ -106,7 +106,7 @@ answers:
   body: It's in my arms. The insides of my arms actually ache. >> I thought that was only in novels.
   example: A colleague brought her baby into the staffroom on Friday. I organised the collection and made the speech. >> Then I was sick in the staff loo, quite quietly.
   meaning: I'd always assumed I was in the part before. That this was all the first act. >> It may be the whole play. I can't take that in.
-  self_view: That I'm a woman who let the main thing go by because she didn't like to make a fuss. >> I find her very hard to forgive.
+  self_view: I see myself as a woman who let the main thing go by because she didn't like to make a fuss. >> I find her very hard to forgive.
   onset: I've always wanted them. It became a pain at about thirty-three, and an emergency in October. >> I've been sitting on it so long I'm numb in places.
   frequency: I think about a baby every day. Monthly, with particular force. >> It's like being sent a reminder for a bill.
   trigger: Scan photographs. Small wellingtons. Being called Mum by accident, by a Year Seven. >> They're so embarrassed, and I have to go and stand in the corridor.
@@ -115,8 +115,8 @@ answers:
   coping: I keep it in a separate room and don't go in. And I pour a lot into the children at school. >> It's real, what I feel for them. It isn't the same.
   aftermath: When it's come over me, I'm wiped out, and very brisk the next day. >> People get a lot of emails from me.
   fear:
-    - That it's already too late, and I'm the only one who hasn't been told. >> I dread some kind person turning a screen towards me.
-    - That I'll turn into a marvellous aunt, and be bitter, and no one will ever guess. >> I'm frightened by how well I'd do it.
+    - I'm afraid it's already too late for a baby, and I'm the only one who hasn't been told. >> I dread some kind person turning a screen towards me.
+    - I'm afraid I'll turn into a marvellous aunt, and be bitter, and no one will ever guess. >> I'm frightened by how well I'd do it.
   cause: I haven't got children because I never properly said I wanted them. >> I'd love a more tragic reason.
   function: Pretending not to care means nobody tilts their head at me. >> It keeps it mine, too. I'm protective of it.
   barrier: Doing anything about it means admitting it to a receptionist. >> Out loud, at a desk. I quail.
@@ -134,5 +134,5 @@ answers:
   has_told: Not a living soul knows I want children. Only you, now. >> I feel light-headed, and rather at your mercy.
   Do you still want children? Is it something you still hope for?: I still want them. I've tried very hard to go off the idea. >> It's like trying to go off water.
   Have you seen a doctor about it? Have you had any tests? Is there a medical problem?: I've had no tests, and there's no problem that I know of. >> Not knowing has been a kind of shelter. It's getting draughty.
-  Have you ever been pregnant? Did you ever try for a baby?: Never. We never tried. I was scrupulously careful for seven years. >> I think of all that diligence and could weep.
+  Have you ever been pregnant? Did you ever try for a baby?: Adrian and I never tried for a baby. I was scrupulously careful for seven years. >> I think of all that diligence and could weep.
   Does your family ask about children? Is there pressure to have children?: There's no pressure at all. An aunt used to ask, and Mum silenced her. >> I rather miss being asked. It meant it was still thought possible.
