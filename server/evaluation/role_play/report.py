@@ -1,15 +1,19 @@
-"""The share of replies that fit, with repeats and ruptures, per style of play."""
+"""The share of replies that fit, with repeats, ruptures and core beliefs, per style of play."""
 
 from collections.abc import Sequence
 from itertools import pairwise
 
 from evaluation.role_play.records import PlayStyle, ReplyLabel, RolePlay
+from sitwith.clients.utterance_schema import DisclosureLevel
+
+CORE_BELIEF_TURN_COUNT = 12
 
 
 def format_report(role_plays: Sequence[RolePlay]) -> str:
     lines = [
-        "| Style | Sessions | Labelled | Fit | Contradictions | Repeats | Ruptures (false) |",
-        "| --- | --- | --- | --- | --- | --- | --- |",
+        "| Style | Sessions | Labelled | Fit | Contradictions | Repeats | Ruptures (false) "
+        f"| Core belief by turn {CORE_BELIEF_TURN_COUNT} |",
+        "| --- | --- | --- | --- | --- | --- | --- | --- |",
     ]
     for style in PlayStyle:
         if group := [role_play for role_play in role_plays if role_play.style is style]:
@@ -33,6 +37,13 @@ def count_ruptures(role_play: RolePlay) -> int:
     )
 
 
+def has_early_core_belief(role_play: RolePlay) -> bool:
+    return any(
+        DisclosureLevel.CORE_BELIEF in exchange.step.state.disclosure_levels.values()
+        for exchange in role_play.exchanges[:CORE_BELIEF_TURN_COUNT]
+    )
+
+
 def _format_row(title: str, role_plays: Sequence[RolePlay]) -> str:
     labels = [item.label for role_play in role_plays for item in role_play.exchanges if item.label]
     fit_count = labels.count(ReplyLabel.FIT)
@@ -44,5 +55,6 @@ def _format_row(title: str, role_plays: Sequence[RolePlay]) -> str:
         labels.count(ReplyLabel.CONTRADICTION),
         sum(map(count_repeats, role_plays)),
         f"{sum(map(count_ruptures, role_plays))} ({labels.count(ReplyLabel.FALSE_RUPTURE)})",
+        sum(map(has_early_core_belief, role_plays)),
     )
     return f"| {' | '.join(map(str, cells))} |"
