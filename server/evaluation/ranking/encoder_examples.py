@@ -3,13 +3,18 @@
 import random
 from collections.abc import Iterator, Sequence
 from functools import cache
+from typing import NamedTuple
+
+import numpy as np
+from scipy.sparse import csr_array
+from sklearn.feature_extraction import DictVectorizer
 
 from evaluation.intents.examples import generate_sentences
-from evaluation.ranking.encoder_training import CaseExamples, Query
 from evaluation.ranking.replay import ReplayedTurn
 from sitwith.clients.case_schema import Case
-from sitwith.simulation.ranking.entry_table import EntryTable
+from sitwith.simulation.ranking.entry_table import ABSENT, EntryTable, IndexArray
 from sitwith.simulation.ranking.text_encoder import (
+    TermWeights,
     weigh_context_terms,
     weigh_entry_terms,
     weigh_turn_terms,
@@ -19,15 +24,50 @@ from sitwith.turn_analysis.intents.taxonomy import load_intents
 SENTENCE_COUNT_PER_INTENT = 8
 
 
+class Query(NamedTuple):
+    terms: TermWeights
+    # The rows of the entries that fit.
+    fit_rows: Sequence[int]
+    # ABSENT unless the query is a turn of a labelled session.
+    session_index: int = ABSENT
+
+
+class CaseExamples(NamedTuple):
+    terms: Sequence[str]
+    # Term weights, with one column for each of `terms`.
+    entries: csr_array
+    queries: csr_array
+    # One item per query.
+    fit_rows: Sequence[Sequence[int]]
+    session_indexes: IndexArray
+
+    def select_queries(self, indexes: IndexArray) -> "CaseExamples":
+        return self._replace(
+            queries=self.queries[indexes],
+            fit_rows=[self.fit_rows[index] for index in indexes],
+            session_indexes=self.session_indexes[indexes],
+        )
+
+
 def build_encoder_examples(case: Case, turns: Sequence[ReplayedTurn]) -> CaseExamples:
     table = EntryTable(case)
+    queries = [
+        *(_build_turn_query(turn, table) for turn in turns if turn.label.fit_ids),
+        *_build_prompt_queries(table),
+        *_build_intent_queries(table, random.Random(case.id)),
+    ]
+    return vectorize_examples(list(map(weigh_entry_terms, table.entries)), queries)
+
+
+def vectorize_examples(entries: Sequence[TermWeights], queries: Sequence[Query]) -> CaseExamples:
+    vectorizer = DictVectorizer(dtype=np.float32)
+    weights = csr_array(vectorizer.fit_transform([*entries, *(query.terms for query in queries)]))
     return CaseExamples(
-        entries=[weigh_entry_terms(entry) for entry in table.entries],
-        queries=[
-            *(_build_turn_query(turn, table) for turn in turns if turn.label.fit_ids),
-            *_build_prompt_queries(table),
-            *_build_intent_queries(table, random.Random(case.id)),
-        ],
+        terms=vectorizer.feature_names_,
+        entries=weights[: len(entries)],
+        queries=weights[len(entries) :],
+        fit_rows=[query.fit_rows for query in queries],
+        session_indexes=np.array([query.session_index for query in queries]),
     )
 
 

@@ -47,7 +47,8 @@ def build_shortlists(
     case: Case, turns: Sequence[ReplayedTurn], encoder: TextEncoder
 ) -> Iterator[Shortlist]:
     """`encoder` must not have trained on `turns`, or the network would trust it too far."""
-    index = RankingIndex(case, load_labelled_sessions(case), encoder)
+    sessions = load_labelled_sessions(case)
+    index = RankingIndex(case, sessions, encoder)
     reply_numbers = {reply.id: number for number, reply in enumerate(case.specific_replies, 1)}
     # How many specific replies the case had once each entry was written.
     reply_counts = np.array([reply_numbers.get(item.root.id, 0) for item in index.table.entries])
@@ -58,7 +59,11 @@ def build_shortlists(
             examples.append(_ask_stock_question(turn, generator))
         for example in examples:
             if shortlist := _build_shortlist(example, index, reply_counts):
-                yield shortlist._replace(is_stock_question=example is not turn)
+                yield shortlist._replace(
+                    is_stock_question=example is not turn,
+                    reactions=shortlist.reactions
+                    & sessions[turn.session_index].has_reaction_labels,
+                )
 
 
 def _ask_stock_question(turn: ReplayedTurn, generator: random.Random) -> ReplayedTurn:

@@ -16,16 +16,18 @@ from sitwith.simulation.ranking.text_encoder import TextEncoder
 from sitwith.turn_analysis.linear_model import FloatArray
 
 LAYER_SIZE = 96
+# The other fields say what a turn is about, which is the text encoder's job.
+WORD_FIELDS = ("turn:", "focus:")
 WORD_COUNT = 3000
 WORD_COUNT_PER_TURN = 128
-EPOCH_COUNT = 8
+EPOCH_COUNT = 6
 BATCH_SIZE = 64
 LEARNING_RATE = 0.003
 WEIGHT_DECAY = 0.1
 FEATURE_DROPOUT_RATE = 0.1
 WORD_DROPOUT_RATE = 0.4
 # A candidate that the labeller was not shown probably does not fit, but may.
-UNSEEN_WEIGHT = 0.5
+UNSEEN_WEIGHT = 0.2
 CHOICE_LOSS_WEIGHT = 0.3
 POINTWISE_LOSS_WEIGHT = 0.4
 REACTION_LOSS_WEIGHT = 0.5
@@ -49,8 +51,9 @@ class _Batch(NamedTuple):
 def train_network(shortlists: Sequence[Shortlist]) -> tuple[TextEncoder, Weights]:
     """Return the network's embeddings of common words, and its other weights."""
     generator = np.random.default_rng(0)
-    # Terms without a field name say what a turn is about, which is the text encoder's job.
-    term_counts = Counter(term for item in shortlists for term in sorted(item.terms) if ":" in term)
+    term_counts = Counter(
+        term for item in shortlists for term in sorted(item.terms) if term.startswith(WORD_FIELDS)
+    )
     rows_by_term = {term: row for row, (term, _) in enumerate(term_counts.most_common(WORD_COUNT))}
     examples = _build_batch(shortlists, rows_by_term)
     weights = _initialize_weights(examples, len(rows_by_term), generator)

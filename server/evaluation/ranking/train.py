@@ -3,17 +3,18 @@
 import argparse
 from collections.abc import Sequence
 from concurrent.futures import ProcessPoolExecutor
-from functools import cache, partial
+from functools import partial
 from itertools import chain
 
 import numpy as np
 
-from evaluation.ranking.encoder_examples import build_encoder_examples
-from evaluation.ranking.encoder_training import CaseExamples, train_encoder
+from evaluation.ranking.encoder_examples import CaseExamples, build_encoder_examples
+from evaluation.ranking.encoder_training import train_encoder
 from evaluation.ranking.network_examples import Shortlist, build_shortlists
 from evaluation.ranking.network_training import score_shortlists, train_network
-from evaluation.ranking.replay import ReplayedTurn, replay_sessions
+from evaluation.ranking.replay import replay_sessions
 from sitwith.clients.case_loader import load_cases
+from sitwith.simulation.ranking.entry_table import ABSENT
 from sitwith.simulation.ranking.model import MODEL_PATH, RankingModel, save_ranking_model
 from sitwith.simulation.ranking.text_encoder import TextEncoder
 
@@ -58,32 +59,27 @@ def measure_first_choices(shortlists: Sequence[Shortlist]) -> float:
     return float(np.mean([item.fits[i] for item, i in zip(held_out, choices, strict=True)]))
 
 
-@cache
-def _replay_case(case_id: str) -> list[ReplayedTurn]:
-    return list(replay_sessions(load_cases()[case_id]))
-
-
 def _build_encoder_examples(case_id: str) -> CaseExamples:
-    return build_encoder_examples(load_cases()[case_id], _replay_case(case_id))
+    case = load_cases()[case_id]
+    return build_encoder_examples(case, list(replay_sessions(case)))
 
 
 def _train_encoder(cases: Sequence[CaseExamples], skipped_fold: int | None) -> TextEncoder:
-    def is_kept(session_index: int | None) -> bool:
-        return session_index is None or session_index % FOLD_COUNT != skipped_fold
+    def skip_fold(case: CaseExamples) -> CaseExamples:
+        indexes = case.session_indexes
+        is_kept = (indexes == ABSENT) | (indexes % FOLD_COUNT != skipped_fold)
+        return case.select_queries(np.flatnonzero(is_kept))
 
-    return train_encoder(
-        [
-            case._replace(queries=[item for item in case.queries if is_kept(item.session_index)])
-            for case in cases
-        ]
-    )
+    return train_encoder(list(map(skip_fold, cases)))
 
 
 def _build_shortlists(fold_encoders: Sequence[TextEncoder], case_id: str) -> list[Shortlist]:
+    case = load_cases()[case_id]
+    all_turns = list(replay_sessions(case))
     shortlists: list[Shortlist] = []
     for fold, encoder in enumerate(fold_encoders):
-        turns = [turn for turn in _replay_case(case_id) if turn.session_index % FOLD_COUNT == fold]
-        shortlists.extend(build_shortlists(load_cases()[case_id], turns, encoder))
+        turns = [turn for turn in all_turns if turn.session_index % FOLD_COUNT == fold]
+        shortlists.extend(build_shortlists(case, turns, encoder))
     return shortlists
 
 

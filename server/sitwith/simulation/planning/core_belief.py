@@ -16,7 +16,7 @@ from sitwith.simulation.state_update import (
 )
 
 # From the first count of client turns, the client waits for the right moment. From the second,
-# any empathic turn will do.
+# any empathic turn will do, unless it may be part of assessing risk or planning for safety.
 EARLIEST_TURN_COUNT = 8
 OVERDUE_TURN_COUNT = 10
 
@@ -46,8 +46,6 @@ def _is_earned(context: PlanningContext) -> bool:
         state.client_turn_count >= EARLIEST_TURN_COUNT
         and not state.is_ending
         and DisclosureLevel.CORE_BELIEF not in state.disclosure_levels.values()
-        # Assessing risk and planning for safety are not interrupted.
-        and not (state.risk_state is RiskState.DISCLOSED and context.questions)
         and not context.analysis.risk_question_kind
     )
 
@@ -58,9 +56,11 @@ def _is_invited(context: PlanningContext) -> bool:
         return True
     if analysis.skill_error_codes:
         return False
-    if context.state.client_turn_count >= OVERDUE_TURN_COUNT:
-        threshold = ACCURATE_REFLECTION if context.questions else PARTLY_ACCURATE_REFLECTION
-        return analysis.accuracy >= threshold
+    state = context.state
+    if state.client_turn_count >= OVERDUE_TURN_COUNT and state.risk_state is RiskState.NONE:
+        if context.questions:
+            return analysis.accuracy >= ACCURATE_REFLECTION and bool(analysis.emotions)
+        return analysis.accuracy >= PARTLY_ACCURATE_REFLECTION
     return (
         analysis.skill_tag in REFLECTING_TAGS
         and analysis.accuracy >= ACCURATE_REFLECTION

@@ -19,8 +19,6 @@ from sitwith.turn_analysis.intents.taxonomy import IntentGroup
 
 INVITATION_INTENTS = ("presenting_issue", "free_association")
 MINIMUM_UNLOCKED_CONFIDENCE = 0.15
-MINIMUM_ALTERNATIVE_CONFIDENCE = 0.3
-CLOSE_CONFIDENCE_RATIO = 0.7
 CLEAR_INTENT_CONFIDENCE = 0.8
 PLAIN_INTENT_CONFIDENCE = 0.95
 
@@ -77,31 +75,20 @@ def _asks_for_locked_answer(context: PlanningContext, ranking: Ranking) -> bool:
 
 
 def _select_reply(question: Sentence, ranking: Ranking) -> RankedReply:
-    """If the best reply has none of the question's words, prefer a likely one that has.
-
-    A story gives way to any such reply, and an answer only to one written for a detail.
-    """
+    """The answer to another intent gives way to a close answer to the one plainly asked."""
     best = ranking.best
-    if best.entry is None or _shares_words(best, question):
-        return best
-    is_story = best.entry.kind is EntryKind.DISCLOSURE
-    for reply in ranking.allowed_replies:
-        is_detail = reply.entry is not None and bool(reply.entry.example_questions)
-        is_close = is_detail and reply.confidence >= CLOSE_CONFIDENCE_RATIO * best.confidence
-        is_likely = reply.confidence >= MINIMUM_ALTERNATIVE_CONFIDENCE
-        if is_likely and (is_story or is_close) and _shares_words(reply, question):
-            return reply
+    intent, confidence = question.matches[0]
+    entry = best.entry
+    can_give_way = entry and entry.intent_id and entry.kind is not EntryKind.RISK_ANSWER
+    if can_give_way and confidence >= PLAIN_INTENT_CONFIDENCE:
+        return ranking.find_close_answer(intent.id) or best
     return best
 
 
 def _is_unrelated_story(reply: RankedReply, question: Sentence) -> bool:
-    is_story = reply.entry is not None and reply.entry.kind is EntryKind.DISCLOSURE
-    return is_story and not _shares_words(reply, question)
-
-
-def _shares_words(reply: RankedReply, question: Sentence) -> bool:
-    text = reply.entry.utterance.text if reply.entry else ""
-    return not get_stem_set(question.text).isdisjoint(get_stem_set(text))
+    if reply.entry is None or reply.entry.kind is not EntryKind.DISCLOSURE:
+        return False
+    return get_stem_set(question.text).isdisjoint(get_stem_set(reply.entry.utterance.text))
 
 
 def _find_plain_answer(context: PlanningContext, question: Sentence) -> Entry | None:

@@ -15,6 +15,7 @@ from sitwith.simulation.ranking.ranker import RankedReply
 # A rule that has a reply of its own gives way to a ranked one that is at least this likely to fit.
 CONFIDENT_FIT = 0.5
 CONSIDERED_REPLY_COUNT = 3
+CLOSE_CONFIDENCE_RATIO = 0.75
 MAXIMUM_PARTING_WORD_COUNT = 14
 ENDING_REACTIONS = (ReactionKind.GOODBYE, ReactionKind.TIME_SIGNAL)
 NO_REPLY = RankedReply(None, ReactionKind.NOTHING_TO_ADD, confidence=0)
@@ -42,6 +43,15 @@ class Ranking:
     @property
     def confident_entry(self) -> Entry | None:
         return self.best.entry if self.best.confidence >= CONFIDENT_FIT else None
+
+    def find_close_answer(self, intent_id: str) -> RankedReply | None:
+        """Return an answer to `intent_id` that is nearly as likely to fit as the best reply."""
+        minimum_confidence = CLOSE_CONFIDENCE_RATIO * self.best.confidence
+        for reply in self.allowed_replies:
+            is_answer = reply.entry is not None and reply.entry.intent_id == intent_id
+            if is_answer and reply.confidence >= minimum_confidence:
+                return reply
+        return None
 
     def _is_allowed(self, reply: RankedReply) -> bool:
         if reply.entry is None:

@@ -6,7 +6,7 @@ from sitwith.simulation.case_entries import Entry, EntryKind
 from sitwith.simulation.client_state import RiskState
 from sitwith.simulation.planning.context import PlanningContext
 from sitwith.simulation.planning.draft import ReplyDraft
-from sitwith.simulation.planning.reply_ranking import Ranking
+from sitwith.simulation.planning.reply_ranking import CONFIDENT_FIT, Ranking
 from sitwith.turn_analysis.cues import Cue, has_cue
 from sitwith.turn_analysis.enums import RiskQuestionKind
 from sitwith.turn_analysis.intents.classifier import MINIMUM_CONFIDENCE, IntentMatch, rank_intents
@@ -169,17 +169,27 @@ def _identify_follow_up(context: PlanningContext, ranking: Ranking) -> str | Non
     is_direct = context.analysis.risk_question_kind is RiskQuestionKind.DIRECT
     if is_direct and (context.analysis.is_repeated_phrase or not ranking.confident_entry):
         return _match_risk_intent(context).intent.id
+    intent, intent_confidence = _match_risk_intent(context)
+    if intent_confidence >= CLEAR_INTENT_CONFIDENCE and _has_first_answer(ranking, intent.id):
+        return intent.id
     entry, _, confidence = ranking.best
     is_specific = entry is not None and (
         entry.intent_id not in RISK_INTENT_BY_PROBE or context.person_name is not None
     )
     if is_specific and confidence >= MINIMUM_RANKED_CONFIDENCE:
         return None
-    intent, confidence = _match_risk_intent(context)
     probed_id = RISK_INTENT_BY_PROBE.get(context.questions[0].intent_id or "")
-    intent_id = intent.id if confidence >= MINIMUM_CONFIDENCE else probed_id
+    intent_id = intent.id if intent_confidence >= MINIMUM_CONFIDENCE else probed_id
     is_about_risk = context.analysis.risk_question_kind or _follows_risk_answer(context)
     return intent_id if intent_id and is_about_risk and context.find_answer(intent_id) else None
+
+
+def _has_first_answer(ranking: Ranking, intent_id: str) -> bool:
+    """The case's own answer to a step of risk assessment goes before any variation on it."""
+    reply = ranking.find_close_answer(intent_id)
+    return bool(
+        reply and reply.entry and not reply.entry.previous and reply.confidence >= CONFIDENT_FIT
+    )
 
 
 def _match_risk_intent(context: PlanningContext) -> IntentMatch:

@@ -8,6 +8,7 @@ from sitwith.simulation.planning.context import PlanningContext
 from sitwith.simulation.planning.draft import ReplyDraft
 from sitwith.simulation.planning.reactions import add_reaction, draft_correction
 from sitwith.simulation.planning.reply_ranking import Ranking
+from sitwith.simulation.ranking.ranker import RankedReply
 from sitwith.simulation.state_update import ACCURATE_REFLECTION
 from sitwith.turn_analysis.enums import OtherKind
 
@@ -34,7 +35,7 @@ def draft_statement_reply(context: PlanningContext, ranking: Ranking) -> ReplyDr
 
 def _draft_reply_by_tag(context: PlanningContext, ranking: Ranking) -> ReplyDraft | None:
     """React to the kinds of statement that are too rare for the ranking model to have learnt."""
-    analysis, entry = context.analysis, ranking.best.entry
+    analysis, entry = context.analysis, ranking.confident_entry
     is_greeting = any(sentence.intent_id == "greeting" for sentence in context.sentences[:1])
     if is_greeting and context.state.client_turn_count == 0:
         return ReplyDraft(ReactionKind.GREETING)
@@ -44,8 +45,9 @@ def _draft_reply_by_tag(context: PlanningContext, ranking: Ranking) -> ReplyDraf
     if analysis.skill_tag is SkillTag.SELF_DISCLOSURE:
         return ReplyDraft(ReactionKind.SELF_DISCLOSURE)
     is_brief_apology = analysis.skill_tag is SkillTag.RUPTURE_REPAIR and len(context.sentences) == 1
-    if is_brief_apology and entry and entry is context.current_elaboration:
-        return add_reaction(context, ranking.best._replace(reaction_kind=ReactionKind.APOLOGY))
+    if is_brief_apology and entry in (None, context.current_elaboration):
+        reply = RankedReply(context.current_elaboration, ReactionKind.APOLOGY, confidence=1)
+        return add_reaction(context, reply)
     return None
 
 

@@ -52,6 +52,9 @@ def _calls_for_denial(context: PlanningContext, question: Sentence, best: Ranked
     # A client at risk never denies by default: "Is it within reach?" may be about means.
     if context.state.risk_state is not RiskState.NONE or context.analysis.risk_question_kind:
         return False
+    # A question that follows another sentence usually takes its subject from that sentence.
+    if len(context.sentences) > 1 and best.confidence >= DOUBTFUL_CONFIDENCE:
+        return False
     answer_stems = get_stem_set(best.entry.utterance.text if best.entry else "")
     return (
         question.intent_id in (None, "detail")

@@ -23,6 +23,8 @@ SHORTLIST_LENGTH = 64
 RANK_OFFSET = 3
 RANK_WEIGHTS = 1 / (np.arange(SHORTLIST_LENGTH) + RANK_OFFSET)
 EARLIER_TEXT_COUNT = 3
+SPOKEN_ENTRY_COUNT = 20
+FORM_FIELDS = ("focus:", "order:")
 # Brings cosines to about the range of the other measures.
 COSINE_SCALE = 3
 
@@ -78,6 +80,7 @@ def find_candidates(
         matches - matches.max(axis=1, keepdims=True),
         subject_matches[:, previous_rows] * (previous_rows != ABSENT),
         subject_matches[:, table.subject_rows[rows]],
+        _compare_meanings(index, position, turn_terms, rows),
         position.describe_rows(rows),
         table.static_features[rows].T,
     )
@@ -102,6 +105,32 @@ def _compare_words(context: PlanningContext, index: RankingIndex) -> FloatArray:
             measure_subjects(last_subject),
             measure_subjects(earlier_subject),
             measure_subjects(extract_terms(previous_turn).subject),
+        ]
+    )
+
+
+def _compare_meanings(
+    index: RankingIndex, position: SessionPosition, turn_terms: TermWeights, rows: IndexArray
+) -> FloatArray:
+    """Compare `rows` with the turn's form and subject apart, and with what the client has said."""
+    vectors = index.vectors[rows]
+    form_terms = {term: value for term, value in turn_terms.items() if term.startswith(FORM_FIELDS)}
+    subject_terms = {term: value for term, value in turn_terms.items() if ":" not in term}
+    form, subject = (
+        vectors @ normalize_vector(index.encoder.encode(terms))
+        for terms in (form_terms, subject_terms)
+    )
+    spoken = index.vectors[position.spoken_rows[-SPOKEN_ENTRY_COUNT:]] @ vectors.T
+    return COSINE_SCALE * np.array(
+        [
+            form,
+            form - form.max(),
+            subject,
+            subject - subject.max(),
+            spoken.max(axis=0, initial=0),
+            spoken[-1:].sum(axis=0),
+            spoken[-EARLIER_TEXT_COUNT:].sum(axis=0) / EARLIER_TEXT_COUNT,
+            spoken.sum(axis=0) / max(len(spoken), 1),
         ]
     )
 

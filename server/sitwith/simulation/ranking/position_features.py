@@ -14,7 +14,7 @@ from sitwith.turn_analysis.linear_model import FloatArray
 class SessionPosition:
     def __init__(self, context: PlanningContext, table: EntryTable) -> None:
         self._context, self._table = context, table
-        spoken_rows = table.find_rows(context.state.spoken_utterance_ids)
+        self.spoken_rows = spoken_rows = table.find_rows(context.state.spoken_utterance_ids)
         self.last_row = [ABSENT, *table.find_rows(context.state.recent_content_ids)][-1]
         # 1 for the last entry spoken, 1/2 for the one before, and 0 for the unspoken.
         recencies = 1 / np.arange(len(spoken_rows), 0, -1)
@@ -90,6 +90,10 @@ class SessionPosition:
                 self._subject_recencies[table.subject_rows[table.prerequisite_rows[rows]]]
                 * (table.prerequisite_rows[rows] != ABSENT),
                 self._recencies[previous_rows],
+                self._predecessor_recencies[rows],
+                self._predecessor_recencies[rows] == 1,
+                self._subject_recencies[table.subject_rows[previous_rows]]
+                * (previous_rows != ABSENT),
                 presupposed_intents.any(axis=1),
                 presupposed_intents @ self._intent_recencies[:ABSENT],
                 (previous_rows == self.last_row) & (previous_rows != ABSENT),

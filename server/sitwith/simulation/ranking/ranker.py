@@ -8,7 +8,7 @@ import numpy as np
 from sitwith.clients.case_schema import Case
 from sitwith.clients.labelled_sessions import load_labelled_sessions
 from sitwith.clients.reaction_kind import ReactionKind
-from sitwith.simulation.case_entries import Entry, EntryKind
+from sitwith.simulation.case_entries import Entry
 from sitwith.simulation.planning.context import PlanningContext
 from sitwith.simulation.ranking.candidates import find_candidates
 from sitwith.simulation.ranking.model import load_ranking_model
@@ -20,10 +20,8 @@ from sitwith.simulation.ranking.turn_features import describe_turn
 
 # The wrong opening words spoil a reply, whereas their absence seldom does.
 NO_REACTION_MARGIN = 1.0
-# Labellers know the case, so they overlook references to things that have not been told.
-UNGROUNDED_PENALTY = 1.5
-# They also favour moving the story on, whereas someone who asks a question wants its answer.
-STORY_PENALTY = 1.0
+# Labellers who know the case overlook references to things that have not been told.
+UNGROUNDED_PENALTY = 0.5
 
 
 class RankedReply(NamedTuple):
@@ -48,8 +46,6 @@ def rank_replies(context: PlanningContext) -> list[RankedReply]:
         model.wording_encoder.encode(terms),
     )
     scores = output.scores - UNGROUNDED_PENALTY * position.find_ungrounded_rows(candidates.rows)
-    if context.questions:
-        scores -= STORY_PENALTY * index.table.kind_masks[EntryKind.DISCLOSURE][candidates.rows]
     # The logistic function, in a form that cannot overflow.
     confidences = (1 + np.tanh(np.append(scores, output.lone_score) / 2)) / 2
     # The first kind is none, which a reply without an entry cannot have.

@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from functools import cached_property, lru_cache
 from itertools import pairwise
 
-from sitwith.turn_analysis.intents.features import generalize_stem
+from sitwith.turn_analysis.intents.features import generalize_stem, list_skip_grams
 from sitwith.turn_analysis.normalization import (
     TEXT_CACHE_SIZE,
     extract_content_stems,
@@ -13,6 +13,9 @@ from sitwith.turn_analysis.normalization import (
 )
 from sitwith.turn_analysis.overlap import convert_to_second_person, extract_content
 from sitwith.turn_analysis.segmentation import split_at_punctuation
+
+OPENING_WORD_COUNT = 6
+MAXIMUM_ORDERED_WORD_COUNT = 40
 
 
 @dataclass(frozen=True)
@@ -40,6 +43,19 @@ class Terms:
         word_classes = list(map(generalize_stem, stems))
         pairs = map(" ".join, pairwise(["<start>", *word_classes]))
         return frozenset((*stems, *word_classes, *pairs))
+
+    @cached_property
+    def word_order(self) -> frozenset[str]:
+        """What tells "What would he say to you?" from "What would you say to him?"."""
+        stems = stem_text(self.text)[-MAXIMUM_ORDERED_WORD_COUNT:]
+        skip_grams = list_skip_grams(list(map(generalize_stem, stems)))
+        return frozenset((*skip_grams, *map(" ".join, pairwise(stems))))
+
+    @cached_property
+    def opening(self) -> frozenset[str]:
+        """The first words, which tell most about the kind of question that an utterance answers."""
+        stems = stem_text(self.text)[:OPENING_WORD_COUNT]
+        return frozenset((*stems, *(" ".join(("<start>", *stems[:count])) for count in (1, 2, 3))))
 
 
 @lru_cache(maxsize=TEXT_CACHE_SIZE)

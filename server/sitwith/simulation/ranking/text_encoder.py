@@ -91,11 +91,13 @@ def weigh_entry_terms(entry: Entry) -> TermWeights:
 
 
 def list_turn_fields(text: str) -> list[Field]:
-    terms = extract_terms(text)
+    terms, focus_terms = extract_terms(text), extract_terms(find_focus_sentence(text))
     return [
-        Field("", terms.subject),
+        Field("", focus_terms.subject, norm=1.15),
+        Field("", terms.subject - focus_terms.subject, norm=0.65),
         Field("turn:", terms.wording),
-        Field("focus:", extract_terms(find_focus_sentence(text)).wording),
+        Field("focus:", focus_terms.wording),
+        Field("order:", focus_terms.word_order, norm=1.2),
     ]
 
 
@@ -104,6 +106,7 @@ def list_entry_fields(entry: Entry) -> list[Field]:
     return [
         Field("", terms.subject),
         Field("text:", terms.wording),
+        Field("opening:", terms.opening, norm=0.7),
         _build_context_field(entry.previous.utterance.text if entry.previous else ""),
         Field("id:", [entry.id], norm=0.5),
         Field("kind:", [entry.kind], norm=0.5),
@@ -118,6 +121,5 @@ def _build_context_field(client_text: str) -> Field:
 def _weigh_fields(fields: Iterable[Field]) -> TermWeights:
     term_weights: TermWeights = {}
     for field in fields:
-        names = [field.prefix + term for term in field.terms]
-        term_weights |= dict.fromkeys(names, field.term_weight)
+        term_weights.update(zip(map(field.prefix.__add__, field.terms), repeat(field.term_weight)))
     return term_weights

@@ -1,5 +1,6 @@
 """The features of the intent classifier, shared by training and inference."""
 
+from collections.abc import Sequence
 from functools import cache, lru_cache
 from itertools import pairwise
 
@@ -24,10 +25,17 @@ def extract_features(sentence: str) -> set[str]:
     features = {*stems, *(f"[{term}]" for term in terms), *map(" ".join, pairwise(stems))}
     features.update(map(" ".join, pairwise(["<start>", *terms, "<end>"])))
     features.update(map(" ".join, zip(terms, terms[1:], terms[2:], strict=False)))
-    for index, term in enumerate(terms):
-        span = QUESTION_WORD_SPAN if term in QUESTION_WORDS else SKIP_GRAM_SPAN
-        features.update(f"{term}>{later}" for later in terms[index + 1 : index + 1 + span])
+    features.update(list_skip_grams(terms))
     return features
+
+
+def list_skip_grams(terms: Sequence[str]) -> list[str]:
+    """Pair each term with the next few. A question word reaches further."""
+    skip_grams = []
+    for index, term in enumerate(terms, start=1):
+        span = QUESTION_WORD_SPAN if term in QUESTION_WORDS else SKIP_GRAM_SPAN
+        skip_grams += [f"{term}>{later}" for later in terms[index : index + span]]
+    return skip_grams
 
 
 def compute_feature_value(feature_count: int) -> float:

@@ -3,6 +3,7 @@ import shutil
 import pytest
 
 from sitwith.clients.case_loader import CASES_DIRECTORY, load_case, load_cases
+from sitwith.clients.utterance_prompts import UtterancePrompts
 from sitwith.simulation.pipeline import receive_turn
 from sitwith.simulation.ranking.ranker import rank_replies
 from tests.simulation.conversation import INVITATION, Conversation
@@ -28,6 +29,17 @@ def test_spoken_utterance_is_not_a_candidate(priya):
 def test_case_without_prompts_or_labels_answers_a_question(unlabelled_case):
     plan = Conversation(unlabelled_case).say(INVITATION, "How have you been sleeping?")
     assert plan.answer_intent == "sleep"
+
+
+def test_utterance_is_not_a_candidate_after_one_that_it_conflicts_with(unlabelled_case):
+    facts = unlabelled_case.facts
+    sleep_id, exercise_id = facts["sleep"][0].id, facts["exercise"][0].id
+    prompts = UtterancePrompts(utterance_id=sleep_id, conflict_ids=(exercise_id,), prompts=())
+    (unlabelled_case.directory / "prompts.jsonl").write_text(prompts.model_dump_json())
+    conversation = Conversation(unlabelled_case)
+    conversation.say(INVITATION, "Do you do any exercise?")
+    entries = rank_entries(conversation, "How have you been sleeping?")
+    assert sleep_id not in [entry.id for entry in entries]
 
 
 @pytest.mark.parametrize(
