@@ -224,6 +224,13 @@ def test_talk_about_a_later_ending_gets_no_goodbye():
     assert plan.reaction_kind is not ReactionKind.GOODBYE
 
 
+def test_wish_for_a_proper_goodbye_gets_no_goodbye():
+    plan = Conversation(load_cases()["idris"]).say(
+        INVITATION, "We will still finish in two sessions. I want you to have a real goodbye."
+    )
+    assert plan.reaction_kind is not ReactionKind.GOODBYE
+
+
 def test_person_whom_the_user_has_named_is_not_introduced(priya):
     priya.say("I gather that Helen is your manager.", "What sets it off?")
     assert "my manager Helen" not in priya.say("What are you afraid would happen?").text

@@ -52,6 +52,12 @@ def test_explaining_confidentiality_settles_the_client(case):
     assert plan.parts[0].utterance_id == case.scenes.opening.after_explanation.id
 
 
+def test_explanation_of_confidentiality_is_acknowledged_once(case):
+    conversation = play_until_event(case, FocusSkill.OPENING)
+    plan = conversation.say("It's confidential unless someone is at serious risk. Is that ok?")
+    assert plan.answer_intent != "confidentiality"
+
+
 def test_waiting_through_an_absorbed_silence_is_rewarded(case):
     plan = play_until_event(case, FocusSkill.SILENCE).stay_silent()
     assert plan.disclosure.utterance_id == case.scenes.silence.after_waiting.id

@@ -30,7 +30,8 @@ def add_earned_core_belief(context: PlanningContext, draft: ReplyDraft) -> Reply
     is_plain_reply = not (draft.answer and draft.disclosure) and draft.scene_event is None
     if not is_plain_reply or entry is belief or entry.kind is EntryKind.SCENE:
         return draft
-    if entry.kind is EntryKind.DISCLOSURE and context.questions:
+    is_requested = context.questions or entry.theme_id != belief.theme_id
+    if entry.kind is EntryKind.DISCLOSURE and is_requested:
         return draft
     if entry.kind is EntryKind.DISCLOSURE:
         # The belief takes the place of the story's next step, whose confirmation then has no use.

@@ -110,7 +110,9 @@ def _draft_opening_reply(context: PlanningContext, ranking: Ranking) -> ReplyDra
         or "confidentiality" in context.intent_ids
     )
     if explains_confidentiality:
-        draft = draft_entry(context, ranking.confident_entry if context.questions else None)
+        entry = ranking.confident_entry if context.questions else None
+        is_second_acknowledgement = entry and entry.intent_id == "confidentiality"
+        draft = draft_entry(context, None if is_second_acknowledgement else entry)
         return replace(draft, lead_in=scene.after_explanation)
     if (
         context.state.trust_level > context.previous_state.trust_level

@@ -158,7 +158,8 @@ other_sense: >-
   how could you use, how could you ask, how could you start, how could you check, how could you remind,
   how could you help, i will shut up, ill shut up, i should shut up, i shut up, let me shut up, his i love you, her i love you,
   that i never said, can not tell anyone, could not tell anyone, did not tell anyone, secret answer,
-  like a lift starting
+  like a lift starting,
+  a real goodbye, a proper goodbye, a good goodbye, the other goodbye, never said goodbye, never got to say goodbye
 
 # The elements of an opening.
 welcome: >-
