@@ -59,6 +59,7 @@ def find_candidates(
     precedents = index.precedents.compare_turn(
         context.text, turn_vector, position.last_row, hidden_session_index
     )
+    votes = precedents.sum_votes()
     closeness = position.closeness
     guides = (
         meaning_in_context + closeness,
@@ -66,14 +67,15 @@ def find_candidates(
         words[0] + words[1] + closeness / 8,
         prompts[0] + prompts[1] + closeness / 8,
         intents[0] + intents[1] + closeness,
-        precedents[0] + closeness / 10,
+        votes + closeness / 10,
         closeness + meaning / 10,
     )
     rows = _fuse_rankings(guides, is_available)
 
-    matches = np.vstack([meaning, meaning_in_context, words, prompts, intents, precedents])[:, rows]
+    measures = (meaning, meaning_in_context, words, prompts, intents)
+    matches = np.vstack([*(item[..., rows] for item in measures), precedents.describe_rows(rows)])
     # How far the turn is about what a candidate follows, and about its disclosure.
-    subject_matches = np.vstack([meaning, words[0], words[1], words[2], prompts[0], precedents[0]])
+    subject_matches = np.vstack([meaning, words[0], words[1], words[2], prompts[0], votes])
     previous_rows = table.previous_rows[rows]
     features = (
         matches,

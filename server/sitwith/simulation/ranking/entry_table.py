@@ -118,7 +118,7 @@ class EntryTable:
             for row, entry in enumerate(self.entries)
             for source_row in self.find_rows(source_ids_by_id.get(entry.id, ()))
         )
-        return Links(pairs, len(self.entries))
+        return Links.from_pairs(pairs, len(self.entries))
 
 
 def _find_indexes(keys: Sequence[Hashable], values: Iterable[Hashable]) -> IndexArray:
