@@ -1,8 +1,6 @@
 """The turn loop of one session: analyse, plan, word and store."""
 
-import asyncio
 from collections.abc import Awaitable, Callable, Sequence
-from concurrent.futures import ThreadPoolExecutor
 from itertools import pairwise
 from uuid import UUID
 
@@ -24,9 +22,6 @@ from sitwith.simulation.pipeline import SimulationStep, simulate_silence, simula
 from sitwith.simulation.reply_generator import ReplyGenerator
 
 MAX_USER_TURNS = 300
-
-# Simulation holds the GIL, so a second thread would only delay the event loop and the database.
-simulation_executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="simulation")
 
 
 class Conversation:
@@ -52,11 +47,7 @@ class Conversation:
         """Return the client's first turn, if the client speaks first and has not yet spoken."""
         if self._transcript:
             return []
-        step = await asyncio.wrap_future(
-            simulation_executor.submit(
-                simulate_opening, self._practice_session.id, self._practice_session
-            )
-        )
+        step = simulate_opening(self._practice_session.id, self._practice_session)
         if step.plan is None:
             return []
         client_turn = await self._store_reply(step, user_turn=None)
@@ -70,20 +61,14 @@ class Conversation:
 
         user_turn = self._build_turn(len(self._transcript), Speaker.USER, text="")
         user_turn.id = event.turn_id
+        # Simulation runs on the event loop. In a thread it would lose the GIL at each NumPy call,
+        # and turns would queue under load.
         if isinstance(event, UserTurnEvent):
             user_turn.text = event.text
-            step = await asyncio.wrap_future(
-                simulation_executor.submit(
-                    simulate_turn, self._case, self._client_state, event.text
-                )
-            )
+            step = simulate_turn(self._case, self._client_state, event.text)
         else:
             user_turn.silence_ms = event.duration_ms
-            step = await asyncio.wrap_future(
-                simulation_executor.submit(
-                    simulate_silence, self._case, self._client_state, event.duration_ms
-                )
-            )
+            step = simulate_silence(self._case, self._client_state, event.duration_ms)
         user_turn.analysis = step.analysis.model_dump(mode="json") if step.analysis else None
 
         await self._store_reply(step, user_turn)
