@@ -101,7 +101,7 @@ class Disclosure(Utterance):
 
 
 class SpecificReply(Utterance):
-    """A reply written for a turn of a labelled session that nothing else in the case fitted."""
+    """A reply written for a likely turn that nothing else in the case fits."""
 
     # Short wordings of what a counsellor might say to get this reply.
     prompts: tuple[str, ...] = ()

@@ -75,12 +75,12 @@ def _asks_for_locked_answer(context: PlanningContext, ranking: Ranking) -> bool:
 
 
 def _select_reply(question: Sentence, ranking: Ranking) -> RankedReply:
-    """The answer to another intent gives way to a close answer to the one plainly asked."""
+    """Replace an answer to another intent with a close answer to the intent plainly asked."""
     best = ranking.best
     intent, confidence = question.matches[0]
     entry = best.entry
-    can_give_way = entry and entry.intent_id and entry.kind is not EntryKind.RISK_ANSWER
-    if can_give_way and confidence >= PLAIN_INTENT_CONFIDENCE:
+    is_replaceable = entry and entry.intent_id and entry.kind is not EntryKind.RISK_ANSWER
+    if is_replaceable and confidence >= PLAIN_INTENT_CONFIDENCE:
         return ranking.find_close_answer(intent.id) or best
     return best
 
